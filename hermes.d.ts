@@ -1,0 +1,10 @@
+// Globals that Hermes and Expo provide, and that TypeScript declares only in its DOM library.
+
+declare class TextEncoder {
+	encode(text: string): Uint8Array;
+}
+
+declare class TextDecoder {
+	constructor(encoding: "utf-8", options?: { fatal?: boolean });
+	decode(bytes: Uint8Array): string;
+}
