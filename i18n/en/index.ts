@@ -1,0 +1,4 @@
+import { common } from "./common";
+import { documents } from "./documents";
+
+export const en = { ...common, ...documents };

@@ -1,0 +1,5 @@
+import type { documents as english } from "../en/documents";
+
+export const documents: typeof english = {
+	documents: {},
+};

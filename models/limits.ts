@@ -1,0 +1,48 @@
+export interface NumberRange {
+	min: number;
+	max: number;
+	step: number;
+}
+
+export const MAX_TEXT_LENGTH = {
+	theme: 200,
+	categoryName: 40,
+	categoryRule: 200,
+	matchTitle: 60,
+	venue: 60,
+	teamName: 30,
+	personName: 40,
+	note: 300,
+} as const;
+
+export const MAX_COUNT = {
+	themes: 7500,
+	categories: 300,
+	playersPerTeam: 30,
+	cardsPerMatch: 100,
+	warnings: 5,
+	recentThemes: 20,
+} as const;
+
+export const MAX_BYTES = {
+	themeBank: 1_500_000,
+	/** Android cannot read back an AsyncStorage value over 2 MB. */
+	document: 1_900_000,
+	themeFile: 5_000_000,
+	backupFile: 50_000_000,
+} as const;
+
+export const RANGES = {
+	durationSec: { min: 30, max: 1800, step: 15 },
+	/** 0 means unlimited. */
+	players: { min: 0, max: 30, step: 1 },
+	periods: { min: 1, max: 4, step: 1 },
+	perPeriod: { min: 1, max: 10, step: 1 },
+	caucusSec: { min: 5, max: 120, step: 5 },
+	warnSec: { min: 5, max: 600, step: 5 },
+	foulThreshold: { min: 1, max: 10, step: 1 },
+	pointsPerWin: { min: 1, max: 10, step: 1 },
+	pointsPerDraw: { min: 0, max: 10, step: 1 },
+	/** 0 turns the expulsion notice off. */
+	expulsionFoulCount: { min: 0, max: 10, step: 1 },
+} as const satisfies Record<string, NumberRange>;

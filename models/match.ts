@@ -1,0 +1,96 @@
+import * as z from "zod";
+import { cardSchema, DRAW_VOTE } from "./card";
+import { countdownSchema } from "./countdown";
+import {
+	createIntegerSchema,
+	createOptionalTextSchema,
+	createRequiredTextSchema,
+	idSchema,
+	timestampSchema,
+} from "./fields";
+import { foulSchema } from "./foul";
+import { MAX_COUNT, MAX_TEXT_LENGTH, RANGES } from "./limits";
+import { matchRulesSchema } from "./match-rules";
+import { teamInputSchema, teamPlayerSchema, teamSchema } from "./team";
+
+const playPhaseSchema = z.discriminatedUnion("kind", [
+	z.object({
+		kind: z.enum(["caucus", "first_turn", "second_turn"]),
+		countdown: countdownSchema,
+	}),
+	z.object({ kind: z.enum(["between_turns", "vote"]) }),
+]);
+export type PlayPhase = z.infer<typeof playPhaseSchema>;
+
+export const matchSetupSchema = z.object({
+	title: createRequiredTextSchema(MAX_TEXT_LENGTH.matchTitle),
+	/** A calendar date (YYYY-MM-DD), the same in every time zone. */
+	date: z.iso.date(),
+	venue: createOptionalTextSchema(MAX_TEXT_LENGTH.venue),
+	referee: createOptionalTextSchema(MAX_TEXT_LENGTH.personName),
+	teams: z.tuple([teamInputSchema, teamInputSchema]),
+	periods: createIntegerSchema(RANGES.periods),
+	perPeriod: createIntegerSchema(RANGES.perPeriod),
+	cardBackId: idSchema,
+});
+export type MatchSetup = z.infer<typeof matchSetupSchema>;
+
+const matchFieldsSchema = matchSetupSchema.extend({
+	id: idSchema,
+	status: z.enum(["draft", "in_progress", "finished"]),
+	teams: z.tuple([teamSchema, teamSchema]),
+	/** `periods + 1` is overtime. */
+	currentPeriod: z.int().positive(),
+	startingTeamId: idSchema.nullable(),
+	rules: matchRulesSchema,
+	/** Sorted by period, then by order. */
+	cards: z.array(cardSchema).max(MAX_COUNT.cardsPerMatch),
+	/** In the order in which they were called. */
+	fouls: z.array(foulSchema),
+	/** Set from Play until the vote; it belongs to the revealed card. */
+	phase: playPhaseSchema.nullable(),
+	/** The first, second and third star. */
+	stars: z.array(teamPlayerSchema.nullable()).length(3),
+	createdAt: timestampSchema,
+	finishedAt: timestampSchema.nullable(),
+});
+export type Match = z.infer<typeof matchFieldsSchema>;
+
+export type MatchesById = Record<string, Match>;
+
+/** Returns the paths of the values that refer to a team, period or card that `match` lacks. */
+function listInvalidReferences(match: Match): (string | number)[][] {
+	const teamIds = match.teams.map((team) => team.id);
+	const votes = [...teamIds, DRAW_VOTE, null];
+	const overtimePeriod = match.periods + 1;
+	const paths: (string | number)[][] = [];
+
+	match.cards.forEach((card, cardIndex) => {
+		if (card.period > overtimePeriod || !votes.includes(card.winnerTeamId)) {
+			paths.push(["cards", cardIndex]);
+		}
+	});
+	match.fouls.forEach((foul, foulIndex) => {
+		if (foul.period > overtimePeriod || !teamIds.includes(foul.teamId)) {
+			paths.push(["fouls", foulIndex]);
+		}
+	});
+	if (match.stars.some((star) => star && !teamIds.includes(star.teamId))) {
+		paths.push(["stars"]);
+	}
+	if (match.phase && !match.cards.some((card) => card.state === "revealed")) {
+		paths.push(["phase"]);
+	}
+	if (match.currentPeriod > overtimePeriod) paths.push(["currentPeriod"]);
+	return paths;
+}
+
+export const matchSchema = matchFieldsSchema.superRefine((match, context) => {
+	for (const path of listInvalidReferences(match)) {
+		context.addIssue({
+			code: "custom",
+			path,
+			message: `${path.join(".")} has an invalid reference`,
+		});
+	}
+});

@@ -1,0 +1,37 @@
+import * as z from "zod";
+import { DEFAULT_CARD_BACK_ID } from "./card-back";
+import { createIntegerSchema, durationSecSchema, idSchema } from "./fields";
+import { MAX_COUNT, RANGES } from "./limits";
+import { DEFAULT_MATCH_RULES, matchRulesSchema } from "./match-rules";
+import { SOUND_EVENTS } from "./sound";
+
+export const settingsSchema = matchRulesSchema.extend({
+	warnSec: z.array(createIntegerSchema(RANGES.warnSec)).max(MAX_COUNT.warnings),
+	soundOn: z.boolean(),
+	volume: z.number().min(0).max(1),
+	keepAwake: z.boolean(),
+	layout: z.enum(["automatic", "one_column", "two_columns"]),
+	appearance: z.enum(["system", "light", "dark"]),
+	language: z.enum(["system", "en", "fr"]),
+	caucusSec: createIntegerSchema(RANGES.caucusSec),
+	/** The durations that programme generation draws from. */
+	defaultDurationsSec: z.array(durationSecSchema).min(1),
+	mutedMatchSounds: z.array(z.enum(SOUND_EVENTS)),
+	defaultCardBackId: idSchema,
+});
+export type Settings = z.infer<typeof settingsSchema>;
+
+export const DEFAULT_SETTINGS: Settings = {
+	...DEFAULT_MATCH_RULES,
+	warnSec: [60, 10],
+	soundOn: true,
+	volume: 1,
+	keepAwake: true,
+	layout: "automatic",
+	appearance: "system",
+	language: "system",
+	caucusSec: 30,
+	defaultDurationsSec: [60, 120, 180, 300, 480],
+	mutedMatchSounds: [],
+	defaultCardBackId: DEFAULT_CARD_BACK_ID,
+};
