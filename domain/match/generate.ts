@@ -1,0 +1,133 @@
+import type { Card, CardContent } from "@/models/card";
+import { type Nature, natureSchema } from "@/models/fields";
+import type { Match } from "@/models/match";
+import type { RandomSource } from "@/models/random-source";
+import { DEFAULT_QUICK_OPTIONS } from "@/models/session";
+import type { Category, Theme, ThemeBank } from "@/models/theme";
+import { memoizeByReference } from "../memoize";
+import { pickRandom, shuffleItems } from "../random";
+import { getDuplicateKey } from "../text";
+import { createCard, replaceCards } from "./card-list";
+import { editCard } from "./programme";
+import { isBlank, listPeriods } from "./queries";
+
+const MAX_GENERATED_PLAYERS = 4;
+
+export interface GenerationContext {
+	bank: ThemeBank;
+	defaultDurationsSec: readonly number[];
+	/** Themes that these matches played are drawn only when no other is left. */
+	earlierMatches: readonly Match[];
+	random: RandomSource;
+}
+
+const listKeyedThemes = memoizeByReference((themes: Theme[]) =>
+	themes.map((theme) => ({ theme, key: getDuplicateKey(theme.text) })),
+);
+
+const listPlayedThemeKeys = memoizeByReference((match: Match) =>
+	match.cards
+		.filter((card) => card.state === "played")
+		.map((card) => getDuplicateKey(card.themeText)),
+);
+
+/** Returns the items that satisfy `predicate`, or all of them when none does. */
+function preferItems<Item>(items: Item[], predicate: (item: Item) => boolean): Item[] {
+	const preferredItems = items.filter(predicate);
+	return preferredItems.length > 0 ? preferredItems : items;
+}
+
+/** Returns a function that draws cards whose themes repeat neither each other nor those of `existingCards`. */
+function createCardGenerator(
+	existingCards: readonly Card[],
+	context: GenerationContext,
+): (nature: Nature) => CardContent {
+	const { bank, random } = context;
+	const playedKeys = new Set(context.earlierMatches.flatMap(listPlayedThemeKeys));
+	const usedKeys = new Set(existingCards.map((card) => getDuplicateKey(card.themeText)));
+	const usedCategoryNames = new Set(existingCards.map((card) => card.categoryName));
+
+	function drawThemeAndCategory(): { theme?: Theme; category?: Category } {
+		const unusedCategories = bank.categories.filter(({ name }) => !usedCategoryNames.has(name));
+		const unusedCategoryIds = new Set(unusedCategories.map(({ id }) => id));
+		const unusedThemes = listKeyedThemes(bank.themes).filter(({ key }) => !usedKeys.has(key));
+		const unplayedThemes = preferItems(unusedThemes, ({ key }) => !playedKeys.has(key));
+		const candidates = preferItems(
+			unplayedThemes,
+			({ theme }) => theme.categoryId === null || unusedCategoryIds.has(theme.categoryId),
+		);
+		const theme = pickRandom(candidates, random)?.theme;
+		if (!theme) return {};
+
+		const ownCategory = bank.categories.find(({ id }) => id === theme.categoryId);
+		const drawableCategories = unusedCategories.length > 0 ? unusedCategories : bank.categories;
+		return { theme, category: ownCategory ?? pickRandom(drawableCategories, random) };
+	}
+
+	return (nature) => {
+		const { theme, category } = drawThemeAndCategory();
+		if (theme) usedKeys.add(getDuplicateKey(theme.text));
+		if (category) usedCategoryNames.add(category.name);
+		return {
+			nature,
+			themeText: theme?.text ?? "",
+			categoryName: category?.name ?? null,
+			players: random.drawIndex(MAX_GENERATED_PLAYERS + 1),
+			durationSec:
+				category?.defaultDurationSec ??
+				pickRandom(context.defaultDurationsSec, random) ??
+				DEFAULT_QUICK_OPTIONS.durationSec,
+			note: "",
+		};
+	};
+}
+
+/** Returns `cardCount` shuffled natures, split evenly; the extra one of an odd count is random. */
+function drawNatures(cardCount: number, random: RandomSource): Nature[] {
+	const firstIndex = random.drawIndex(natureSchema.options.length);
+	const natures = Array.from(
+		{ length: cardCount },
+		(_value, cardIndex): Nature => ((firstIndex + cardIndex) % 2 === 0 ? "mixed" : "compared"),
+	);
+	return shuffleItems(natures, random);
+}
+
+/** Replaces the cards of a draft with `periods × perPeriod` new ones, blank once the themes run out. */
+export function generateProgramme(match: Match, context: GenerationContext): Match {
+	if (match.status !== "draft") return match;
+	const generateCard = createCardGenerator([], context);
+	const natures = drawNatures(listPeriods(match).length * match.perPeriod, context.random);
+	const cards = natures.map((nature, cardIndex) => {
+		const period = Math.floor(cardIndex / match.perPeriod) + 1;
+		return createCard(generateCard(nature), context.random.createId(), period);
+	});
+	return replaceCards(match, cards);
+}
+
+/** Draws one card whose theme is not in `match`; it is blank when the bank has no such theme. */
+export function drawCardContent(
+	match: Match,
+	nature: Nature,
+	context: GenerationContext,
+): CardContent {
+	return createCardGenerator(match.cards, context)(nature);
+}
+
+/** Redraws each of `cards`, keeping its nature and note. A card is unchanged when no theme is left. */
+export function redrawCards(
+	match: Match,
+	cards: readonly Card[],
+	context: GenerationContext,
+): Match {
+	const generateCard = createCardGenerator(match.cards, context);
+	return cards.reduce((editedMatch, card) => {
+		const content = generateCard(card.nature);
+		return content.themeText === ""
+			? editedMatch
+			: editCard(editedMatch, card.id, { ...content, note: card.note });
+	}, match);
+}
+
+export function fillBlankCards(match: Match, context: GenerationContext): Match {
+	return redrawCards(match, match.cards.filter(isBlank), context);
+}

@@ -1,0 +1,18 @@
+import type { QuickRun, SessionRecord } from "@/models/session";
+import { getElapsedMs, getRemainingMs } from "../timer/countdown";
+
+/** Returns the record of `run` as it stands at `nowMs`. */
+export function createSessionRecord(run: QuickRun, nowMs: number): SessionRecord {
+	const { id, themeText, categoryName, nature, players, startedAt, countdown } = run;
+	return {
+		id,
+		themeText,
+		categoryName,
+		nature,
+		players,
+		startedAt,
+		plannedSec: countdown.plannedSec,
+		actualSec: Math.floor(getElapsedMs(countdown, nowMs) / 1000),
+		completed: getRemainingMs(countdown, nowMs) === 0,
+	};
+}

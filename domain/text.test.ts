@@ -1,0 +1,29 @@
+import { getByteLength, getDuplicateKey, getSearchKey } from "./text";
+
+describe("getDuplicateKey", () => {
+	it.each([
+		["letter case", "L'ÉTÉ D'APRÈS"],
+		["surrounding space", "  l'été d'après\u00a0"],
+		["repeated inner space", "l'été \u00a0d'après"],
+		["the kind of apostrophe", "l’été d’après"],
+		["Unicode decomposition", "l'été d'après".normalize("NFD")],
+	])("ignores %s", (_difference, text) => {
+		expect(getDuplicateKey(text)).toBe("l'été d'après");
+	});
+
+	it("keeps accents", () => {
+		expect(getDuplicateKey("Pêche")).not.toBe(getDuplicateKey("Péché"));
+	});
+});
+
+describe("getSearchKey", () => {
+	it("removes accents and ligatures", () => {
+		expect(getSearchKey("L’Œuf de Noël")).toBe("l'oeuf de noel");
+	});
+});
+
+describe("getByteLength", () => {
+	it("counts UTF-8 bytes", () => {
+		expect(getByteLength("é🎭")).toBe(6);
+	});
+});

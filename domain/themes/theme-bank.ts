@@ -1,0 +1,75 @@
+import { MAX_BYTES, MAX_COUNT } from "@/models/limits";
+import type { Category, Theme, ThemeBank } from "@/models/theme";
+import { getByteLength, getDuplicateKey } from "../text";
+
+export type BankLimit = "themeCount" | "categoryCount" | "sizeBytes";
+
+export function findExceededLimit(bank: ThemeBank): BankLimit | null {
+	if (bank.themes.length > MAX_COUNT.themes) return "themeCount";
+	if (bank.categories.length > MAX_COUNT.categories) return "categoryCount";
+	return getByteLength(JSON.stringify(bank.themes)) > MAX_BYTES.themeBank ? "sizeBytes" : null;
+}
+
+export function findThemeByText(themes: readonly Theme[], text: string): Theme | undefined {
+	const key = getDuplicateKey(text);
+	return themes.find((theme) => getDuplicateKey(theme.text) === key);
+}
+
+export function findCategoryByName(
+	categories: readonly Category[],
+	name: string,
+): Category | undefined {
+	const key = getDuplicateKey(name);
+	return categories.find((category) => getDuplicateKey(category.name) === key);
+}
+
+/** Replaces the theme with the same id, or adds `theme` first so that it heads the list. */
+export function upsertTheme(bank: ThemeBank, theme: Theme): ThemeBank {
+	const exists = bank.themes.some(({ id }) => id === theme.id);
+	const themes = exists
+		? bank.themes.map((each) => (each.id === theme.id ? theme : each))
+		: [theme, ...bank.themes];
+	return { ...bank, themes };
+}
+
+export function upsertCategory(bank: ThemeBank, category: Category): ThemeBank {
+	const exists = bank.categories.some(({ id }) => id === category.id);
+	const categories = exists
+		? bank.categories.map((each) => (each.id === category.id ? category : each))
+		: [...bank.categories, category];
+	return { ...bank, categories };
+}
+
+export function removeThemes(bank: ThemeBank, themeIds: ReadonlySet<string>): ThemeBank {
+	return { ...bank, themes: bank.themes.filter((theme) => !themeIds.has(theme.id)) };
+}
+
+export function assignCategory(
+	bank: ThemeBank,
+	themeIds: ReadonlySet<string>,
+	categoryId: string | null,
+): ThemeBank {
+	const themes = bank.themes.map((theme) =>
+		themeIds.has(theme.id) ? { ...theme, categoryId } : theme,
+	);
+	return { ...bank, themes };
+}
+
+/** The category's themes stay in the bank, without a category. */
+export function removeCategory(bank: ThemeBank, categoryId: string): ThemeBank {
+	return {
+		categories: bank.categories.filter((category) => category.id !== categoryId),
+		themes: bank.themes.map((theme) =>
+			theme.categoryId === categoryId ? { ...theme, categoryId: null } : theme,
+		),
+	};
+}
+
+/** The null key counts the themes without a category. */
+export function countThemesByCategory(themes: readonly Theme[]): Map<string | null, number> {
+	const themeCounts = new Map<string | null, number>();
+	for (const { categoryId } of themes) {
+		themeCounts.set(categoryId, (themeCounts.get(categoryId) ?? 0) + 1);
+	}
+	return themeCounts;
+}

@@ -1,0 +1,59 @@
+import type { Countdown } from "@/models/countdown";
+
+const EXTENSION_SEC = 30;
+
+export type CountdownCommand = "pause" | "resume" | "extend" | "reset";
+
+export function startCountdown(plannedSec: number, nowMs: number): Countdown {
+	return { plannedSec, addedSec: 0, accumulatedMs: 0, resumedAtMs: nowMs };
+}
+
+export function isRunning(countdown: Countdown): boolean {
+	return countdown.resumedAtMs !== null;
+}
+
+export function getTotalMs(countdown: Countdown): number {
+	return (countdown.plannedSec + countdown.addedSec) * 1000;
+}
+
+/** Returns the running time without pauses, capped at the total duration. */
+export function getElapsedMs(countdown: Countdown, nowMs: number): number {
+	// nowMs precedes resumedAtMs when the system clock was set backwards.
+	const sinceResumeMs = Math.max(0, nowMs - (countdown.resumedAtMs ?? nowMs));
+	return Math.min(countdown.accumulatedMs + sinceResumeMs, getTotalMs(countdown));
+}
+
+export function getRemainingMs(countdown: Countdown, nowMs: number): number {
+	return getTotalMs(countdown) - getElapsedMs(countdown, nowMs);
+}
+
+/** Rounds up, so that 0 is displayed only at the deadline. */
+export function getRemainingSec(countdown: Countdown, nowMs: number): number {
+	return Math.ceil(getRemainingMs(countdown, nowMs) / 1000);
+}
+
+/** Returns the wall-clock time at which the countdown reaches zero, or null while it is paused. */
+export function getDeadlineMs(countdown: Countdown): number | null {
+	if (countdown.resumedAtMs === null) return null;
+	return countdown.resumedAtMs + getTotalMs(countdown) - countdown.accumulatedMs;
+}
+
+export function applyCountdownCommand(
+	countdown: Countdown,
+	command: CountdownCommand,
+	nowMs: number,
+): Countdown {
+	// An elapsed countdown keeps its deadline, so that the scheduler still finishes it.
+	if (isRunning(countdown) && getRemainingMs(countdown, nowMs) === 0) return countdown;
+
+	switch (command) {
+		case "pause":
+			return { ...countdown, accumulatedMs: getElapsedMs(countdown, nowMs), resumedAtMs: null };
+		case "resume":
+			return isRunning(countdown) ? countdown : { ...countdown, resumedAtMs: nowMs };
+		case "extend":
+			return { ...countdown, addedSec: countdown.addedSec + EXTENSION_SEC };
+		case "reset":
+			return { ...countdown, addedSec: 0, accumulatedMs: 0, resumedAtMs: null };
+	}
+}
