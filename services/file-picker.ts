@@ -1,0 +1,10 @@
+export interface PickedFile {
+	name: string;
+	sizeBytes: number;
+	readBytes(): Promise<Uint8Array>;
+}
+
+export interface FilePicker {
+	/** Resolves to null when the user cancels. */
+	pickFile(): Promise<PickedFile | null>;
+}

@@ -1,0 +1,12 @@
+export type PhotoPickResult =
+	| { status: "picked"; jpegBase64: string }
+	| { status: "cancelled" }
+	| { status: "denied"; canAskAgain: boolean };
+
+export interface PhotoPicker {
+	/** Opens the photo library. The picked photo is scaled down to a card-sized JPEG. */
+	pickPhoto(): Promise<PhotoPickResult>;
+	/** Returns a pick that Android interrupted by destroying the activity, or "cancelled". */
+	getPendingPhoto(): Promise<PhotoPickResult>;
+	openSystemSettings(): Promise<void>;
+}
