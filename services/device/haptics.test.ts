@@ -1,0 +1,44 @@
+import { impactAsync, notificationAsync, selectionAsync } from "expo-haptics";
+import type { HapticKind } from "../haptics";
+import { createDeviceHaptics } from "./haptics";
+
+jest.mock("expo-haptics", () => ({
+	...jest.requireActual("expo-haptics"),
+	impactAsync: jest.fn(async () => undefined),
+	notificationAsync: jest.fn(async () => undefined),
+	selectionAsync: jest.fn(async () => undefined),
+}));
+
+beforeEach(() => {
+	jest.clearAllMocks();
+});
+
+describe("triggerHaptic", () => {
+	it("plays selection feedback", () => {
+		createDeviceHaptics().triggerHaptic("selection");
+
+		expect(selectionAsync).toHaveBeenCalledTimes(1);
+	});
+
+	it("plays a medium impact", () => {
+		createDeviceHaptics().triggerHaptic("impact");
+
+		expect(impactAsync).toHaveBeenCalledWith("medium");
+	});
+
+	it.each<HapticKind>(["success", "warning", "error"])("plays the %s notification", (kind) => {
+		createDeviceHaptics().triggerHaptic(kind);
+
+		expect(notificationAsync).toHaveBeenCalledWith(kind);
+	});
+
+	it("handles the rejection of a device without haptics", () => {
+		const rejection = Promise.reject(new Error("no vibrator"));
+		const catchSpy = jest.spyOn(rejection, "catch");
+		jest.mocked(impactAsync).mockReturnValueOnce(rejection);
+
+		createDeviceHaptics().triggerHaptic("impact");
+
+		expect(catchSpy).toHaveBeenCalledTimes(1);
+	});
+});
