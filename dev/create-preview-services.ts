@@ -1,0 +1,28 @@
+// Device adapters are imported one by one: create-device-services also loads native-only modules.
+import { createDeviceAppHost } from "@/services/device/app-host";
+import { createDeviceKeepAwake } from "@/services/device/keep-awake";
+import { createDevicePhotoPicker } from "@/services/device/photo-picker";
+import { createDeviceRandomSource } from "@/services/device/random-source";
+import type { Services } from "@/services/services";
+import { createKeyValueRepository } from "@/services/storage/key-value-repository";
+import { createBrowserAudioPlayer } from "./stand-ins/audio-player";
+import { createBrowserFileExporter } from "./stand-ins/file-exporter";
+import { createBrowserFilePicker } from "./stand-ins/file-picker";
+import { createBrowserHaptics } from "./stand-ins/haptics";
+import { createBrowserKeyValueStore } from "./stand-ins/key-value-store";
+import { createBrowserPhotoStore } from "./stand-ins/photo-store";
+
+export function createPreviewServices(): Services {
+	return {
+		appHost: createDeviceAppHost(),
+		audioPlayer: createBrowserAudioPlayer(),
+		fileExporter: createBrowserFileExporter(),
+		filePicker: createBrowserFilePicker(),
+		haptics: createBrowserHaptics(),
+		keepAwake: createDeviceKeepAwake(),
+		photoPicker: createDevicePhotoPicker(),
+		photoStore: createBrowserPhotoStore(),
+		randomSource: createDeviceRandomSource(),
+		repository: createKeyValueRepository(createBrowserKeyValueStore()),
+	};
+}
