@@ -63,21 +63,22 @@ function listInvalidReferences(match: Match): (string | number)[][] {
 	const teamIds = match.teams.map((team) => team.id);
 	const votes = [...teamIds, DRAW_VOTE, null];
 	const overtimePeriod = match.periods + 1;
+	const lastPeriod = Math.max(match.periods, match.currentPeriod);
 	const paths: (string | number)[][] = [];
 
 	match.cards.forEach((card, cardIndex) => {
-		if (card.period > overtimePeriod || !votes.includes(card.winnerTeamId)) {
+		if (card.period > lastPeriod || !votes.includes(card.winnerTeamId)) {
 			paths.push(["cards", cardIndex]);
 		}
 	});
 	match.fouls.forEach((foul, foulIndex) => {
-		if (foul.period > overtimePeriod || !teamIds.includes(foul.teamId)) {
+		if (foul.period > lastPeriod || !teamIds.includes(foul.teamId)) {
 			paths.push(["fouls", foulIndex]);
 		}
 	});
-	if (match.stars.some((star) => star && !teamIds.includes(star.teamId))) {
-		paths.push(["stars"]);
-	}
+	match.stars.forEach((star, starIndex) => {
+		if (star && !teamIds.includes(star.teamId)) paths.push(["stars", starIndex]);
+	});
 	if (match.phase && !match.cards.some((card) => card.state === "revealed")) {
 		paths.push(["phase"]);
 	}

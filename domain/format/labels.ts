@@ -50,7 +50,7 @@ export function formatCurrentPeriod(match: Match, t: TFunction): string {
 	return t("match.periodOf", { period: match.currentPeriod, periods: match.periods });
 }
 
-/** Returns "Foul: Cliché" or "Major foul: Obstruction". */
+/** Returns "Foul: cliché" or "Major foul: obstruction". */
 export function formatFoulTitle({ foul, countsAsMajor }: FoulOutcome, t: TFunction): string {
 	const type = t(`foulTypes.${foul.type}`).toLowerCase();
 	return t(countsAsMajor ? "match.majorFoulTitle" : "match.foulTitle", { type });

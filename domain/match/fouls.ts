@@ -62,13 +62,17 @@ export function addFoul(match: Match, input: FoulInput, foulId: string, nowMs: n
 	return { ...match, fouls: [...match.fouls, foul] };
 }
 
+function canCorrectFoul(match: Match, foulId: string): boolean {
+	return match.status === "in_progress" && match.fouls.some((foul) => foul.id === foulId);
+}
+
 export function editFoul(match: Match, foulId: string, input: FoulInput): Match {
-	if (match.status !== "in_progress") return match;
+	if (!canCorrectFoul(match, foulId)) return match;
 	const fouls = match.fouls.map((foul) => (foul.id === foulId ? { ...foul, ...input } : foul));
 	return { ...match, fouls };
 }
 
 export function deleteFoul(match: Match, foulId: string): Match {
-	if (match.status !== "in_progress") return match;
+	if (!canCorrectFoul(match, foulId)) return match;
 	return { ...match, fouls: match.fouls.filter((foul) => foul.id !== foulId) };
 }

@@ -9,14 +9,14 @@ import { pickRandom, shuffleItems } from "../random";
 import { getDuplicateKey } from "../text";
 import { createCard, replaceCards } from "./card-list";
 import { editCard } from "./programme";
-import { isBlank, listPeriods } from "./queries";
+import { isBlank, isEditable } from "./queries";
 
 const MAX_GENERATED_PLAYERS = 4;
 
 export interface GenerationContext {
 	bank: ThemeBank;
 	defaultDurationsSec: readonly number[];
-	/** Themes that these matches played are drawn only when no other is left. */
+	/** A theme that these matches played is drawn only to avoid a repeated category or a blank card. */
 	earlierMatches: readonly Match[];
 	random: RandomSource;
 }
@@ -37,25 +37,29 @@ function preferItems<Item>(items: Item[], predicate: (item: Item) => boolean): I
 	return preferredItems.length > 0 ? preferredItems : items;
 }
 
-/** Returns a function that draws cards whose themes repeat neither each other nor those of `existingCards`. */
+/**
+ * Returns a function that draws cards whose themes repeat neither each other nor those of
+ * `existingCards`. The categories of the cards in `replacedCardIds` count as unused.
+ */
 function createCardGenerator(
 	existingCards: readonly Card[],
 	context: GenerationContext,
+	replacedCardIds: readonly string[] = [],
 ): (nature: Nature) => CardContent {
 	const { bank, random } = context;
 	const playedKeys = new Set(context.earlierMatches.flatMap(listPlayedThemeKeys));
 	const usedKeys = new Set(existingCards.map((card) => getDuplicateKey(card.themeText)));
-	const usedCategoryNames = new Set(existingCards.map((card) => card.categoryName));
+	const keptCards = existingCards.filter(({ id }) => !replacedCardIds.includes(id));
+	const usedCategoryNames = new Set(keptCards.map((card) => card.categoryName));
 
 	function drawThemeAndCategory(): { theme?: Theme; category?: Category } {
 		const unusedCategories = bank.categories.filter(({ name }) => !usedCategoryNames.has(name));
 		const unusedCategoryIds = new Set(unusedCategories.map(({ id }) => id));
 		const unusedThemes = listKeyedThemes(bank.themes).filter(({ key }) => !usedKeys.has(key));
-		const unplayedThemes = preferItems(unusedThemes, ({ key }) => !playedKeys.has(key));
-		const candidates = preferItems(
-			unplayedThemes,
-			({ theme }) => theme.categoryId === null || unusedCategoryIds.has(theme.categoryId),
+		const themesWithUnusedCategory = preferItems(unusedThemes, ({ theme: { categoryId } }) =>
+			categoryId === null ? unusedCategoryIds.size > 0 : unusedCategoryIds.has(categoryId),
 		);
+		const candidates = preferItems(themesWithUnusedCategory, ({ key }) => !playedKeys.has(key));
 		const theme = pickRandom(candidates, random)?.theme;
 		if (!theme) return {};
 
@@ -96,7 +100,7 @@ function drawNatures(cardCount: number, random: RandomSource): Nature[] {
 export function generateProgramme(match: Match, context: GenerationContext): Match {
 	if (match.status !== "draft") return match;
 	const generateCard = createCardGenerator([], context);
-	const natures = drawNatures(listPeriods(match).length * match.perPeriod, context.random);
+	const natures = drawNatures(match.periods * match.perPeriod, context.random);
 	const cards = natures.map((nature, cardIndex) => {
 		const period = Math.floor(cardIndex / match.perPeriod) + 1;
 		return createCard(generateCard(nature), context.random.createId(), period);
@@ -119,7 +123,8 @@ export function redrawCards(
 	cards: readonly Card[],
 	context: GenerationContext,
 ): Match {
-	const generateCard = createCardGenerator(match.cards, context);
+	const cardIds = cards.map((card) => card.id);
+	const generateCard = createCardGenerator(match.cards, context, cardIds);
 	return cards.reduce((editedMatch, card) => {
 		const content = generateCard(card.nature);
 		return content.themeText === ""
@@ -129,5 +134,6 @@ export function redrawCards(
 }
 
 export function fillBlankCards(match: Match, context: GenerationContext): Match {
-	return redrawCards(match, match.cards.filter(isBlank), context);
+	const blankCards = match.cards.filter((card) => isBlank(card) && isEditable(match, card));
+	return redrawCards(match, blankCards, context);
 }

@@ -88,10 +88,8 @@ export function applyMatchClockCommand(
 ): Match {
 	const { phase } = match;
 	if (!phase || !("countdown" in phase)) return match;
-	return {
-		...match,
-		phase: { ...phase, countdown: applyCountdownCommand(phase.countdown, command, nowMs) },
-	};
+	const countdown = applyCountdownCommand(phase.countdown, command, nowMs);
+	return countdown === phase.countdown ? match : { ...match, phase: { ...phase, countdown } };
 }
 
 /** Returns the card in play to the revealed state. */

@@ -54,7 +54,10 @@ export function moveCard(match: Match, cardId: string, { period, order }: CardPo
 	return insertCard(match, { ...card, period, state }, order);
 }
 
-/** Returns the position one row above or below `card`, across a period boundary if needed. */
+/**
+ * Returns the position one row above or below `card`, across a period boundary if needed, or null
+ * when that position is not in an open period.
+ */
 export function getAdjacentPosition(
 	match: Match,
 	card: Card,
@@ -62,10 +65,10 @@ export function getAdjacentPosition(
 ): CardPosition | null {
 	const offset = direction === "up" ? -1 : 1;
 	const order = card.order + offset;
-	if (listPeriodCards(match, card.period)[order]) return { period: card.period, order };
-
-	const period = card.period + offset;
+	const staysInPeriod = listPeriodCards(match, card.period)[order] !== undefined;
+	const period = staysInPeriod ? card.period : card.period + offset;
 	if (!listOpenPeriods(match).includes(period)) return null;
+	if (staysInPeriod) return { period, order };
 	return direction === "up" ? { period } : { period, order: 0 };
 }
 

@@ -58,8 +58,9 @@ export function duplicateMatch(
 	return replaceCards(createMatch({ ...match, date }, random, nowMs), cards);
 }
 
-const NAME_SEPARATORS = /[\n\r\t,;]/;
-const LIST_MARKER = /^([-–—*•]|\d+[.)])\s+/;
+const NAME_SEPARATORS = /[\n\r\t\v\u2028\u2029,;]/;
+/** Word processors put a tab after a marker, so a marker can be a whole entry. */
+const LIST_MARKER = /^([-–—*•◦·]|\d+[.)](?!\d))\s*/;
 
 /** Splits a typed or pasted list into names, without list markers, blanks or duplicates. */
 export function parseRoster(text: string): string[] {

@@ -48,6 +48,7 @@ export function applyCountdownCommand(
 
 	switch (command) {
 		case "pause":
+			if (!isRunning(countdown)) return countdown;
 			return { ...countdown, accumulatedMs: getElapsedMs(countdown, nowMs), resumedAtMs: null };
 		case "resume":
 			return isRunning(countdown) ? countdown : { ...countdown, resumedAtMs: nowMs };

@@ -1,0 +1,41 @@
+import { formatLongDate, formatShortDate, formatTimeOfDay, toCalendarDate } from "./dates";
+
+describe("toCalendarDate", () => {
+	it("returns the local date when the UTC date is a day later", () => {
+		expect(toCalendarDate(Date.parse("2027-01-10T02:00:00.000Z"))).toBe("2027-01-09");
+	});
+});
+
+describe("formatLongDate", () => {
+	it.each([
+		["2027-01-09", "en", "Saturday 9 January 2027"],
+		["2027-01-09", "fr", "Samedi 9 janvier 2027"],
+		["2027-08-01", "en", "Sunday 1 August 2027"],
+		["2027-08-01", "fr", "Dimanche 1er août 2027"],
+	] as const)("formats the calendar date %s in %s", (date, language, expectedText) => {
+		expect(formatLongDate(date, language)).toBe(expectedText);
+	});
+
+	it("formats a timestamp in the local time zone", () => {
+		expect(formatLongDate("2027-01-10T02:00:00.000Z", "en")).toBe("Saturday 9 January 2027");
+	});
+});
+
+describe("formatShortDate", () => {
+	it.each([
+		["2027-01-09", "en", "9 Jan 2027"],
+		["2027-01-09", "fr", "9 janv. 2027"],
+		["2027-01-01", "fr", "1er janv. 2027"],
+	] as const)("formats %s in %s", (date, language, expectedText) => {
+		expect(formatShortDate(date, language)).toBe(expectedText);
+	});
+});
+
+describe("formatTimeOfDay", () => {
+	it.each([
+		["en", "09:05"],
+		["fr", "9\u00a0h\u00a005"],
+	] as const)("formats the local time in %s", (language, expectedText) => {
+		expect(formatTimeOfDay("2027-01-09T14:05:00.000Z", language)).toBe(expectedText);
+	});
+});

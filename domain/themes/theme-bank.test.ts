@@ -1,0 +1,118 @@
+import type { Category, ThemeBank } from "@/models/theme";
+import { createTestCategory, createTestTheme, createTestThemes } from "@/test/factories";
+import {
+	assignCategory,
+	countThemesByCategory,
+	findCategoryByName,
+	findExceededLimit,
+	findThemeByText,
+	removeCategory,
+	removeThemes,
+	upsertCategory,
+	upsertTheme,
+} from "./theme-bank";
+
+const sung = createTestCategory();
+const silent = createTestCategory({ id: "silent", name: "Silent" });
+const sungTheme = createTestTheme({ id: "theme-1", text: "L’été", categoryId: "sung" });
+const silentTheme = createTestTheme({ id: "theme-2", text: "Low tide", categoryId: "silent" });
+const bank: ThemeBank = { categories: [sung, silent], themes: [sungTheme, silentTheme] };
+
+function createTestCategories(categoryCount: number): Category[] {
+	return Array.from({ length: categoryCount }, () => createTestCategory());
+}
+
+describe("findExceededLimit", () => {
+	it.each([
+		[null, 7500, 300],
+		["themeCount", 7501, 0],
+		["categoryCount", 0, 301],
+	])("returns %s for %i themes and %i categories", (expectedLimit, themeCount, categoryCount) => {
+		const themes = createTestThemes(themeCount);
+		const categories = createTestCategories(categoryCount);
+
+		expect(findExceededLimit({ categories, themes })).toBe(expectedLimit);
+	});
+
+	it("returns sizeBytes when the themes exceed 1.5 MB in UTF-8", () => {
+		const themes = createTestThemes(4000, { text: "é".repeat(200) });
+
+		expect(findExceededLimit({ categories: [], themes })).toBe("sizeBytes");
+	});
+});
+
+describe("findThemeByText", () => {
+	it("ignores letter case, surrounding space and the kind of apostrophe", () => {
+		expect(findThemeByText(bank.themes, " l'ÉTÉ ")).toBe(sungTheme);
+	});
+
+	it("distinguishes accents", () => {
+		expect(findThemeByText(bank.themes, "L’ete")).toBeUndefined();
+	});
+});
+
+describe("findCategoryByName", () => {
+	it("ignores letter case and surrounding space", () => {
+		expect(findCategoryByName(bank.categories, " SILENT ")).toBe(silent);
+	});
+});
+
+describe("upsertTheme", () => {
+	it("adds a new theme first", () => {
+		const theme = createTestTheme({ id: "theme-3" });
+
+		expect(upsertTheme(bank, theme).themes).toEqual([theme, sungTheme, silentTheme]);
+	});
+
+	it("replaces a known theme at its index", () => {
+		const theme = { ...silentTheme, text: "High tide" };
+
+		expect(upsertTheme(bank, theme).themes).toEqual([sungTheme, theme]);
+	});
+});
+
+describe("upsertCategory", () => {
+	it("adds a new category last", () => {
+		const category = createTestCategory({ id: "western", name: "Western" });
+
+		expect(upsertCategory(bank, category).categories).toEqual([sung, silent, category]);
+	});
+
+	it("replaces a known category at its index", () => {
+		const category = { ...sung, name: "Musical" };
+
+		expect(upsertCategory(bank, category).categories).toEqual([category, silent]);
+	});
+});
+
+describe("removeThemes", () => {
+	it("removes only the themes in themeIds", () => {
+		expect(removeThemes(bank, new Set(["theme-1"])).themes).toEqual([silentTheme]);
+	});
+});
+
+describe("assignCategory", () => {
+	it("changes only the themes in themeIds", () => {
+		const { themes } = assignCategory(bank, new Set(["theme-2"]), null);
+
+		expect(themes.map((theme) => theme.categoryId)).toEqual(["sung", null]);
+	});
+});
+
+describe("removeCategory", () => {
+	it("keeps the category's themes, without a category", () => {
+		expect(removeCategory(bank, "sung")).toEqual({
+			categories: [silent],
+			themes: [{ ...sungTheme, categoryId: null }, silentTheme],
+		});
+	});
+});
+
+describe("countThemesByCategory", () => {
+	it("counts the themes without a category under the null key", () => {
+		expect([...countThemesByCategory([sungTheme, ...createTestThemes(3)])]).toEqual([
+			["sung", 1],
+			[null, 3],
+		]);
+	});
+});
