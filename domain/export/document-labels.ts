@@ -1,0 +1,23 @@
+import type { TFunction } from "i18next";
+import type { Card } from "@/models/card";
+import type { Match } from "@/models/match";
+import { formatLongDate } from "../format/dates";
+import type { DocumentContext } from "./document-context";
+
+/** Returns "Venue: The Lido", with the colon of the interface language. */
+export function formatField(label: string, value: string, t: TFunction): string {
+	return t("documents.field", { label, value });
+}
+
+/** Returns the date, then the venue and the referee when they are set. */
+export function listMatchDetails(match: Match, { t, language }: DocumentContext): string[] {
+	const details = [formatLongDate(match.date, language)];
+	if (match.venue) details.push(formatField(t("match.venue"), match.venue, t));
+	if (match.referee) details.push(formatField(t("match.referee"), match.referee, t));
+	return details;
+}
+
+/** Cards are numbered across periods, as on the programme screen. */
+export function getCardNumber(match: Match, card: Card): number {
+	return match.cards.indexOf(card) + 1;
+}

@@ -1,0 +1,46 @@
+import { createI18n } from "@/i18n/create-i18n";
+import type { Card } from "@/models/card";
+import { createTestCards, createTestMatch } from "@/test/factories";
+import type { DocumentContext } from "./document-context";
+import { buildProgrammeText } from "./programme-text";
+
+const CONTEXT: DocumentContext = { t: createI18n("en").t, language: "en", categories: [] };
+
+function buildParagraphs(cards: Partial<Card>[]): string[] {
+	const match = createTestMatch({ cards: createTestCards(cards) });
+	return buildProgrammeText(match, CONTEXT).split("\n\n");
+}
+
+describe("buildProgrammeText", () => {
+	it("starts with the title, the teams and the date", () => {
+		const [header] = buildParagraphs([]);
+
+		expect(header).toBe(
+			"Programme: Winter cup\nRed Herrings – Blue Moons\nSaturday 9 January 2027",
+		);
+	});
+
+	it("lists a period's time and cards, numbered from the start of the match", () => {
+		expect(buildParagraphs([{}, { period: 2, durationSec: 120, categoryName: "Sung" }])).toContain(
+			"Period 2: 1 card · 2\u00a0min\n2 · Card 2\nMixed · Unlimited · Sung · 2:00",
+		);
+	});
+
+	it("counts a compared card twice in the total", () => {
+		const paragraphs = buildParagraphs([{}, { period: 2, nature: "compared" }]);
+
+		expect(paragraphs.at(-1)).toBe("Total: 2 cards · 9\u00a0min");
+	});
+
+	it("labels a period without cards", () => {
+		expect(buildParagraphs([{}])).toContain("Period 3: No cards");
+	});
+
+	it("labels a blank card", () => {
+		expect(buildParagraphs([{ themeText: "" }]).join()).toContain("1 · Blank card");
+	});
+
+	it("omits the referee's notes", () => {
+		expect(buildParagraphs([{ note: "Private" }]).join()).not.toContain("Private");
+	});
+});

@@ -1,0 +1,58 @@
+import type { TFunction } from "i18next";
+import type { Match } from "@/models/match";
+import { joinDetails } from "../format/labels";
+import type { DocumentContext } from "./document-context";
+import { listMatchDetails } from "./document-labels";
+import { type Html, html } from "./html";
+import { buildHtmlDocument, renderStripes } from "./html-document";
+import { listRuleLabels } from "./recap-labels";
+import { RECAP_STYLES } from "./recap-styles";
+import { renderExpulsions, renderSummary } from "./recap-summary-html";
+import { renderCardTable, renderFoulTable } from "./recap-tables-html";
+
+const STRIPE_COUNT = 51;
+
+function renderHeader(match: Match, context: DocumentContext): Html {
+	return html`${renderStripes(STRIPE_COUNT)}
+		<header>
+			<div class="match-title">
+				<p class="document-type">${context.t("documents.recapTitle")}</p>
+				<h1 class="condensed">${match.title}</h1>
+			</div>
+			<div class="match-details">
+				${listMatchDetails(match, context).map((detail) => html`<p>${detail}</p>`)}
+			</div>
+		</header>`;
+}
+
+function renderSignatureLine(role: string, name: string): Html {
+	return html`<p class="signature">${joinDetails([role, name])}</p>`;
+}
+
+function renderFooter(match: Match, t: TFunction): Html {
+	return html`<footer class="unbreakable">
+		<h2 class="inline-heading">${t("documents.rules.title")}</h2>
+		<span class="muted">${joinDetails(listRuleLabels(match.rules, t))}</span>
+		<div class="columns">
+			${renderSignatureLine(t("match.referee"), match.referee)}
+			${match.teams.map((team) => renderSignatureLine(t("documents.captain"), team.name))}
+		</div>
+	</footer>`;
+}
+
+/** Returns the A4 match sheet. The referee's card notes are private and are left out. */
+export function buildRecapHtml(match: Match, context: DocumentContext): string {
+	const { t, language } = context;
+	return buildHtmlDocument({
+		title: joinDetails([t("documents.recapTitle"), match.title]),
+		language,
+		styles: RECAP_STYLES,
+		body: html`
+			${renderHeader(match, context)}
+			${renderSummary(match, t)}
+			${renderCardTable(match, t)}
+			${renderFoulTable(match, t)}
+			${renderExpulsions(match, t)}
+			${renderFooter(match, t)}`,
+	});
+}
