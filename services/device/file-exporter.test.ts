@@ -58,12 +58,6 @@ describe("shareText", () => {
 		expect(sharedFiles[0]?.uri).toBe("file:///mock/cache/%C3%89t%C3%A9%20100%25%20%231.txt");
 	});
 
-	it("replaces the characters that an Android file URI cannot hold", async () => {
-		await exporter.shareText("a/b[c]d^e|f", "txt", "text");
-
-		expect(sharedFiles[0]?.uri).toBe("file:///mock/cache/a_b_c_d_e_f.txt");
-	});
-
 	it("rejects without sharing when the write fails", async () => {
 		jest.spyOn(File.prototype, "write").mockRejectedValueOnce(new Error("disk full"));
 

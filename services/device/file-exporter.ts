@@ -22,12 +22,9 @@ const A4_PAGE: FilePrintOptions = {
 
 const PRINT_TIMEOUT_MS = 30_000;
 
-/** The path separator, and what expo-file-system leaves unescaped although Android's URI parser rejects it. */
-const UNSUPPORTED_NAME_CHARACTERS = /[/[\]^|]/g;
-
+/** `baseName` must not contain `/ [ ] ^ |`: expo-file-system does not escape them in the URI. */
 function getCacheFile(baseName: string, fileType: FileType): File {
-	const safeName = baseName.replace(UNSUPPORTED_NAME_CHARACTERS, "_");
-	return new File(Paths.cache, `${safeName}.${fileType}`);
+	return new File(Paths.cache, `${baseName}.${fileType}`);
 }
 
 /** printToFileAsync can stay pending forever on Android, which would block every later export. */
