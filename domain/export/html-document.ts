@@ -11,6 +11,8 @@ const BASE_STYLES = html`<style>
 		-webkit-text-size-adjust: none;
 	}
 	body {
+		/* WebKit prints 7% too large unless the content is as wide as the area inside the margins. */
+		width: 182mm;
 		font: 9pt/1.25 Roboto, "Helvetica Neue", Arial, sans-serif;
 		overflow-wrap: break-word;
 	}

@@ -11,7 +11,8 @@ import { type Html, html } from "./html";
 import { buildHtmlDocument, renderStripes } from "./html-document";
 import { PROGRAMME_STYLES } from "./programme-styles";
 
-const CARDS_PER_PAGE = 4;
+const CARDS_PER_ROW = 2;
+const ROWS_PER_PAGE = 2;
 const STRIPE_COUNT = 19;
 const WRITING_LINE = html`<div class="writing-line"></div>`;
 
@@ -28,11 +29,11 @@ function renderCategory(card: Card, t: TFunction): Html {
 }
 
 function renderFields(card: Card, t: TFunction): Html {
-	return html`<dl>
-		<div><dt>${t("card.players")}</dt><dd>${formatPlayers(card.players, t)}</dd></div>
-		<div class="category"><dt>${t("card.category")}</dt><dd>${renderCategory(card, t)}</dd></div>
-		<div><dt>${t("card.duration")}</dt><dd>${formatCardDuration(card)}</dd></div>
-	</dl>`;
+	return html`<table class="fields"><tr>
+		<td><p class="label">${t("card.players")}</p>${formatPlayers(card.players, t)}</td>
+		<td class="category"><p class="label">${t("card.category")}</p>${renderCategory(card, t)}</td>
+		<td><p class="label">${t("card.duration")}</p>${formatCardDuration(card)}</td>
+	</tr></table>`;
 }
 
 function renderNotes({ categoryName, note }: Card, { t, categories }: DocumentContext): Html {
@@ -50,26 +51,37 @@ function renderCard(match: Match, card: Card, context: DocumentContext): Html {
 		formatPeriodName(match, card.period, t),
 		t("documents.cardNumber", { cardNumber: getCardNumber(match, card) }),
 	]);
-	return html`<div class="cut-marks"><article>
+	return html`<article>
 		${renderStripes(STRIPE_COUNT)}
-		<div class="card-content">
-			<p class="nature">${t(`card.natureTitle.${card.nature}`)}</p>
-			<div class="theme">${renderTheme(card)}</div>
-			${renderFields(card, t)}
-			${renderNotes(card, context)}
-			<footer><b>${position}</b><span class="match-title">${match.title}</span></footer>
-		</div>
-	</article></div>`;
+		<table class="card-content">
+			<tr><td class="nature">${t(`card.natureTitle.${card.nature}`)}</td></tr>
+			<tr><td class="theme">${renderTheme(card)}</td></tr>
+			<tr><td class="details">
+				${renderFields(card, t)}
+				${renderNotes(card, context)}
+				<footer><b>${position}</b><p class="match-title">${match.title}</p></footer>
+			</td></tr>
+		</table>
+	</article>`;
+}
+
+function splitIntoChunks(items: Html[], chunkSize: number): Html[][] {
+	return Array.from({ length: Math.ceil(items.length / chunkSize) }, (_value, chunkIndex) =>
+		items.slice(chunkIndex * chunkSize, (chunkIndex + 1) * chunkSize),
+	);
 }
 
 function renderPages(match: Match, context: DocumentContext): Html {
 	if (match.cards.length === 0) return html`<p>${context.t("documents.noCards")}</p>`;
-	const cards = match.cards.map((card) => renderCard(match, card, context));
-	const pages: Html[] = [];
-	for (let startIndex = 0; startIndex < cards.length; startIndex += CARDS_PER_PAGE) {
-		const pageCards = cards.slice(startIndex, startIndex + CARDS_PER_PAGE);
-		pages.push(html`<section class="page">${pageCards}</section>`);
-	}
+	const cells = match.cards.map(
+		(card) => html`<td class="cut-marks">${renderCard(match, card, context)}</td>`,
+	);
+	const rows = splitIntoChunks(cells, CARDS_PER_ROW).map(
+		(rowCells) => html`<table class="card-row"><tr>${rowCells}</tr></table>`,
+	);
+	const pages = splitIntoChunks(rows, ROWS_PER_PAGE).map(
+		(pageRows) => html`<section class="page">${pageRows}</section>`,
+	);
 	return html`${pages}`;
 }
 

@@ -3,44 +3,36 @@ import { html } from "./html";
 
 const { ink, mutedInk, rule, accent } = CARD_COLOURS;
 
-/**
- * WebKit prints CSS lengths about 7% larger than Chromium, which leaves 170 × 252 mm inside the
- * margins. Two rows of cards fit that height, and widths are relative.
- */
+/** The layout uses tables, because WebKit inserts page gaps inside flex items when it prints. */
 export const PROGRAMME_STYLES = html`<style>
 	body { color: ${ink} }
-	.page { display: flex; flex-wrap: wrap }
 	.page + .page { page-break-before: always }
+	.card-row { width: auto; page-break-inside: avoid }
 
-	.cut-marks { width: 50%; padding: 2.5mm; border: 0.25mm dashed ${mutedInk}; page-break-inside: avoid }
-	.cut-marks:nth-child(even) { border-left-color: transparent }
-	.cut-marks:nth-child(n + 3) { border-top-color: transparent }
+	.cut-marks { padding: 2.5mm; border: 0.25mm dashed ${mutedInk} }
+	.cut-marks + .cut-marks { border-left: none }
+	.card-row + .card-row .cut-marks { border-top: none }
 
-	article { overflow: hidden; border: 0.25mm solid ${ink}; border-radius: 4mm }
+	article { width: 85.5mm; overflow: hidden; border: 0.25mm solid ${ink}; border-radius: 4mm }
 	.stripes { height: 4mm }
-	.card-content { display: flex; flex-direction: column; min-height: 114mm; padding: 3.5mm 4mm 3mm }
-	.nature { font-size: 12pt; font-weight: 700 }
-	.theme { margin: auto 0; padding: 1.5mm 0 }
-	h2 { line-height: 1.1 }
+	/* A table's height is a minimum, so text that exceeds its estimate is never clipped. */
+	.card-content { height: 120mm }
+	.nature { padding: 4mm 4.5mm 0; font-size: 13pt; font-weight: 700 }
+	.theme { height: 100%; padding: 1mm 4.5mm; vertical-align: middle }
+	.details { padding: 0 4.5mm 3.5mm }
+	h2 { line-height: 1.05 }
 	.writing-line { height: 13mm; border-bottom: 0.25mm solid ${mutedInk} }
 
-	dl { display: flex; justify-content: space-between; padding-top: 2mm; border-top: 0.25mm solid ${rule} }
-	dt { color: ${mutedInk}; font-size: 8pt }
-	dd { font-size: 10.5pt; font-weight: 700; line-height: 1.15 }
-	dd .writing-line { width: 26mm; height: 7mm }
-	dl > div { flex-shrink: 0 }
-	.category { flex-shrink: 1; min-width: 0; margin: 0 3mm }
+	.fields { table-layout: auto; border-top: 0.25mm solid ${rule} }
+	.fields td { padding-top: 2mm; font-size: 10.5pt; font-weight: 700; line-height: 1.2 }
+	.fields .writing-line { width: 26mm; height: 7mm }
+	.label { color: ${mutedInk}; font-size: 8pt; font-weight: 400 }
+	.category { padding: 0 3mm; word-break: break-word }
 
-	.notes p { margin-top: 1.5mm }
+	.notes p { margin-top: 2mm }
 	.notes b { margin-right: 0.5mm; color: ${accent} }
 
-	footer { display: flex; margin-top: 2.5mm; font-size: 8pt; white-space: nowrap }
-	.match-title {
-		flex: 1;
-		margin-left: 3mm;
-		overflow: hidden;
-		color: ${mutedInk};
-		text-align: right;
-		text-overflow: ellipsis;
-	}
+	footer { margin-top: 3mm; font-size: 8pt; white-space: nowrap }
+	footer b { float: left; margin-right: 3mm }
+	.match-title { overflow: hidden; color: ${mutedInk}; text-align: right; text-overflow: ellipsis }
 </style>`;

@@ -123,6 +123,10 @@ describe("buildRecapHtml", () => {
 		);
 	});
 
+	it("names the match under the signatures", () => {
+		expect(buildTextContent({})).toContain("Captain · Blue Moons Winter cup · 9 Jan 2027");
+	});
+
 	it("escapes the match title in the title element", () => {
 		expect(buildMarkup({ title: "</title>&" })).toContain(
 			"<title>Match sheet · &lt;/title&gt;&amp;</title>",

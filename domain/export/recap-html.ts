@@ -1,5 +1,5 @@
-import type { TFunction } from "i18next";
 import type { Match } from "@/models/match";
+import { formatShortDate } from "../format/dates";
 import { joinDetails } from "../format/labels";
 import type { DocumentContext } from "./document-context";
 import { listMatchDetails } from "./document-labels";
@@ -26,10 +26,12 @@ function renderHeader(match: Match, context: DocumentContext): Html {
 }
 
 function renderSignatureLine(role: string, name: string): Html {
-	return html`<p class="signature">${joinDetails([role, name])}</p>`;
+	return html`<div><p class="signature">${joinDetails([role, name])}</p></div>`;
 }
 
-function renderFooter(match: Match, t: TFunction): Html {
+/** Names the match again, because the signatures can be alone on the last page. */
+function renderFooter(match: Match, { t, language }: DocumentContext): Html {
+	const matchReference = joinDetails([match.title, formatShortDate(match.date, language)]);
 	return html`<footer class="unbreakable">
 		<h2 class="inline-heading">${t("documents.rules.title")}</h2>
 		<span class="muted">${joinDetails(listRuleLabels(match.rules, t))}</span>
@@ -37,6 +39,7 @@ function renderFooter(match: Match, t: TFunction): Html {
 			${renderSignatureLine(t("match.referee"), match.referee)}
 			${match.teams.map((team) => renderSignatureLine(t("documents.captain"), team.name))}
 		</div>
+		<p class="match-reference muted">${matchReference}</p>
 	</footer>`;
 }
 
@@ -53,6 +56,6 @@ export function buildRecapHtml(match: Match, context: DocumentContext): string {
 			${renderCardTable(match, t)}
 			${renderFoulTable(match, t)}
 			${renderExpulsions(match, t)}
-			${renderFooter(match, t)}`,
+			${renderFooter(match, context)}`,
 	});
 }

@@ -18,9 +18,10 @@ export const RECAP_STYLES = html`<style>
 	th { color: ${mutedText}; font-size: 8pt; font-weight: 400; vertical-align: baseline }
 	.muted { color: ${mutedText} }
 	.unbreakable { page-break-inside: avoid }
-	.columns { display: flex }
-	.columns > * { flex: 1; min-width: 0 }
-	.columns > * + * { margin-left: 8mm }
+	.columns { display: table; width: 100%; table-layout: fixed }
+	.columns > * { display: table-cell; padding: 0 4mm; vertical-align: top }
+	.columns > :first-child { padding-left: 0 }
+	.columns > :last-child { padding-right: 0 }
 	.team-label { position: relative; padding-left: 3mm }
 	.swatch { position: absolute; top: 0.2mm; left: 0; width: 1.4mm; height: 3.3mm; border-radius: 1mm }
 
@@ -63,9 +64,10 @@ export const RECAP_STYLES = html`<style>
 	.category { width: 27mm }
 	.duration { width: 16mm }
 	.result { width: 32mm }
-	.period { width: 20mm }
+	.period { width: 21mm }
 	.team { width: 32mm }
 	.player { width: 29mm }
 
 	.signature { margin-top: 11mm; padding-top: 1mm; border-top: 0.25mm solid ${text} }
+	.match-reference { margin-top: 2.5mm; font-size: 7.5pt }
 </style>`;
