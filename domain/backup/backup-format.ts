@@ -1,0 +1,43 @@
+import * as z from "zod";
+import { cardBackSchema } from "@/models/card-back";
+import { idSchema, timestampSchema } from "@/models/fields";
+import { matchSchema } from "@/models/match";
+import { quickOptionsSchema, sessionRecordSchema } from "@/models/session";
+import { settingsSchema } from "@/models/settings";
+import { categorySchema, themeSchema } from "@/models/theme";
+
+export const BACKUP_FORMAT = "kazoo-backup";
+export const BACKUP_FORMAT_VERSION = 1;
+
+const BACKUP_SIGNATURE = new RegExp(`"format"\\s*:\\s*"${BACKUP_FORMAT}"`);
+
+function createCollectionSchema<Row extends { id: string }>(
+	rowSchema: z.ZodType<Row>,
+): z.ZodType<Row[]> {
+	return z
+		.array(rowSchema)
+		.refine(
+			(rows) => new Set(rows.map((row) => row.id)).size === rows.length,
+			"ids must be unique",
+		);
+}
+
+export const backupSchema = z.object({
+	format: z.literal(BACKUP_FORMAT),
+	formatVersion: z.literal(BACKUP_FORMAT_VERSION),
+	createdAt: timestampSchema,
+	settings: settingsSchema,
+	quickOptions: quickOptionsSchema,
+	recentThemeIds: z.array(idSchema),
+	categories: createCollectionSchema(categorySchema),
+	themes: createCollectionSchema(themeSchema),
+	sessions: createCollectionSchema(sessionRecordSchema),
+	matches: createCollectionSchema(matchSchema),
+	cardBacks: createCollectionSchema(cardBackSchema.extend({ jpegBase64: z.base64().min(1) })),
+});
+export type Backup = z.infer<typeof backupSchema>;
+
+/** Identifies a backup without parsing it, so that a truncated one is identified too. */
+export function hasBackupSignature(text: string): boolean {
+	return BACKUP_SIGNATURE.test(text);
+}

@@ -1,0 +1,34 @@
+import { EMPTY_STORED_DATA } from "@/models/stored-data";
+import { TEST_NOW_MS } from "@/test/factories";
+import { formatBackup } from "./format-backup";
+
+describe("formatBackup", () => {
+	it("starts with the format, its version and the creation time", () => {
+		expect(formatBackup(EMPTY_STORED_DATA, {}, TEST_NOW_MS)).toMatch(
+			/^{"format":"kazoo-backup","formatVersion":1,"createdAt":"2027-01-09T19:00:00.000Z",/,
+		);
+	});
+
+	it("leaves out quickRun", () => {
+		expect(JSON.parse(formatBackup(EMPTY_STORED_DATA, {}, TEST_NOW_MS))).not.toHaveProperty(
+			"quickRun",
+		);
+	});
+
+	it("leaves out a card back whose photo is missing", () => {
+		const cardBacks = [
+			{ id: "a", imageFileName: "a.jpg" },
+			{ id: "b", imageFileName: "b.jpg" },
+		];
+
+		const text = formatBackup(
+			{ ...EMPTY_STORED_DATA, cardBacks },
+			{ "b.jpg": "/9j/" },
+			TEST_NOW_MS,
+		);
+
+		expect(JSON.parse(text).cardBacks).toEqual([
+			{ id: "b", imageFileName: "b.jpg", jpegBase64: "/9j/" },
+		]);
+	});
+});
