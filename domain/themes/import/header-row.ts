@@ -1,0 +1,86 @@
+import { collapseWhitespace, getSearchKey } from "@/domain/text";
+import { countFilledCells, type TableRow } from "./table-rows";
+
+/** "text" and "style" stand for the theme and the category where no column has that header. */
+export type HeaderKind = "theme" | "text" | "category" | "style" | "other";
+
+const HEADER_PATTERNS: [HeaderKind, RegExp][] = [
+	["theme", /^(improv |(nom|texte|titre) du )?(theme|title|titre|subject|sujet|topic|prompt)s?$/],
+	["theme", /^(theme ?(title|text|name)|(theme|titre|sujet)s? (de l|d) impro(visation)?)$/],
+	["text", /^(name|nom|text|texte|intitule|libelle|suggestion|impro|improv|improvisation)s?$/],
+	["category", /^(cat|category( ?name)?|(nom de la )?categories?)$/],
+	["style", /^(style|genre|contrainte)s?$/],
+	["other", /^(nature|type|duration|duree|time|temps|date|note|comment|commentaire)s?$/],
+	["other", /^(id|n|no|number|numero|author|auteur|(n\w* (of |de )?)?(players|joueurs))$/],
+];
+
+/** A unit or remark in parentheses, and punctuation: "Durée (min)", "Theme:", "N°". */
+const HEADER_DECORATION = /\([^()]*\)|[:.*°'_]/g;
+
+const MAX_TITLE_ROW_COUNT = 3;
+const HEADER_SEARCH_ROW_COUNT = 20;
+
+export function getHeaderKind(cell: string): HeaderKind | null {
+	const key = collapseWhitespace(getSearchKey(cell).replace(HEADER_DECORATION, " "));
+	return HEADER_PATTERNS.find(([_kind, pattern]) => pattern.test(key))?.[0] ?? null;
+}
+
+export function listHeaderKinds(row: TableRow): HeaderKind[] {
+	return row.cells.flatMap((cell) => getHeaderKind(cell) ?? []);
+}
+
+/** Returns true when `row` has the shape of a title: one filled cell, at the top. */
+export function isTitleRow(row: TableRow, rowIndex: number): boolean {
+	return rowIndex < MAX_TITLE_ROW_COUNT && countFilledCells(row) === 1;
+}
+
+/** Returns the number of title rows that a blank row separates from consecutive rows below. */
+export function countSeparatedTitleRows(rows: readonly TableRow[]): number {
+	const followsBlankRow = (rowIndex: number): boolean =>
+		rows[rowIndex]?.rowNumber !== (rows[rowIndex - 1]?.rowNumber ?? 0) + 1;
+	const rowCount = rows.findIndex((_row, rowIndex) => rowIndex > 0 && followsBlankRow(rowIndex));
+	const isSeparated = rowCount > 0 && !followsBlankRow(rowCount + 1);
+	return isSeparated && rows.slice(0, rowCount).every(isTitleRow) ? rowCount : 0;
+}
+
+function isFirstTableRow(row: TableRow, rowIndex: number, rows: readonly TableRow[]): boolean {
+	if (countFilledCells(row) > 1) return rows.slice(0, rowIndex).every(isTitleRow);
+	// In a single column, only the blank row under a title distinguishes it from a theme.
+	return rowIndex === 0 || rowIndex === countSeparatedTitleRows(rows);
+}
+
+/** Returns true when a cell of `row` recurs in its column in a row without header words. */
+function hasDataValue(row: TableRow, rows: readonly TableRow[]): boolean {
+	return rows.some(
+		(otherRow) =>
+			otherRow.cells.some((cell, columnIndex) => cell !== "" && cell === row.cells[columnIndex]) &&
+			listHeaderKinds(otherRow).length === 0,
+	);
+}
+
+function isHeaderRow(row: TableRow, rowIndex: number, rows: readonly TableRow[]): boolean {
+	const kinds = listHeaderKinds(row);
+	const hasSeveralHeaders = kinds.length > 1;
+	const namesImportedColumn = kinds.includes("theme") || kinds.includes("category");
+	if (hasSeveralHeaders && namesImportedColumn) return true;
+	if (!hasSeveralHeaders && !namesImportedColumn) return false;
+
+	// The row may be a theme, as in "Title<tab>Sung" or "Time<tab>Nature".
+	return isFirstTableRow(row, rowIndex, rows) && !hasDataValue(row, rows);
+}
+
+export function findHeaderRow(rows: readonly TableRow[]): TableRow | undefined {
+	return rows
+		.slice(0, HEADER_SEARCH_ROW_COUNT)
+		.find((row, rowIndex) => isHeaderRow(row, rowIndex, rows));
+}
+
+/** Quoting must match too: export quotes a theme "Theme" of category "Category", but no header. */
+export function isRepeatedHeader(row: TableRow, header: TableRow): boolean {
+	return (
+		row.text.includes('"') === header.text.includes('"') &&
+		header.cells.every(
+			(cell, columnIndex) => cell.toLowerCase() === (row.cells[columnIndex] ?? "").toLowerCase(),
+		)
+	);
+}
