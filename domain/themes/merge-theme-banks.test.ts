@@ -33,6 +33,13 @@ describe("mergeThemeBanks", () => {
 		expect(bank).toEqual(localBank);
 	});
 
+	it.each(["categories", "themes"] as const)(
+		"keeps the reference of unchanged %s",
+		(collection) => {
+			expect(mergeIntoLocalBank(localBank).bank[collection]).toBe(localBank[collection]);
+		},
+	);
+
 	it("adds a text once when incoming repeats it", () => {
 		const theme = createTestTheme({ text: "Low tide" });
 		const duplicate = createTestTheme({ id: "theme-2", text: "LOW TIDE" });

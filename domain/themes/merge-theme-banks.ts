@@ -39,7 +39,10 @@ function mergeRows<Row extends { id: string }>(
 	return merge;
 }
 
-/** Adds the categories and themes of `incoming` whose text `local` lacks. No local row changes. */
+/**
+ * Adds the categories and themes of `incoming` whose text `local` lacks. No local row changes, and
+ * a collection that gains no row keeps its reference, so it is not rewritten.
+ */
 export function mergeThemeBanks(
 	local: ThemeBank,
 	incoming: ThemeBank,
@@ -64,8 +67,9 @@ export function mergeThemeBanks(
 	const addedCategories = categoryMerge.addedRows;
 	return {
 		bank: {
-			categories: [...local.categories, ...addedCategories],
-			themes: [...addedThemes, ...local.themes],
+			categories:
+				addedCategories.length > 0 ? [...local.categories, ...addedCategories] : local.categories,
+			themes: addedThemes.length > 0 ? [...addedThemes, ...local.themes] : local.themes,
 		},
 		addedCategories,
 		addedThemes,

@@ -2,7 +2,8 @@ import * as z from "zod";
 
 const FORMAT_VERSION = 1;
 
-const envelopeSchema = z.object({ formatVersion: z.int(), data: z.unknown() });
+/** `data` is optional, so that a newer format is recognised whatever its other fields are. */
+const envelopeSchema = z.object({ formatVersion: z.int(), data: z.unknown().optional() });
 
 export type DecodedDocument<Value> =
 	| { status: "valid"; value: Value }

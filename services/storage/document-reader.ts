@@ -1,11 +1,10 @@
 import type * as z from "zod";
 import type { CollectionName } from "@/models/stored-data";
 import type { StorageProblem } from "../repository";
+import { backUpDocument } from "./document-backup";
 import { decodeDocument, encodeDocument } from "./document-format";
 import { COLLECTION_KEYS } from "./document-keys";
 import type { KeyValueStore } from "./key-value-store";
-
-const BACKUP_KEY_PREFIX = "kazoo-backup/";
 
 export interface DocumentType<Value> {
 	schema: z.ZodType<Value>;
@@ -29,14 +28,6 @@ export async function createDocumentReader(store: KeyValueStore): Promise<Docume
 	const allKeys = await store.getAllKeys();
 	const problems: StorageProblem[] = [];
 
-	/** Copies `text` to a new backup key, unless the latest backup of `key` already holds it. */
-	async function backUpDocument(key: string, text: string): Promise<void> {
-		const prefix = `${BACKUP_KEY_PREFIX}${key}/`;
-		const backupCount = allKeys.filter((each) => each.startsWith(prefix)).length;
-		if ((await store.getItem(prefix + backupCount)) === text) return;
-		await store.setItem(prefix + (backupCount + 1), text);
-	}
-
 	async function readKey<Value>(
 		key: string,
 		collection: CollectionName,
@@ -51,7 +42,7 @@ export async function createDocumentReader(store: KeyValueStore): Promise<Docume
 			if (decoded.status === "valid") return decoded.value;
 
 			if (decoded.status === "corrupt") recoveredValue = type.recover(decoded.content);
-			await backUpDocument(key, text);
+			await backUpDocument(store, key, text);
 			// A newer document stays under its key, where an updated app finds it again.
 			if (decoded.status === "corrupt") await replaceDocument(key, recoveredValue);
 			problems.push({ key, collection, kind: decoded.status });
@@ -61,8 +52,12 @@ export async function createDocumentReader(store: KeyValueStore): Promise<Docume
 		return recoveredValue;
 	}
 
-	function replaceDocument(key: string, value: unknown): Promise<void> {
-		return value === null ? store.removeItem(key) : store.setItem(key, encodeDocument(value));
+	async function replaceDocument(key: string, value: unknown): Promise<void> {
+		try {
+			await (value === null ? store.removeItem(key) : store.setItem(key, encodeDocument(value)));
+		} catch {
+			// The corrupt content has a backup, and the next launch repairs it again.
+		}
 	}
 
 	async function readDocuments<Value>(

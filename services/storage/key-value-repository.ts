@@ -1,7 +1,8 @@
 import { getByteLength } from "@/domain/text";
 import { MAX_BYTES } from "@/models/limits";
 import { type CollectionName, EMPTY_STORED_DATA, type StoredData } from "@/models/stored-data";
-import type { Repository } from "../repository";
+import type { LoadResult, Repository } from "../repository";
+import { backUpDocument } from "./document-backup";
 import { encodeDocument } from "./document-format";
 import { type StoredDocument, splitIntoDocuments } from "./document-keys";
 import type { KeyValueStore } from "./key-value-store";
@@ -13,10 +14,36 @@ const PREREQUISITES: Partial<Record<CollectionName, CollectionName>> = {
 	quickRun: "sessionsByMonth",
 };
 
+/** The saved value of a key until its write succeeds: on iOS a rejected write can still take effect. */
+const UNKNOWN_VALUE = Symbol("unknown");
+
 export function createKeyValueRepository(store: KeyValueStore): Repository {
 	let savedDocuments = splitIntoDocuments(EMPTY_STORED_DATA);
+	let keysWithoutBackup = new Set<string>();
 	let latestData: StoredData = EMPTY_STORED_DATA;
-	let previousSave: Promise<void> = Promise.resolve();
+	let previousTask: Promise<unknown> = Promise.resolve();
+
+	/** Runs `task` after the previous one, whether or not that one failed. */
+	function enqueueTask<Result>(task: () => Promise<Result>): Promise<Result> {
+		const result = previousTask.then(task, task);
+		previousTask = result;
+		return result;
+	}
+
+	async function readAllDocuments(): Promise<LoadResult> {
+		const result = await loadStoredData(store);
+		const unreadableDocuments = result.problems.filter(({ kind }) => kind === "unreadable");
+		savedDocuments = splitIntoDocuments(result.data);
+		keysWithoutBackup = new Set(unreadableDocuments.map(({ key }) => key));
+		return result;
+	}
+
+	async function retryBackup(key: string): Promise<void> {
+		// The user chose to continue without this document, so a second rejected read permits the write.
+		const text = await store.getItem(key).catch(() => null);
+		if (text !== null) await backUpDocument(store, key, text);
+		keysWithoutBackup.delete(key);
+	}
 
 	async function writeDocument(key: string, document: StoredDocument): Promise<void> {
 		const text = encodeDocument(document.value);
@@ -26,16 +53,17 @@ export function createKeyValueRepository(store: KeyValueStore): Repository {
 				`${key} must be at most ${MAX_BYTES.document} bytes, received ${sizeBytes}`,
 			);
 		}
+		if (keysWithoutBackup.has(key)) await retryBackup(key);
+		savedDocuments.set(key, { ...document, value: UNKNOWN_VALUE });
 		await store.setItem(key, text);
 		savedDocuments.set(key, document);
 	}
 
-	async function removeDocumentsNotIn(documents: Map<string, StoredDocument>): Promise<void> {
-		for (const key of savedDocuments.keys()) {
-			if (documents.has(key)) continue;
-			await store.removeItem(key);
-			savedDocuments.delete(key);
-		}
+	async function removeDocument(key: string, document: StoredDocument): Promise<void> {
+		if (keysWithoutBackup.has(key)) await retryBackup(key);
+		savedDocuments.set(key, { ...document, value: UNKNOWN_VALUE });
+		await store.removeItem(key);
+		savedDocuments.delete(key);
 	}
 
 	/** A failed write does not stop the writes of unrelated documents. */
@@ -48,7 +76,10 @@ export function createKeyValueRepository(store: KeyValueStore): Repository {
 			if (prerequisite && errors.has(prerequisite)) continue;
 			await writeDocument(key, document).catch((error) => errors.set(document.collection, error));
 		}
-		await removeDocumentsNotIn(documents);
+		for (const [key, document] of savedDocuments) {
+			if (documents.has(key)) continue;
+			await removeDocument(key, document).catch((error) => errors.set(document.collection, error));
+		}
 		if (errors.size > 0) {
 			throw new Error(`write failed for ${[...errors.keys()].join(", ")}`, {
 				cause: [...errors.values()],
@@ -57,16 +88,10 @@ export function createKeyValueRepository(store: KeyValueStore): Repository {
 	}
 
 	return {
-		async loadData() {
-			const result = await loadStoredData(store);
-			savedDocuments = splitIntoDocuments(result.data);
-			return result;
-		},
+		loadData: () => enqueueTask(readAllDocuments),
 		saveData(data) {
 			latestData = data;
-			// Saves run one at a time, and each writes the newest data whether or not the previous one failed.
-			previousSave = previousSave.then(writeLatestData, writeLatestData);
-			return previousSave;
+			return enqueueTask(writeLatestData);
 		},
 	};
 }

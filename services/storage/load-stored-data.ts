@@ -1,8 +1,7 @@
 import * as z from "zod";
-import { cardBackSchema, DEFAULT_CARD_BACK_ID } from "@/models/card-back";
+import { cardBackSchema } from "@/models/card-back";
 import { idSchema } from "@/models/fields";
-import { type Match, matchSchema } from "@/models/match";
-import { DEFAULT_MATCH_RULES } from "@/models/match-rules";
+import { matchSchema } from "@/models/match";
 import {
 	DEFAULT_QUICK_OPTIONS,
 	quickOptionsSchema,
@@ -11,30 +10,20 @@ import {
 } from "@/models/session";
 import { DEFAULT_SETTINGS, settingsSchema } from "@/models/settings";
 import type { StoredData } from "@/models/stored-data";
-import { type Category, categorySchema, type Theme, themeSchema } from "@/models/theme";
-import type { LoadResult } from "../repository";
+import { categorySchema, themeSchema } from "@/models/theme";
+import type { LoadResult, StorageProblem } from "../repository";
 import { createDocumentReader, type DocumentType } from "./document-reader";
 import type { KeyValueStore } from "./key-value-store";
 import { recoverObject, recoverRows } from "./recover-content";
-
-/** The fields that a corrupt match can lose and still be worth opening. */
-const MATCH_RECOVERY_DEFAULTS: Partial<Match> = {
-	venue: "",
-	referee: "",
-	cardBackId: DEFAULT_CARD_BACK_ID,
-	startingTeamId: null,
-	rules: DEFAULT_MATCH_RULES,
-	cards: [],
-	fouls: [],
-	phase: null,
-	stars: [null, null, null],
-	finishedAt: null,
-};
+import { recoverMatch } from "./recover-match";
 
 function createListType<Row>(rowSchema: z.ZodType<Row>): DocumentType<Row[]> {
 	return {
 		schema: z.array(rowSchema),
-		recover: (content) => recoverRows(content, rowSchema),
+		recover(content) {
+			const validRows = recoverRows(content, rowSchema);
+			return validRows.length > 0 ? validRows : null;
+		},
 	};
 }
 
@@ -45,13 +34,22 @@ function createObjectType<Value>(
 	return { schema, recover: (content) => recoverObject(content, schema, defaults) };
 }
 
-function clearUnknownCategoryIds(themes: Theme[], categories: Category[]): Theme[] {
-	const categoryIds = new Set(categories.map((category) => category.id));
-	return themes.map((theme) =>
-		theme.categoryId === null || categoryIds.has(theme.categoryId)
-			? theme
-			: { ...theme, categoryId: null },
+function clearUnknownCategoryIds(data: StoredData, problems: StorageProblem[]): StoredData {
+	const categoryIds = new Set(data.categories.map((category) => category.id));
+	function clearIfUnknown<Row extends { categoryId: string | null }>(row: Row): Row {
+		const isKnown = row.categoryId === null || categoryIds.has(row.categoryId);
+		return isKnown ? row : { ...row, categoryId: null };
+	}
+
+	// Unreadable and newer categories are still stored, so themes keep their ids for a later launch.
+	const hasUnreadCategories = problems.some(
+		({ collection, kind }) => collection === "categories" && kind !== "corrupt",
 	);
+	return {
+		...data,
+		themes: hasUnreadCategories ? data.themes : data.themes.map(clearIfUnknown),
+		quickOptions: clearIfUnknown(data.quickOptions),
+	};
 }
 
 export async function loadStoredData(store: KeyValueStore): Promise<LoadResult> {
@@ -75,12 +73,12 @@ export async function loadStoredData(store: KeyValueStore): Promise<LoadResult> 
 		readDocument("quickRun", createObjectType(quickRunSchema.nullable(), {})),
 		readDocument("cardBacks", createListType(cardBackSchema)),
 		readDocuments("sessionsByMonth", createListType(sessionRecordSchema)),
-		readDocuments("matchesById", createObjectType(matchSchema, MATCH_RECOVERY_DEFAULTS)),
+		readDocuments("matchesById", { schema: matchSchema, recover: recoverMatch }),
 	]);
 	const data: StoredData = {
 		settings: settings ?? DEFAULT_SETTINGS,
 		categories: categories ?? [],
-		themes: clearUnknownCategoryIds(themes ?? [], categories ?? []),
+		themes: themes ?? [],
 		recentThemeIds: recentThemeIds ?? [],
 		quickOptions: quickOptions ?? DEFAULT_QUICK_OPTIONS,
 		quickRun,
@@ -88,5 +86,5 @@ export async function loadStoredData(store: KeyValueStore): Promise<LoadResult> 
 		sessionsByMonth,
 		matchesById,
 	};
-	return { data, problems };
+	return { data: clearUnknownCategoryIds(data, problems), problems };
 }

@@ -1,4 +1,4 @@
-import { getByteLength } from "@/domain/text";
+import { Buffer } from "node:buffer";
 import type { KeyValueStore } from "@/services/storage/key-value-store";
 
 const MEGABYTE = 1024 * 1024;
@@ -17,7 +17,10 @@ export interface FakeKeyValueStore extends KeyValueStore {
 }
 
 function calculateDatabaseBytes(entries: ReadonlyMap<string, string>): number {
-	return [...entries].reduce((total, [key, value]) => total + getByteLength(key + value), 0);
+	return [...entries].reduce(
+		(total, [key, value]) => total + Buffer.byteLength(key) + Buffer.byteLength(value),
+		0,
+	);
 }
 
 /** Returns an in-memory KeyValueStore with the limits of AsyncStorage on Android. */
@@ -37,7 +40,7 @@ export function createFakeKeyValueStore(
 		async getItem(key) {
 			if (store.shouldRejectRead(key)) throw new Error(`read of ${key} rejected`);
 			const value = store.entries.get(key) ?? null;
-			if (value !== null && getByteLength(value) > MAX_READABLE_BYTES) {
+			if (value !== null && Buffer.byteLength(value) > MAX_READABLE_BYTES) {
 				throw new Error(`value of ${key} exceeds ${MAX_READABLE_BYTES} bytes`);
 			}
 			return value;

@@ -1,0 +1,151 @@
+import { createFakeKeyValueStore, type FakeKeyValueStore } from "@/test/fakes/fake-key-value-store";
+import { createKeyValueRepository } from "./key-value-repository";
+import { loadStoredData } from "./load-stored-data";
+
+const KEY = "kazoo/recent-themes";
+const BACKUP_KEY = "kazoo-backup/kazoo/recent-themes/1";
+
+const VALID_TEXT = '{"formatVersion":1,"data":["theme-1"]}';
+const INVALID_ROW_TEXT = '{"formatVersion":1,"data":["theme-1",7]}';
+const TRUNCATED_TEXT = '{"formatVersion":1,"data":["the';
+const NEWER_TEXT = '{"formatVersion":2,"data":["theme-1"]}';
+const CHANGED_TEXT = '{"formatVersion":1,"data":["changed"]}';
+
+/** Loads `store` and returns a function that saves CHANGED_TEXT under KEY. */
+async function prepareSave(store: FakeKeyValueStore): Promise<() => Promise<void>> {
+	const repository = createKeyValueRepository(store);
+	const { data } = await repository.loadData();
+	return () => repository.saveData({ ...data, recentThemeIds: ["changed"] });
+}
+
+describe("a corrupt document", () => {
+	it.each([
+		["replaced by its valid rows", INVALID_ROW_TEXT, VALID_TEXT],
+		["removed", TRUNCATED_TEXT, null],
+	])("is copied before it is %s", async (_outcome, text, expectedText) => {
+		const store = createFakeKeyValueStore({ [KEY]: text });
+
+		await loadStoredData(store);
+
+		expect(store.writes).toEqual([
+			{ key: BACKUP_KEY, value: text },
+			{ key: KEY, value: expectedText },
+		]);
+	});
+
+	it("does not replace an earlier backup of its key", async () => {
+		const store = createFakeKeyValueStore({
+			[BACKUP_KEY]: INVALID_ROW_TEXT,
+			[KEY]: TRUNCATED_TEXT,
+		});
+
+		await loadStoredData(store);
+
+		expect(Object.fromEntries(store.entries)).toEqual({
+			[BACKUP_KEY]: INVALID_ROW_TEXT,
+			"kazoo-backup/kazoo/recent-themes/2": TRUNCATED_TEXT,
+		});
+	});
+
+	it("is reported as corrupt when it has a backup and only its replacement fails", async () => {
+		const store = createFakeKeyValueStore({ [KEY]: INVALID_ROW_TEXT });
+		store.shouldRejectWrite = (key) => key === KEY;
+
+		expect(await loadStoredData(store)).toMatchObject({
+			data: { recentThemeIds: ["theme-1"] },
+			problems: [{ key: KEY, kind: "corrupt" }],
+		});
+	});
+});
+
+describe("a corrupt document whose backup write fails", () => {
+	function createStoreRejectingBackup(): FakeKeyValueStore {
+		const store = createFakeKeyValueStore({ [KEY]: INVALID_ROW_TEXT });
+		store.shouldRejectWrite = (key) => key === BACKUP_KEY;
+		return store;
+	}
+
+	it("is reported as unreadable, with its valid rows", async () => {
+		expect(await loadStoredData(createStoreRejectingBackup())).toMatchObject({
+			data: { recentThemeIds: ["theme-1"] },
+			problems: [{ key: KEY, kind: "unreadable" }],
+		});
+	});
+
+	it("is not overwritten while the backup write keeps failing", async () => {
+		const store = createStoreRejectingBackup();
+		const saveChange = await prepareSave(store);
+
+		await expect(saveChange()).rejects.toThrow("recentThemeIds");
+
+		expect(store.entries.get(KEY)).toBe(INVALID_ROW_TEXT);
+	});
+
+	it("is overwritten once the backup write succeeds", async () => {
+		const store = createStoreRejectingBackup();
+		const saveChange = await prepareSave(store);
+		store.shouldRejectWrite = () => false;
+
+		await saveChange();
+
+		expect(store.writes).toEqual([
+			{ key: BACKUP_KEY, value: INVALID_ROW_TEXT },
+			{ key: KEY, value: CHANGED_TEXT },
+		]);
+	});
+});
+
+describe("a document in a newer format", () => {
+	it("stays under its key, with one backup, over repeated launches", async () => {
+		const store = createFakeKeyValueStore({ [KEY]: NEWER_TEXT });
+
+		await loadStoredData(store);
+		await loadStoredData(store);
+		await loadStoredData(store);
+
+		expect(store.writes).toEqual([{ key: BACKUP_KEY, value: NEWER_TEXT }]);
+	});
+
+	it("keeps its backup when a save overwrites it", async () => {
+		const store = createFakeKeyValueStore({ [KEY]: NEWER_TEXT });
+		const saveChange = await prepareSave(store);
+
+		await saveChange();
+
+		expect(Object.fromEntries(store.entries)).toEqual({
+			[KEY]: CHANGED_TEXT,
+			[BACKUP_KEY]: NEWER_TEXT,
+		});
+	});
+});
+
+describe("a document that was unreadable at launch", () => {
+	function createStoreRejectingRead(): FakeKeyValueStore {
+		const store = createFakeKeyValueStore({ [KEY]: VALID_TEXT });
+		store.shouldRejectRead = (key) => key === KEY;
+		return store;
+	}
+
+	it("is copied before the first overwrite when it has become readable", async () => {
+		const store = createStoreRejectingRead();
+		const saveChange = await prepareSave(store);
+		store.shouldRejectRead = () => false;
+
+		await saveChange();
+		await saveChange();
+
+		expect(Object.fromEntries(store.entries)).toEqual({
+			[KEY]: CHANGED_TEXT,
+			[BACKUP_KEY]: VALID_TEXT,
+		});
+	});
+
+	it("is overwritten by a change to its collection when it is still unreadable", async () => {
+		const store = createStoreRejectingRead();
+		const saveChange = await prepareSave(store);
+
+		await saveChange();
+
+		expect(store.writes).toEqual([{ key: KEY, value: CHANGED_TEXT }]);
+	});
+});

@@ -1,0 +1,143 @@
+import { listExpelledPlayers } from "@/domain/match/fouls";
+import { calculateScores } from "@/domain/match/scores";
+import type { Match } from "@/models/match";
+import { createFakeKeyValueStore } from "@/test/fakes/fake-key-value-store";
+import documentsByKey from "@/test/fixtures/stored-data-v1.json";
+import type { LoadResult } from "../repository";
+import { createKeyValueRepository } from "./key-value-repository";
+
+function loadFixture(): Promise<LoadResult> {
+	const entries = Object.entries(documentsByKey).map(([key, value]) => [
+		key,
+		JSON.stringify(value),
+	]);
+	return createKeyValueRepository(createFakeKeyValueStore(Object.fromEntries(entries))).loadData();
+}
+
+async function loadFixtureMatch(matchId: string): Promise<Match> {
+	const match = (await loadFixture()).data.matchesById[matchId];
+	if (!match) throw new Error(`matchId ${matchId} did not load`);
+	return match;
+}
+
+// The fixture stands for data on users' devices: a failure here needs a migration, not a new fixture.
+describe("stored data of format version 1", () => {
+	it("opens without a problem", async () => {
+		expect((await loadFixture()).problems).toEqual([]);
+	});
+
+	it("keeps its settings and card backs", async () => {
+		expect((await loadFixture()).data).toMatchObject({
+			settings: {
+				pointsPerWin: 2,
+				pointsPerDraw: 1,
+				foulThreshold: 3,
+				majorFoulsOn: true,
+				expulsionFoulCount: 2,
+				warnSec: [30, 5],
+				soundOn: false,
+				volume: 0.6,
+				keepAwake: false,
+				layout: "two_columns",
+				appearance: "dark",
+				language: "fr",
+				caucusSec: 20,
+				defaultDurationsSec: [90, 240],
+				mutedMatchSounds: ["reveal", "puck"],
+				defaultCardBackId: "photo-1",
+			},
+			cardBacks: [{ id: "photo-1", imageFileName: "photo-1.jpg" }],
+		});
+	});
+
+	it("keeps its theme bank", async () => {
+		expect((await loadFixture()).data).toMatchObject({
+			categories: [
+				{ id: "sung", name: "Chantée", rule: "Tout est chanté.", defaultDurationSec: 120 },
+				{ id: "free", name: "Free", rule: "", defaultDurationSec: null },
+			],
+			themes: [
+				{ id: "theme-1", text: "L’œuf de Noël 🎭", categoryId: "sung" },
+				{ id: "theme-2", text: "Low tide", categoryId: null },
+			],
+			recentThemeIds: ["theme-2", "theme-1"],
+		});
+	});
+
+	it("keeps its paused quick improvisation", async () => {
+		expect((await loadFixture()).data).toMatchObject({
+			quickOptions: { categoryId: "sung", nature: "compared", players: 2, durationSec: 90 },
+			quickRun: {
+				themeText: "Low tide",
+				turn: 2,
+				countdown: { plannedSec: 90, accumulatedMs: 12_500, resumedAtMs: null },
+			},
+		});
+	});
+
+	it("keeps its sessions", async () => {
+		expect((await loadFixture()).data.sessionsByMonth).toMatchObject({
+			"2027-01": [{ categoryName: "Chantée", plannedSec: 120, actualSec: 150, completed: true }],
+			"2027-02": [{ themeText: "Low tide", plannedSec: 90, actualSec: 41, completed: false }],
+		});
+	});
+
+	it("keeps its draft", async () => {
+		expect(await loadFixtureMatch("draft")).toMatchObject({
+			title: "Spring final",
+			date: "2027-05-01",
+			status: "draft",
+			teams: [
+				{ name: "Red Herrings", colour: "#D32F3C", players: ["Camille", "Noor"] },
+				{ name: "Les Cœurs bleus", colour: "#2563D9", players: ["Jules", "Zoé"] },
+			],
+			cards: [
+				{ period: 1, themeText: "Low tide", note: "Hand out the hats" },
+				{ period: 2, themeText: "" },
+			],
+		});
+	});
+
+	it("keeps the turn of its match in progress", async () => {
+		expect(await loadFixtureMatch("mid-turn")).toMatchObject({
+			status: "in_progress",
+			currentPeriod: 2,
+			startingTeamId: "blue",
+			cardBackId: "photo-1",
+			cards: [{ state: "played" }, { state: "revealed", nature: "compared" }],
+			phase: {
+				kind: "second_turn",
+				countdown: {
+					plannedSec: 120,
+					addedSec: 30,
+					accumulatedMs: 20_000,
+					resumedAtMs: Date.parse("2027-02-06T19:15:00.000Z"),
+				},
+			},
+		});
+	});
+
+	it("keeps the score of its finished match", async () => {
+		expect(calculateScores(await loadFixtureMatch("finished"))).toMatchObject([
+			{ totalPoints: 2, periodPoints: [1, 1, 0], foulTotal: 3 },
+			{ totalPoints: 3, periodPoints: [0, 2, 1], foulTotal: 1 },
+		]);
+	});
+
+	it("keeps the recap details of its finished match", async () => {
+		const match = await loadFixtureMatch("finished");
+
+		expect(match).toMatchObject({
+			status: "finished",
+			venue: "Town hall",
+			referee: "Dominique",
+			fouls: [{ type: "cliche" }, { type: "delay_of_game" }, { note: "Blocked the entrance" }],
+			stars: [
+				{ teamId: "blue", playerName: "Zoé" },
+				{ teamId: "red", playerName: "Camille" },
+				null,
+			],
+		});
+		expect(listExpelledPlayers(match)).toEqual([{ teamId: "red", playerName: "Noor" }]);
+	});
+});

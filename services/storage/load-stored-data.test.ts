@@ -1,0 +1,228 @@
+import { DEFAULT_QUICK_OPTIONS } from "@/models/session";
+import { DEFAULT_SETTINGS } from "@/models/settings";
+import { type CollectionName, EMPTY_STORED_DATA } from "@/models/stored-data";
+import {
+	createTestCategory,
+	createTestMatch,
+	createTestSession,
+	createTestTheme,
+	createTestThemes,
+} from "@/test/factories";
+import { createFakeKeyValueStore, type FakeKeyValueStore } from "@/test/fakes/fake-key-value-store";
+import { encodeDocument } from "./document-format";
+import { createKeyValueRepository } from "./key-value-repository";
+import { loadStoredData } from "./load-stored-data";
+
+const DOCUMENT_KEYS: [CollectionName, string][] = [
+	["settings", "kazoo/settings"],
+	["categories", "kazoo/categories"],
+	["themes", "kazoo/themes"],
+	["recentThemeIds", "kazoo/recent-themes"],
+	["quickOptions", "kazoo/quick-options"],
+	["quickRun", "kazoo/quick-run"],
+	["cardBacks", "kazoo/card-backs"],
+	["sessionsByMonth", "kazoo/sessions/2027-01"],
+	["matchesById", "kazoo/matches/match-1"],
+];
+
+function createStoreWithDocuments(valuesByKey: Record<string, unknown>): FakeKeyValueStore {
+	const entries = Object.entries(valuesByKey).map(([key, value]) => [key, encodeDocument(value)]);
+	return createFakeKeyValueStore(Object.fromEntries(entries));
+}
+
+describe("an empty store", () => {
+	it("loads as empty data without a problem", async () => {
+		expect(await loadStoredData(createFakeKeyValueStore())).toEqual({
+			data: EMPTY_STORED_DATA,
+			problems: [],
+		});
+	});
+});
+
+describe("a rejected read", () => {
+	it.each(DOCUMENT_KEYS)("reports %s as unreadable and writes nothing", async (collection, key) => {
+		const store = createFakeKeyValueStore({ [key]: "content" });
+		store.shouldRejectRead = (readKey) => readKey === key;
+
+		const result = await loadStoredData(store);
+
+		expect(result).toEqual({
+			data: EMPTY_STORED_DATA,
+			problems: [{ key, collection, kind: "unreadable" }],
+		});
+		expect(store.writes).toEqual([]);
+	});
+
+	it("loads the other matches when one exceeds 2 MB", async () => {
+		const match = createTestMatch();
+		const store = createStoreWithDocuments({
+			"kazoo/matches/oversized": "a".repeat(2_200_000),
+			"kazoo/matches/match-1": match,
+		});
+
+		const { data, problems } = await loadStoredData(store);
+
+		expect(data.matchesById).toEqual({ "match-1": match });
+		expect(problems).toMatchObject([{ key: "kazoo/matches/oversized", kind: "unreadable" }]);
+	});
+
+	it("loads the document on a second loadData", async () => {
+		const themes = createTestThemes(2);
+		const store = createStoreWithDocuments({ "kazoo/themes": themes });
+		const repository = createKeyValueRepository(store);
+		store.shouldRejectRead = () => true;
+		await repository.loadData();
+		store.shouldRejectRead = () => false;
+
+		expect(await repository.loadData()).toMatchObject({ data: { themes }, problems: [] });
+	});
+
+	it("leaves the unread documents unchanged when another collection is saved", async () => {
+		const store = createStoreWithDocuments({
+			"kazoo/themes": createTestThemes(2),
+			"kazoo/matches/match-1": createTestMatch(),
+		});
+		store.shouldRejectRead = (key) => store.entries.has(key);
+		const repository = createKeyValueRepository(store);
+		const { data } = await repository.loadData();
+
+		await repository.saveData({ ...data, settings: { ...data.settings, volume: 0.5 } });
+
+		expect(store.writes).toMatchObject([{ key: "kazoo/settings" }]);
+	});
+
+	it("rejects when the keys cannot be listed", async () => {
+		const store = createFakeKeyValueStore();
+		store.getAllKeys = () => Promise.reject(new Error("database locked"));
+
+		await expect(loadStoredData(store)).rejects.toThrow("database locked");
+	});
+});
+
+describe.each([
+	["truncated JSON", '{"formatVersion":1,"data":[{"id":"a', "corrupt"],
+	["JSON without a formatVersion", "[]", "corrupt"],
+	["data of the wrong type", '{"formatVersion":1,"data":7}', "corrupt"],
+	["a newer formatVersion", '{"formatVersion":2,"data":[]}', "newer_format"],
+	["a newer formatVersion without a data field", '{"formatVersion":2,"rows":[]}', "newer_format"],
+])("%s", (_content, text, kind) => {
+	it("loads every collection as empty and reports each document", async () => {
+		const store = createFakeKeyValueStore(
+			Object.fromEntries(DOCUMENT_KEYS.map(([_collection, key]) => [key, text])),
+		);
+
+		const { data, problems } = await loadStoredData(store);
+
+		expect(data).toEqual(EMPTY_STORED_DATA);
+		expect(new Set(problems)).toEqual(
+			new Set(DOCUMENT_KEYS.map(([collection, key]) => ({ key, collection, kind }))),
+		);
+	});
+});
+
+describe("one invalid row", () => {
+	it("keeps the valid themes", async () => {
+		const [first, second, third] = createTestThemes(3);
+		const store = createStoreWithDocuments({
+			"kazoo/themes": [first, { ...second, text: "" }, third],
+		});
+
+		const { data, problems } = await loadStoredData(store);
+
+		expect(data.themes).toEqual([first, third]);
+		expect(problems).toEqual([{ key: "kazoo/themes", collection: "themes", kind: "corrupt" }]);
+	});
+
+	it("keeps the valid sessions", async () => {
+		const session = createTestSession();
+		const store = createStoreWithDocuments({ "kazoo/sessions/2027-01": [null, session] });
+
+		expect((await loadStoredData(store)).data.sessionsByMonth).toEqual({ "2027-01": [session] });
+	});
+
+	it("is not reported again at the next launch", async () => {
+		const theme = createTestTheme();
+		const store = createStoreWithDocuments({ "kazoo/themes": [theme, null] });
+		await loadStoredData(store);
+
+		expect(await loadStoredData(store)).toMatchObject({ data: { themes: [theme] }, problems: [] });
+	});
+});
+
+describe("one invalid settings field", () => {
+	const settings = { ...DEFAULT_SETTINGS, language: "fr", foulThreshold: 5 };
+
+	it.each([
+		[{ volume: 7 }, { volume: 1 }],
+		[{ caucusSec: undefined }, { caucusSec: 30 }],
+		[{ warnSec: [120, 2, 15] }, { warnSec: [120, 15] }],
+		[{ defaultDurationsSec: [] }, { defaultDurationsSec: [60, 120, 180, 300, 480] }],
+	])("reads %p as %p and keeps the other fields", async (invalidField, expectedField) => {
+		const store = createStoreWithDocuments({ "kazoo/settings": { ...settings, ...invalidField } });
+
+		expect((await loadStoredData(store)).data.settings).toEqual({ ...settings, ...expectedField });
+	});
+});
+
+describe("an unknown categoryId", () => {
+	const categories = [createTestCategory()];
+	const sungTheme = createTestTheme({ categoryId: "sung" });
+
+	it("reads as null on a theme, without a problem", async () => {
+		const themes = [sungTheme, createTestTheme({ id: "theme-2", categoryId: "deleted" })];
+		const store = createStoreWithDocuments({
+			"kazoo/categories": categories,
+			"kazoo/themes": themes,
+		});
+
+		expect(await loadStoredData(store)).toMatchObject({
+			data: { themes: [{ categoryId: "sung" }, { categoryId: null }] },
+			problems: [],
+		});
+	});
+
+	it("reads as null in the quick options", async () => {
+		const quickOptions = { ...DEFAULT_QUICK_OPTIONS, categoryId: "deleted", players: 2 };
+		const store = createStoreWithDocuments({
+			"kazoo/categories": categories,
+			"kazoo/quick-options": quickOptions,
+		});
+
+		const { data } = await loadStoredData(store);
+
+		expect(data.quickOptions).toMatchObject({ categoryId: null, players: 2 });
+	});
+
+	it.each<[string, (store: FakeKeyValueStore) => void]>([
+		[
+			"unreadable",
+			(store) => {
+				store.shouldRejectRead = (key) => key === "kazoo/categories";
+			},
+		],
+		[
+			"in a newer format",
+			(store) => store.entries.set("kazoo/categories", '{"formatVersion":2,"data":[]}'),
+		],
+	])(
+		"survives a save of the themes while the categories are %s",
+		async (_condition, applyFault) => {
+			const store = createStoreWithDocuments({
+				"kazoo/categories": categories,
+				"kazoo/themes": [sungTheme],
+			});
+			applyFault(store);
+			const repository = createKeyValueRepository(store);
+			const { data } = await repository.loadData();
+
+			await repository.saveData({
+				...data,
+				themes: [...data.themes, createTestTheme({ id: "theme-2" })],
+			});
+
+			expect(JSON.parse(store.entries.get("kazoo/themes") ?? "")).toMatchObject({
+				data: [{ categoryId: "sung" }, { id: "theme-2" }],
+			});
+		},
+	);
+});
