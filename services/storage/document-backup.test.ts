@@ -1,4 +1,6 @@
+import { createTestSession } from "@/test/factories";
 import { createFakeKeyValueStore, type FakeKeyValueStore } from "@/test/fakes/fake-key-value-store";
+import { encodeDocument } from "./document-format";
 import { createKeyValueRepository } from "./key-value-repository";
 import { loadStoredData } from "./load-stored-data";
 
@@ -79,6 +81,22 @@ describe("a corrupt document whose backup write fails", () => {
 		await expect(saveChange()).rejects.toThrow("recentThemeIds");
 
 		expect(store.entries.get(KEY)).toBe(INVALID_ROW_TEXT);
+	});
+
+	it("is not removed while the backup write keeps failing", async () => {
+		const sessionsKey = "kazoo/sessions/2027-01";
+		const store = createFakeKeyValueStore({
+			[sessionsKey]: encodeDocument([createTestSession(), null]),
+		});
+		store.shouldRejectWrite = (key) => key !== sessionsKey;
+		const repository = createKeyValueRepository(store);
+		const { data } = await repository.loadData();
+
+		await expect(repository.saveData({ ...data, sessionsByMonth: {} })).rejects.toThrow(
+			"sessionsByMonth",
+		);
+
+		expect(store.writes).toEqual([]);
 	});
 
 	it("is overwritten once the backup write succeeds", async () => {
