@@ -77,6 +77,7 @@ describe("parseThemeList with plain lines", () => {
 		"Ready, steady, stop",
 		"Name, rank, number",
 		"Title, lost",
+		"Category",
 		"Un œuf; deux poules",
 		"Veni;vidi",
 		'"To be"',
@@ -89,6 +90,10 @@ describe("parseThemeList with plain lines", () => {
 
 	it("removes only the first marker of a line", () => {
 		expect(parseTexts("- 3. Low tide")).toEqual(["3. Low tide"]);
+	});
+
+	it("does not split a marked list whose items end with a semicolon", () => {
+		expect(parseTexts("- Marée basse ;\n- Brume ;")).toEqual(["Marée basse ;", "Brume ;"]);
 	});
 
 	it("does not split at commas without a header", () => {
@@ -167,6 +172,7 @@ describe("parseThemeList with a table", () => {
 		["mixed line ends", "Theme,Category\rLow tide,Sung\r\nRoom 13,\n"],
 		["spaces around quoted cells", 'Theme, Category\n "Low tide" , "Sung"\nRoom\u00a013, '],
 		["title and blank rows", "Saison 2027;\n;\nTITRE;CATEGORIE\nLow tide;Sung\n;\nRoom 13;"],
+		["a title that has a header word", "Themes;\nTheme;Category\nLow tide;Sung\nRoom 13;"],
 		["leading comments", "# Exported\n# by Noor\nLow tide\tSung\nRoom 13\t"],
 		["a code fence", "```csv\nTheme,Category\nLow tide,Sung\nRoom 13,\n```"],
 		["a separator declaration", "sep=,\nLow tide,Sung\nRoom 13,"],
@@ -286,6 +292,12 @@ describe("parseThemeList with refused table rows", () => {
 			themes: [{ text: "Low tide" }, { text: "Room 13" }],
 			refusedRows: [{ rowNumber: 2, reason }],
 		});
+	});
+
+	it("refuses a row with more cells than the first when there is no header", () => {
+		expect(parseThemeList("Brume;Libre\nUn œuf; deux poules;Rimée").refusedRows).toEqual([
+			{ rowNumber: 2, text: "Un œuf; deux poules;Rimée", reason: "extra_cells" },
+		]);
 	});
 
 	it("refuses a row of several cells above the header", () => {

@@ -10,7 +10,7 @@ import { parseLines } from "./import/parse-lines";
 import { parseTable } from "./import/parse-table";
 import type { ColumnSelection } from "./import/select-columns";
 
-export type { ImportedTheme, RefusedRow } from "./import/collect-themes";
+export type { ImportedTheme } from "./import/collect-themes";
 export type { Separator };
 
 /** An undefined option is detected. */

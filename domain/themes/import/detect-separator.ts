@@ -21,7 +21,7 @@ interface Sample {
 
 /** Ordered from the least to the most likely to occur in a title. */
 const COLUMN_SEPARATORS: readonly ColumnSeparator[] = ["tab", "semicolon", "comma"];
-const SAMPLE_LENGTH = 10_000;
+const SAMPLE_LENGTH = 5000;
 
 /** Excel's first line "sep=;", which it does not show as a row. */
 const SEPARATOR_DECLARATION = /^"?sep=([,;\t])"?[,;\t ]*\n/i;
@@ -68,14 +68,13 @@ function hasColumnTab(line: string): boolean {
 
 function hasTabColumns(text: string): boolean {
 	const lines = text.split("\n").filter((line) => line.trim() !== "");
-	const trimmedLines = lines.map((line) => line.trim());
-	if (!trimmedLines.some(hasColumnTab)) return false;
-	return hasMajority(lines, hasColumnTab) || !isMarkedList(trimmedLines);
+	if (!lines.some((line) => hasColumnTab(line.trimEnd()))) return false;
+	return hasMajority(lines, hasColumnTab) || !isMarkedList(lines);
 }
 
 /** A semicolon in a title has a space after it, and few titles of a list have one. */
 function hasSemicolonColumns({ separator, rows }: Sample): boolean {
-	if (separator !== "semicolon") return false;
+	if (separator !== "semicolon" || isMarkedList(rows.map((row) => row.text))) return false;
 	return (
 		(rows.length > 1 && hasMajority(rows, (row) => UNSPACED_SEMICOLON.test(row.text))) ||
 		(rows.length > 2 && rows.every(hasSeveralCells))
@@ -93,8 +92,7 @@ function hasSpreadsheetQuoting(text: string, separator: ColumnSeparator): boolea
 }
 
 function isSingleColumnTable(text: string, { separator, rows }: Sample): boolean {
-	const hasHeader =
-		findHeaderRow(rows) && !isMarkedList(rows.slice(1).map((row) => row.text.trim()));
+	const hasHeader = findHeaderRow(rows) && !isMarkedList(rows.slice(1).map((row) => row.text));
 	const hasEmptyColumns = separator === "comma" && rows.length > 1 && rows.every(hasSeveralCells);
 	if (!hasHeader && !hasEmptyColumns && !hasSpreadsheetQuoting(text, separator)) return false;
 	return parseTableRows(text, separator).every(

@@ -8,7 +8,7 @@ const HEADER_PATTERNS: [HeaderKind, RegExp][] = [
 	["theme", /^(improv |(nom|texte|titre) du )?(theme|title|titre|subject|sujet|topic|prompt)s?$/],
 	["theme", /^(theme ?(title|text|name)|(theme|titre|sujet)s? (de l|d) impro(visation)?)$/],
 	["text", /^(name|nom|text|texte|intitule|libelle|suggestion|impro|improv|improvisation)s?$/],
-	["category", /^(cat|category( ?name)?|(nom de la )?categories?)$/],
+	["category", /^(category( ?name)?|(nom de la )?categories?)$/],
 	["style", /^(style|genre|contrainte)s?$/],
 	["other", /^(nature|type|duration|duree|time|temps|date|note|comment|commentaire)s?$/],
 	["other", /^(id|n|no|number|numero|author|auteur|(n\w* (of |de )?)?(players|joueurs))$/],
@@ -58,21 +58,27 @@ function hasDataValue(row: TableRow, rows: readonly TableRow[]): boolean {
 	);
 }
 
-function isHeaderRow(row: TableRow, rowIndex: number, rows: readonly TableRow[]): boolean {
+function isCertainHeader(row: TableRow): boolean {
 	const kinds = listHeaderKinds(row);
-	const hasSeveralHeaders = kinds.length > 1;
-	const namesImportedColumn = kinds.includes("theme") || kinds.includes("category");
-	if (hasSeveralHeaders && namesImportedColumn) return true;
-	if (!hasSeveralHeaders && !namesImportedColumn) return false;
+	return kinds.length > 1 && (kinds.includes("theme") || kinds.includes("category"));
+}
 
-	// The row may be a theme, as in "Title<tab>Sung" or "Time<tab>Nature".
-	return isFirstTableRow(row, rowIndex, rows) && !hasDataValue(row, rows);
+/** With fewer header words `row` may be a theme, as in "Title<tab>Sung" or "Time<tab>Nature". */
+function isLikelyHeader(row: TableRow, rowIndex: number, rows: readonly TableRow[]): boolean {
+	const kinds = listHeaderKinds(row);
+	const hasHeaderWords =
+		kinds.length > 1 ||
+		kinds.includes("theme") ||
+		(kinds.includes("category") && countFilledCells(row) > 1);
+	return hasHeaderWords && isFirstTableRow(row, rowIndex, rows) && !hasDataValue(row, rows);
 }
 
 export function findHeaderRow(rows: readonly TableRow[]): TableRow | undefined {
-	return rows
-		.slice(0, HEADER_SEARCH_ROW_COUNT)
-		.find((row, rowIndex) => isHeaderRow(row, rowIndex, rows));
+	const topRows = rows.slice(0, HEADER_SEARCH_ROW_COUNT);
+	return (
+		topRows.find(isCertainHeader) ??
+		topRows.find((row, rowIndex) => isLikelyHeader(row, rowIndex, rows))
+	);
 }
 
 /** Quoting must match too: export quotes a theme "Theme" of category "Category", but no header. */

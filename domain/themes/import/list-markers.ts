@@ -37,6 +37,7 @@ export function hasListMarker(line: string, markers: readonly RegExp[]): boolean
 }
 
 export function isMarkedList(lines: readonly string[]): boolean {
-	const markers = detectListMarkers(lines);
-	return hasMajority(lines, (line) => hasListMarker(line, markers));
+	const trimmedLines = lines.map((line) => line.trim());
+	const markers = detectListMarkers(trimmedLines);
+	return hasMajority(trimmedLines, (line) => hasListMarker(line, markers));
 }

@@ -38,10 +38,14 @@ function listColumns(header: TableRow | undefined, dataRows: readonly TableRow[]
 }
 
 /** Returns true when an unquoted comma or semicolon in a title has shifted the cells of `row`. */
-function hasExtraCells(row: TableRow, header: TableRow, separator: ColumnSeparator): boolean {
-	if (separator === "tab" || header.cells.length === 1) return false;
+function hasExtraCells(
+	row: TableRow,
+	expectedCellCount: number,
+	separator: ColumnSeparator,
+): boolean {
+	if (separator === "tab" || expectedCellCount === 1) return false;
 	const hasSpacedDelimiter = row.text.trim().includes(`${DELIMITERS[separator]} `);
-	return row.cells.slice(header.cells.length).some((cell) => cell !== "" || hasSpacedDelimiter);
+	return row.cells.slice(expectedCellCount).some((cell) => cell !== "" || hasSpacedDelimiter);
 }
 
 function parseDataRow(row: TableRow, selection: ColumnSelection): ParsedRow {
@@ -76,9 +80,10 @@ export function parseTable(
 		.slice(0, startIndex)
 		.filter((row, rowIndex) => !header || !isTitleRow(row, rowIndex))
 		.map((row) => refuseRow(row, "above_table"));
+	const expectedCellCount = tableRows[startIndex]?.cells.length ?? 0;
 	const parsedRows = dataRows.map((row) => {
 		if (row.hasUnclosedQuote) return refuseRow(row, "unclosed_quote");
-		if (header && hasExtraCells(row, header, separator)) return refuseRow(row, "extra_cells");
+		if (hasExtraCells(row, expectedCellCount, separator)) return refuseRow(row, "extra_cells");
 		return parseDataRow(row, selection);
 	});
 	return { rows: [...rowsAboveTable, ...parsedRows], columns, selection };
