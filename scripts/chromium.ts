@@ -5,7 +5,7 @@ import type { LaunchOptions } from "@playwright/test";
 const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
 
 function findChromiumOnPath(): string {
-	const directories = (process.env.PATH ?? "").split(path.delimiter);
+	const directories: string[] = (process.env.PATH ?? "").split(path.delimiter);
 	const executablePath = directories
 		.flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
 		.find(existsSync);

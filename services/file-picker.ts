@@ -1,5 +1,4 @@
 export interface PickedFile {
-	name: string;
 	sizeBytes: number;
 	readBytes(): Promise<Uint8Array>;
 }

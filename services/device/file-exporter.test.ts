@@ -73,7 +73,7 @@ describe("shareText", () => {
 });
 
 describe("sharePdf", () => {
-	it("prints on A4 with margins of 40 points", async () => {
+	it("prints on A4 with margins of 40 points and unscaled text", async () => {
 		await exporter.sharePdf("finale", "<p>3–2</p>");
 
 		expect(printToFileAsync).toHaveBeenCalledWith({
@@ -81,6 +81,7 @@ describe("sharePdf", () => {
 			width: 595,
 			height: 842,
 			margins: { top: 40, right: 40, bottom: 40, left: 40 },
+			textZoom: 100,
 		});
 	});
 

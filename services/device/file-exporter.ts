@@ -18,6 +18,8 @@ const A4_PAGE: FilePrintOptions = {
 	width: 595,
 	height: 842,
 	margins: { top: 40, right: 40, bottom: 40, left: 40 },
+	// Android would otherwise scale the document with the system font size.
+	textZoom: 100,
 };
 
 const PRINT_TIMEOUT_MS = 30_000;
