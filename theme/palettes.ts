@@ -51,7 +51,7 @@ export const CARD_COLOURS = {
 	rule: "#C4BCA6",
 	accent: LIGHT_PALETTE.primary,
 	onAccent: LIGHT_PALETTE.onPrimary,
-	shadow: "rgba(0, 0, 0, 0.22)",
+	shadow: "0 1px 5px rgba(0, 0, 0, 0.25)",
 } as const;
 
 /** The colours of the logo and of the built-in card backs. */

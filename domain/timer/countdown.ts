@@ -58,3 +58,13 @@ export function applyCountdownCommand(
 			return { ...countdown, addedSec: 0, accumulatedMs: 0, resumedAtMs: null };
 	}
 }
+
+/** Returns a countdown of `plannedSec` that is paused with `remainingSec` left. */
+export function createPausedCountdown(plannedSec: number, remainingSec: number): Countdown {
+	return {
+		plannedSec,
+		addedSec: 0,
+		accumulatedMs: (plannedSec - remainingSec) * 1000,
+		resumedAtMs: null,
+	};
+}

@@ -25,6 +25,7 @@ export const common = {
 		percent: "{{percent}}%",
 	},
 	form: {
+		optional: "Optional",
 		required: "This field is required",
 		tooLong: "Use {{maximum}} characters or fewer",
 		invalid: "Check the highlighted fields",
@@ -48,6 +49,8 @@ export const common = {
 		category: "Category",
 		duration: "Duration",
 		unlimited: "Unlimited",
+		unlimitedPlayers: "Unlimited players",
+		none: "None",
 		perTeam: "{{players}}\u00a0per\u00a0team",
 		noCategory: "No category",
 		blank: "Blank card",

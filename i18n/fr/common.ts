@@ -27,6 +27,7 @@ export const common: typeof english = {
 		percent: "{{percent}}\u00a0%",
 	},
 	form: {
+		optional: "Facultatif",
 		required: "Ce champ est obligatoire",
 		tooLong: "{{maximum}} caractères au maximum",
 		invalid: "Vérifiez les champs signalés",
@@ -50,6 +51,8 @@ export const common: typeof english = {
 		category: "Catégorie",
 		duration: "Durée",
 		unlimited: "Illimité",
+		unlimitedPlayers: "Joueurs\u00a0: illimité",
+		none: "Aucune",
 		perTeam: "{{players}}\u00a0par\u00a0équipe",
 		noCategory: "Sans catégorie",
 		blank: "Carton vierge",

@@ -1,0 +1,81 @@
+import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
+import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from "./palettes";
+import { FONT_FAMILY } from "./tokens";
+
+type FontVariant = MD3Theme["fonts"]["bodyLarge"];
+
+function createFont(fontFamily: string, fontSize: number, lineHeight: number): FontVariant {
+	// The weight is in the family name; any other fontWeight makes Android fall back to Roboto.
+	return { fontFamily, fontSize, lineHeight, fontWeight: "400", letterSpacing: 0 };
+}
+
+const { regular, semibold, display } = FONT_FAMILY;
+
+const FONTS: MD3Theme["fonts"] = {
+	...configureFonts({ config: { fontFamily: regular, fontWeight: "400" } }),
+	headlineLarge: createFont(display, 34, 42),
+	headlineMedium: createFont(display, 28, 34),
+	headlineSmall: createFont(semibold, 24, 30),
+	titleLarge: createFont(semibold, 20, 26),
+	titleMedium: createFont(semibold, 18, 24),
+	titleSmall: createFont(semibold, 16, 22),
+	labelLarge: createFont(semibold, 15, 20),
+	labelMedium: createFont(semibold, 14, 18),
+	labelSmall: createFont(semibold, 13, 16),
+	bodyLarge: createFont(regular, 16, 23),
+	bodyMedium: createFont(regular, 14, 20),
+	bodySmall: createFont(regular, 13, 16),
+};
+
+function createPaperTheme(baseTheme: MD3Theme, palette: Palette): MD3Theme {
+	return {
+		...baseTheme,
+		fonts: FONTS,
+		colors: {
+			primary: palette.primary,
+			onPrimary: palette.onPrimary,
+			primaryContainer: palette.primaryContainer,
+			onPrimaryContainer: palette.onPrimaryContainer,
+			secondary: palette.primary,
+			onSecondary: palette.onPrimary,
+			secondaryContainer: palette.primaryContainer,
+			onSecondaryContainer: palette.onPrimaryContainer,
+			tertiary: palette.warning,
+			onTertiary: palette.background,
+			tertiaryContainer: palette.warningContainer,
+			onTertiaryContainer: palette.text,
+			error: palette.error,
+			onError: palette.onError,
+			errorContainer: palette.errorContainer,
+			onErrorContainer: palette.text,
+			background: palette.background,
+			onBackground: palette.text,
+			surface: palette.background,
+			onSurface: palette.text,
+			surfaceVariant: palette.raised,
+			onSurfaceVariant: palette.mutedText,
+			surfaceDisabled: palette.raisedHigh,
+			onSurfaceDisabled: palette.outline,
+			outline: palette.outline,
+			outlineVariant: palette.divider,
+			// The snackbar is dark in both schemes: a light one would dazzle on a dark stage.
+			inverseSurface: DARK_PALETTE.divider,
+			inverseOnSurface: DARK_PALETTE.text,
+			inversePrimary: DARK_PALETTE.primary,
+			shadow: baseTheme.colors.shadow,
+			scrim: baseTheme.colors.scrim,
+			backdrop: palette.backdrop,
+			elevation: {
+				level0: "transparent",
+				level1: palette.raised,
+				level2: palette.raised,
+				level3: palette.raised,
+				level4: palette.raisedHigh,
+				level5: palette.raisedHigh,
+			},
+		},
+	};
+}
+
+export const LIGHT_PAPER_THEME = createPaperTheme(MD3LightTheme, LIGHT_PALETTE);
+export const DARK_PAPER_THEME = createPaperTheme(MD3DarkTheme, DARK_PALETTE);
