@@ -1,0 +1,44 @@
+import {
+	cancelPlay,
+	endElapsedPhases,
+	endTimedPhase,
+	getMatchCountdown,
+} from "@/domain/match/play";
+import { getRemainingMs } from "@/domain/timer/countdown";
+import type { Countdown } from "@/models/countdown";
+import type { Match } from "@/models/match";
+import type { AppState, AppStore } from "./app-store";
+import { updateMatch } from "./match-updates";
+import { finishQuickRun } from "./quick-run-actions";
+
+/** Returns the match whose caucus or turn is on the clock. */
+export function selectTimedMatch(state: AppState): Match | undefined {
+	return Object.values(state.matchesById).find((match) => getMatchCountdown(match) !== null);
+}
+
+/** Returns the one running or paused countdown, of a quick improvisation or of a match. */
+export function selectActiveCountdown(state: AppState): Countdown | null {
+	const timedMatch = selectTimedMatch(state);
+	return timedMatch ? getMatchCountdown(timedMatch) : (state.quickRun?.countdown ?? null);
+}
+
+export function finishElapsedCountdown(store: AppStore): void {
+	const state = store.getState();
+	const timedMatch = selectTimedMatch(state);
+	if (timedMatch) updateMatch(store, timedMatch.id, (match) => endElapsedPhases(match, Date.now()));
+	if (state.quickRun && getRemainingMs(state.quickRun.countdown, Date.now()) === 0)
+		finishQuickRun(store);
+}
+
+/** Stops the active countdown so that another can start. */
+export function stopActiveCountdown(store: AppStore): void {
+	finishQuickRun(store);
+	store.setState({ finishedRun: null });
+
+	const timedMatch = selectTimedMatch(store.getState());
+	if (!timedMatch) return;
+	// Ending a caucus would start the first turn's countdown, so its card returns to revealed.
+	updateMatch(store, timedMatch.id, (match) =>
+		match.phase?.kind === "caucus" ? cancelPlay(match) : endTimedPhase(match, Date.now()),
+	);
+}

@@ -1,0 +1,76 @@
+import { type CountdownAlert, getNextAlert } from "@/domain/timer/alerts";
+import type { SoundEvent } from "@/models/sound";
+import {
+	finishElapsedCountdown,
+	selectActiveCountdown,
+	selectTimedMatch,
+} from "./active-countdown";
+import type { AppState, AppStore } from "./app-store";
+import { signalEvent } from "./feedback";
+
+/** An alert later than this was due while the app was suspended, and stays silent. */
+const MAX_ALERT_DELAY_MS = 1500;
+
+function isCaucus(state: AppState): boolean {
+	return selectTimedMatch(state)?.phase?.kind === "caucus";
+}
+
+function getAlertEvent(state: AppState, alert: CountdownAlert): SoundEvent {
+	if (alert.remainingSec > 0) return "warn";
+	return isCaucus(state) ? "caucus" : "end";
+}
+
+/**
+ * Keeps one timeout set to the next warning or deadline of the active countdown, whichever screen
+ * is visible. Returns the function that stops it.
+ */
+export function startAlertScheduler(store: AppStore): () => void {
+	let timeoutId: ReturnType<typeof setTimeout> | undefined;
+
+	function scheduleNextAlert(): void {
+		clearTimeout(timeoutId);
+		const state = store.getState();
+		const countdown = selectActiveCountdown(state);
+		const warnSec = isCaucus(state) ? [] : state.settings.warnSec;
+		const alert = countdown && getNextAlert(countdown, warnSec, Date.now());
+		if (alert) scheduleAlert(alert);
+	}
+
+	function scheduleAlert(alert: CountdownAlert): void {
+		timeoutId = setTimeout(() => fireAlert(alert), alert.atMs - Date.now());
+	}
+
+	function fireAlert(alert: CountdownAlert): void {
+		const delayMs = Date.now() - alert.atMs;
+		// Timeouts follow a monotonic clock, so one can fire before its wall-clock time.
+		if (delayMs < 0) {
+			scheduleAlert(alert);
+			return;
+		}
+		const state = store.getState();
+		if (delayMs <= MAX_ALERT_DELAY_MS) {
+			signalEvent(store, getAlertEvent(state, alert), selectTimedMatch(state) ? "match" : "quick");
+		}
+		synchronizeWithClock();
+	}
+
+	function synchronizeWithClock(): void {
+		finishElapsedCountdown(store);
+		scheduleNextAlert();
+	}
+
+	const unsubscribeFromStore = store.subscribe((state, previousState) => {
+		const hasCountdownChanged =
+			selectActiveCountdown(state) !== selectActiveCountdown(previousState);
+		if (hasCountdownChanged || state.settings.warnSec !== previousState.settings.warnSec)
+			scheduleNextAlert();
+	});
+	const unsubscribeFromHost = store.services.appHost.subscribeToForeground(synchronizeWithClock);
+	synchronizeWithClock();
+
+	return () => {
+		unsubscribeFromStore();
+		unsubscribeFromHost();
+		clearTimeout(timeoutId);
+	};
+}

@@ -1,0 +1,44 @@
+import {
+	parseThemeList,
+	type ThemeList,
+	type ThemeListOptions,
+} from "@/domain/themes/parse-theme-list";
+import { planThemeImport, type ThemeImportPlan } from "@/domain/themes/plan-theme-import";
+import type { AppStore } from "./app-store";
+import { getBank, replaceBank } from "./bank-updates";
+import { waitForNextFrame } from "./file-actions";
+import { saveChanges } from "./persistence";
+
+export interface ImportPreview {
+	text: string;
+	list: ThemeList;
+	plan: ThemeImportPlan;
+}
+
+function planImport(store: AppStore, list: ThemeList): ThemeImportPlan {
+	return planThemeImport(getBank(store), list.themes, store.services.randomSource, Date.now());
+}
+
+/** Works out what importing `text` would do, and stores nothing. */
+export async function previewThemeImport(
+	store: AppStore,
+	text: string,
+	options: ThemeListOptions,
+): Promise<ImportPreview> {
+	await waitForNextFrame();
+	const list = parseThemeList(text, options);
+	await waitForNextFrame();
+	return { text, list, plan: planImport(store, list) };
+}
+
+/** Adds the themes of `list` to the bank as it is now. Resolves to null when they do not fit. */
+export async function importThemes(
+	store: AppStore,
+	list: ThemeList,
+): Promise<ThemeImportPlan | null> {
+	await waitForNextFrame();
+	const plan = planImport(store, list);
+	if (!replaceBank(store, plan.bank)) return null;
+	await saveChanges(store);
+	return plan;
+}

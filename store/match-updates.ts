@@ -1,0 +1,54 @@
+import type { Message } from "@/i18n/message";
+import type { Match } from "@/models/match";
+import type { AppStore } from "./app-store";
+import { excludeNoticesAbout, showNotice } from "./notices";
+
+type MatchChange = (match: Match) => Match;
+
+/** Stores `match`, or deletes it when `match` is null. Either expires the match's Undo. */
+export function setMatch(store: AppStore, matchId: string, match: Match | null): void {
+	const { matchesById, previousMatch, notices } = store.getState();
+	const nextMatchesById = { ...matchesById };
+	if (match) nextMatchesById[matchId] = match;
+	else delete nextMatchesById[matchId];
+
+	store.setState({
+		matchesById: nextMatchesById,
+		previousMatch: previousMatch?.id === matchId ? null : previousMatch,
+		notices: excludeNoticesAbout(notices, matchId),
+	});
+}
+
+/** Returns the changed match, or null when `change` did not apply. */
+export function updateMatch(store: AppStore, matchId: string, change: MatchChange): Match | null {
+	const match = store.getState().matchesById[matchId];
+	const changedMatch = match && change(match);
+	if (!changedMatch || changedMatch === match) return null;
+	setMatch(store, matchId, changedMatch);
+	return changedMatch;
+}
+
+/** Like `updateMatch`, and offers to restore the previous value until the match's next change. */
+export function updateMatchWithUndo(
+	store: AppStore,
+	matchId: string,
+	change: MatchChange,
+	describeChange: (changedMatch: Match) => Message[],
+): Match | null {
+	const previousMatch = store.getState().matchesById[matchId];
+	const changedMatch = updateMatch(store, matchId, change);
+	if (!changedMatch) return null;
+
+	store.setState({ previousMatch });
+	showNotice(store, {
+		messages: describeChange(changedMatch),
+		subjectId: matchId,
+		undo: () => undoMatchChange(store),
+	});
+	return changedMatch;
+}
+
+export function undoMatchChange(store: AppStore): void {
+	const { previousMatch } = store.getState();
+	if (previousMatch) setMatch(store, previousMatch.id, previousMatch);
+}

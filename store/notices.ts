@@ -1,0 +1,22 @@
+import type { Message } from "@/i18n/message";
+import type { AppStore, Notice } from "./app-store";
+
+/** Replaces the notice on screen: on stage, only the latest action matters. */
+export function showNotice(store: AppStore, notice: Omit<Notice, "id">): void {
+	store.setState({ notices: [{ ...notice, id: store.services.randomSource.createId() }] });
+}
+
+/** Shows `message` after the notice on screen, so that it does not take the place of an Undo. */
+export function enqueueNotice(store: AppStore, message: Message): void {
+	const { notices } = store.getState();
+	if (notices.some((notice) => notice.id === message.key)) return;
+	store.setState({ notices: [...notices, { id: message.key, messages: [message] }] });
+}
+
+export function dismissNotice(store: AppStore, noticeId: string): void {
+	store.setState(({ notices }) => ({ notices: notices.filter(({ id }) => id !== noticeId) }));
+}
+
+export function excludeNoticesAbout(notices: Notice[], subjectId: string): Notice[] {
+	return notices.filter((notice) => notice.subjectId !== subjectId);
+}

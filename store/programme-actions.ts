@@ -1,0 +1,101 @@
+import {
+	drawCardContent,
+	fillBlankCards,
+	type GenerationContext,
+	generateProgramme,
+	redrawCards,
+} from "@/domain/match/generate";
+import * as programme from "@/domain/match/programme";
+import type { Card, CardContent } from "@/models/card";
+import type { Nature } from "@/models/fields";
+import type { Match } from "@/models/match";
+import type { AppStore } from "./app-store";
+import { getBank } from "./bank-updates";
+import { updateMatch, updateMatchWithUndo } from "./match-updates";
+import { showNotice } from "./notices";
+import { addStarterThemes } from "./theme-actions";
+
+export function getGenerationContext(store: AppStore): GenerationContext {
+	const { settings, matchesById } = store.getState();
+	return {
+		bank: getBank(store),
+		defaultDurationsSec: settings.defaultDurationsSec,
+		earlierMatches: Object.values(matchesById),
+		random: store.services.randomSource,
+	};
+}
+
+function showNoThemeLeft(store: AppStore): void {
+	showNotice(store, { messages: [{ key: "programme.noThemeLeft" }] });
+}
+
+export function regenerateProgramme(store: AppStore, matchId: string): void {
+	updateMatch(store, matchId, (match) => generateProgramme(match, getGenerationContext(store)));
+}
+
+export function fillBlankCardsWithStarterThemes(store: AppStore, matchId: string): void {
+	addStarterThemes(store);
+	updateMatch(store, matchId, (match) => fillBlankCards(match, getGenerationContext(store)));
+}
+
+/** Draws content for the card editor without storing it. Returns null when no theme is left. */
+export function drawCardDraft(store: AppStore, match: Match, nature: Nature): CardContent | null {
+	const content = drawCardContent(match, nature, getGenerationContext(store));
+	if (content.themeText !== "") return content;
+	showNoThemeLeft(store);
+	return null;
+}
+
+export function redrawCard(store: AppStore, matchId: string, card: Card): void {
+	const changedMatch = updateMatchWithUndo(
+		store,
+		matchId,
+		(match) => redrawCards(match, [card], getGenerationContext(store)),
+		() => [{ key: "programme.redrawn" }],
+	);
+	if (!changedMatch) showNoThemeLeft(store);
+}
+
+export function addCard(
+	store: AppStore,
+	matchId: string,
+	content: CardContent,
+	period: number,
+): void {
+	const cardId = store.services.randomSource.createId();
+	updateMatch(store, matchId, (match) => programme.addCard(match, content, cardId, period));
+}
+
+export function editCard(
+	store: AppStore,
+	matchId: string,
+	cardId: string,
+	content: CardContent,
+): void {
+	updateMatch(store, matchId, (match) => programme.editCard(match, cardId, content));
+}
+
+export function deleteCard(store: AppStore, matchId: string, cardId: string): void {
+	updateMatchWithUndo(
+		store,
+		matchId,
+		(match) => programme.deleteCard(match, cardId),
+		() => [{ key: "programme.deleted" }],
+	);
+}
+
+export function moveCard(
+	store: AppStore,
+	matchId: string,
+	card: Card,
+	position: programme.CardPosition,
+): void {
+	const key = position.period === card.period ? "programme.reordered" : "programme.moved";
+	const changedMatch = updateMatchWithUndo(
+		store,
+		matchId,
+		(match) => programme.moveCard(match, card.id, position),
+		() => [{ key, values: { period: position.period } }],
+	);
+	if (!changedMatch) showNotice(store, { messages: [{ key: "programme.periodClosed" }] });
+}

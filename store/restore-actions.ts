@@ -1,0 +1,70 @@
+import type { Backup } from "@/domain/backup/backup-format";
+import { parseBackup } from "@/domain/backup/parse-backup";
+import { planRestore, type RestorePlan } from "@/domain/backup/plan-restore";
+import type { Message } from "@/i18n/message";
+import { MAX_BYTES } from "@/models/limits";
+import type { AppStore } from "./app-store";
+import { BANK_LIMIT_MESSAGES } from "./bank-updates";
+import { pickTextFile, waitForNextFrame } from "./file-actions";
+import { saveChanges } from "./persistence";
+
+export interface RestoreSummary {
+	backup: Backup;
+	addedCounts: RestorePlan["addedCounts"];
+}
+
+export type RestoreResult = RestoreSummary | { error: Message };
+
+/** A backup is UTF-8 text, so any other content is not a backup. */
+const FILE_ERROR_KEYS = {
+	too_large: "backup.error.too_large",
+	unreadable: "import.error.unreadable",
+	not_utf8: "backup.error.not_utf8",
+	not_text: "backup.error.foreign",
+	workbook: "backup.error.foreign",
+} as const;
+
+function planCurrentRestore(store: AppStore, backup: Backup): RestorePlan {
+	return planRestore(store.getState(), backup, store.services.randomSource);
+}
+
+/** Validates a picked backup and counts what it would add. Resolves to null when the user cancels. */
+export async function pickBackup(store: AppStore): Promise<RestoreResult | null> {
+	const file = await pickTextFile(store, MAX_BYTES.backupFile);
+	if (!file) return null;
+	if ("error" in file)
+		return {
+			error: {
+				key: FILE_ERROR_KEYS[file.error],
+				values: { megabytes: MAX_BYTES.backupFile / 1e6 },
+			},
+		};
+
+	const parsed = parseBackup(file.text);
+	if ("error" in parsed) return { error: { key: `backup.error.${parsed.error}` } };
+
+	const { addedCounts, exceededLimit } = planCurrentRestore(store, parsed.backup);
+	return exceededLimit
+		? { error: BANK_LIMIT_MESSAGES[exceededLimit] }
+		: { backup: parsed.backup, addedCounts };
+}
+
+export async function restoreBackup(store: AppStore, backup: Backup): Promise<RestoreResult> {
+	await waitForNextFrame();
+	const plannedState = store.getState();
+	const plan = planCurrentRestore(store, backup);
+	try {
+		for (const [fileName, jpegBase64] of Object.entries(plan.photos)) {
+			await store.services.photoStore.writePhoto(fileName, jpegBase64);
+		}
+	} catch {
+		return { error: { key: "backup.error.photos" } };
+	}
+
+	// A countdown can end, and change the state, while the photos are being written.
+	const { data } = store.getState() === plannedState ? plan : planCurrentRestore(store, backup);
+	// An earlier Undo of the theme bank would drop the restored themes.
+	store.setState({ ...data, cardBacks: plan.data.cardBacks, previousBank: null, notices: [] });
+	await saveChanges(store);
+	return { backup, addedCounts: plan.addedCounts };
+}

@@ -1,0 +1,70 @@
+import { collapseWhitespace } from "@/domain/text";
+import { mergeThemeBanks } from "@/domain/themes/merge-theme-banks";
+import { createStarterBank } from "@/domain/themes/starter-bank";
+import {
+	assignCategory,
+	removeCategory,
+	removeThemes,
+	upsertCategory,
+	upsertTheme,
+} from "@/domain/themes/theme-bank";
+import type { Category, CategoryInput, Theme, ThemeInput } from "@/models/theme";
+import type { AppStore } from "./app-store";
+import { getBank, replaceBank, replaceBankWithUndo } from "./bank-updates";
+import { showNotice } from "./notices";
+import { getLanguage } from "./settings-actions";
+
+function createRowIdentity(store: AppStore): { id: string; createdAt: string } {
+	return { id: store.services.randomSource.createId(), createdAt: new Date().toISOString() };
+}
+
+/** Returns false when the bank is full. */
+export function saveTheme(store: AppStore, input: ThemeInput, existingTheme?: Theme): boolean {
+	const { id, createdAt } = existingTheme ?? createRowIdentity(store);
+	const theme = { ...input, text: collapseWhitespace(input.text), id, createdAt };
+	return replaceBank(store, upsertTheme(getBank(store), theme));
+}
+
+/** Returns false when the bank is full. */
+export function saveCategory(
+	store: AppStore,
+	input: CategoryInput,
+	existingCategory?: Category,
+): boolean {
+	const { id, createdAt } = existingCategory ?? createRowIdentity(store);
+	const category = { ...input, name: collapseWhitespace(input.name), id, createdAt };
+	return replaceBank(store, upsertCategory(getBank(store), category));
+}
+
+export function deleteThemes(store: AppStore, themeIds: ReadonlySet<string>): void {
+	replaceBankWithUndo(store, removeThemes(getBank(store), themeIds), {
+		key: "themes.deleted",
+		values: { count: themeIds.size },
+	});
+}
+
+export function setThemesCategory(
+	store: AppStore,
+	themeIds: ReadonlySet<string>,
+	categoryId: string | null,
+): void {
+	replaceBankWithUndo(store, assignCategory(getBank(store), themeIds, categoryId), {
+		key: "themes.categorySet",
+		values: { count: themeIds.size },
+	});
+}
+
+export function deleteCategory(store: AppStore, categoryId: string): void {
+	replaceBankWithUndo(store, removeCategory(getBank(store), categoryId), {
+		key: "categories.deleted",
+	});
+}
+
+/** Adds the starter themes, in the interface language, that the bank lacks. */
+export function addStarterThemes(store: AppStore): void {
+	const { randomSource } = store.services;
+	const starterBank = createStarterBank(getLanguage(store), randomSource, Date.now());
+	const { bank, addedThemes } = mergeThemeBanks(getBank(store), starterBank, randomSource);
+	replaceBank(store, bank);
+	if (addedThemes.length === 0) showNotice(store, { messages: [{ key: "themes.starterPresent" }] });
+}
