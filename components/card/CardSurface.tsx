@@ -1,0 +1,69 @@
+import type { ReactNode } from "react";
+import { type StyleProp, View, type ViewStyle } from "react-native";
+import Svg, { Line } from "react-native-svg";
+import { useLayout } from "@/hooks/use-layout";
+import { usePalette } from "@/hooks/use-palette";
+import { CARD_COLOURS } from "@/theme/palettes";
+import { CORNER, SPACING } from "@/theme/tokens";
+
+const STRIPE_WIDTH = 18;
+const BAND_HEIGHT = 20;
+
+interface CardSurfaceProps {
+	style?: StyleProp<ViewStyle>;
+	children: ReactNode;
+}
+
+/** The paper of the referee's card: cream, under a band of referee stripes. */
+export function CardSurface({ style, children }: CardSurfaceProps): ReactNode {
+	const palette = usePalette();
+	const { isShort, gutter } = useLayout();
+	return (
+		<View
+			style={[
+				{
+					flexGrow: 1,
+					borderRadius: CORNER.xl,
+					backgroundColor: palette.card,
+					boxShadow: CARD_COLOURS.shadow,
+				},
+				style,
+			]}
+		>
+			<View
+				style={{
+					height: CORNER.xl,
+					borderTopLeftRadius: CORNER.xl,
+					borderTopRightRadius: CORNER.xl,
+					overflow: "hidden",
+				}}
+			>
+				<Svg
+					aria-hidden
+					width="100%"
+					height={BAND_HEIGHT}
+					style={{ backgroundColor: CARD_COLOURS.ink }}
+				>
+					<Line
+						x1={STRIPE_WIDTH}
+						x2="100%"
+						y1={0}
+						y2={0}
+						stroke={palette.card}
+						strokeWidth={2 * (BAND_HEIGHT - 3)}
+						strokeDasharray={[STRIPE_WIDTH, STRIPE_WIDTH]}
+					/>
+				</Svg>
+			</View>
+			<View
+				style={{
+					flexGrow: 1,
+					paddingHorizontal: isShort ? gutter : gutter + SPACING.xs,
+					paddingBottom: isShort ? SPACING.sm : gutter,
+				}}
+			>
+				{children}
+			</View>
+		</View>
+	);
+}

@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import type { StyleProp, ViewStyle } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Touchable } from "@/components/ui/Touchable";
+import { usePalette } from "@/hooks/use-palette";
+import { CORNER, SPACING, STROKE } from "@/theme/tokens";
+
+interface ChoiceChipProps {
+	label: string;
+	isSelected: boolean;
+	onPress: () => void;
+	style?: StyleProp<ViewStyle>;
+}
+
+/** One option of a single choice. An outline marks the selection, so it does not rest on colour. */
+export function ChoiceChip({ label, isSelected, onPress, style }: ChoiceChipProps): ReactNode {
+	const palette = usePalette();
+	return (
+		<Touchable
+			role="radio"
+			aria-checked={isSelected}
+			onPress={onPress}
+			style={[
+				{
+					flexGrow: 1,
+					maxWidth: "100%",
+					borderRadius: CORNER.md,
+					borderWidth: STROKE.selection,
+					borderColor: isSelected ? palette.primary : palette.raised,
+					backgroundColor: isSelected ? palette.primaryContainer : palette.raised,
+				},
+				style,
+			]}
+			contentStyle={{ paddingHorizontal: SPACING.sm }}
+		>
+			<AppText
+				variant="labelLarge"
+				isCentred
+				colour={isSelected ? palette.onPrimaryContainer : palette.text}
+				style={{ flexShrink: 1 }}
+			>
+				{label}
+			</AppText>
+		</Touchable>
+	);
+}

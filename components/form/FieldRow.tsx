@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { Row } from "@/components/ui/Row";
+import { SPACING } from "@/theme/tokens";
+
+const LABEL_WIDTH = { plain: 72, withHint: 150 };
+const CONTROL_WIDTH = { regular: 208, compact: 160 };
+
+interface FieldLabelProps {
+	label: string;
+	hint?: string;
+}
+
+export function FieldLabel({ label, hint }: FieldLabelProps): ReactNode {
+	const { fontScale } = useWindowDimensions();
+	const minWidth = (hint === undefined ? LABEL_WIDTH.plain : LABEL_WIDTH.withHint) * fontScale;
+	return (
+		<View style={{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth }}>
+			<AppText variant="titleSmall">{label}</AppText>
+			{hint !== undefined && (
+				<AppText variant="bodyMedium" isMuted>
+					{hint}
+				</AppText>
+			)}
+		</View>
+	);
+}
+
+interface FieldRowProps extends FieldLabelProps {
+	isCompact?: boolean;
+	children: ReactNode;
+}
+
+/** A label beside its control, or above it when they do not fit on one line. */
+export function FieldRow({ label, hint, isCompact, children }: FieldRowProps): ReactNode {
+	const { fontScale } = useWindowDimensions();
+	const controlWidth =
+		(isCompact ? CONTROL_WIDTH.compact : CONTROL_WIDTH.regular) * Math.max(1, fontScale);
+	return (
+		<Row isWrapping style={{ rowGap: SPACING.xs, justifyContent: "flex-end" }}>
+			<FieldLabel label={label} hint={hint} />
+			<View style={{ width: controlWidth, maxWidth: "100%" }}>{children}</View>
+		</Row>
+	);
+}

@@ -1,0 +1,25 @@
+import type { ReactNode } from "react";
+import { AppText } from "@/components/ui/AppText";
+import { usePalette } from "@/hooks/use-palette";
+import { SPACING } from "@/theme/tokens";
+
+interface HelperTextProps {
+	hint?: string;
+	/** Takes the place of the hint. */
+	error?: string;
+}
+
+/** The line under a field. */
+export function HelperText({ hint, error }: HelperTextProps): ReactNode {
+	const palette = usePalette();
+	if (!error && !hint) return null;
+	return (
+		<AppText
+			variant="bodyMedium"
+			colour={error ? palette.error : palette.mutedText}
+			style={{ paddingHorizontal: SPACING.lg }}
+		>
+			{error ?? hint}
+		</AppText>
+	);
+}

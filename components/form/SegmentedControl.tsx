@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { AppIcon } from "@/components/ui/AppIcon";
+import { AppText } from "@/components/ui/AppText";
+import { Row } from "@/components/ui/Row";
+import { Touchable } from "@/components/ui/Touchable";
+import { usePalette } from "@/hooks/use-palette";
+import { CORNER, ICON_SIZE, SPACING } from "@/theme/tokens";
+
+interface SegmentedControlProps<Value extends string> {
+	/** The accessible name of the group. */
+	label: string;
+	options: readonly Value[];
+	value: Value;
+	formatOption: (option: Value) => string;
+	onChange: (value: Value) => void;
+}
+
+/** Unlike Paper's SegmentedButtons, its segments are thumb-sized and wrap their labels. */
+export function SegmentedControl<Value extends string>({
+	label,
+	options,
+	value,
+	formatOption,
+	onChange,
+}: SegmentedControlProps<Value>): ReactNode {
+	const palette = usePalette();
+	return (
+		<Row
+			role="radiogroup"
+			aria-label={label}
+			style={{ gap: 0, alignItems: "stretch", borderRadius: CORNER.xl, overflow: "hidden" }}
+		>
+			{options.map((option) => {
+				const isSelected = option === value;
+				const colour = isSelected ? palette.onPrimaryContainer : palette.text;
+				return (
+					<Touchable
+						key={option}
+						role="radio"
+						aria-checked={isSelected}
+						onPress={() => onChange(option)}
+						style={{
+							flexGrow: 1,
+							flexShrink: 1,
+							backgroundColor: isSelected ? palette.primaryContainer : palette.raised,
+						}}
+						contentStyle={{ gap: SPACING.xs, paddingHorizontal: SPACING.sm }}
+					>
+						{isSelected && <AppIcon name="check" colour={colour} size={ICON_SIZE.sm} />}
+						<AppText variant="labelLarge" colour={colour} isCentred style={{ flexShrink: 1 }}>
+							{formatOption(option)}
+						</AppText>
+					</Touchable>
+				);
+			})}
+		</Row>
+	);
+}

@@ -1,0 +1,50 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Snackbar } from "react-native-paper";
+import { useAppState, useAppStore } from "@/contexts/store-context";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { translateMessage } from "@/i18n/message";
+import { dismissNotice } from "@/store/notices";
+import { CONTROL_HEIGHT, CORNER, MAX_WIDTH, SPACING } from "@/theme/tokens";
+
+interface NoticeSnackbarProps {
+	/** Takes space in the layout instead of covering the bottom of the screen's body. */
+	isInline?: boolean;
+}
+
+export function NoticeSnackbar({ isInline }: NoticeSnackbarProps): ReactNode {
+	const { t } = useTranslation();
+	const store = useAppStore();
+	const isFocused = useIsFocused();
+	const notice = useAppState((state) => (isFocused ? state.notices[0] : undefined));
+	const text = notice?.messages.map((message) => translateMessage(message, t)).join("\n") ?? null;
+	useAnnouncement(text);
+
+	if (!notice) return null;
+	return (
+		<Snackbar
+			key={notice.id}
+			testID="snackbar"
+			visible
+			onDismiss={() => dismissNotice(store, notice.id)}
+			action={
+				notice.undo && {
+					label: t("actions.undo"),
+					onPress: notice.undo,
+					contentStyle: { minHeight: CONTROL_HEIGHT.regular },
+				}
+			}
+			wrapperStyle={{
+				position: isInline ? "relative" : "absolute",
+				alignSelf: "center",
+				maxWidth: MAX_WIDTH.sheet,
+				paddingBottom: 0,
+				paddingHorizontal: SPACING.sm,
+			}}
+			style={{ borderRadius: CORNER.md }}
+		>
+			{text}
+		</Snackbar>
+	);
+}

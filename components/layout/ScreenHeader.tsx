@@ -1,0 +1,65 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { IconAction } from "@/components/ui/IconAction";
+import { Row } from "@/components/ui/Row";
+import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { useLayout } from "@/hooks/use-layout";
+import { CONTROL_HEIGHT, SPACING } from "@/theme/tokens";
+
+export interface ScreenHeaderProps {
+	title: string;
+	subtitle?: string;
+	/** A tab has a large title and no Back button. */
+	isTab?: boolean;
+	headerLeading?: ReactNode;
+	headerActions?: ReactNode;
+}
+
+export function ScreenHeader({
+	title,
+	subtitle,
+	isTab,
+	headerLeading,
+	headerActions,
+}: ScreenHeaderProps): ReactNode {
+	const { t } = useTranslation();
+	const navigation = useAppNavigation();
+	const { gutter, isShort } = useLayout();
+	// An icon button's glyph, not its touch target, lines up with the page margin.
+	const iconInset = gutter - SPACING.md;
+
+	return (
+		<Row
+			style={{
+				gap: 0,
+				minHeight: isShort ? CONTROL_HEIGHT.main : CONTROL_HEIGHT.regular + gutter,
+				paddingLeft: isTab ? gutter : iconInset,
+				paddingRight: iconInset,
+			}}
+		>
+			{!isTab && (
+				<IconAction icon="arrow-left" label={t("actions.back")} onPress={navigation.goBack} />
+			)}
+			<Row style={{ flex: 1, paddingLeft: isTab ? 0 : SPACING.xs }}>
+				{headerLeading}
+				<View style={{ flex: 1 }}>
+					<AppText
+						role="heading"
+						variant={isTab ? "headlineLarge" : "titleLarge"}
+						numberOfLines={2}
+					>
+						{title}
+					</AppText>
+					{subtitle !== undefined && (
+						<AppText variant="bodyMedium" isMuted numberOfLines={1}>
+							{subtitle}
+						</AppText>
+					)}
+				</View>
+			</Row>
+			{headerActions}
+		</Row>
+	);
+}

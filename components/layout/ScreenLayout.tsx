@@ -1,0 +1,93 @@
+import type { ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { CountdownBanner } from "@/components/timer/CountdownBanner";
+import { useLayout } from "@/hooks/use-layout";
+import { usePageStyle } from "@/hooks/use-page-style";
+import { MAX_WIDTH, SPACING } from "@/theme/tokens";
+import { NoticeSnackbar } from "./NoticeSnackbar";
+import { SaveFailureCallout } from "./SaveFailureCallout";
+import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
+
+export interface ScreenLayoutProps extends ScreenHeaderProps {
+	children: ReactNode;
+	/** The main actions, pinned at the bottom: of the side panel if there is one, else of the screen. */
+	footer?: ReactNode;
+	/** Lets the footer span both columns instead of keeping the width of one. */
+	hasWideFooter?: boolean;
+	/** A column to the right of the body. */
+	sidePanel?: ReactNode;
+	hasWideSidePanel?: boolean;
+	/** Actions pinned under the body, beside the footer of the side panel. */
+	bodyFooter?: ReactNode;
+	/** Set by a screen that shows the active countdown itself. */
+	hidesCountdownBanner?: boolean;
+	hasInlineSnackbar?: boolean;
+}
+
+/** The frame of every screen: safe areas, header, banners, snackbar and pinned actions. */
+export function ScreenLayout({
+	children,
+	footer,
+	hasWideFooter,
+	sidePanel,
+	hasWideSidePanel,
+	bodyFooter,
+	hidesCountdownBanner,
+	hasInlineSnackbar,
+	...headerProps
+}: ScreenLayoutProps): ReactNode {
+	const insets = useSafeAreaInsets();
+	const { gutter, isTwoColumn, isShort } = useLayout();
+	const footerPageStyle = usePageStyle(!hasWideFooter);
+	const footerStyle = {
+		gap: SPACING.sm,
+		paddingTop: SPACING.sm,
+		paddingBottom: isShort ? SPACING.sm : gutter,
+	};
+	// The tab bar covers the bottom inset, and the rail covers the left one.
+	const hasTabBar = headerProps.isTab && !isTwoColumn;
+	const hasRail = headerProps.isTab && isTwoColumn;
+
+	return (
+		<View
+			style={{
+				flex: 1,
+				paddingTop: insets.top,
+				paddingRight: insets.right,
+				paddingBottom: hasTabBar ? 0 : insets.bottom,
+				paddingLeft: hasRail ? 0 : insets.left,
+			}}
+		>
+			<ScreenHeader {...headerProps} />
+			<SaveFailureCallout />
+			{!hidesCountdownBanner && <CountdownBanner />}
+			<View style={{ flex: 1, flexDirection: "row" }}>
+				<View style={{ flex: 1 }}>
+					<View style={{ flex: 1 }}>
+						{children}
+						<NoticeSnackbar isInline={hasInlineSnackbar} />
+					</View>
+					{bodyFooter && (
+						<View style={[footerStyle, { paddingHorizontal: gutter }]}>{bodyFooter}</View>
+					)}
+				</View>
+				{sidePanel && (
+					<View
+						style={{
+							width: "48%",
+							maxWidth: hasWideSidePanel ? undefined : MAX_WIDTH.sidePanel,
+							paddingRight: gutter,
+						}}
+					>
+						<ScrollView contentContainerStyle={{ flexGrow: 1, gap: SPACING.md }}>
+							{sidePanel}
+						</ScrollView>
+						<View style={footerStyle}>{footer}</View>
+					</View>
+				)}
+			</View>
+			{footer && !sidePanel && <View style={[footerPageStyle, footerStyle]}>{footer}</View>}
+		</View>
+	);
+}

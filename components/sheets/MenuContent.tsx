@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+import { FlatList, View } from "react-native";
+import { AppIcon } from "@/components/ui/AppIcon";
+import { AppText } from "@/components/ui/AppText";
+import { ColourMark } from "@/components/ui/ColourMark";
+import { Touchable } from "@/components/ui/Touchable";
+import type { MenuItem, MenuRequest } from "@/contexts/sheet-context";
+import { usePalette } from "@/hooks/use-palette";
+import { CONTROL_HEIGHT, SPACING } from "@/theme/tokens";
+
+/** Enough rows to fill the tallest sheet, which would otherwise grow after it opens. */
+const INITIAL_ROW_COUNT = 20;
+
+function MenuRow({ item, onClose }: { item: MenuItem; onClose: () => void }): ReactNode {
+	const palette = usePalette();
+	const emphasisColour = item.isDestructive ? palette.error : undefined;
+	return (
+		<Touchable
+			role={item.isSelected === undefined ? "menuitem" : "radio"}
+			aria-checked={item.isSelected}
+			aria-label={item.label}
+			accessibilityHint={item.details}
+			onPress={() => {
+				onClose();
+				item.onPress();
+			}}
+			style={[
+				{ minHeight: CONTROL_HEIGHT.main },
+				item.isSelected && { backgroundColor: palette.raisedHigh },
+			]}
+			contentStyle={{ gap: SPACING.lg, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.sm }}
+		>
+			{item.icon && <AppIcon name={item.icon} colour={emphasisColour ?? palette.mutedText} />}
+			{item.colour !== undefined && <ColourMark shape="dot" colour={item.colour} />}
+			<View style={{ flex: 1 }}>
+				<AppText variant="titleSmall" colour={emphasisColour}>
+					{item.label}
+				</AppText>
+				{Boolean(item.details) && (
+					<AppText variant="bodyMedium" isMuted numberOfLines={2}>
+						{item.details}
+					</AppText>
+				)}
+			</View>
+			{item.isSelected && <AppIcon name="check" colour={palette.primary} />}
+		</Touchable>
+	);
+}
+
+export function MenuContent({
+	menu,
+	onClose,
+}: {
+	menu: MenuRequest;
+	onClose: () => void;
+}): ReactNode {
+	return (
+		<FlatList
+			data={menu.items.filter((item) => item !== false)}
+			initialNumToRender={INITIAL_ROW_COUNT}
+			renderItem={({ item }) => <MenuRow item={item} onClose={onClose} />}
+		/>
+	);
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions, View } from "react-native";
+import { Modal } from "react-native-paper";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { AppText } from "@/components/ui/AppText";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useLayout } from "@/hooks/use-layout";
+import { usePalette } from "@/hooks/use-palette";
+import { CONTROL_HEIGHT, CORNER, MAX_WIDTH, SPACING } from "@/theme/tokens";
+
+interface SheetProps {
+	title: string;
+	onClose: () => void;
+	children: ReactNode;
+}
+
+/** A modal surface: under the thumb on a phone, centred on a tablet. Android Back closes it. */
+export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+	const { t } = useTranslation();
+	const palette = usePalette();
+	const { isTablet } = useLayout();
+	const insets = useSafeAreaInsets();
+	// A strip of backdrop stays free above the sheet, to dismiss it by.
+	const maxHeight = useWindowDimensions().height - insets.top - insets.bottom - CONTROL_HEIGHT.main;
+	useAnnouncement(title);
+
+	return (
+		<Modal
+			visible
+			onDismiss={onClose}
+			overlayAccessibilityLabel={t("actions.close")}
+			style={{
+				justifyContent: isTablet ? "center" : "flex-end",
+				alignItems: "center",
+				padding: SPACING.sm,
+			}}
+			contentContainerStyle={{
+				width: "100%",
+				maxWidth: MAX_WIDTH.sheet,
+				borderRadius: CORNER.xl,
+				backgroundColor: palette.raised,
+			}}
+		>
+			<View role="dialog" aria-label={title} style={{ maxHeight, paddingBottom: SPACING.md }}>
+				<AppText
+					role="heading"
+					variant="titleLarge"
+					numberOfLines={2}
+					style={{ margin: SPACING.xl, marginBottom: SPACING.sm, flexShrink: 0 }}
+				>
+					{title}
+				</AppText>
+				{children}
+			</View>
+		</Modal>
+	);
+}

@@ -1,0 +1,62 @@
+import { useIsFocused } from "@react-navigation/native";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppIcon } from "@/components/ui/AppIcon";
+import { AppText } from "@/components/ui/AppText";
+import { DisplayText } from "@/components/ui/DisplayText";
+import { Touchable } from "@/components/ui/Touchable";
+import { useAppState, useAppStore } from "@/contexts/store-context";
+import { isRunning } from "@/domain/timer/countdown";
+import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { usePageStyle } from "@/hooks/use-page-style";
+import { usePalette } from "@/hooks/use-palette";
+import { selectActiveCountdown, selectTimedMatch } from "@/store/active-countdown";
+import { CORNER, DISPLAY_SIZE, SPACING } from "@/theme/tokens";
+import { CountdownDigits } from "./CountdownDigits";
+
+/** Leads back to the active countdown, or to the summary of a run that ended on another screen. */
+export function CountdownBanner(): ReactNode {
+	const { t } = useTranslation();
+	const store = useAppStore();
+	const navigation = useAppNavigation();
+	const pageStyle = usePageStyle();
+	const { primaryContainer, onPrimaryContainer: colour } = usePalette();
+	const isFocused = useIsFocused();
+	const countdown = useAppState((state) => (isFocused ? selectActiveCountdown(state) : null));
+	const hasFinishedRun = useAppState((state) => isFocused && state.finishedRun !== null);
+
+	function openCountdown(): void {
+		const match = selectTimedMatch(store.getState());
+		if (match) navigation.navigate("Match", { matchId: match.id }, { pop: true });
+		else navigation.navigate("Timer", undefined, { pop: true });
+	}
+
+	if (!countdown && !hasFinishedRun) return null;
+	return (
+		<View style={[pageStyle, { paddingBottom: SPACING.sm }]}>
+			<Touchable
+				aria-label={t("timer.backToTimer")}
+				onPress={openCountdown}
+				style={{ borderRadius: CORNER.lg, backgroundColor: primaryContainer }}
+				contentStyle={{ paddingHorizontal: SPACING.md }}
+			>
+				<AppIcon
+					name={countdown && !isRunning(countdown) ? "pause" : "timer-outline"}
+					colour={colour}
+				/>
+				{countdown ? (
+					<CountdownDigits countdown={countdown} fontSize={DISPLAY_SIZE.sm} colour={colour} />
+				) : (
+					<DisplayText fontSize={DISPLAY_SIZE.sm} colour={colour}>
+						{t("summary.completed")}
+					</DisplayText>
+				)}
+				<AppText variant="labelLarge" colour={colour} style={{ flex: 1, textAlign: "right" }}>
+					{t("timer.backToTimer")}
+				</AppText>
+				<AppIcon name="chevron-right" colour={colour} />
+			</Touchable>
+		</View>
+	);
+}

@@ -1,0 +1,69 @@
+import { type ReactNode, useEffect } from "react";
+import Animated, {
+	Easing,
+	ReduceMotion,
+	useAnimatedProps,
+	useSharedValue,
+	withTiming,
+} from "react-native-reanimated";
+import Svg, { Circle, G } from "react-native-svg";
+import { useAppStore } from "@/contexts/store-context";
+import { getRemainingMs, getTotalMs, isRunning } from "@/domain/timer/countdown";
+import { usePalette } from "@/hooks/use-palette";
+import type { Countdown } from "@/models/countdown";
+
+const AnimatedCircle = Animated.createAnimatedComponent(Circle);
+
+const RING = { cx: 50, cy: 50, r: 47.5, strokeWidth: 4.5, fill: "none" };
+const CIRCUMFERENCE = 2 * Math.PI * RING.r;
+
+interface ProgressRingProps {
+	countdown: Countdown;
+	colour: string;
+	diameter: number;
+}
+
+/** The remaining fraction of `countdown` as an arc, animated on the UI thread. */
+export function ProgressRing({ countdown, colour, diameter }: ProgressRingProps): ReactNode {
+	const palette = usePalette();
+	const { appHost } = useAppStore().services;
+	const remainingFraction = useSharedValue(1);
+
+	useEffect(() => {
+		function synchronizeArc(): void {
+			const remainingMs = getRemainingMs(countdown, Date.now());
+			remainingFraction.set(remainingMs / getTotalMs(countdown));
+			if (!isRunning(countdown)) return;
+			// The arc is information, so reduced motion must not make it jump to zero.
+			remainingFraction.set(
+				withTiming(0, {
+					duration: remainingMs,
+					easing: Easing.linear,
+					reduceMotion: ReduceMotion.Never,
+				}),
+			);
+		}
+
+		synchronizeArc();
+		return appHost.subscribeToForeground(synchronizeArc);
+	}, [countdown, appHost, remainingFraction]);
+
+	const arcProps = useAnimatedProps(() => ({
+		strokeDashoffset: CIRCUMFERENCE * (1 - remainingFraction.get()),
+	}));
+
+	return (
+		<Svg aria-hidden width={diameter} height={diameter} viewBox="0 0 100 100">
+			<Circle {...RING} stroke={palette.raisedHigh} />
+			<G transform="rotate(-90 50 50)">
+				<AnimatedCircle
+					{...RING}
+					stroke={colour}
+					strokeLinecap="round"
+					strokeDasharray={[CIRCUMFERENCE, CIRCUMFERENCE]}
+					animatedProps={arcProps}
+				/>
+			</G>
+		</Svg>
+	);
+}

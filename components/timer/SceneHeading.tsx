@@ -1,0 +1,33 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+
+import { AppText } from "@/components/ui/AppText";
+import { FittedText } from "@/components/ui/FittedText";
+import { formatPlayers, joinDetails } from "@/domain/format/labels";
+import { useLayout } from "@/hooks/use-layout";
+import type { Improvisation } from "@/models/card";
+import { DISPLAY_SIZE } from "@/theme/tokens";
+
+interface SceneHeadingProps {
+	scene: Pick<Improvisation, "themeText" | "categoryName" | "players">;
+}
+
+/** The theme being played, with its category and number of players. */
+export function SceneHeading({ scene }: SceneHeadingProps): ReactNode {
+	const { t } = useTranslation();
+	const { isTablet } = useLayout();
+	const players =
+		scene.players === 0 ? t("card.unlimitedPlayers") : formatPlayers(scene.players, t);
+	return (
+		<FittedText
+			text={scene.themeText}
+			maxFontSize={isTablet ? DISPLAY_SIZE.xxl : DISPLAY_SIZE.lg}
+			isCentred
+			caption={
+				<AppText variant={isTablet ? "titleLarge" : "bodyLarge"} isMuted isCentred>
+					{joinDetails([scene.categoryName, players])}
+				</AppText>
+			}
+		/>
+	);
+}

@@ -1,0 +1,77 @@
+import type { ReactNode } from "react";
+import type { StyleProp, ViewStyle } from "react-native";
+import { ActivityIndicator } from "react-native-paper";
+import { usePalette } from "@/hooks/use-palette";
+import type { IconName } from "@/theme/font-assets";
+import { CARD_COLOURS, type Palette } from "@/theme/palettes";
+import { CONTROL_HEIGHT, CORNER, ICON_SIZE, SPACING } from "@/theme/tokens";
+import { AppIcon } from "./AppIcon";
+import { AppText } from "./AppText";
+import { Touchable } from "./Touchable";
+
+type ButtonVariant =
+	"filled" | "tonal" | "neutral" | "destructive" | "text" | "cardFilled" | "cardText";
+
+interface ActionButtonProps {
+	label: string;
+	onPress: () => void;
+	variant?: ButtonVariant;
+	icon?: IconName;
+	isDisabled?: boolean;
+	isLoading?: boolean;
+	style?: StyleProp<ViewStyle>;
+}
+
+function getButtonColours(
+	variant: ButtonVariant,
+	palette: Palette,
+): { fill?: string; text: string } {
+	return {
+		filled: { fill: palette.primary, text: palette.onPrimary },
+		tonal: { fill: palette.primaryContainer, text: palette.onPrimaryContainer },
+		neutral: { fill: palette.raisedHigh, text: palette.text },
+		destructive: { fill: palette.error, text: palette.onError },
+		text: { text: palette.primary },
+		cardFilled: { fill: CARD_COLOURS.accent, text: CARD_COLOURS.onAccent },
+		cardText: { text: CARD_COLOURS.accent },
+	}[variant];
+}
+
+/** Unlike Paper's Button, it wraps its label, so long translations and enlarged text stay whole. */
+export function ActionButton({
+	label,
+	onPress,
+	variant = "neutral",
+	icon,
+	isDisabled,
+	isLoading,
+	style,
+}: ActionButtonProps): ReactNode {
+	const { fill, text } = getButtonColours(variant, usePalette());
+	return (
+		<Touchable
+			onPress={onPress}
+			disabled={isDisabled}
+			aria-busy={isLoading}
+			style={[
+				{
+					backgroundColor: fill,
+					borderRadius: CORNER.pill,
+					maxWidth: "100%",
+					minHeight: fill ? CONTROL_HEIGHT.main : CONTROL_HEIGHT.regular,
+				},
+				style,
+			]}
+			contentStyle={{
+				paddingHorizontal: fill ? SPACING.lg : SPACING.md,
+				paddingVertical: SPACING.xs,
+			}}
+		>
+			{isLoading && <ActivityIndicator aria-hidden color={text} size={ICON_SIZE.sm} />}
+			{icon && !isLoading && <AppIcon name={icon} colour={text} />}
+			<AppText variant="titleSmall" colour={text} isCentred style={{ flexShrink: 1 }}>
+				{label}
+			</AppText>
+		</Touchable>
+	);
+}

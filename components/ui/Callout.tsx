@@ -1,0 +1,42 @@
+import type { ReactNode } from "react";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { usePalette } from "@/hooks/use-palette";
+import { SPACING } from "@/theme/tokens";
+import { ActionButton } from "./ActionButton";
+import { AppIcon } from "./AppIcon";
+import { AppText } from "./AppText";
+import { Panel } from "./Panel";
+import { Row } from "./Row";
+
+const MIN_MESSAGE_WIDTH = 200;
+
+interface CalloutProps {
+	severity: "warning" | "error";
+	message: string;
+	action?: { label: string; onPress: () => void };
+}
+
+/** A problem that stays on screen until it is solved, with the action that solves it. */
+export function Callout({ severity, message, action }: CalloutProps): ReactNode {
+	const palette = usePalette();
+	useAnnouncement(message);
+	return (
+		<Panel
+			role="alert"
+			style={{ backgroundColor: palette[`${severity}Container`], padding: SPACING.xs }}
+		>
+			<Row isWrapping style={{ justifyContent: "flex-end", gap: 0 }}>
+				<Row style={{ flexGrow: 1, flexBasis: MIN_MESSAGE_WIDTH, padding: SPACING.sm }}>
+					<AppIcon
+						name={severity === "error" ? "alert-circle-outline" : "alert-outline"}
+						colour={palette[severity]}
+					/>
+					<AppText variant="bodyMedium" style={{ flex: 1 }}>
+						{message}
+					</AppText>
+				</Row>
+				{action && <ActionButton variant="text" {...action} />}
+			</Row>
+		</Panel>
+	);
+}

@@ -1,0 +1,23 @@
+import type { ReactNode } from "react";
+import { View, type ViewStyle } from "react-native";
+import { useLayout } from "@/hooks/use-layout";
+import { SPACING } from "@/theme/tokens";
+
+interface ColumnsProps {
+	first: ReactNode;
+	second: ReactNode;
+}
+
+/** Two groups, side by side or stacked. Only styles change, so a rotation keeps their state. */
+export function Columns({ first, second }: ColumnsProps): ReactNode {
+	const { isTwoColumn, gutter } = useLayout();
+	const columnStyle: ViewStyle = { gap: SPACING.md, flex: isTwoColumn ? 1 : undefined };
+	return (
+		<View
+			style={isTwoColumn ? { flexDirection: "row", gap: gutter + SPACING.sm } : { gap: SPACING.md }}
+		>
+			<View style={columnStyle}>{first}</View>
+			<View style={columnStyle}>{second}</View>
+		</View>
+	);
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { usePalette } from "@/hooks/use-palette";
+import type { IconName } from "@/theme/font-assets";
+import { CORNER, ICON_SIZE, MAX_WIDTH, SPACING } from "@/theme/tokens";
+import { AppIcon } from "./AppIcon";
+import { AppText } from "./AppText";
+
+interface EmptyStateProps {
+	icon: IconName;
+	title: string;
+	body: string;
+	/** The actions that fill the screen. */
+	children?: ReactNode;
+}
+
+export function EmptyState({ icon, title, body, children }: EmptyStateProps): ReactNode {
+	const palette = usePalette();
+	return (
+		<ScrollView
+			keyboardShouldPersistTaps="handled"
+			contentContainerStyle={{
+				flexGrow: 1,
+				alignItems: "center",
+				justifyContent: "center",
+				padding: SPACING.lg,
+			}}
+		>
+			<View
+				style={{
+					width: "100%",
+					maxWidth: MAX_WIDTH.message,
+					gap: SPACING.sm,
+					paddingHorizontal: SPACING.sm,
+				}}
+			>
+				<View
+					style={{
+						alignSelf: "center",
+						padding: SPACING.lg,
+						marginBottom: SPACING.sm,
+						borderRadius: CORNER.xl,
+						backgroundColor: palette.primaryContainer,
+					}}
+				>
+					<AppIcon name={icon} colour={palette.primary} size={ICON_SIZE.xl} />
+				</View>
+				<AppText role="heading" variant="headlineMedium" isCentred>
+					{title}
+				</AppText>
+				<AppText isMuted isCentred style={{ marginBottom: SPACING.md }}>
+					{body}
+				</AppText>
+				{children}
+			</View>
+		</ScrollView>
+	);
+}

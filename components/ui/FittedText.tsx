@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { useWindowDimensions, View } from "react-native";
+import { useMeasuredSize } from "@/hooks/use-measured-size";
+import { estimateTextHeight, fitFontSize, MIN_FITTED_SIZE } from "@/theme/fit-text";
+import { DisplayText } from "./DisplayText";
+
+interface FittedTextProps {
+	text: string;
+	maxFontSize: number;
+	colour?: string;
+	isCentred?: boolean;
+	/** Shown right under the text. */
+	caption?: ReactNode;
+}
+
+/** Fills the free space of its parent with `text`, at the largest size that shows it whole. */
+export function FittedText({
+	text,
+	maxFontSize,
+	colour,
+	isCentred,
+	caption,
+}: FittedTextProps): ReactNode {
+	const [box, measureBox] = useMeasuredSize();
+	const minFontSize = MIN_FITTED_SIZE * useWindowDimensions().fontScale;
+	const [captionBox, measureCaption] = useMeasuredSize();
+	const captionHeight = captionBox?.height ?? 0;
+	const textBox = box && { width: box.width, height: box.height - captionHeight };
+	const fontSize = Math.max(minFontSize, textBox ? fitFontSize(text, textBox, maxFontSize) : 0);
+	const minHeight = box ? estimateTextHeight(text, minFontSize, box.width) + captionHeight : 0;
+
+	return (
+		<View onLayout={measureBox} style={{ flexGrow: 1, alignSelf: "stretch", minHeight }}>
+			{/* Out of the flow, so that the size of the text never changes the box it was fitted to. */}
+			<View
+				style={{ position: "absolute", inset: 0, justifyContent: "center", opacity: box ? 1 : 0 }}
+			>
+				<DisplayText
+					fontSize={fontSize}
+					colour={colour}
+					isCentred={isCentred}
+					allowFontScaling={false}
+				>
+					{text}
+				</DisplayText>
+				{caption && <View onLayout={measureCaption}>{caption}</View>}
+			</View>
+		</View>
+	);
+}

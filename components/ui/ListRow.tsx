@@ -1,0 +1,98 @@
+import type { ReactNode } from "react";
+import { View, type ViewProps, type ViewStyle } from "react-native";
+import { usePalette } from "@/hooks/use-palette";
+import { CONTROL_HEIGHT, SPACING, STROKE } from "@/theme/tokens";
+import { AppText } from "./AppText";
+import { ColourMark } from "./ColourMark";
+import { Row } from "./Row";
+import { Touchable } from "./Touchable";
+
+const CONTENT_STYLE: ViewStyle = {
+	minHeight: CONTROL_HEIGHT.row,
+	paddingVertical: SPACING.md,
+	gap: SPACING.md,
+};
+
+interface ListRowProps {
+	title: string;
+	details?: string;
+	/** A third line, for the user's own note. */
+	note?: string;
+	/** A short muted text at the end of the row. */
+	status?: string;
+	stripeColour?: string;
+	isMuted?: boolean;
+	/** Shown under the text. */
+	children?: ReactNode;
+	leading?: ReactNode;
+	trailing?: ReactNode;
+	/** A second control, beside the row's own touch target. */
+	action?: ReactNode;
+	onPress?: () => void;
+	onLongPress?: () => void;
+	accessibility?: Pick<
+		ViewProps,
+		"role" | "aria-checked" | "accessibilityActions" | "onAccessibilityAction"
+	>;
+}
+
+export function ListRow(props: ListRowProps): ReactNode {
+	const {
+		title,
+		details,
+		note,
+		status,
+		stripeColour,
+		isMuted,
+		onPress,
+		onLongPress,
+		accessibility,
+	} = props;
+	const palette = usePalette();
+
+	const content = (
+		<>
+			{stripeColour !== undefined && <ColourMark shape="stripe" colour={stripeColour} />}
+			{props.leading}
+			<View style={{ flex: 1 }}>
+				<AppText variant="titleSmall" isMuted={isMuted}>
+					{title}
+				</AppText>
+				{Boolean(details) && (
+					<AppText variant="bodyMedium" isMuted>
+						{details}
+					</AppText>
+				)}
+				{Boolean(note) && <AppText variant="bodyMedium">{note}</AppText>}
+				{props.children}
+			</View>
+			{status !== undefined && (
+				<AppText variant="bodyMedium" isMuted style={{ maxWidth: "36%", textAlign: "right" }}>
+					{status}
+				</AppText>
+			)}
+			{props.trailing}
+		</>
+	);
+
+	return (
+		<Row style={{ gap: 0, borderBottomWidth: STROKE.hairline, borderColor: palette.divider }}>
+			{onPress ? (
+				<Touchable
+					{...accessibility}
+					onPress={onPress}
+					onLongPress={onLongPress}
+					style={{ flex: 1 }}
+					contentStyle={CONTENT_STYLE}
+				>
+					{content}
+				</Touchable>
+			) : (
+				<Row accessible {...accessibility} style={[CONTENT_STYLE, { flex: 1 }]}>
+					{content}
+				</Row>
+			)}
+			{props.action}
+		</Row>
+	);
+}

@@ -1,0 +1,27 @@
+import type { ComponentProps, ReactNode } from "react";
+import { View } from "react-native";
+import { SPACING } from "@/theme/tokens";
+import { AppText } from "./AppText";
+import { SectionHeader } from "./SectionHeader";
+
+interface SectionProps extends ComponentProps<typeof SectionHeader> {
+	hint?: string;
+	children?: ReactNode;
+}
+
+/** A titled group of a form or a settings screen. */
+export function Section({ hint, children, ...headerProps }: SectionProps): ReactNode {
+	return (
+		<View style={{ gap: SPACING.md, paddingVertical: SPACING.xs }}>
+			<View>
+				<SectionHeader {...headerProps} />
+				{hint !== undefined && (
+					<AppText variant="bodyMedium" isMuted>
+						{hint}
+					</AppText>
+				)}
+			</View>
+			{children}
+		</View>
+	);
+}

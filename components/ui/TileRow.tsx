@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import type { ButtonAction } from "@/hooks/button-action";
+import { usePalette } from "@/hooks/use-palette";
+import { CONTROL_HEIGHT, CORNER, SPACING } from "@/theme/tokens";
+import { AppIcon } from "./AppIcon";
+import { AppText } from "./AppText";
+import { Row } from "./Row";
+import { Touchable } from "./Touchable";
+
+/** Secondary actions as equal tiles, each with its icon above its label. */
+export function TileRow({ actions }: { actions: ButtonAction[] }): ReactNode {
+	const palette = usePalette();
+	return (
+		<Row style={{ alignItems: "stretch" }}>
+			{actions.map(({ label, icon, onPress }) => (
+				<Touchable
+					key={label}
+					onPress={onPress}
+					style={{
+						flex: 1,
+						minHeight: CONTROL_HEIGHT.main,
+						borderRadius: CORNER.lg,
+						backgroundColor: palette.raisedHigh,
+					}}
+					contentStyle={{ flexDirection: "column", gap: 0, padding: SPACING.xs }}
+				>
+					<AppIcon name={icon} colour={palette.text} />
+					<AppText variant="labelMedium" isCentred>
+						{label}
+					</AppText>
+				</Touchable>
+			))}
+		</Row>
+	);
+}

@@ -1,0 +1,60 @@
+import { useTranslation } from "react-i18next";
+import type { MenuRequest } from "@/contexts/sheet-context";
+import { useAppState, useAppStore } from "@/contexts/store-context";
+import { findRevealedCard, isBlank } from "@/domain/match/queries";
+import type { Match } from "@/models/match";
+import { undoMatchChange } from "@/store/match-updates";
+import { cancelPlay, skipToVote } from "@/store/play-actions";
+import { useAppNavigation } from "./use-app-navigation";
+import { useEndDialogs } from "./use-end-dialogs";
+import { useMatchMenuItems } from "./use-match-menu-items";
+
+/** The menu of a match in progress. */
+export function useBoardMenuItems(match: Match): MenuRequest["items"] {
+	const { t } = useTranslation();
+	const store = useAppStore();
+	const navigation = useAppNavigation();
+	const { setupItem } = useMatchMenuItems(match);
+	const { confirmEndMatch } = useEndDialogs(match);
+	const canUndo = useAppState((state) => state.previousMatch?.id === match.id);
+
+	const params = { matchId: match.id };
+	const card = findRevealedCard(match);
+	const isCardInPlay = match.phase !== null;
+	const canVote = card !== undefined && !isBlank(card) && !isCardInPlay;
+
+	return [
+		canUndo && { label: t("board.undo"), icon: "undo", onPress: () => undoMatchChange(store) },
+		canVote && {
+			label: t("board.voteWithoutTimer"),
+			icon: "vote-outline",
+			onPress: () => skipToVote(store, match.id),
+		},
+		isCardInPlay && {
+			label: t("play.cancel"),
+			icon: "arrow-u-left-top",
+			onPress: () => cancelPlay(store, match.id),
+		},
+		{
+			label: t("log.title"),
+			icon: "format-list-bulleted",
+			onPress: () => navigation.navigate("MatchLog", params),
+		},
+		{
+			label: t("programme.title"),
+			icon: "cards-outline",
+			onPress: () => navigation.navigate("Programme", params),
+		},
+		setupItem,
+		{
+			label: t("rules.thisMatch"),
+			icon: "scale-balance",
+			onPress: () => navigation.navigate("MatchRules", params),
+		},
+		!isCardInPlay && {
+			label: t("board.endMatch"),
+			icon: "flag-checkered",
+			onPress: confirmEndMatch,
+		},
+	];
+}

@@ -1,0 +1,14 @@
+import { useAppState, useAppStore } from "@/contexts/store-context";
+
+interface CardBackPhoto {
+	/** null for a built-in or deleted card back, and when the file is missing. */
+	photoUri: string | null;
+	isMissing: boolean;
+}
+
+export function useCardBackPhoto(cardBackId: string): CardBackPhoto {
+	const { photoStore } = useAppStore().services;
+	const cardBack = useAppState((state) => state.cardBacks.find(({ id }) => id === cardBackId));
+	const photoUri = cardBack ? photoStore.getPhotoUri(cardBack.imageFileName) : null;
+	return { photoUri, isMissing: cardBack !== undefined && photoUri === null };
+}

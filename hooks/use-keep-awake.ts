@@ -1,0 +1,13 @@
+import { useEffect } from "react";
+import { useAppState, useAppStore } from "@/contexts/store-context";
+
+/** Keeps the screen on while `isNeeded` is true and the keep-awake setting is on. */
+export function useKeepAwake(isNeeded: boolean): void {
+	const { keepAwake } = useAppStore().services;
+	const isEnabled = useAppState((state) => state.settings.keepAwake);
+
+	useEffect(
+		() => (isNeeded && isEnabled ? keepAwake.acquireLock() : undefined),
+		[isNeeded, isEnabled, keepAwake],
+	);
+}

@@ -1,0 +1,18 @@
+import { useTranslation } from "react-i18next";
+import { useAppStore } from "@/contexts/store-context";
+import { getPlayingTeam } from "@/domain/match/play";
+import type { Match } from "@/models/match";
+import { startSecondTurn } from "@/store/play-actions";
+import type { ButtonAction } from "./button-action";
+import { useExclusiveCountdown } from "./use-exclusive-countdown";
+
+export function useSecondTurnAction(match: Match): ButtonAction {
+	const { t } = useTranslation();
+	const store = useAppStore();
+	const runExclusively = useExclusiveCountdown();
+	return {
+		label: t("play.startTeam", { team: getPlayingTeam(match)?.name }),
+		icon: "play",
+		onPress: () => runExclusively(() => startSecondTurn(store, match.id)),
+	};
+}
