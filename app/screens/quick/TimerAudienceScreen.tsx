@@ -1,0 +1,34 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { AudienceLayout } from "@/components/layout/AudienceLayout";
+import { CountdownDial } from "@/components/timer/CountdownDial";
+import { FinishedDial } from "@/components/timer/FinishedDial";
+import { SceneHeading } from "@/components/timer/SceneHeading";
+import { useAppState, useAppStore } from "@/contexts/store-context";
+import { usePauseAction } from "@/hooks/use-pause-action";
+import { controlQuickRun } from "@/store/quick-run-actions";
+
+export function TimerAudienceScreen(): ReactNode {
+	const { t } = useTranslation();
+	const store = useAppStore();
+	const run = useAppState((state) => state.quickRun);
+	const session = useAppState((state) => state.finishedRun?.session);
+	const pauseAction = usePauseAction(run?.countdown, (command) => controlQuickRun(store, command));
+	const scene = run ?? session;
+
+	if (!scene) return null;
+	return (
+		<AudienceLayout
+			title={t(`card.natureTitle.${scene.nature}`)}
+			nextAction={run && pauseAction}
+			scene={<SceneHeading scene={scene} />}
+			clock={
+				run ? (
+					<CountdownDial countdown={run.countdown} />
+				) : (
+					session && <FinishedDial session={session} />
+				)
+			}
+		/>
+	);
+}

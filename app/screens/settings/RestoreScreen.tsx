@@ -1,0 +1,94 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { ProgressScreen } from "@/components/layout/ProgressScreen";
+import { ScreenLayout } from "@/components/layout/ScreenLayout";
+import { BackupContents } from "@/components/settings/BackupContents";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { Callout } from "@/components/ui/Callout";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { useAppStore } from "@/contexts/store-context";
+import type { ScreenProps } from "@/hooks/use-app-navigation";
+import { usePressGuard } from "@/hooks/use-press-guard";
+import { type Message, translateMessage } from "@/i18n/message";
+import {
+	pickBackup,
+	type RestoreResult,
+	type RestoreSummary,
+	restoreBackup,
+} from "@/store/restore-actions";
+
+type RestoreStep =
+	| { name: "source"; error?: Message }
+	| { name: "progress" }
+	| { name: "preview" | "result"; summary: RestoreSummary };
+
+export function RestoreScreen({ navigation }: ScreenProps<"Restore">): ReactNode {
+	const { t } = useTranslation();
+	const store = useAppStore();
+	const [step, setStep] = useState<RestoreStep>({ name: "source" });
+	const title = t("backup.restoreTitle");
+	usePressGuard(step.name);
+
+	async function advanceTo(
+		name: "preview" | "result",
+		task: Promise<RestoreResult | null>,
+	): Promise<void> {
+		setStep({ name: "progress" });
+		const result = await task;
+		setStep(
+			result && "backup" in result
+				? { name, summary: result }
+				: { name: "source", error: result?.error },
+		);
+	}
+
+	if (step.name === "progress")
+		return <ProgressScreen title={title} message={t("backup.inProgress")} />;
+	if (step.name === "source") {
+		return (
+			<ScreenLayout
+				title={title}
+				footer={
+					<ActionButton
+						variant="filled"
+						icon="file-outline"
+						label={t("import.chooseFile")}
+						onPress={() => advanceTo("preview", pickBackup(store))}
+					/>
+				}
+			>
+				<EmptyState
+					icon="backup-restore"
+					title={t("backup.sourceTitle")}
+					body={t("backup.sourceBody")}
+				>
+					{step.error && <Callout severity="error" message={translateMessage(step.error, t)} />}
+				</EmptyState>
+			</ScreenLayout>
+		);
+	}
+	return (
+		<ScreenLayout
+			title={title}
+			footer={
+				step.name === "preview" ? (
+					<ActionButton
+						variant="filled"
+						icon="backup-restore"
+						label={t("backup.restore")}
+						onPress={() => advanceTo("result", restoreBackup(store, step.summary.backup))}
+					/>
+				) : (
+					<ActionButton
+						variant="filled"
+						icon="check"
+						label={t("actions.done")}
+						onPress={navigation.goBack}
+					/>
+				)
+			}
+		>
+			<BackupContents summary={step.summary} isRestored={step.name === "result"} />
+		</ScreenLayout>
+	);
+}

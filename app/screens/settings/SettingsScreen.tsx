@@ -1,0 +1,41 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScreenLayout } from "@/components/layout/ScreenLayout";
+import { ScrollBody } from "@/components/layout/ScrollBody";
+import { DataSettings } from "@/components/settings/DataSettings";
+import { DisplaySettings } from "@/components/settings/DisplaySettings";
+import { TimerSettings } from "@/components/settings/TimerSettings";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { Columns } from "@/components/ui/Columns";
+import { Section } from "@/components/ui/Section";
+import type { ScreenProps } from "@/hooks/use-app-navigation";
+
+export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNode {
+	const { t } = useTranslation();
+	return (
+		<ScreenLayout title={t("settings.title")}>
+			<ScrollBody>
+				<Columns
+					first={
+						<>
+							<TimerSettings />
+							<DisplaySettings />
+						</>
+					}
+					second={
+						<>
+							<Section title={t("tabs.Matches")} hint={t("settings.matchHint")}>
+								<ActionButton
+									icon="whistle"
+									label={t("matchSettings.title")}
+									onPress={() => navigation.navigate("MatchSettings")}
+								/>
+							</Section>
+							<DataSettings />
+						</>
+					}
+				/>
+			</ScrollBody>
+		</ScreenLayout>
+	);
+}

@@ -1,0 +1,106 @@
+import { type ReactNode, useRef } from "react";
+import { useTranslation } from "react-i18next";
+import { StepperField } from "@/components/form/StepperField";
+import { SwitchField } from "@/components/form/SwitchField";
+import { TextField, type TextFieldRef } from "@/components/form/TextField";
+import { FormLayout } from "@/components/layout/FormLayout";
+import { IconAction } from "@/components/ui/IconAction";
+import { useSheets } from "@/contexts/sheet-context";
+import { useAppState, useAppStore } from "@/contexts/store-context";
+import { formatClock } from "@/domain/format/durations";
+import { findCategoryByName } from "@/domain/themes/theme-bank";
+import type { ScreenProps } from "@/hooks/use-app-navigation";
+import { useForm } from "@/hooks/use-form";
+import { RANGES } from "@/models/limits";
+import { DEFAULT_QUICK_OPTIONS } from "@/models/session";
+import { type Category, type CategoryInput, categoryInputSchema } from "@/models/theme";
+import { deleteCategory, saveCategory } from "@/store/theme-actions";
+
+export function CategoryEditorScreen({
+	route,
+	navigation,
+}: ScreenProps<"CategoryEditor">): ReactNode {
+	const { t } = useTranslation();
+	const store = useAppStore();
+	const { showDialog } = useSheets();
+	const ruleRef: TextFieldRef = useRef(null);
+	const categories = useAppState((state) => state.categories);
+	const category = categories.find(({ id }) => id === route.params.categoryId);
+	const otherCategories = categories.filter((each) => each !== category);
+
+	const form = useForm<CategoryInput, CategoryInput>({
+		schema: categoryInputSchema.refine(({ name }) => !findCategoryByName(otherCategories, name), {
+			path: ["name"],
+			message: t("categories.duplicate"),
+		}),
+		initialValues: category ?? { name: "", rule: "", defaultDurationSec: null },
+		onSubmit: (input) => {
+			if (saveCategory(store, input, category)) navigation.goBack();
+		},
+	});
+	const { name, rule, defaultDurationSec } = form.values;
+
+	function confirmDelete(storedCategory: Category): void {
+		function deleteAndClose(): void {
+			form.runWithoutConfirmation(navigation.goBack);
+			deleteCategory(store, storedCategory.id);
+		}
+		showDialog({
+			title: t("categories.deleteTitle"),
+			body: t("categories.deleteBody", { name: storedCategory.name }),
+			actions: [{ label: t("actions.delete"), variant: "destructive", onPress: deleteAndClose }],
+		});
+	}
+
+	return (
+		<FormLayout
+			title={t(category ? "categories.edit" : "categories.new")}
+			headerActions={
+				category && (
+					<IconAction
+						icon="delete-outline"
+						label={t("actions.delete")}
+						onPress={() => confirmDelete(category)}
+					/>
+				)
+			}
+			form={form}
+			isSingleColumn
+		>
+			<TextField
+				label={t("categories.name")}
+				value={name}
+				error={form.getError("name")}
+				onChangeText={(text) => form.updateValues({ name: text })}
+				autoFocus={!category}
+				nextRef={ruleRef}
+			/>
+			<TextField
+				ref={ruleRef}
+				label={t("categories.rule")}
+				hint={t("categories.ruleHint")}
+				value={rule}
+				error={form.getError("rule")}
+				onChangeText={(text) => form.updateValues({ rule: text })}
+				isParagraph
+			/>
+			<SwitchField
+				label={t("categories.defaultDuration")}
+				hint={t("categories.defaultDurationHint")}
+				value={defaultDurationSec !== null}
+				onChange={(isOn) =>
+					form.updateValues({ defaultDurationSec: isOn ? DEFAULT_QUICK_OPTIONS.durationSec : null })
+				}
+			/>
+			{defaultDurationSec !== null && (
+				<StepperField
+					label={t("card.duration")}
+					value={defaultDurationSec}
+					range={RANGES.durationSec}
+					formatValue={formatClock}
+					onChange={(durationSec) => form.updateValues({ defaultDurationSec: durationSec })}
+				/>
+			)}
+		</FormLayout>
+	);
+}

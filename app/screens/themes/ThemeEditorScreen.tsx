@@ -1,0 +1,81 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import { SwitchField } from "@/components/form/SwitchField";
+import { TextField } from "@/components/form/TextField";
+import { FormLayout } from "@/components/layout/FormLayout";
+import { CategoryField } from "@/components/themes/CategoryField";
+import { IconAction } from "@/components/ui/IconAction";
+import { useAppState, useAppStore } from "@/contexts/store-context";
+import { findThemeByText } from "@/domain/themes/theme-bank";
+import type { ScreenProps } from "@/hooks/use-app-navigation";
+import { useForm } from "@/hooks/use-form";
+import { type ThemeInput, themeInputSchema } from "@/models/theme";
+import { showNotice } from "@/store/notices";
+import { deleteThemes, saveTheme } from "@/store/theme-actions";
+
+export function ThemeEditorScreen({ route, navigation }: ScreenProps<"ThemeEditor">): ReactNode {
+	const { t } = useTranslation();
+	const store = useAppStore();
+	const themes = useAppState((state) => state.themes);
+	const theme = themes.find(({ id }) => id === route.params.themeId);
+	const [addsAnother, setAddsAnother] = useState(false);
+
+	function isUnique({ text }: ThemeInput): boolean {
+		const duplicate = findThemeByText(themes, text);
+		return duplicate === undefined || duplicate === theme;
+	}
+
+	const form = useForm<ThemeInput, ThemeInput>({
+		schema: themeInputSchema.refine(isUnique, { path: ["text"], message: t("themes.duplicate") }),
+		initialValues: theme ?? { text: "", categoryId: route.params.categoryId ?? null },
+		hasChanges: theme ? undefined : ({ text }) => text.trim() !== "",
+		onSubmit: (input, updateValues) => {
+			if (!saveTheme(store, input, theme)) return;
+			if (!addsAnother) return navigation.goBack();
+			updateValues({ text: "" });
+			showNotice(store, { messages: [{ key: "themes.added" }] });
+		},
+	});
+
+	function deleteTheme(themeId: string): void {
+		form.runWithoutConfirmation(navigation.goBack);
+		deleteThemes(store, new Set([themeId]));
+	}
+
+	return (
+		<FormLayout
+			title={t(theme ? "themes.edit" : "themes.new")}
+			headerActions={
+				theme && (
+					<IconAction
+						icon="delete-outline"
+						label={t("actions.delete")}
+						onPress={() => deleteTheme(theme.id)}
+					/>
+				)
+			}
+			form={form}
+			isSingleColumn
+		>
+			<TextField
+				label={t("card.theme")}
+				hint={t("themes.textHint")}
+				value={form.values.text}
+				error={form.getError("text")}
+				onChangeText={(text) => form.updateValues({ text })}
+				autoFocus={!theme}
+				isParagraph
+				submitBehavior="submit"
+				onSubmitEditing={form.submit}
+			/>
+			<CategoryField
+				categoryId={form.values.categoryId}
+				nullOption="none"
+				onChange={(categoryId) => form.updateValues({ categoryId })}
+			/>
+			{!theme && (
+				<SwitchField label={t("themes.addAnother")} value={addsAnother} onChange={setAddsAnother} />
+			)}
+		</FormLayout>
+	);
+}

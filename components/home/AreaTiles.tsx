@@ -1,0 +1,92 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
+import { AppIcon } from "@/components/ui/AppIcon";
+import { AppText } from "@/components/ui/AppText";
+import { Row } from "@/components/ui/Row";
+import { Touchable } from "@/components/ui/Touchable";
+import type { ButtonAction } from "@/hooks/button-action";
+import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { useFocusedAppState } from "@/hooks/use-focused-app-state";
+import { useLayout } from "@/hooks/use-layout";
+import { usePalette } from "@/hooks/use-palette";
+import { selectSessionCount } from "@/store/session-actions";
+import { CORNER, ICON_SIZE, SPACING } from "@/theme/tokens";
+
+const MIN_TILE_WIDTH = 88;
+
+function AreaTile({
+	label,
+	details,
+	icon,
+	onPress,
+}: ButtonAction & { details: string }): ReactNode {
+	const palette = usePalette();
+	const { fontScale } = useWindowDimensions();
+	const { isNarrow } = useLayout();
+	return (
+		<Touchable
+			aria-label={label}
+			accessibilityHint={details}
+			onPress={onPress}
+			style={{
+				flexGrow: 1,
+				flexBasis: MIN_TILE_WIDTH * fontScale,
+				borderRadius: CORNER.lg,
+				backgroundColor: palette.raised,
+			}}
+			contentStyle={{
+				flexDirection: "column",
+				alignItems: "flex-start",
+				justifyContent: "flex-start",
+				gap: 0,
+				paddingVertical: SPACING.lg,
+				paddingHorizontal: isNarrow ? SPACING.sm : SPACING.md,
+			}}
+		>
+			<AppIcon name={icon} colour={palette.primary} size={ICON_SIZE.lg} />
+			<AppText variant={isNarrow ? "labelLarge" : "titleMedium"} style={{ marginTop: SPACING.md }}>
+				{label}
+			</AppText>
+			<AppText variant="bodyMedium" isMuted>
+				{details}
+			</AppText>
+		</Touchable>
+	);
+}
+
+export function AreaTiles(): ReactNode {
+	const { t } = useTranslation();
+	const navigation = useAppNavigation();
+	const matches = Object.values(useFocusedAppState((state) => state.matchesById));
+	const sessionCount = useFocusedAppState(selectSessionCount);
+	const soundOn = useFocusedAppState((state) => state.settings.soundOn);
+	const inProgressCount = matches.filter((match) => match.status === "in_progress").length;
+
+	return (
+		<Row isWrapping style={{ alignItems: "stretch" }}>
+			<AreaTile
+				icon="whistle"
+				label={t("home.match")}
+				details={
+					inProgressCount > 0
+						? t("home.inProgressCount", { count: inProgressCount })
+						: t("matches.count", { count: matches.length })
+				}
+				onPress={() => navigation.navigate("Tabs", { screen: "Matches" })}
+			/>
+			<AreaTile
+				icon="history"
+				label={t("tabs.History")}
+				details={t("history.sessionCount", { count: sessionCount })}
+				onPress={() => navigation.navigate("Tabs", { screen: "History" })}
+			/>
+			<AreaTile
+				icon="cog"
+				label={t("settings.title")}
+				details={t(soundOn ? "home.soundOn" : "home.soundOff")}
+				onPress={() => navigation.navigate("Settings")}
+			/>
+		</Row>
+	);
+}

@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
+import { Panel } from "@/components/ui/Panel";
+import { Section } from "@/components/ui/Section";
+import { listMatchesWithStatus } from "@/domain/match/match-list";
+import { listSessions } from "@/domain/sessions/session-history";
+import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { useFocusedAppState } from "@/hooks/use-focused-app-state";
+import { useLayout } from "@/hooks/use-layout";
+import { RecentMatch } from "./RecentMatch";
+import { RecentSession } from "./RecentSession";
+
+function FirstMatchInvitation(): ReactNode {
+	const { t } = useTranslation();
+	const navigation = useAppNavigation();
+	return (
+		<Section title={t("home.firstMatchTitle")}>
+			<Panel>
+				<AppText isMuted>{t("home.firstMatchBody")}</AppText>
+				<ActionButton
+					variant="tonal"
+					icon="plus"
+					label={t("matches.new")}
+					onPress={() => navigation.navigate("MatchSetup", {})}
+				/>
+			</Panel>
+		</Section>
+	);
+}
+
+/** The match in progress, else the later of the last match and the last session. A tablet shows both. */
+export function RecentActivity(): ReactNode {
+	const { isTablet } = useLayout();
+	const matchesById = useFocusedAppState((state) => state.matchesById);
+	const sessionsByMonth = useFocusedAppState((state) => state.sessionsByMonth);
+	const match =
+		listMatchesWithStatus(matchesById, "in_progress")[0] ??
+		listMatchesWithStatus(matchesById, "finished")[0];
+	const [session] = listSessions(sessionsByMonth);
+
+	if (!match) return session ? <RecentSession session={session} /> : <FirstMatchInvitation />;
+	if (!session) return <RecentMatch match={match} />;
+
+	const isSessionLater = match.finishedAt !== null && session.startedAt > match.finishedAt;
+	return (
+		<>
+			{(isTablet || !isSessionLater) && <RecentMatch match={match} />}
+			{(isTablet || isSessionLater) && <RecentSession session={session} />}
+		</>
+	);
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScoreBar } from "@/components/match/ScoreBar";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
+import { Panel } from "@/components/ui/Panel";
+import { Section } from "@/components/ui/Section";
+import { useLanguage } from "@/contexts/language-context";
+import { formatShortDate } from "@/domain/format/dates";
+import { formatCurrentPeriod } from "@/domain/format/labels";
+import { useAppNavigation } from "@/hooks/use-app-navigation";
+import type { Match } from "@/models/match";
+
+export function RecentMatch({ match }: { match: Match }): ReactNode {
+	const { t } = useTranslation();
+	const language = useLanguage();
+	const navigation = useAppNavigation();
+	const isInProgress = match.status === "in_progress";
+
+	return (
+		<Section
+			title={t(isInProgress ? "home.matchInProgress" : "home.lastMatch")}
+			details={isInProgress ? formatCurrentPeriod(match, t) : formatShortDate(match.date, language)}
+		>
+			<Panel>
+				<AppText variant="titleMedium">{match.title}</AppText>
+				<ScoreBar match={match} />
+				<ActionButton
+					variant="tonal"
+					icon={isInProgress ? "play" : "clipboard-text-outline"}
+					label={t(isInProgress ? "home.resumeMatch" : "home.viewRecap")}
+					onPress={() => navigation.navigate("Match", { matchId: match.id })}
+				/>
+			</Panel>
+		</Section>
+	);
+}

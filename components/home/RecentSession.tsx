@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { AppText } from "@/components/ui/AppText";
+import { Panel } from "@/components/ui/Panel";
+import { Section } from "@/components/ui/Section";
+import { useLanguage } from "@/contexts/language-context";
+import { formatShortDate } from "@/domain/format/dates";
+import { formatClock } from "@/domain/format/durations";
+import { joinDetails } from "@/domain/format/labels";
+import type { SessionRecord } from "@/models/session";
+import { SPACING } from "@/theme/tokens";
+
+export function RecentSession({ session }: { session: SessionRecord }): ReactNode {
+	const { t } = useTranslation();
+	const language = useLanguage();
+	return (
+		<Section title={t("home.lastSession")} details={formatShortDate(session.startedAt, language)}>
+			<Panel style={{ gap: SPACING.hair }}>
+				<AppText variant="titleMedium">{session.themeText}</AppText>
+				<AppText isMuted>
+					{joinDetails([
+						session.categoryName,
+						t(`card.nature.${session.nature}`),
+						formatClock(session.actualSec),
+					])}
+				</AppText>
+			</Panel>
+		</Section>
+	);
+}

@@ -1,0 +1,71 @@
+import Slider from "@react-native-community/slider";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { DurationListField } from "@/components/form/DurationListField";
+import { SwitchField } from "@/components/form/SwitchField";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { AppText } from "@/components/ui/AppText";
+import { Row } from "@/components/ui/Row";
+import { Section } from "@/components/ui/Section";
+import { useAppStore } from "@/contexts/store-context";
+import { usePalette } from "@/hooks/use-palette";
+import { useSettings } from "@/hooks/use-settings";
+import { MAX_COUNT, RANGES } from "@/models/limits";
+import { playSound } from "@/store/feedback";
+import { CONTROL_HEIGHT, SPACING } from "@/theme/tokens";
+
+const SUGGESTED_WARNING_SEC = 30;
+
+export function TimerSettings(): ReactNode {
+	const { t } = useTranslation();
+	const store = useAppStore();
+	const palette = usePalette();
+	const [settings, changeSettings] = useSettings();
+
+	return (
+		<>
+			<Section title={t("settings.warnings")} hint={t("settings.warningsHint")}>
+				<DurationListField
+					valuesSec={settings.warnSec}
+					range={RANGES.warnSec}
+					suggestedSec={SUGGESTED_WARNING_SEC}
+					addLabel={t("settings.addWarning")}
+					canAdd={settings.warnSec.length < MAX_COUNT.warnings}
+					limitHint={t("settings.warningLimit", { maximum: MAX_COUNT.warnings })}
+					onChange={(warnSec) => changeSettings({ warnSec })}
+				/>
+			</Section>
+			<Section title={t("settings.sound")}>
+				<SwitchField
+					label={t("settings.playSounds")}
+					hint={t("settings.playSoundsHint")}
+					value={settings.soundOn}
+					onChange={(soundOn) => changeSettings({ soundOn })}
+				/>
+				<Row style={{ gap: SPACING.md }}>
+					<AppText variant="titleSmall">{t("settings.volume")}</AppText>
+					<Slider
+						accessibilityLabel={t("settings.volume")}
+						value={settings.volume}
+						// The native slider reports single-precision floats, which can exceed 1.
+						onSlidingComplete={(volume) =>
+							changeSettings({ volume: Math.round(volume * 100) / 100 })
+						}
+						step={0.05}
+						tapToSeek
+						minimumTrackTintColor={palette.primary}
+						maximumTrackTintColor={palette.outline}
+						thumbTintColor={palette.primary}
+						style={{ flex: 1, height: CONTROL_HEIGHT.regular }}
+					/>
+					<ActionButton
+						variant="text"
+						icon="volume-high"
+						label={t("settings.testSound")}
+						onPress={() => playSound(store, "warn")}
+					/>
+				</Row>
+			</Section>
+		</>
+	);
+}

@@ -1,0 +1,108 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { AppIcon } from "@/components/ui/AppIcon";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { IconAction } from "@/components/ui/IconAction";
+import { ListHeader } from "@/components/ui/ListHeader";
+import { ListRow } from "@/components/ui/ListRow";
+import { VirtualList } from "@/components/ui/VirtualList";
+import { useAppState } from "@/contexts/store-context";
+import { formatClock } from "@/domain/format/durations";
+import { joinDetails } from "@/domain/format/labels";
+import type { CategoryFilter } from "@/domain/themes/search-themes";
+import { countThemesByCategory } from "@/domain/themes/theme-bank";
+import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { useFocusedAppState } from "@/hooks/use-focused-app-state";
+import { usePalette } from "@/hooks/use-palette";
+import type { Category } from "@/models/theme";
+
+interface CategoryListProps {
+	categoryFilter: CategoryFilter;
+	onFilter: (categoryFilter: CategoryFilter) => void;
+}
+
+interface CategoryRowProps extends CategoryListProps {
+	/** undefined for the row of the themes without a category. */
+	category?: Category;
+	themeCounts: Map<string | null, number>;
+}
+
+function CategoryRow({
+	category,
+	themeCounts,
+	categoryFilter,
+	onFilter,
+}: CategoryRowProps): ReactNode {
+	const { t } = useTranslation();
+	const navigation = useAppNavigation();
+	const palette = usePalette();
+	const categoryId = category?.id ?? null;
+	const durationSec = category?.defaultDurationSec;
+	return (
+		<ListRow
+			title={category?.name ?? t("card.noCategory")}
+			details={joinDetails([
+				t("themes.count", { count: themeCounts.get(categoryId) ?? 0 }),
+				durationSec ? formatClock(durationSec) : null,
+			])}
+			trailing={categoryId === categoryFilter && <AppIcon name="filter" colour={palette.primary} />}
+			onPress={() => onFilter(categoryId)}
+			action={
+				category && (
+					<IconAction
+						icon="pencil-outline"
+						label={t("categories.editNamed", { name: category.name })}
+						colour={palette.mutedText}
+						onPress={() => navigation.navigate("CategoryEditor", { categoryId: category.id })}
+					/>
+				)
+			}
+		/>
+	);
+}
+
+/** A tap on a category filters the theme list. */
+export function CategoryList(filterProps: CategoryListProps): ReactNode {
+	const { t } = useTranslation();
+	const navigation = useAppNavigation();
+	const categories = useAppState((state) => state.categories);
+	const themeCounts = countThemesByCategory(useFocusedAppState((state) => state.themes));
+	const addAction = {
+		label: t("categories.add"),
+		onPress: () => navigation.navigate("CategoryEditor", {}),
+	};
+
+	if (categories.length === 0) {
+		return (
+			<EmptyState
+				icon="drama-masks"
+				title={t("categories.emptyTitle")}
+				body={t("categories.emptyBody")}
+			>
+				<ActionButton variant="tonal" icon="plus" {...addAction} />
+			</EmptyState>
+		);
+	}
+	return (
+		<>
+			<ListHeader
+				title={t("themes.pane.categories")}
+				action={
+					<ActionButton variant="text" icon="plus" {...addAction} style={{ maxWidth: "60%" }} />
+				}
+			/>
+			<VirtualList
+				data={categories}
+				renderItem={({ item }) => (
+					<CategoryRow {...filterProps} category={item} themeCounts={themeCounts} />
+				)}
+				ListFooterComponent={
+					themeCounts.has(null) ? (
+						<CategoryRow {...filterProps} themeCounts={themeCounts} />
+					) : undefined
+				}
+			/>
+		</>
+	);
+}

@@ -1,0 +1,78 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { SearchField } from "@/components/form/SearchField";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { IconAction } from "@/components/ui/IconAction";
+import { ListHeader } from "@/components/ui/ListHeader";
+import { VirtualList } from "@/components/ui/VirtualList";
+import { useAppState } from "@/contexts/store-context";
+import type { ThemeBrowser } from "@/hooks/use-theme-browser";
+import { NoThemesState } from "./NoThemesState";
+import { ThemeRow } from "./ThemeRow";
+
+function ThemeListHeader({ browser }: { browser: ThemeBrowser }): ReactNode {
+	const { t } = useTranslation();
+	const { categoryFilter, listedThemes } = browser;
+	const category = useAppState((state) => state.categories.find(({ id }) => id === categoryFilter));
+	const isFiltered = categoryFilter !== undefined;
+
+	return (
+		<ListHeader
+			title={category?.name ?? t(isFiltered ? "card.noCategory" : "themes.all")}
+			details={t("themes.count", { count: listedThemes.length })}
+			action={
+				browser.selectedIds ? (
+					<ActionButton
+						variant="text"
+						label={t("themes.selectAll")}
+						onPress={() => browser.setSelectedIds(new Set(listedThemes.map(({ id }) => id)))}
+					/>
+				) : (
+					isFiltered && (
+						<IconAction
+							icon="filter-remove-outline"
+							label={t("themes.clearFilter")}
+							onPress={() => browser.setCategoryFilter(undefined)}
+						/>
+					)
+				)
+			}
+		/>
+	);
+}
+
+export function ThemeList({ browser }: { browser: ThemeBrowser }): ReactNode {
+	const { t } = useTranslation();
+	const { query, listedThemes, selectedIds, setSelectedIds } = browser;
+
+	function toggleTheme(themeId: string): void {
+		const nextIds = new Set(selectedIds);
+		if (!nextIds.delete(themeId)) nextIds.add(themeId);
+		setSelectedIds(nextIds);
+	}
+
+	if (!browser.hasThemes) return <NoThemesState />;
+	return (
+		<>
+			<SearchField label={t("themes.search")} query={query} onChange={browser.setQuery} />
+			<ThemeListHeader browser={browser} />
+			{listedThemes.length === 0 ? (
+				<EmptyState
+					icon="text-search"
+					title={t(query === "" ? "quick.emptyCategory" : "themes.noResultTitle")}
+					body={t(query === "" ? "themes.emptyCategoryBody" : "themes.noResultBody")}
+				/>
+			) : (
+				<VirtualList
+					// A new filter starts at the top of the list.
+					key={String(browser.categoryFilter)}
+					data={listedThemes}
+					renderItem={({ item }) => (
+						<ThemeRow theme={item} isSelected={selectedIds?.has(item.id)} onToggle={toggleTheme} />
+					)}
+				/>
+			)}
+		</>
+	);
+}

@@ -1,0 +1,47 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native-paper";
+import { MenuAction } from "@/components/ui/MenuAction";
+import { useAppState, useAppStore } from "@/contexts/store-context";
+import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { exportThemes } from "@/store/export-actions";
+import { addStarterThemes } from "@/store/theme-actions";
+
+export function ThemesMenu({ onSelect }: { onSelect: () => void }): ReactNode {
+	const { t } = useTranslation();
+	const store = useAppStore();
+	const navigation = useAppNavigation();
+	const hasThemes = useAppState((state) => state.themes.length > 0);
+	const isExporting = useAppState((state) => state.activeExport === "themes");
+
+	return (
+		<>
+			{isExporting && <ActivityIndicator aria-label={t("export.inProgress")} />}
+			<MenuAction
+				title={t("themes.title")}
+				items={[
+					hasThemes && {
+						label: t("themes.select"),
+						icon: "checkbox-multiple-marked-outline",
+						onPress: onSelect,
+					},
+					{
+						label: t("import.title"),
+						icon: "tray-arrow-down",
+						onPress: () => navigation.navigate("ThemeImport"),
+					},
+					hasThemes && {
+						label: t("themes.export"),
+						icon: "export-variant",
+						onPress: () => exportThemes(store, t),
+					},
+					{
+						label: t("themes.addStarter"),
+						icon: "creation",
+						onPress: () => addStarterThemes(store),
+					},
+				]}
+			/>
+		</>
+	);
+}
