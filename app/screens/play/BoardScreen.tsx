@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { BoardActions } from "@/components/board/BoardActions";
+import { BoardLayout } from "@/components/board/BoardLayout";
+import { Deck } from "@/components/board/Deck";
+import { DeckActions } from "@/components/board/DeckActions";
+import { MatchHeaderActions } from "@/components/board/MatchHeaderActions";
+import { RevealedCard } from "@/components/board/RevealedCard";
+import { RevealedCardActions } from "@/components/board/RevealedCardActions";
+import { formatCurrentPeriod } from "@/domain/format/labels";
+import { findRevealedCard } from "@/domain/match/queries";
+import type { Match } from "@/models/match";
+
+export function BoardScreen({ match }: { match: Match }): ReactNode {
+	const { t } = useTranslation();
+	const card = findRevealedCard(match);
+	return (
+		<BoardLayout
+			match={match}
+			title={formatCurrentPeriod(match, t)}
+			subtitle={match.title}
+			headerActions={<MatchHeaderActions match={match} />}
+			cardActions={
+				card ? <RevealedCardActions match={match} card={card} /> : <DeckActions match={match} />
+			}
+			boardActions={<BoardActions match={match} />}
+		>
+			{card ? <RevealedCard key={card.id} match={match} card={card} /> : <Deck match={match} />}
+		</BoardLayout>
+	);
+}

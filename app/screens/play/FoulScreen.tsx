@@ -1,0 +1,102 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { SwitchField } from "@/components/form/SwitchField";
+import { TextField } from "@/components/form/TextField";
+import { FoulTypePicker } from "@/components/foul/FoulTypePicker";
+import { OffenderPicker } from "@/components/foul/OffenderPicker";
+import { FormLayout } from "@/components/layout/FormLayout";
+import { CountdownDigits } from "@/components/timer/CountdownDigits";
+import { Columns } from "@/components/ui/Columns";
+import { useAppStore } from "@/contexts/store-context";
+import { formatPeriodName } from "@/domain/format/labels";
+import { getMatchCountdown } from "@/domain/match/play";
+import { type StackRoutes, useAppNavigation } from "@/hooks/use-app-navigation";
+import { useForm } from "@/hooks/use-form";
+import { type FoulInput, foulInputSchema, MAJOR_FOUL_TYPES } from "@/models/foul";
+import type { Match } from "@/models/match";
+import { editFoul, recordFoul } from "@/store/foul-actions";
+import { DISPLAY_SIZE, SPACING } from "@/theme/tokens";
+
+/** The team and the type are unset until the referee chooses them. */
+type FoulValues = Partial<FoulInput> & Pick<FoulInput, "playerName" | "isMajor" | "note">;
+
+const BLANK_FOUL: FoulValues = { playerName: null, isMajor: false, note: "" };
+
+export function FoulScreen({ match, foulId }: StackRoutes["Foul"] & { match: Match }): ReactNode {
+	const { t } = useTranslation();
+	const store = useAppStore();
+	const navigation = useAppNavigation();
+	const foul = match.fouls.find(({ id }) => id === foulId);
+	const countdown = getMatchCountdown(match);
+	const { majorFoulsOn } = match.rules;
+
+	const form = useForm<FoulValues, FoulInput>({
+		schema: foulInputSchema,
+		initialValues: foul ?? BLANK_FOUL,
+		// Over a running clock, only typed text is worth a question.
+		hasChanges: foul ? undefined : ({ note }) => note !== "",
+		onSubmit: (input) => {
+			if (foul) editFoul(store, match.id, foul.id, input);
+			else recordFoul(store, match.id, input);
+			navigation.goBack();
+		},
+	});
+	const { values, updateValues } = form;
+
+	return (
+		<FormLayout
+			title={t(foul ? "foul.edit" : "foul.title")}
+			subtitle={formatPeriodName(match, foul?.period ?? match.currentPeriod, t)}
+			headerActions={
+				countdown && (
+					<View style={{ paddingHorizontal: SPACING.md }}>
+						<CountdownDigits countdown={countdown} fontSize={DISPLAY_SIZE.lg} />
+					</View>
+				)
+			}
+			hidesCountdownBanner
+			hasInlineSnackbar
+			form={form}
+			submitLabel={t(foul ? "actions.save" : "foul.record")}
+			submitIcon="bullhorn"
+		>
+			<Columns
+				first={
+					<OffenderPicker
+						match={match}
+						offender={values}
+						error={form.getError("teamId") && t("foul.teamRequired")}
+						onChange={updateValues}
+					/>
+				}
+				second={
+					<>
+						<FoulTypePicker
+							type={values.type}
+							error={form.getError("type") && t("foul.typeRequired")}
+							onChange={(type) =>
+								updateValues({ type, isMajor: majorFoulsOn && MAJOR_FOUL_TYPES.includes(type) })
+							}
+						/>
+						{majorFoulsOn && (
+							<SwitchField
+								label={t("foul.major")}
+								hint={t("foul.majorHint")}
+								value={values.isMajor}
+								onChange={(isMajor) => updateValues({ isMajor })}
+							/>
+						)}
+						<TextField
+							label={t("foul.note")}
+							value={values.note}
+							error={form.getError("note")}
+							onChangeText={(note) => updateValues({ note })}
+							isParagraph
+						/>
+					</>
+				}
+			/>
+		</FormLayout>
+	);
+}

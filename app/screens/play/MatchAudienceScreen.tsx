@@ -1,0 +1,32 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { AudienceLayout } from "@/components/layout/AudienceLayout";
+import { Scoreboard } from "@/components/match/Scoreboard";
+import { PhaseDial } from "@/components/play/PhaseDial";
+import { SceneHeading } from "@/components/timer/SceneHeading";
+import { formatCurrentPeriod, joinDetails } from "@/domain/format/labels";
+import { formatPhaseTitle } from "@/domain/format/phase-labels";
+import { findRevealedCard } from "@/domain/match/queries";
+import { useAudienceAction } from "@/hooks/use-audience-action";
+import type { Match } from "@/models/match";
+
+/** Shows the revealed card only: never the deck, and never a referee's note. */
+export function MatchAudienceScreen({ match }: { match: Match }): ReactNode {
+	const { t } = useTranslation();
+	const nextAction = useAudienceAction(match);
+	const card = findRevealedCard(match);
+	const { phase } = match;
+	const activity = phase
+		? formatPhaseTitle(match, t)
+		: card && t(`card.natureTitle.${card.nature}`);
+
+	return (
+		<AudienceLayout
+			title={joinDetails([formatCurrentPeriod(match, t), activity])}
+			nextAction={nextAction}
+			scoreboard={<Scoreboard match={match} isFlexible />}
+			scene={card && <SceneHeading scene={card} />}
+			clock={card && phase && phase.kind !== "vote" && <PhaseDial card={card} phase={phase} />}
+		/>
+	);
+}

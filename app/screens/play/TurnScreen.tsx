@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { MatchHeaderActions } from "@/components/board/MatchHeaderActions";
+import { StageLayout } from "@/components/layout/StageLayout";
+import { ScoreBar } from "@/components/match/ScoreBar";
+import { Scoreboard } from "@/components/match/Scoreboard";
+import { PhaseDial } from "@/components/play/PhaseDial";
+import { TurnControls } from "@/components/play/TurnControls";
+import { SceneHeading } from "@/components/timer/SceneHeading";
+import { formatPhaseSubtitle, formatPhaseTitle } from "@/domain/format/phase-labels";
+import { useLayout } from "@/hooks/use-layout";
+import type { Card } from "@/models/card";
+import type { Match, PlayPhase } from "@/models/match";
+
+interface TurnScreenProps {
+	match: Match;
+	card: Card;
+	phase: PlayPhase;
+}
+
+/** The caucus, either turn, and the pause between two turns. */
+export function TurnScreen({ match, card, phase }: TurnScreenProps): ReactNode {
+	const { t } = useTranslation();
+	const { isTablet } = useLayout();
+	return (
+		<StageLayout
+			title={formatPhaseTitle(match, t)}
+			subtitle={formatPhaseSubtitle(match, t)}
+			headerActions={<MatchHeaderActions match={match} />}
+			hidesCountdownBanner={"countdown" in phase}
+			above={
+				<>
+					{isTablet ? <Scoreboard match={match} /> : <ScoreBar match={match} />}
+					<SceneHeading scene={card} />
+				</>
+			}
+			// The key cancels a press that began in the previous phase.
+			footer={<TurnControls key={phase.kind} match={match} phase={phase} />}
+		>
+			<PhaseDial card={card} phase={phase} />
+		</StageLayout>
+	);
+}

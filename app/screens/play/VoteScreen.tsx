@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { ScreenLayout } from "@/components/layout/ScreenLayout";
+import { ScrollBody } from "@/components/layout/ScrollBody";
+import { VoteTarget } from "@/components/play/VoteTarget";
+import { ButtonRow } from "@/components/ui/ButtonRow";
+import { MenuAction } from "@/components/ui/MenuAction";
+import { useAppStore } from "@/contexts/store-context";
+import { calculateScores } from "@/domain/match/scores";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useBoardMenuItems } from "@/hooks/use-board-menu-items";
+import { useFoulAction } from "@/hooks/use-foul-action";
+import { useLayout } from "@/hooks/use-layout";
+import { type Card, DRAW_VOTE } from "@/models/card";
+import type { Match } from "@/models/match";
+import { recordVote } from "@/store/play-actions";
+import { SPACING } from "@/theme/tokens";
+
+export function VoteScreen({ match, card }: { match: Match; card: Card }): ReactNode {
+	const { t } = useTranslation();
+	const store = useAppStore();
+	const { isTwoColumn } = useLayout();
+	const foulAction = useFoulAction(match.id);
+	const menuItems = useBoardMenuItems(match);
+	useAnnouncement(t("vote.title"));
+
+	return (
+		<ScreenLayout
+			title={t("vote.title")}
+			subtitle={card.themeText}
+			headerActions={<MenuAction title={match.title} items={menuItems} />}
+			hasInlineSnackbar
+			hasWideFooter
+			footer={
+				<ButtonRow
+					buttons={[
+						foulAction,
+						{
+							label: t("match.draw"),
+							icon: "equal",
+							onPress: () => recordVote(store, match.id, DRAW_VOTE),
+						},
+					]}
+				/>
+			}
+		>
+			<ScrollBody>
+				<View
+					style={{ flexGrow: 1, flexDirection: isTwoColumn ? "row" : "column", gap: SPACING.sm }}
+				>
+					{calculateScores(match).map((score) => (
+						<VoteTarget
+							key={score.team.id}
+							score={score}
+							pointsPerWin={match.rules.pointsPerWin}
+							onPress={() => recordVote(store, match.id, score.team.id)}
+						/>
+					))}
+				</View>
+			</ScrollBody>
+		</ScreenLayout>
+	);
+}

@@ -1,0 +1,73 @@
+import type { ReactNode } from "react";
+import { ScrollView } from "react-native";
+import type { ScreenHeaderProps } from "@/components/layout/ScreenHeader";
+import { ScreenLayout } from "@/components/layout/ScreenLayout";
+import { ScrollBody } from "@/components/layout/ScrollBody";
+import { StageLayout } from "@/components/layout/StageLayout";
+import { MatchLog } from "@/components/log/MatchLog";
+import { ScoreBar } from "@/components/match/ScoreBar";
+import { Scoreboard } from "@/components/match/Scoreboard";
+import { Panel } from "@/components/ui/Panel";
+import { useLayout } from "@/hooks/use-layout";
+import type { Match } from "@/models/match";
+import { SPACING } from "@/theme/tokens";
+
+interface BoardLayoutProps extends ScreenHeaderProps {
+	match: Match;
+	/** The deck or the revealed card. */
+	children: ReactNode;
+	cardActions: ReactNode;
+	boardActions: ReactNode;
+}
+
+/** A phone stacks score, card and actions. A tablet puts the card beside the score and the log. */
+export function BoardLayout({
+	match,
+	children,
+	cardActions,
+	boardActions,
+	...headerProps
+}: BoardLayoutProps): ReactNode {
+	const { isTablet, isTwoColumn, isShort } = useLayout();
+
+	if (!(isTablet && isTwoColumn)) {
+		return (
+			<StageLayout
+				{...headerProps}
+				above={isShort ? <ScoreBar match={match} /> : <Scoreboard match={match} />}
+				footer={
+					<>
+						{cardActions}
+						{boardActions}
+					</>
+				}
+			>
+				{children}
+			</StageLayout>
+		);
+	}
+	return (
+		<ScreenLayout
+			{...headerProps}
+			bodyFooter={cardActions}
+			footer={boardActions}
+			hasWideSidePanel
+			sidePanel={
+				<>
+					<Scoreboard match={match} isFlexible />
+					<Panel style={{ flex: 2, paddingVertical: 0 }}>
+						<ScrollView
+							nestedScrollEnabled
+							style={{ position: "absolute", inset: 0 }}
+							contentContainerStyle={{ paddingHorizontal: SPACING.lg }}
+						>
+							<MatchLog match={match} />
+						</ScrollView>
+					</Panel>
+				</>
+			}
+		>
+			<ScrollBody>{children}</ScrollBody>
+		</ScreenLayout>
+	);
+}

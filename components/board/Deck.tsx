@@ -1,0 +1,76 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { CARD_ASPECT_RATIO, CardBackView } from "@/components/card-back/CardBackView";
+import { AppText } from "@/components/ui/AppText";
+import { CentredSquare } from "@/components/ui/CentredSquare";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { Touchable } from "@/components/ui/Touchable";
+import { useAppStore } from "@/contexts/store-context";
+import { joinDetails } from "@/domain/format/labels";
+import { listDeckCards } from "@/domain/match/queries";
+import { useCardBackPhoto } from "@/hooks/use-card-back-photo";
+import type { Match } from "@/models/match";
+import { revealCard } from "@/store/play-actions";
+import { SPACING } from "@/theme/tokens";
+import { SwipeableCard } from "./SwipeableCard";
+
+/** The tilt of the cards under the top one, lowest first. */
+const LOWER_CARD_TILTS = ["-6deg", "7deg"];
+/** Leaves room for the corners of the tilted cards. */
+const CARD_SCALE = 0.92;
+
+export function Deck({ match }: { match: Match }): ReactNode {
+	const { t } = useTranslation();
+	const store = useAppStore();
+	const { isMissing } = useCardBackPhoto(match.cardBackId);
+	const cardCount = listDeckCards(match).length;
+	const revealTopCard = (): void => revealCard(store, match.id);
+
+	if (cardCount === 0)
+		return (
+			<EmptyState
+				icon="cards-outline"
+				title={t("board.emptyDeckTitle")}
+				body={t("board.emptyDeckBody")}
+			/>
+		);
+	return (
+		<View style={{ flexGrow: 1, gap: SPACING.sm }}>
+			<CentredSquare>
+				{(side) => {
+					const cardBack = (
+						<CardBackView
+							cardBackId={match.cardBackId}
+							width={side * CARD_SCALE * CARD_ASPECT_RATIO}
+						/>
+					);
+					return (
+						<>
+							{LOWER_CARD_TILTS.slice(0, cardCount - 1).map((rotate) => (
+								<View key={rotate} style={{ position: "absolute", transform: [{ rotate }] }}>
+									{cardBack}
+								</View>
+							))}
+							<SwipeableCard onSwipe={revealTopCard}>
+								<Touchable
+									aria-label={t("board.topCard")}
+									borderless={false}
+									onPress={revealTopCard}
+								>
+									{cardBack}
+								</Touchable>
+							</SwipeableCard>
+						</>
+					);
+				}}
+			</CentredSquare>
+			<AppText variant="bodyMedium" isMuted isCentred>
+				{joinDetails([
+					t("board.cardsLeft", { count: cardCount }),
+					isMissing && t("cardBacks.missing"),
+				])}
+			</AppText>
+		</View>
+	);
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { calculateScores } from "@/domain/match/scores";
+import type { Match } from "@/models/match";
+import { getTeamTextColour } from "@/theme/team-colours";
+import { CONTROL_HEIGHT, DISPLAY_SIZE, SPACING } from "@/theme/tokens";
+import { PulsingScore } from "./PulsingScore";
+import { ScoreHalf, type ScoreHalfProps } from "./ScoreHalf";
+
+function BarHalf({ score, side }: ScoreHalfProps): ReactNode {
+	const { t } = useTranslation();
+	const textProps = { colour: getTeamTextColour(score.team.colour), style: { textAlign: side } };
+	return (
+		<ScoreHalf
+			score={score}
+			side={side}
+			style={{
+				flexDirection: side === "left" ? "row" : "row-reverse",
+				gap: SPACING.xs,
+				minHeight: CONTROL_HEIGHT.regular,
+				paddingHorizontal: SPACING.md,
+				paddingVertical: SPACING.xs,
+			}}
+		>
+			<View style={{ flex: 1 }}>
+				<AppText variant="labelMedium" {...textProps}>
+					{score.team.name}
+				</AppText>
+				{score.foulTotal > 0 && (
+					<AppText variant="bodySmall" {...textProps}>
+						{t("match.foulCount", { count: score.foulTotal })}
+					</AppText>
+				)}
+			</View>
+			<PulsingScore score={score} fontSize={DISPLAY_SIZE.lg} />
+		</ScoreHalf>
+	);
+}
+
+/** The score on one line, for screens whose main subject is something else. */
+export function ScoreBar({ match }: { match: Match }): ReactNode {
+	const [firstScore, secondScore] = calculateScores(match);
+	return (
+		<View style={{ flexDirection: "row", gap: SPACING.hair }}>
+			<BarHalf score={firstScore} side="left" />
+			<BarHalf score={secondScore} side="right" />
+		</View>
+	);
+}

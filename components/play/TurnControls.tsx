@@ -1,0 +1,39 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { CountdownControls } from "@/components/timer/CountdownControls";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { TileRow } from "@/components/ui/TileRow";
+import { useAppStore } from "@/contexts/store-context";
+import { useFoulAction } from "@/hooks/use-foul-action";
+import { useSecondTurnAction } from "@/hooks/use-second-turn-action";
+import type { Match, PlayPhase } from "@/models/match";
+import { controlMatchClock, endTimedPhase } from "@/store/play-actions";
+
+export function TurnControls({ match, phase }: { match: Match; phase: PlayPhase }): ReactNode {
+	const { t } = useTranslation();
+	const store = useAppStore();
+	const foulAction = useFoulAction(match.id);
+	const secondTurnAction = useSecondTurnAction(match);
+
+	if (!("countdown" in phase)) {
+		return (
+			<>
+				<ActionButton variant="filled" {...secondTurnAction} />
+				<TileRow actions={[foulAction]} />
+			</>
+		);
+	}
+	const isCaucus = phase.kind === "caucus";
+	return (
+		<CountdownControls
+			countdown={phase.countdown}
+			onCommand={(command) => controlMatchClock(store, match.id, command)}
+			endAction={{
+				label: t(isCaucus ? "play.skip" : "timer.stop"),
+				icon: isCaucus ? "skip-next" : "stop",
+				onPress: () => endTimedPhase(store, match.id, phase.kind),
+			}}
+			extraActions={[foulAction]}
+		/>
+	);
+}

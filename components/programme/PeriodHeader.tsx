@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { IconAction } from "@/components/ui/IconAction";
+import { ListHeader } from "@/components/ui/ListHeader";
+import { formatRoundedDuration } from "@/domain/format/durations";
+import { formatPeriodName, joinDetails } from "@/domain/format/labels";
+import { calculatePlayingSec, listOpenPeriods } from "@/domain/match/programme";
+import { listPeriodCards } from "@/domain/match/queries";
+import { useCardEditor } from "@/hooks/use-card-editor";
+import { usePalette } from "@/hooks/use-palette";
+import type { Match } from "@/models/match";
+
+export function PeriodHeader({ match, period }: { match: Match; period: number }): ReactNode {
+	const { t } = useTranslation();
+	const palette = usePalette();
+	const { openNewCard } = useCardEditor(match);
+	const cards = listPeriodCards(match, period);
+	const title = formatPeriodName(match, period, t);
+	const details =
+		cards.length === 0
+			? t("programme.emptyPeriod")
+			: joinDetails([
+					t("card.count", { count: cards.length }),
+					formatRoundedDuration(calculatePlayingSec(cards), t),
+				]);
+
+	return (
+		<ListHeader
+			title={title}
+			details={details}
+			action={
+				listOpenPeriods(match).includes(period) && (
+					<IconAction
+						icon="plus"
+						label={t("programme.addTo", { period: title })}
+						colour={palette.primary}
+						onPress={() => openNewCard(period)}
+					/>
+				)
+			}
+		/>
+	);
+}

@@ -1,0 +1,62 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ActivityIndicator } from "react-native-paper";
+import { IconAction } from "@/components/ui/IconAction";
+import { MenuAction } from "@/components/ui/MenuAction";
+import { useSheets } from "@/contexts/sheet-context";
+import { useAppState, useAppStore } from "@/contexts/store-context";
+import { useMatchExport } from "@/hooks/use-match-export";
+import { useMatchMenuItems } from "@/hooks/use-match-menu-items";
+import type { Match } from "@/models/match";
+import { regenerateProgramme } from "@/store/programme-actions";
+
+export function ProgrammeActions({ match }: { match: Match }): ReactNode {
+	const { t } = useTranslation();
+	const store = useAppStore();
+	const { showDialog } = useSheets();
+	const exportMatch = useMatchExport(match);
+	const isExporting = useAppState((state) => state.activeExport !== null);
+	const { setupItem, duplicateItem, deleteItem } = useMatchMenuItems(match);
+	const isDraft = match.status === "draft";
+
+	function confirmRegenerate(): void {
+		showDialog({
+			title: t("programme.regenerateTitle"),
+			body: t("programme.regenerateBody"),
+			actions: [
+				{
+					label: t("programme.regenerate"),
+					variant: "filled",
+					onPress: () => regenerateProgramme(store, match.id),
+				},
+			],
+		});
+	}
+
+	return (
+		<>
+			{isExporting && <ActivityIndicator aria-label={t("export.inProgress")} />}
+			{isDraft && (
+				<IconAction icon="refresh" label={t("programme.regenerate")} onPress={confirmRegenerate} />
+			)}
+			<MenuAction
+				title={match.title}
+				items={[
+					{
+						label: t("programme.printCards"),
+						icon: "printer-outline",
+						onPress: () => exportMatch("programmePdf"),
+					},
+					{
+						label: t("programme.shareRunningOrder"),
+						icon: "text",
+						onPress: () => exportMatch("programmeText"),
+					},
+					setupItem,
+					isDraft && duplicateItem,
+					isDraft && deleteItem,
+				]}
+			/>
+		</>
+	);
+}

@@ -1,0 +1,92 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, View } from "react-native";
+import { useReorderableDrag } from "react-native-reorderable-list";
+import { AppIcon } from "@/components/ui/AppIcon";
+import { DisplayText } from "@/components/ui/DisplayText";
+import { ListRow } from "@/components/ui/ListRow";
+import { useAppStore } from "@/contexts/store-context";
+import {
+	formatCardDetails,
+	formatCardDuration,
+	formatCardResult,
+	formatCardTheme,
+} from "@/domain/format/labels";
+import { isEditable, isInPlay } from "@/domain/match/queries";
+import { useCardMenus } from "@/hooks/use-card-menus";
+import { usePalette } from "@/hooks/use-palette";
+import type { Card } from "@/models/card";
+import type { Match } from "@/models/match";
+import { CONTROL_HEIGHT, DISPLAY_SIZE, ICON_SIZE } from "@/theme/tokens";
+
+interface ProgrammeCardRowProps {
+	match: Match;
+	card: Card;
+	cardNumber: number;
+}
+
+export function ProgrammeCardRow({ match, card, cardNumber }: ProgrammeCardRowProps): ReactNode {
+	const { t } = useTranslation();
+	const palette = usePalette();
+	const { haptics } = useAppStore().services;
+	const beginDrag = useReorderableDrag();
+	const { stepItems, showCardMenu } = useCardMenus(match, card);
+	const rowContent = {
+		title: formatCardTheme(card, t),
+		details: formatCardDetails(card, t),
+		note: card.note,
+		leading: (
+			<DisplayText fontSize={DISPLAY_SIZE.sm} isMuted style={{ minWidth: ICON_SIZE.sm }}>
+				{cardNumber}
+			</DisplayText>
+		),
+	};
+
+	function startDrag(): void {
+		haptics.triggerHaptic("selection");
+		beginDrag();
+	}
+
+	if (!isEditable(match, card)) {
+		return (
+			<ListRow
+				{...rowContent}
+				isMuted
+				status={isInPlay(match, card) ? t("programme.inPlay") : formatCardResult(match, card, t)}
+			/>
+		);
+	}
+	return (
+		<View style={{ backgroundColor: palette.background }}>
+			<ListRow
+				{...rowContent}
+				isMuted={card.themeText === ""}
+				trailing={<DisplayText fontSize={DISPLAY_SIZE.sm}>{formatCardDuration(card)}</DisplayText>}
+				onPress={showCardMenu}
+				onLongPress={startDrag}
+				accessibility={{
+					accessibilityActions: stepItems.map(({ label }) => ({ name: label, label })),
+					onAccessibilityAction: ({ nativeEvent }) =>
+						stepItems.find(({ label }) => label === nativeEvent.actionName)?.onPress(),
+				}}
+				action={
+					// A screen reader uses the row's accessibility actions instead.
+					<Pressable
+						testID="drag-handle"
+						aria-hidden
+						focusable={false}
+						onPressIn={startDrag}
+						style={{
+							width: CONTROL_HEIGHT.regular,
+							alignSelf: "stretch",
+							alignItems: "center",
+							justifyContent: "center",
+						}}
+					>
+						<AppIcon name="drag-vertical" colour={palette.mutedText} />
+					</Pressable>
+				}
+			/>
+		</View>
+	);
+}

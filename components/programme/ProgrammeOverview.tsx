@@ -1,0 +1,36 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { CARD_ASPECT_RATIO, CardBackView } from "@/components/card-back/CardBackView";
+import { TeamRosters } from "@/components/match/TeamRosters";
+import { AppText } from "@/components/ui/AppText";
+import { CentredSquare } from "@/components/ui/CentredSquare";
+import { Panel } from "@/components/ui/Panel";
+import { useLanguage } from "@/contexts/language-context";
+import { formatLongDate } from "@/domain/format/dates";
+import { joinDetails } from "@/domain/format/labels";
+import { useLayout } from "@/hooks/use-layout";
+import type { Match } from "@/models/match";
+
+/** The match that a programme belongs to, for the side panel. */
+export function ProgrammeOverview({ match }: { match: Match }): ReactNode {
+	const language = useLanguage();
+	const { isTablet } = useLayout();
+	return (
+		<Panel style={{ flexGrow: 1 }}>
+			<View>
+				<AppText variant="headlineMedium">{match.title}</AppText>
+				<AppText isMuted>
+					{joinDetails([formatLongDate(match.date, language), match.venue])}
+				</AppText>
+				<TeamRosters match={match} />
+			</View>
+			{isTablet && (
+				<CentredSquare>
+					{(side) => (
+						<CardBackView cardBackId={match.cardBackId} width={side * CARD_ASPECT_RATIO} />
+					)}
+				</CentredSquare>
+			)}
+		</Panel>
+	);
+}
