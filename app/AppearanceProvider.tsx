@@ -1,0 +1,48 @@
+import { StatusBar } from "expo-status-bar";
+import { type ReactNode, useEffect, useMemo } from "react";
+import { I18nextProvider } from "react-i18next";
+import { useColorScheme, View } from "react-native";
+import { PaperProvider } from "react-native-paper";
+import { LanguageContext } from "@/contexts/language-context";
+import { createI18n } from "@/i18n/create-i18n";
+import { resolveLanguage } from "@/i18n/language";
+import type { Settings } from "@/models/settings";
+import type { AppHost } from "@/services/app-host";
+import { DARK_PAPER_THEME, LIGHT_PAPER_THEME } from "@/theme/paper-themes";
+
+interface AppearanceProviderProps {
+	appHost: AppHost;
+	settings: Pick<Settings, "appearance" | "language">;
+	children: ReactNode;
+}
+
+/** Applies the colour scheme and the language, then hides the splash screen. */
+export function AppearanceProvider({
+	appHost,
+	settings,
+	children,
+}: AppearanceProviderProps): ReactNode {
+	const systemScheme = useColorScheme();
+	const scheme = settings.appearance === "system" ? systemScheme : settings.appearance;
+	const paperTheme = scheme === "dark" ? DARK_PAPER_THEME : LIGHT_PAPER_THEME;
+	const backgroundColor = paperTheme.colors.background;
+
+	const language = resolveLanguage(settings.language, appHost.getLanguageCodes());
+	const i18n = useMemo(() => createI18n(language), [language]);
+
+	useEffect(() => {
+		appHost.setRootBackground(backgroundColor);
+		appHost.hideSplashScreen();
+	}, [appHost, backgroundColor]);
+
+	return (
+		<LanguageContext value={language}>
+			<I18nextProvider i18n={i18n}>
+				<PaperProvider theme={paperTheme}>
+					<StatusBar style={paperTheme.dark ? "light" : "dark"} />
+					<View style={{ flex: 1, backgroundColor }}>{children}</View>
+				</PaperProvider>
+			</I18nextProvider>
+		</LanguageContext>
+	);
+}

@@ -1,0 +1,48 @@
+import {
+	DarkTheme,
+	DefaultTheme,
+	type InitialState,
+	NavigationContainer,
+} from "@react-navigation/native";
+import { type ReactNode, useState } from "react";
+import { useTheme } from "react-native-paper";
+import { useAppState, useAppStore } from "@/contexts/store-context";
+import { useKeepAwake } from "@/hooks/use-keep-awake";
+import { usePressGuard } from "@/hooks/use-press-guard";
+import { selectActiveCountdown, selectTimedMatch } from "@/store/active-countdown";
+import type { AppState } from "@/store/app-store";
+import { RootStack } from "./RootStack";
+
+/** An app that was killed during a countdown opens on that countdown. */
+function getInitialState(state: AppState): InitialState | undefined {
+	const match = selectTimedMatch(state);
+	if (match)
+		return { routes: [{ name: "Tabs" }, { name: "Match", params: { matchId: match.id } }] };
+	return state.quickRun ? { routes: [{ name: "Tabs" }, { name: "Timer" }] } : undefined;
+}
+
+export function AppNavigation(): ReactNode {
+	const store = useAppStore();
+	const [initialState] = useState(() => getInitialState(store.getState()));
+	const [topRouteKey, setTopRouteKey] = useState<string | undefined>(initialState && "initial");
+	usePressGuard(topRouteKey);
+	useKeepAwake(useAppState((state) => selectActiveCountdown(state) !== null));
+
+	const paperTheme = useTheme();
+	const baseTheme = paperTheme.dark ? DarkTheme : DefaultTheme;
+	const navigationTheme = {
+		...baseTheme,
+		colors: { ...baseTheme.colors, background: paperTheme.colors.background },
+	};
+
+	return (
+		<NavigationContainer
+			theme={navigationTheme}
+			initialState={initialState}
+			// The first route is the tabs, between which a tap needs no guard.
+			onStateChange={(state) => setTopRouteKey(state?.routes.slice(1).at(-1)?.key)}
+		>
+			<RootStack />
+		</NavigationContainer>
+	);
+}
