@@ -5,14 +5,14 @@ import { createDevicePhotoPicker } from "@/services/device/photo-picker";
 import { createDeviceRandomSource } from "@/services/device/random-source";
 import type { Services } from "@/services/services";
 import { createKeyValueRepository } from "@/services/storage/key-value-repository";
+import type { KeyValueStore } from "@/services/storage/key-value-store";
 import { createBrowserAudioPlayer } from "./stand-ins/audio-player";
 import { createBrowserFileExporter } from "./stand-ins/file-exporter";
 import { createBrowserFilePicker } from "./stand-ins/file-picker";
 import { createBrowserHaptics } from "./stand-ins/haptics";
-import { createBrowserKeyValueStore } from "./stand-ins/key-value-store";
 import { createBrowserPhotoStore } from "./stand-ins/photo-store";
 
-export function createPreviewServices(): Services {
+export function createPreviewServices(keyValueStore: KeyValueStore): Services {
 	return {
 		appHost: createDeviceAppHost(),
 		audioPlayer: createBrowserAudioPlayer(),
@@ -23,6 +23,6 @@ export function createPreviewServices(): Services {
 		photoPicker: createDevicePhotoPicker(),
 		photoStore: createBrowserPhotoStore(),
 		randomSource: createDeviceRandomSource(),
-		repository: createKeyValueRepository(createBrowserKeyValueStore()),
+		repository: createKeyValueRepository(keyValueStore),
 	};
 }

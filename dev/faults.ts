@@ -1,0 +1,54 @@
+import type { Services } from "@/services/services";
+import { COLLECTION_KEYS } from "@/services/storage/document-keys";
+import type { KeyValueStore } from "@/services/storage/key-value-store";
+
+interface FaultTarget {
+	services: Services;
+	keyValueStore: KeyValueStore;
+}
+
+const rejectCall = (): Promise<never> => Promise.reject(new Error("injected fault"));
+const suspendCall = (): Promise<never> => new Promise(() => {});
+
+/** Each fault reaches a state that a working browser never shows. */
+const FAULTS: Record<string, (target: FaultTarget) => void | Promise<void>> = {
+	"failed-write": ({ keyValueStore }) => {
+		keyValueStore.setItem = rejectCall;
+	},
+	"failed-read": ({ keyValueStore }) => {
+		const { getItem } = keyValueStore;
+		keyValueStore.getItem = (key) => (key === COLLECTION_KEYS.themes ? rejectCall() : getItem(key));
+	},
+	"failed-storage": ({ keyValueStore }) => {
+		keyValueStore.getAllKeys = rejectCall;
+	},
+	"corrupt-data": ({ keyValueStore }) =>
+		keyValueStore.setItem(COLLECTION_KEYS.themes, '{"formatVersion":1,"da'),
+	"failed-export": ({ services }) => {
+		services.fileExporter = { shareText: rejectCall, sharePdf: rejectCall };
+	},
+	"pending-files": ({ services }) => {
+		services.fileExporter = { shareText: suspendCall, sharePdf: suspendCall };
+		services.filePicker = { pickFile: suspendCall };
+	},
+	"failed-sound": ({ services }) => {
+		services.audioPlayer = { playSound: rejectCall };
+	},
+	"denied-photos": ({ services }) => {
+		services.photoPicker.pickPhoto = async () => ({ status: "denied", canAskAgain: false });
+	},
+	"timer-crash": ({ services }) => {
+		services.keepAwake.acquireLock = () => {
+			throw new Error("injected fault");
+		};
+	},
+};
+
+export async function injectFault(faultName: string, target: FaultTarget): Promise<void> {
+	const applyFault = FAULTS[faultName];
+	if (!applyFault)
+		throw new RangeError(
+			`fault must be one of ${Object.keys(FAULTS).join(", ")}, received ${faultName}`,
+		);
+	await applyFault(target);
+}

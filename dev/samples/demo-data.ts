@@ -1,0 +1,69 @@
+import { createStarterBank } from "@/domain/themes/starter-bank";
+import type { Language } from "@/i18n/language";
+import { EMPTY_STORED_DATA, type StoredData } from "@/models/stored-data";
+import { createSeededRandomSource } from "../seeded-random-source";
+import { createLeagueSetup, type Fixture } from "./league";
+import { createDraft, simulateMatch } from "./simulate-match";
+import { DAY_MS, simulateSessions } from "./simulate-sessions";
+
+/** A fixture without a script stays a draft. */
+const SEASON: (Omit<Fixture, "startMs"> & { daysAgo: number; script?: string })[] = [
+	{
+		title: { en: "Winter cup final", fr: "Finale d’hiver" },
+		teamKeys: ["green", "yellow"],
+		daysAgo: -7,
+	},
+	{
+		title: { en: "Winter cup semi-final", fr: "Demi-finale d’hiver" },
+		teamKeys: ["red", "blue"],
+		daysAgo: 0.04,
+		script: "ABbAaABaA",
+	},
+	{
+		title: { en: "New Year friendly", fr: "Amical du Nouvel An" },
+		teamKeys: ["purple", "yellow"],
+		daysAgo: 7,
+		script: "ABAbB=AaBABbA=A.",
+	},
+	{
+		title: { en: "League night 4", fr: "Soirée de ligue 4" },
+		teamKeys: ["blue", "green"],
+		daysAgo: 21,
+		script: "ABaBAAB=bBA=AB.",
+	},
+	{
+		title: { en: "League night 3", fr: "Soirée de ligue 3" },
+		teamKeys: ["yellow", "red"],
+		daysAgo: 35,
+		script: "BaABaBABaAABB=A.",
+	},
+	{
+		title: { en: "Season opener", fr: "Match d’ouverture" },
+		teamKeys: ["green", "purple"],
+		daysAgo: 63,
+		script: "AABAbBAABABAB.",
+	},
+];
+
+/** A troupe in mid-season: the starter themes, some workshops, a draft, a match in progress and results. */
+export function createDemoData(language: Language): StoredData {
+	const nowMs = Date.now();
+	const random = createSeededRandomSource(7);
+	const bank = createStarterBank(language, random, nowMs);
+	const matches = SEASON.map(({ daysAgo, script, ...fixture }) => {
+		const startMs = nowMs - daysAgo * DAY_MS;
+		const draft = createDraft(
+			createLeagueSetup({ ...fixture, startMs }, language),
+			bank,
+			random,
+			startMs,
+		);
+		return script ? simulateMatch(draft, script, random) : draft;
+	});
+	return {
+		...EMPTY_STORED_DATA,
+		...bank,
+		sessionsByMonth: simulateSessions(48, bank, random, nowMs),
+		matchesById: Object.fromEntries(matches.map((match) => [match.id, match])),
+	};
+}
