@@ -1,0 +1,45 @@
+import type { Tour } from "./tour";
+
+const visitLaunchFaults: Tour = async ({ preview, sample, inspectState }) => {
+	for (const fault of ["corrupt-data", "failed-read", "failed-storage"]) {
+		await preview.open({ sample, fault });
+		await inspectState(fault);
+	}
+	for (const fault of ["failed-write", "failed-sound", "timer-crash"]) {
+		await preview.open({ sample, fault });
+		await preview.press("home.drawTheme");
+		await preview.press("quick.start");
+		if (fault === "failed-sound") {
+			await preview.press("actions.back");
+			await preview.press("actions.back");
+			await preview.press("settings.title");
+			await preview.press("settings.testSound");
+		}
+		await inspectState(fault);
+	}
+};
+
+const visitFileFaults: Tour = async ({ preview, sample, inspectState }) => {
+	for (const fault of ["failed-export", "pending-files"]) {
+		await preview.open({ sample, fault });
+		await preview.openTab("Matches");
+		await preview.getControl(/^(League night 3|Soirée de ligue 3)/).click();
+		await preview.press("recap.exportPdf");
+		await inspectState(fault);
+	}
+	await preview.press("actions.back");
+	await preview.openTab("Themes");
+	await preview.press("actions.more");
+	await preview.press("import.title");
+	await preview.press("import.chooseFile");
+	await inspectState("import-progress");
+
+	await preview.open({ sample, fault: "denied-photos" });
+	await preview.openTab("Matches");
+	await preview.press("matchSettings.title");
+	await preview.press("cardBacks.add");
+	await preview.page.getByRole("alert").scrollIntoViewIfNeeded();
+	await inspectState("denied-photos");
+};
+
+export const FAULT_TOURS = { "launch-faults": visitLaunchFaults, "file-faults": visitFileFaults };
