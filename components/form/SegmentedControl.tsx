@@ -37,6 +37,7 @@ export function SegmentedControl<Value extends string>({
 					<Touchable
 						key={option}
 						role="radio"
+						aria-label={formatOption(option)}
 						aria-checked={isSelected}
 						onPress={() => onChange(option)}
 						style={{

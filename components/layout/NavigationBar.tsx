@@ -48,6 +48,7 @@ export function NavigationBar({ state, navigation, insets }: BottomTabBarProps):
 					<Touchable
 						key={name}
 						role="tab"
+						aria-label={t(`tabs.${name}`)}
 						aria-selected={isSelected}
 						onPress={() => navigation.navigate(name)}
 						style={{ flex: isRail ? undefined : 1, borderRadius: CORNER.lg }}

@@ -50,6 +50,7 @@ export function ActionButton({
 	const { fill, text } = getButtonColours(variant, usePalette());
 	return (
 		<Touchable
+			aria-label={label}
 			onPress={onPress}
 			disabled={isDisabled}
 			aria-busy={isLoading}

@@ -15,6 +15,7 @@ export function TileRow({ actions }: { actions: ButtonAction[] }): ReactNode {
 			{actions.map(({ label, icon, onPress }) => (
 				<Touchable
 					key={label}
+					aria-label={label}
 					onPress={onPress}
 					style={{
 						flex: 1,

@@ -1,0 +1,103 @@
+import { createSeededRandomSource } from "@/dev/seeded-random-source";
+import type { SoundEvent } from "@/models/sound";
+import type { PickedFile } from "@/services/file-picker";
+import type { HapticKind } from "@/services/haptics";
+import type { PhotoPickResult } from "@/services/photo-picker";
+import type { Services } from "@/services/services";
+import { createKeyValueRepository } from "@/services/storage/key-value-repository";
+import { createFakeKeyValueStore, type FakeKeyValueStore } from "./fake-key-value-store";
+
+/** What the fake services recorded, and what they answer next. It outlives a restart of the app. */
+export interface FakeDevice {
+	storage: FakeKeyValueStore;
+	languageCodes: string[];
+	foregroundListeners: Set<() => void>;
+	playedSounds: SoundEvent[];
+	playedVolumes: number[];
+	shouldRejectSounds: boolean;
+	haptics: HapticKind[];
+	keepAwakeLockCount: number;
+	/** A PDF is recorded as its HTML. */
+	sharedFiles: { fileName: string; content: string }[];
+	shouldRejectShares: boolean;
+	nextFile: PickedFile | null;
+	nextPhoto: PhotoPickResult;
+	pendingPhoto: PhotoPickResult;
+	/** Base64 by file name. */
+	photos: Map<string, string>;
+}
+
+export function createFakeDevice(overrides: Partial<FakeDevice> = {}): FakeDevice {
+	return {
+		storage: createFakeKeyValueStore(),
+		languageCodes: ["en"],
+		foregroundListeners: new Set(),
+		playedSounds: [],
+		playedVolumes: [],
+		shouldRejectSounds: false,
+		haptics: [],
+		keepAwakeLockCount: 0,
+		sharedFiles: [],
+		shouldRejectShares: false,
+		nextFile: null,
+		nextPhoto: { status: "cancelled" },
+		pendingPhoto: { status: "cancelled" },
+		photos: new Map(),
+		...overrides,
+	};
+}
+
+export function createFakeServices(device: FakeDevice): Services {
+	async function shareFile(fileName: string, content: string): Promise<void> {
+		if (device.shouldRejectShares) throw new Error(`share of ${fileName} rejected`);
+		device.sharedFiles.push({ fileName, content });
+	}
+
+	return {
+		appHost: {
+			subscribeToForeground(listener) {
+				device.foregroundListeners.add(listener);
+				return () => device.foregroundListeners.delete(listener);
+			},
+			getLanguageCodes: () => device.languageCodes,
+			hideSplashScreen() {},
+			setRootBackground() {},
+		},
+		audioPlayer: {
+			async playSound(event, volume) {
+				if (device.shouldRejectSounds) throw new Error(`sound ${event} rejected`);
+				device.playedSounds.push(event);
+				device.playedVolumes.push(volume);
+			},
+		},
+		fileExporter: {
+			shareText: (baseName, fileType, text) => shareFile(`${baseName}.${fileType}`, text),
+			sharePdf: (baseName, html) => shareFile(`${baseName}.pdf`, html),
+		},
+		filePicker: { pickFile: async () => device.nextFile },
+		haptics: { triggerHaptic: (kind) => device.haptics.push(kind) },
+		keepAwake: {
+			acquireLock() {
+				device.keepAwakeLockCount += 1;
+				return () => {
+					device.keepAwakeLockCount -= 1;
+				};
+			},
+		},
+		photoPicker: {
+			pickPhoto: async () => device.nextPhoto,
+			getPendingPhoto: async () => device.pendingPhoto,
+			async openSystemSettings() {},
+		},
+		photoStore: {
+			writePhoto: async (fileName, jpegBase64) => void device.photos.set(fileName, jpegBase64),
+			readPhoto: async (fileName) => device.photos.get(fileName) ?? null,
+			getPhotoUri: (fileName) =>
+				device.photos.has(fileName) ? `file:///photos/${fileName}` : null,
+			deletePhoto: async (fileName) => void device.photos.delete(fileName),
+		},
+		// The seed differs after a restart, so that new ids do not repeat stored ones.
+		randomSource: createSeededRandomSource(device.storage.writes.length),
+		repository: createKeyValueRepository(device.storage),
+	};
+}
