@@ -1,0 +1,241 @@
+import type { Nature } from "@/models/fields";
+import { EMPTY_STORED_DATA } from "@/models/stored-data";
+import { createTestCard, createTestFoul, createTestMatch, TEST_NOW_MS } from "@/test/factories";
+import { createFakeDevice, createFakeServices, type FakeDevice } from "@/test/fakes/fake-services";
+import { stopActiveCountdown } from "./active-countdown";
+import { startAlertScheduler } from "./alert-scheduler";
+import { type AppStore, createAppStore } from "./app-store";
+import { recordFoul } from "./foul-actions";
+import { finishMatch } from "./match-actions";
+import {
+	cancelPlay,
+	controlMatchClock,
+	endTimedPhase,
+	recordVote,
+	revealCard,
+	startCaucus,
+	startSecondTurn,
+} from "./play-actions";
+import { updateSettings } from "./settings-actions";
+
+const HOUR_MS = 3_600_000;
+
+let device: FakeDevice;
+
+beforeEach(() => {
+	jest.useFakeTimers({ now: TEST_NOW_MS });
+	device = createFakeDevice();
+});
+afterEach(() => jest.clearAllTimers());
+
+/** The match has one period of one 3:00 card. */
+function createStore(nature: Nature = "mixed"): AppStore {
+	const match = createTestMatch({ periods: 1, cards: [createTestCard({ nature })] });
+	const data = { ...EMPTY_STORED_DATA, matchesById: { "match-1": match } };
+	const store = createAppStore(data, createFakeServices(device));
+	startAlertScheduler(store);
+	return store;
+}
+
+/** Reveals the card, starts its caucus and runs the timers due within `elapsedMs`. */
+function playCard(store: AppStore, elapsedMs = 0): void {
+	revealCard(store, "match-1");
+	startCaucus(store, "match-1");
+	jest.advanceTimersByTime(elapsedMs);
+}
+
+function getPhase(store: AppStore) {
+	return store.getState().matchesById["match-1"]?.phase;
+}
+
+function returnToForeground(backgroundMs: number): void {
+	jest.setSystemTime(Date.now() + backgroundMs);
+	for (const listener of device.foregroundListeners) listener();
+}
+
+describe("a mixed card left to its clock", () => {
+	it.each([
+		[29_999, "caucus"],
+		[30_000, "first_turn"],
+		[209_999, "first_turn"],
+		[210_000, "vote"],
+		[HOUR_MS, "vote"],
+	])("is, after %i ms, in phase %s", (elapsedMs, expectedKind) => {
+		const store = createStore();
+
+		playCard(store, elapsedMs);
+
+		expect(getPhase(store)?.kind).toBe(expectedKind);
+	});
+
+	it.each([
+		[29_999, ["reveal"]],
+		[30_000, ["reveal", "caucus"]],
+		[150_000, ["reveal", "caucus", "warn"]],
+		[HOUR_MS, ["reveal", "caucus", "warn", "warn", "end"]],
+	])("has played, after %i ms, the sounds %j", (elapsedMs, expectedSounds) => {
+		playCard(createStore(), elapsedMs);
+
+		expect(device.playedSounds).toEqual(expectedSounds);
+	});
+});
+
+describe("the caucus", () => {
+	it("does not end while paused", () => {
+		const store = createStore();
+		playCard(store, 10_000);
+
+		controlMatchClock(store, "match-1", "pause");
+		jest.advanceTimersByTime(HOUR_MS);
+
+		expect(getPhase(store)).toMatchObject({ kind: "caucus", countdown: { accumulatedMs: 10_000 } });
+	});
+
+	it("starts the first turn at a deadline that passed in the background", () => {
+		const store = createStore();
+		playCard(store);
+
+		returnToForeground(50_000);
+
+		expect(getPhase(store)).toMatchObject({
+			kind: "first_turn",
+			countdown: { resumedAtMs: TEST_NOW_MS + 30_000 },
+		});
+	});
+
+	it("plays no stale sound after it and the turn elapsed in the background", () => {
+		playCard(createStore());
+
+		returnToForeground(HOUR_MS);
+		jest.advanceTimersByTime(HOUR_MS);
+
+		expect(device.playedSounds).toEqual(["reveal"]);
+	});
+
+	it("plays no sound after cancelPlay", () => {
+		const store = createStore();
+		playCard(store, 10_000);
+
+		cancelPlay(store, "match-1");
+		jest.advanceTimersByTime(HOUR_MS);
+
+		expect(device.playedSounds).toEqual(["reveal"]);
+	});
+
+	it("does not stop the first turn when skipped after its deadline", () => {
+		const store = createStore();
+		playCard(store, 30_000);
+
+		endTimedPhase(store, "match-1", "caucus");
+
+		expect(getPhase(store)?.kind).toBe("first_turn");
+	});
+});
+
+describe("a compared card", () => {
+	it("never starts the second turn by itself", () => {
+		const store = createStore("compared");
+
+		playCard(store, HOUR_MS);
+
+		expect(getPhase(store)).toEqual({ kind: "between_turns" });
+	});
+
+	it("leads to the vote when the second turn elapses", () => {
+		const store = createStore("compared");
+		playCard(store, HOUR_MS);
+
+		startSecondTurn(store, "match-1");
+		jest.advanceTimersByTime(180_000);
+
+		expect(getPhase(store)).toEqual({ kind: "vote" });
+	});
+
+	it.each([
+		["caucus", 0, null],
+		["first turn", 30_000, { kind: "between_turns" }],
+	])("has no countdown after stopActiveCountdown in its %s", (_name, elapsedMs, expectedPhase) => {
+		const store = createStore("compared");
+		playCard(store, elapsedMs);
+
+		stopActiveCountdown(store);
+
+		expect(getPhase(store)).toEqual(expectedPhase);
+	});
+});
+
+describe("recordVote", () => {
+	function createStoreAtVote(): AppStore {
+		const store = createStore();
+		playCard(store, 210_000);
+		device.playedSounds = [];
+		device.haptics = [];
+		return store;
+	}
+
+	it("signals a repeated vote once", () => {
+		const store = createStoreAtVote();
+
+		recordVote(store, "match-1", "red");
+		recordVote(store, "match-1", "red");
+
+		expect(device).toMatchObject({ playedSounds: ["point"], haptics: ["success"] });
+	});
+
+	it("creates no SessionRecord", () => {
+		const store = createStoreAtVote();
+
+		recordVote(store, "match-1", "red");
+
+		expect(store.getState().sessionsByMonth).toEqual({});
+	});
+
+	it("keeps its notice first when its sound fails", async () => {
+		const store = createStoreAtVote();
+		device.shouldRejectSounds = true;
+
+		recordVote(store, "match-1", "red");
+		await jest.advanceTimersByTimeAsync(0);
+
+		expect(store.getState().notices).toMatchObject([
+			{ messages: [{ key: "vote.won", values: { team: "Red Herrings" } }] },
+			{ messages: [{ key: "timer.soundFailed" }] },
+		]);
+	});
+});
+
+describe("match sounds", () => {
+	function playWholeMatch(store: AppStore): void {
+		playCard(store, 210_000);
+		recordVote(store, "match-1", "red");
+		recordFoul(store, "match-1", createTestFoul());
+		finishMatch(store, "match-1");
+	}
+
+	it.each([
+		["reveal", "caucus warn warn end point foul period"],
+		["caucus", "reveal warn warn end point foul period"],
+		["warn", "reveal caucus end point foul period"],
+		["end", "reveal caucus warn warn point foul period"],
+		["point", "reveal caucus warn warn end foul period"],
+		["foul", "reveal caucus warn warn end point period"],
+		["period", "reveal caucus warn warn end point foul"],
+	] as const)("omit only %s when it is muted", (mutedEvent, expectedSounds) => {
+		const store = createStore();
+		updateSettings(store, { mutedMatchSounds: [mutedEvent] });
+
+		playWholeMatch(store);
+
+		expect(device.playedSounds.join(" ")).toBe(expectedSounds);
+	});
+
+	it("leave one haptic per event when soundOn is false", () => {
+		const store = createStore();
+		updateSettings(store, { soundOn: false });
+
+		playWholeMatch(store);
+
+		expect(device.playedSounds).toEqual([]);
+		expect(device.haptics).toHaveLength(8);
+	});
+});

@@ -1,0 +1,161 @@
+import { screen, within } from "@testing-library/react-native";
+import { SPIN_DURATION_MS } from "@/components/play/Puck";
+import type { Match } from "@/models/match";
+import { createTestCards, createTestMatch, createTestThemes } from "../factories";
+import type { FakeDevice } from "../fakes/fake-services";
+import { getControl, openTab, pressControls } from "../interactions";
+import { advanceTime, readStoredData, renderApp, restartApp } from "../render-app";
+
+async function generateProgramme(): Promise<FakeDevice> {
+	const device = await renderApp({ themes: createTestThemes(20) });
+	await pressControls("New match", "Generate programme");
+	return device;
+}
+
+async function resumeMatch(overrides: Partial<Match>): Promise<FakeDevice> {
+	const device = await renderApp({ matchesById: { "match-1": createTestMatch(overrides) } });
+	await pressControls("Resume match");
+	return device;
+}
+
+async function readMatch(device: FakeDevice): Promise<Match | undefined> {
+	return Object.values((await readStoredData(device)).matchesById)[0];
+}
+
+describe("acceptance check 5: programme generation", () => {
+	it("generates 3 periods of 4 cards with distinct themes", async () => {
+		const device = await generateProgramme();
+
+		const cards = (await readMatch(device))?.cards ?? [];
+		expect(screen.getByText(/^12 cards/)).toBeOnTheScreen();
+		expect(cards.map((card) => card.period)).toEqual([1, 1, 1, 1, 2, 2, 2, 2, 3, 3, 3, 3]);
+		expect(new Set(cards.map((card) => card.themeText).filter(Boolean)).size).toBe(12);
+	});
+});
+
+describe("acceptance check 6: discard", () => {
+	it("stores the card as discarded and lists it so in the recap", async () => {
+		const device = await resumeMatch({ cards: createTestCards([{}]) });
+
+		await pressControls("Reveal card", "Discard", "More actions", "End match", "Finish as a draw");
+
+		expect((await readMatch(device))?.cards).toMatchObject([{ state: "discarded" }]);
+		expect(screen.getByText("Card 1")).toBeOnTheScreen();
+		expect(screen.getByText("Discarded")).toBeOnTheScreen();
+	});
+});
+
+describe("acceptance check 7: move to another period", () => {
+	it("puts the card at the end of period 3's deck", async () => {
+		await resumeMatch({ currentPeriod: 2, cards: createTestCards([{ period: 2 }, { period: 3 }]) });
+
+		await pressControls("Reveal card", "Move", "Move to period 3", "End period", "End period");
+		await pressControls("Reveal card", "Discard", "Reveal card");
+
+		expect(screen.getByRole("heading", { name: "Period 3 of 3" })).toBeOnTheScreen();
+		expect(screen.getByText("Card 1")).toBeOnTheScreen();
+	});
+});
+
+describe("acceptance check 8: puck toss", () => {
+	it("shows both teams in 20 tosses and stores the last as the starting team", async () => {
+		const device = await generateProgramme();
+		await pressControls("Start match");
+
+		const results = [];
+		for (let tossIndex = 0; tossIndex < 20; tossIndex += 1) {
+			await pressControls(tossIndex === 0 ? "Puck toss" : "Toss again");
+			await advanceTime(SPIN_DURATION_MS);
+			results.push(screen.getByText(/ start$/).children[0]);
+		}
+
+		const match = await readMatch(device);
+		const startingTeam = match?.teams.find((team) => team.id === match.startingTeamId);
+		expect(new Set(results)).toEqual(new Set(["Reds start", "Blues start"]));
+		expect(results.at(-1)).toBe(`${startingTeam?.name} start`);
+	});
+});
+
+describe("acceptance check 9: foul threshold", () => {
+	it.each([
+		[2, "Blue Moons, 0 points, 0 fouls"],
+		[3, "Blue Moons, 1 point, 0 fouls"],
+	])("shows, after %i fouls of Red Herrings, %j", async (foulCount, expectedScore) => {
+		await resumeMatch({});
+
+		for (let foulIndex = 0; foulIndex < foulCount; foulIndex += 1) {
+			await pressControls("Foul", "Red Herrings", "Cliché", "Call the foul");
+		}
+
+		expect(screen.getByLabelText(expectedScore)).toBeOnTheScreen();
+	});
+});
+
+describe("acceptance check 10: draw vote", () => {
+	it("changes neither score", async () => {
+		const device = await resumeMatch({ cards: createTestCards([{ winnerTeamId: "red" }, {}]) });
+		await pressControls("Reveal card", "Play", "Skip", "Stop");
+
+		await pressControls("Draw");
+
+		expect((await readMatch(device))?.cards[1]).toMatchObject({
+			state: "played",
+			winnerTeamId: "draw",
+		});
+		expect(screen.getByLabelText("Red Herrings, 1 point, 0 fouls")).toBeOnTheScreen();
+		expect(screen.getByLabelText("Blue Moons, 0 points, 0 fouls")).toBeOnTheScreen();
+	});
+});
+
+describe("acceptance check 11: export and reopen", () => {
+	async function finishMatch(): Promise<FakeDevice> {
+		const cards = createTestCards([
+			{ winnerTeamId: "red" },
+			{ winnerTeamId: "blue" },
+			{ winnerTeamId: "red" },
+		]);
+		const device = await resumeMatch({ periods: 1, cards });
+		await pressControls("End match", "End match");
+		return device;
+	}
+
+	it.each([
+		["Export PDF", /\.pdf$/, /Red Herrings\s+2\s+Blue Moons\s+1\s/],
+		["Export text", /\.txt$/, /Red Herrings 2 – 1 Blue Moons/],
+	])(
+		"%s shares a file with the score and the card list",
+		async (label, expectedExtension, expectedScore) => {
+			const device = await finishMatch();
+
+			await pressControls(label);
+
+			const [file] = device.sharedFiles;
+			const textWithoutTags = file?.content.replace(/<[^>]+>/g, " ");
+			expect(file?.fileName).toMatch(expectedExtension);
+			expect(textWithoutTags).toMatch(expectedScore);
+			expect(textWithoutTags).toMatch(/Card 1.+Card 2.+Card 3/s);
+		},
+	);
+
+	it("lists the match with its date and score in Match History after a restart", async () => {
+		const device = await finishMatch();
+
+		await restartApp(device);
+		await openTab("History");
+		await pressControls("Matches");
+
+		expect(getControl(/^Winter cup/)).toHaveTextContent(/9 Jan 2027.*Red Herrings2.*Blue Moons1/);
+	});
+});
+
+describe("acceptance check 12: custom card back", () => {
+	it("shows the picked image on the deck", async () => {
+		const device = await renderApp({}, { nextPhoto: { status: "picked", jpegBase64: "anBlZw==" } });
+
+		await pressControls("New match", "Add a photo", "Generate programme", "Start match");
+
+		const [fileName] = device.photos.keys();
+		const photo = within(getControl("Top card, face down")).getByTestId("card-back-photo");
+		expect(photo).toHaveProp("source", [{ uri: `file:///photos/${fileName}` }]);
+	});
+});

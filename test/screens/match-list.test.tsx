@@ -1,0 +1,108 @@
+import { screen } from "@testing-library/react-native";
+import { createTestCards, createTestFoul, createTestMatch, TEST_TIMESTAMP } from "../factories";
+import { getControl, openTab, pressControls } from "../interactions";
+import { readStoredData, renderApp } from "../render-app";
+
+const FINISHED_MATCH = createTestMatch({
+	id: "autumn",
+	title: "Autumn final",
+	date: "2026-11-21",
+	status: "finished",
+	finishedAt: TEST_TIMESTAMP,
+	cards: createTestCards([{ winnerTeamId: "blue" }]),
+	fouls: [createTestFoul()],
+});
+
+async function openMatchList() {
+	const device = await renderApp({
+		matchesById: {
+			autumn: FINISHED_MATCH,
+			spring: createTestMatch({
+				id: "spring",
+				title: "Spring gala",
+				date: "2027-04-03",
+				status: "draft",
+			}),
+			winter: createTestMatch({ id: "winter" }),
+		},
+	});
+	await openTab("Matches");
+	return device;
+}
+
+describe("Match List", () => {
+	it("offers a new match when empty", async () => {
+		await renderApp();
+
+		await openTab("Matches");
+
+		expect(screen.getByText("No matches yet")).toBeOnTheScreen();
+		expect(getControl("New match")).toBeOnTheScreen();
+	});
+
+	it("lists each match under its status", async () => {
+		await openMatchList();
+
+		const labels = screen.getAllByText(
+			/^(In progress|Drafts|Finished|Winter cup|Spring gala|Autumn final)$/,
+		);
+		expect(labels.map((label) => label.children[0])).toEqual([
+			"In progress",
+			"Winter cup",
+			"Drafts",
+			"Spring gala",
+			"Finished",
+			"Autumn final",
+		]);
+	});
+
+	it("opens a duplicate as a draft for today, without results", async () => {
+		const device = await openMatchList();
+
+		await pressControls("More actions for Autumn final", "Duplicate as a new draft");
+
+		const matches = Object.values((await readStoredData(device)).matchesById);
+		expect(getControl("Start match")).toBeOnTheScreen();
+		expect(matches.filter(({ title }) => title === "Autumn final")).toMatchObject([
+			FINISHED_MATCH,
+			{
+				status: "draft",
+				date: "2027-01-09",
+				cards: [{ themeText: "Card 1", state: "deck", winnerTeamId: null }],
+				fouls: [],
+			},
+		]);
+	});
+
+	it.each([
+		["Cancel", ["autumn", "spring", "winter"]],
+		["Delete", ["spring", "winter"]],
+	])("stores, after %s in the delete confirmation, the matches %j", async (answer, expectedIds) => {
+		const device = await openMatchList();
+
+		await pressControls("More actions for Autumn final", "Delete match", answer);
+
+		expect(Object.keys((await readStoredData(device)).matchesById)).toEqual(expectedIds);
+	});
+
+	it("is shown without a match that was deleted from its recap", async () => {
+		await openMatchList();
+
+		await pressControls(/^Autumn final/, "More actions", "Delete match", "Delete");
+
+		expect(screen.getByText("Spring gala")).toBeOnTheScreen();
+		expect(screen.queryByText("Autumn final")).not.toBeOnTheScreen();
+	});
+});
+
+describe("Match History", () => {
+	it("lists only finished matches", async () => {
+		await openMatchList();
+
+		await openTab("History");
+		await pressControls("Matches");
+
+		expect(screen.getByText("Autumn final")).toBeOnTheScreen();
+		expect(screen.queryByText(/Winter cup|Spring gala/)).not.toBeOnTheScreen();
+	});
+});

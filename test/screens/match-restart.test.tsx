@@ -1,0 +1,101 @@
+import { screen } from "@testing-library/react-native";
+import { createTestCards, createTestFoul, createTestMatch } from "../factories";
+import { fillField, getControl, pressControls } from "../interactions";
+import { renderApp, restartApp, suspendApp } from "../render-app";
+
+const MATCH = createTestMatch({
+	cards: createTestCards([{ winnerTeamId: "red" }, { nature: "compared" }]),
+	fouls: [createTestFoul()],
+});
+
+/** Reveals a compared card of 3:00, which Blue Moons start. */
+async function revealCard() {
+	const device = await renderApp({ matchesById: { "match-1": MATCH } });
+	await pressControls("Resume match", "Reveal card", "Swap");
+	return device;
+}
+
+describe("a restart 5 s into a countdown, after 10 s closed", () => {
+	it.each([
+		["the caucus", "Caucus", "0:15", ["Play"]],
+		["a paused caucus", "Caucus", "0:30", ["Play", "Pause"]],
+		["the first turn", "Blue Moons playing", "2:45", ["Play", "Skip"]],
+		[
+			"the second turn",
+			"Red Herrings playing",
+			"2:45",
+			["Play", "Skip", "Stop", "Start Red Herrings"],
+		],
+	])("opens %s as %j at %s", async (_phase, expectedTitle, expectedClock, labels) => {
+		const device = await revealCard();
+		await pressControls(...labels);
+		await suspendApp(device, 5000);
+
+		await restartApp(device, 10_000);
+
+		expect(screen.getByRole("heading", { name: expectedTitle })).toBeOnTheScreen();
+		expect(screen.getByRole("timer")).toHaveTextContent(expectedClock);
+		expect(screen.getByLabelText("Red Herrings, 1 point, 1 foul")).toBeOnTheScreen();
+	});
+});
+
+describe("a restart after an hour closed", () => {
+	const HOUR_MS = 3_600_000;
+
+	it.each([
+		["a revealed card", "Play", []],
+		["between two turns", "Start Red Herrings", ["Play", "Skip", "Stop"]],
+		["the vote", "Draw", ["Play", "Skip", "Stop", "Start Red Herrings", "Stop"]],
+	])("resumes %s with the button %j", async (_phase, expectedLabel, labels) => {
+		const device = await revealCard();
+		await pressControls(...labels);
+
+		await restartApp(device, HOUR_MS);
+		await pressControls("Resume match");
+
+		expect(screen.getByText("Card 2")).toBeOnTheScreen();
+		expect(getControl(expectedLabel)).toBeOnTheScreen();
+	});
+
+	it("silently ends the caucus and the first turn, and waits for the second", async () => {
+		const device = await revealCard();
+		await pressControls("Play");
+
+		await restartApp(device, HOUR_MS);
+
+		expect(getControl("Start Red Herrings")).toBeOnTheScreen();
+		expect(device.playedSounds).toEqual(["reveal"]);
+	});
+
+	it("keeps an edited card, an edited roster and a foul with its note", async () => {
+		const device = await revealCard();
+		await pressControls("Edit card");
+		await fillField("Theme", "Cœur de pirate 🎭");
+		await pressControls("Save", "More actions", "Teams and details");
+		await fillField("Team 2 players", "Jules, Priya, Zoé");
+		await pressControls("Save", "Foul", "Priya", "Roughness");
+		await fillField("Note (optional)", "Pushed a chair");
+		await pressControls("Call the foul");
+
+		await restartApp(device, HOUR_MS);
+		await pressControls("Resume match", "More actions", "End match", "End match");
+
+		expect(screen.getByText("Cœur de pirate 🎭")).toBeOnTheScreen();
+		expect(screen.getByText("Jules, Priya, Zoé")).toBeOnTheScreen();
+		expect(screen.getByText("Pushed a chair")).toBeOnTheScreen();
+	});
+
+	it("keeps a vote whose failed save was retried", async () => {
+		const device = await revealCard();
+		await pressControls("More actions", "Vote without the timer");
+		device.storage.shouldRejectWrite = () => true;
+		await pressControls("Blue Moons");
+		expect(screen.getByText("Could not save, try again")).toBeOnTheScreen();
+		device.storage.shouldRejectWrite = () => false;
+		await pressControls("Try again");
+
+		await restartApp(device, HOUR_MS);
+
+		expect(screen.getByLabelText("Blue Moons, 1 point, 0 fouls")).toBeOnTheScreen();
+	});
+});

@@ -1,0 +1,174 @@
+import { screen } from "@testing-library/react-native";
+import type { Nature } from "@/models/fields";
+import { DEFAULT_SETTINGS, type Settings } from "@/models/settings";
+import { createTestCard, createTestMatch, createTestTheme } from "../factories";
+import { getControl, pressControls } from "../interactions";
+import { advanceTime, readStoredData, renderApp, suspendApp } from "../render-app";
+
+/** The card lasts 3:00. */
+async function openRevealedCard(nature: Nature, settings: Partial<Settings> = {}) {
+	const match = createTestMatch({ cards: [createTestCard({ nature, state: "revealed" })] });
+	const device = await renderApp({
+		settings: { ...DEFAULT_SETTINGS, ...settings },
+		themes: [createTestTheme()],
+		matchesById: { "match-1": match },
+	});
+	await pressControls("Resume match");
+	return device;
+}
+
+describe("a mixed card", () => {
+	it("shows the turn running from a caucus deadline that passed in the background", async () => {
+		const device = await openRevealedCard("mixed");
+		await pressControls("Play");
+
+		await suspendApp(device, 50_000);
+
+		expect(screen.getByRole("heading", { name: "Both teams playing" })).toBeOnTheScreen();
+		expect(screen.getByRole("timer")).toHaveTextContent("2:40");
+	});
+
+	it("shows no warning in the last seconds of the caucus", async () => {
+		const device = await openRevealedCard("mixed");
+		await pressControls("Play");
+
+		await suspendApp(device, 25_000);
+
+		expect(screen.getByRole("timer")).toHaveTextContent("0:05");
+		expect(screen.queryByText("Last 10 seconds")).not.toBeOnTheScreen();
+	});
+
+	it("returns to revealed with Back to the card", async () => {
+		await openRevealedCard("mixed");
+		await pressControls("Play", "Skip");
+
+		await pressControls("More actions", "Back to the card");
+
+		expect(getControl("Play")).toBeOnTheScreen();
+		expect(screen.queryByRole("timer")).not.toBeOnTheScreen();
+	});
+
+	it("offers no End match while in play", async () => {
+		await openRevealedCard("mixed");
+
+		await pressControls("Play", "More actions");
+
+		expect(screen.queryByRole("menuitem", { name: "End match" })).not.toBeOnTheScreen();
+	});
+});
+
+describe("a compared card", () => {
+	it("gives the first turn to the second team after Swap", async () => {
+		await openRevealedCard("compared");
+		expect(screen.getByText("Red Herrings start")).toBeOnTheScreen();
+
+		await pressControls("Swap", "Play", "Skip");
+
+		expect(screen.getByRole("heading", { name: "Blue Moons playing" })).toBeOnTheScreen();
+	});
+
+	it("starts the second turn at the full duration, whatever the first one lasted", async () => {
+		const device = await openRevealedCard("compared");
+		await pressControls("Play", "Skip", /^\+30/);
+		await suspendApp(device, 50_000);
+
+		await pressControls("Stop", "Start Blue Moons");
+
+		expect(screen.getByRole("heading", { name: "Blue Moons playing" })).toBeOnTheScreen();
+		expect(screen.getByRole("timer")).toHaveTextContent("3:00");
+	});
+});
+
+describe("the press guard", () => {
+	async function openUnguardedTurn() {
+		const device = await openRevealedCard("mixed");
+		await pressControls("Play", "Skip");
+		await advanceTime(400);
+		expect(screen.queryByTestId("press-guard")).not.toBeOnTheScreen();
+		return device;
+	}
+
+	it("covers the vote for 400 ms after Stop", async () => {
+		await openUnguardedTurn();
+
+		await pressControls("Stop");
+
+		await advanceTime(399);
+		expect(screen.getByTestId("press-guard")).toBeOnTheScreen();
+		await advanceTime(1);
+		expect(screen.queryByTestId("press-guard")).not.toBeOnTheScreen();
+	});
+
+	it("covers the vote when the clock ends the turn", async () => {
+		const device = await openUnguardedTurn();
+		await suspendApp(device, 179_000);
+
+		await advanceTime(600);
+
+		expect(screen.getByRole("heading", { name: "Who won the vote?" })).toBeOnTheScreen();
+		expect(screen.getByTestId("press-guard")).toBeOnTheScreen();
+	});
+
+	it("covers the vote target that replaces the Undo of a foul", async () => {
+		await openUnguardedTurn();
+		await pressControls("Stop", "Foul", "Red Herrings", "Cliché", "Call the foul");
+		await advanceTime(400);
+
+		await pressControls("Undo");
+
+		expect(screen.queryByTestId("press-guard")).toBeOnTheScreen();
+	});
+});
+
+describe("the active countdown", () => {
+	it("keeps running after Back, and its banner leads back to it", async () => {
+		const device = await openRevealedCard("mixed");
+		await pressControls("Play", "Back");
+		await suspendApp(device, 10_000);
+
+		await pressControls("Back to the timer");
+
+		expect(screen.getByRole("heading", { name: "Caucus" })).toBeOnTheScreen();
+		expect(screen.getByRole("timer")).toHaveTextContent("0:20");
+	});
+
+	it.each([
+		["Cancel", { themeText: "The spare key" }, null],
+		["Stop it and start", null, { kind: "caucus" }],
+	])(
+		"stays single after Play during a quick improvisation, then %j",
+		async (answer, expectedRun, expectedPhase) => {
+			const device = await openRevealedCard("mixed");
+			await pressControls("Back", "Draw a theme", "Start", "Back", "Back", "Resume match");
+
+			await pressControls("Play", answer);
+
+			expect(await readStoredData(device)).toMatchObject({
+				quickRun: expectedRun,
+				matchesById: { "match-1": { phase: expectedPhase } },
+			});
+		},
+	);
+});
+
+describe("the keep-awake lock", () => {
+	it("is held without a countdown until the match's screens are left", async () => {
+		const device = await openRevealedCard("mixed");
+
+		const heldStates = [device.keepAwakeLockCount > 0];
+		for (const labels of [["More actions", "Vote without the timer"], ["Foul"], ["Back", "Back"]]) {
+			await pressControls(...labels);
+			heldStates.push(device.keepAwakeLockCount > 0);
+		}
+
+		expect(heldStates).toEqual([true, true, true, false]);
+	});
+
+	it("is not held when keepAwake is false", async () => {
+		const device = await openRevealedCard("mixed", { keepAwake: false });
+
+		await pressControls("Play");
+
+		expect(device.keepAwakeLockCount).toBe(0);
+	});
+});

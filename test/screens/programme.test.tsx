@@ -1,0 +1,139 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import type { Card } from "@/models/card";
+import { createTestCards, createTestMatch, createTestTheme } from "../factories";
+import type { FakeDevice } from "../fakes/fake-services";
+import { fillField, getControl, pressControls } from "../interactions";
+import { readStoredData, renderApp } from "../render-app";
+
+/** The bank has one theme, "The spare key". */
+async function openDraft(cardEntries: Partial<Card>[]): Promise<FakeDevice> {
+	const draft = createTestMatch({
+		status: "draft",
+		periods: 2,
+		perPeriod: 1,
+		cards: createTestCards(cardEntries),
+	});
+	const device = await renderApp({
+		themes: [createTestTheme()],
+		matchesById: { "match-1": draft },
+	});
+	await pressControls("Match", /^Winter cup/);
+	return device;
+}
+
+/** Returns "<period>: <themeText>" for each stored card, in order. */
+async function readProgramme(device: FakeDevice): Promise<string[] | undefined> {
+	const { matchesById } = await readStoredData(device);
+	return matchesById["match-1"]?.cards.map((card) => `${card.period}: ${card.themeText}`);
+}
+
+describe("Programme of a draft", () => {
+	it("counts a compared card twice in the period's time and in the total", async () => {
+		await openDraft([{ nature: "compared" }, {}, { period: 2, durationSec: 60 }]);
+
+		expect(screen.getByText("2 cards · 9 min")).toBeOnTheScreen();
+		expect(screen.getByText("3 cards · 10 min of play")).toBeOnTheScreen();
+	});
+
+	it.each([
+		["Cancel", ["1: Card 1"]],
+		["Regenerate", ["1: The spare key", "2: "]],
+	])("is, after %s in the regenerate confirmation, %j", async (answer, expectedProgramme) => {
+		const device = await openDraft([{}]);
+
+		await pressControls("Regenerate", answer);
+
+		expect(await readProgramme(device)).toEqual(expectedProgramme);
+	});
+
+	it.each([
+		["Redraw", ["1: The spare key", "1: Card 2", "2: Card 3"]],
+		["Move down", ["1: Card 2", "1: Card 1", "2: Card 3"]],
+		["Move to period 2", ["1: Card 2", "2: Card 3", "2: Card 1"]],
+		["Delete", ["1: Card 2", "2: Card 3"]],
+	])("is, after %s on the first card, %j", async (label, expectedProgramme) => {
+		const device = await openDraft([{}, {}, { period: 2 }]);
+
+		await pressControls(/Card 1/, label);
+
+		expect(await readProgramme(device)).toEqual(expectedProgramme);
+	});
+
+	it("moves a card to an empty earlier period by accessibility action", async () => {
+		const device = await openDraft([{ period: 2 }]);
+		const row = getControl(/Card 1/);
+		const actions: { name: string; label: string }[] = row.props.accessibilityActions;
+		const actionName = actions.find(({ label }) => label === "Move up")?.name;
+
+		await fireEvent(row, "accessibilityAction", { nativeEvent: { actionName } });
+
+		expect(await readProgramme(device)).toEqual(["1: Card 1"]);
+	});
+
+	it("adds a typed card to the chosen period", async () => {
+		const device = await openDraft([{}]);
+
+		await pressControls("Period 2: add a card");
+		await fillField("Theme", " Last\ntrain ");
+		await pressControls("Save");
+
+		expect(await readProgramme(device)).toEqual(["1: Card 1", "2: Last train"]);
+	});
+
+	it("names the limit instead of adding a card to 100", async () => {
+		await openDraft(Array.from({ length: 100 }, () => ({})));
+
+		await pressControls("Period 1: add a card");
+
+		expect(screen.getByText("A match has up to 100 cards")).toBeOnTheScreen();
+	});
+
+	it("shares the cards as a PDF and the running order as text", async () => {
+		const device = await openDraft([{}]);
+
+		await pressControls("More actions", "Print the cards (PDF)");
+		await pressControls("More actions", "Share the running order");
+
+		expect(device.sharedFiles.map(({ fileName }) => fileName)).toEqual([
+			"2027-01-09_Red-Herrings_Blue-Moons_programme.pdf",
+			"2027-01-09_Red-Herrings_Blue-Moons_programme.txt",
+		]);
+	});
+});
+
+describe("Programme with too few themes", () => {
+	it("warns with the number of blank cards", async () => {
+		await openDraft([{}, { themeText: "" }, { themeText: "" }]);
+
+		expect(screen.getByText(/^Not enough themes: 2 cards are blank/)).toBeOnTheScreen();
+	});
+
+	it("fills only the blank cards with starter themes", async () => {
+		const device = await openDraft([{}, { themeText: "" }]);
+
+		await pressControls("Add starter themes");
+
+		expect(await readProgramme(device)).toEqual(["1: Card 1", expect.stringMatching(/^1: .+/)]);
+	});
+
+	it("says so when a redraw has no unused theme", async () => {
+		await openDraft([{ themeText: "The spare key" }]);
+
+		await pressControls(/The spare key/, "Redraw");
+
+		expect(screen.getByText("Your bank has no unused theme to draw")).toBeOnTheScreen();
+	});
+});
+
+describe("Programme during a match", () => {
+	it("offers to edit a card in the deck, but neither a played one nor the one in play", async () => {
+		const cards = createTestCards([{ winnerTeamId: "red" }, { state: "revealed" }, {}]);
+		await renderApp({ matchesById: { "match-1": createTestMatch({ cards }) } });
+
+		await pressControls("Resume match", "Play", "More actions", "Programme");
+
+		expect(screen.getByText("In play")).toBeOnTheScreen();
+		expect(screen.queryByRole("button", { name: /Card [12]/ })).not.toBeOnTheScreen();
+		expect(getControl(/Card 3/)).toBeOnTheScreen();
+	});
+});
