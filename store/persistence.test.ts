@@ -1,0 +1,112 @@
+import { listSessions } from "@/domain/sessions/session-history";
+import { createTestCard, createTestThemes } from "@/test/factories";
+import { createFakeKeyValueStore } from "@/test/fakes/fake-key-value-store";
+import { flushWrites, launchStore, restartStore } from "@/test/launch-store";
+import { showNotice } from "./notices";
+import { finishQuickRun, startQuickRun } from "./quick-run-actions";
+import { updateSettings } from "./settings-actions";
+import { saveTheme } from "./theme-actions";
+
+describe("startPersistence", () => {
+	it("writes only the document that changed", async () => {
+		const { store, device } = await launchStore({ themes: createTestThemes(3) });
+		device.storage.writes = [];
+
+		updateSettings(store, { volume: 0.5 });
+		await flushWrites();
+
+		expect(device.storage.writes.map(({ key }) => key)).toEqual(["kazoo/settings"]);
+	});
+
+	it("writes nothing for a change of transient state", async () => {
+		const { store, device } = await launchStore();
+
+		showNotice(store, { messages: [{ key: "themes.added" }] });
+		await flushWrites();
+
+		expect(device.storage.writes).toEqual([]);
+	});
+
+	it("stores the last of several consecutive values", async () => {
+		const { store, device } = await launchStore();
+
+		for (const volume of [0.1, 0.2, 0.3]) updateSettings(store, { volume });
+
+		expect((await restartStore(device)).getState().settings.volume).toBe(0.3);
+	});
+});
+
+describe("a rejected write", () => {
+	async function rejectThemeWrite() {
+		const storage = createFakeKeyValueStore();
+		storage.shouldRejectWrite = jest.fn(() => true);
+		const { store, device } = await launchStore({}, { storage });
+		saveTheme(store, { text: "Low tide", categoryId: null });
+		await flushWrites();
+		return { store, device };
+	}
+
+	it("sets hasSaveFailed and keeps the state in memory", async () => {
+		const { store } = await rejectThemeWrite();
+
+		expect(store.getState()).toMatchObject({ hasSaveFailed: true, themes: [{ text: "Low tide" }] });
+	});
+
+	it("is not retried while the state is unchanged", async () => {
+		const { device } = await rejectThemeWrite();
+
+		await jest.advanceTimersByTimeAsync(60_000);
+
+		expect(device.storage.shouldRejectWrite).toHaveBeenCalledTimes(1);
+	});
+
+	it("is retried with the next change of another collection", async () => {
+		const { store, device } = await rejectThemeWrite();
+		device.storage.shouldRejectWrite = () => false;
+
+		updateSettings(store, { volume: 0.5 });
+
+		expect((await restartStore(device)).getState().themes).toMatchObject([{ text: "Low tide" }]);
+	});
+
+	it("keeps hasSaveFailed when only another document is written", async () => {
+		const { store, device } = await rejectThemeWrite();
+		device.storage.shouldRejectWrite = (key) => key === "kazoo/themes";
+
+		updateSettings(store, { volume: 0.5 });
+		await flushWrites();
+
+		expect(store.getState().hasSaveFailed).toBe(true);
+	});
+});
+
+describe("a kill between the write of a session and the removal of its run", () => {
+	async function interruptFinish(elapsedMs: number) {
+		const { store, device } = await launchStore();
+		startQuickRun(store, createTestCard({ durationSec: 60 }), 1);
+		await flushWrites();
+		device.storage.shouldRejectWrite = (key) => key === "kazoo/quick-run";
+		jest.advanceTimersByTime(elapsedMs);
+		finishQuickRun(store);
+		await flushWrites();
+		device.storage.shouldRejectWrite = () => false;
+		return restartStore(device);
+	}
+
+	it.each([
+		[60_000, { actualSec: 60, completed: true }],
+		[12_000, { actualSec: 12, completed: false }],
+	])("leaves one record of a run that ended after %i ms", async (elapsedMs, expectedRecord) => {
+		const store = await interruptFinish(elapsedMs);
+
+		jest.advanceTimersByTime(60_000);
+
+		expect(listSessions(store.getState().sessionsByMonth)).toMatchObject([expectedRecord]);
+	});
+
+	it("does not resume a run that was stopped", async () => {
+		const store = await interruptFinish(12_000);
+
+		expect(store.getState().quickRun).toBeNull();
+	});
+});

@@ -1,0 +1,63 @@
+import { screen } from "@testing-library/react-native";
+import { formatBackup } from "@/domain/backup/format-backup";
+import { EMPTY_STORED_DATA } from "@/models/stored-data";
+import { createTestThemes, TEST_NOW_MS } from "../factories";
+import { openTab, pressControls } from "../interactions";
+import { createPickedFile } from "../picked-file";
+import { renderApp } from "../render-app";
+import { runProgressStep } from "../run-progress-step";
+
+const BACKUP_TEXT = formatBackup(
+	{ ...EMPTY_STORED_DATA, themes: createTestThemes(3) },
+	{},
+	TEST_NOW_MS,
+);
+
+/** Picks a file on a device that already has "Theme 1". */
+async function pickBackupFile(text: string) {
+	const device = await renderApp(
+		{ themes: createTestThemes(1) },
+		{ nextFile: createPickedFile(text) },
+	);
+	device.storage.writes = [];
+	await pressControls("Settings", "Restore a backup", "Choose a file");
+	return device;
+}
+
+describe("Back up", () => {
+	it("shares one dated file", async () => {
+		const device = await renderApp({ themes: createTestThemes(3) });
+
+		await pressControls("Settings", "Back up");
+
+		expect(device.sharedFiles).toMatchObject([{ fileName: "kazoo-backup-2027-01-09.json" }]);
+	});
+});
+
+describe("Restore a backup", () => {
+	it("shows what the file holds and adds, before any write", async () => {
+		const device = await pickBackupFile(BACKUP_TEXT);
+
+		expect(screen.getByText("Backup of 9 Jan 2027")).toBeOnTheScreen();
+		expect(screen.getByText("3 in the backup")).toBeOnTheScreen();
+		expect(screen.getByText("+2")).toBeOnTheScreen();
+		expect(device.storage.writes).toEqual([]);
+	});
+
+	it("adds the missing themes to the list", async () => {
+		await pickBackupFile(BACKUP_TEXT);
+
+		await runProgressStep("Restore");
+		await pressControls("Done", "Back");
+		await openTab("Themes");
+
+		expect(screen.getAllByRole("button", { name: /^Theme \d/ })).toHaveLength(3);
+	});
+
+	it("names the cause of a refusal and writes nothing", async () => {
+		const device = await pickBackupFile(BACKUP_TEXT.slice(0, -20));
+
+		expect(screen.getByText(/^This backup is damaged or incomplete/)).toBeOnTheScreen();
+		expect(device.storage.writes).toEqual([]);
+	});
+});
