@@ -22,6 +22,7 @@ export default defineConfig({
 	projects: [
 		{ name: "e2e", testMatch: "*.spec.ts" },
 		{ name: "screenshots", testMatch: "screenshots.ts" },
+		{ name: "bench", testMatch: "*.bench.ts", timeout: 0 },
 	],
 	webServer: {
 		command: `npm run build:preview && npx expo serve dev/dist --port ${PORT}`,

@@ -8,6 +8,7 @@ import type { Services } from "@/services/services";
 import { startAlertScheduler } from "@/store/alert-scheduler";
 import { createAppStore } from "@/store/app-store";
 import { recoverPendingCardBack } from "@/store/card-back-actions";
+import { startNoticeExpiry } from "@/store/notices";
 import { startPersistence } from "@/store/persistence";
 import { AppearanceProvider } from "./AppearanceProvider";
 import { AppNavigation } from "./navigation/AppNavigation";
@@ -19,6 +20,7 @@ export function LoadedApp({ data, services }: { data: StoredData; services: Serv
 	// Persistence starts first: the scheduler finishes a countdown that elapsed while the app was closed.
 	useLayoutEffect(() => startPersistence(store), [store]);
 	useLayoutEffect(() => startAlertScheduler(store), [store]);
+	useLayoutEffect(() => startNoticeExpiry(store), [store]);
 	useLayoutEffect(() => void recoverPendingCardBack(store), [store]);
 
 	return (

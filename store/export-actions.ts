@@ -7,7 +7,9 @@ import { buildProgrammeText } from "@/domain/export/programme-text";
 import { buildRecapHtml } from "@/domain/export/recap-html";
 import { buildRecapText } from "@/domain/export/recap-text";
 import { toCalendarDate } from "@/domain/format/dates";
+import { getByteLength } from "@/domain/text";
 import { formatThemesCsv } from "@/domain/themes/format-themes-csv";
+import { MAX_BYTES } from "@/models/limits";
 import type { Match } from "@/models/match";
 import type { AppStore, ExportKind } from "./app-store";
 import { getBank } from "./bank-updates";
@@ -118,6 +120,12 @@ export function exportBackup(store: AppStore, t: TFunction): Promise<void> {
 			if (jpegBase64 !== null) photos[imageFileName] = jpegBase64;
 		}
 		const text = formatBackup(store.getState(), photos, Date.now());
+		// A larger file would look like a safe copy, and then be refused by restore.
+		if (getByteLength(text) > MAX_BYTES.backupFile) {
+			const values = { megabytes: MAX_BYTES.backupFile / 1e6 };
+			showNotice(store, { messages: [{ key: "export.backupTooLarge", values }] });
+			return;
+		}
 		await fileExporter.shareText(
 			t("export.backupFileName", { date: toCalendarDate(Date.now()) }),
 			"json",

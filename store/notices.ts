@@ -1,6 +1,8 @@
 import type { Message } from "@/i18n/message";
 import type { AppStore, Notice } from "./app-store";
 
+const NOTICE_DURATION_MS = 6000;
+
 /** Replaces the notice on screen: on stage, only the latest action matters. */
 export function showNotice(store: AppStore, notice: Omit<Notice, "id">): void {
 	store.setState({ notices: [{ ...notice, id: store.services.randomSource.createId() }] });
@@ -19,4 +21,21 @@ export function dismissNotice(store: AppStore, noticeId: string): void {
 
 export function excludeNoticesAbout(notices: Notice[], subjectId: string): Notice[] {
 	return notices.filter((notice) => notice.subjectId !== subjectId);
+}
+
+/** Dismisses each notice a fixed time after it appears, across screens. Returns the function that stops it. */
+export function startNoticeExpiry(store: AppStore): () => void {
+	let visibleId: string | undefined;
+	let timeoutId: ReturnType<typeof setTimeout> | undefined;
+
+	const unsubscribe = store.subscribe(({ notices: [notice] }) => {
+		if (notice?.id === visibleId) return;
+		visibleId = notice?.id;
+		clearTimeout(timeoutId);
+		if (notice) timeoutId = setTimeout(() => dismissNotice(store, notice.id), NOTICE_DURATION_MS);
+	});
+	return () => {
+		unsubscribe();
+		clearTimeout(timeoutId);
+	};
 }

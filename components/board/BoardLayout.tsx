@@ -28,13 +28,19 @@ export function BoardLayout({
 	boardActions,
 	...headerProps
 }: BoardLayoutProps): ReactNode {
-	const { isTablet, isTwoColumn, isShort } = useLayout();
+	const { isTablet, isTwoColumn, isShort, isLandscape } = useLayout();
 
 	if (!(isTablet && isTwoColumn)) {
 		return (
 			<StageLayout
 				{...headerProps}
-				above={isShort ? <ScoreBar match={match} /> : <Scoreboard match={match} />}
+				above={
+					isShort && !isTwoColumn ? (
+						<ScoreBar match={match} />
+					) : (
+						<Scoreboard match={match} isFlexible={isTwoColumn} />
+					)
+				}
 				footer={
 					<>
 						{cardActions}
@@ -55,7 +61,7 @@ export function BoardLayout({
 			sidePanel={
 				<>
 					<Scoreboard match={match} isFlexible />
-					<Panel style={{ flex: 2, paddingVertical: 0 }}>
+					<Panel style={{ flex: isLandscape ? 2 : 5, paddingVertical: 0 }}>
 						<ScrollView
 							nestedScrollEnabled
 							style={{ position: "absolute", inset: 0 }}

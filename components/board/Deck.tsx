@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CARD_ASPECT_RATIO, CardBackView } from "@/components/card-back/CardBackView";
 import { AppText } from "@/components/ui/AppText";
-import { CentredSquare } from "@/components/ui/CentredSquare";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { FittedBox } from "@/components/ui/FittedBox";
 import { Touchable } from "@/components/ui/Touchable";
 import { useAppStore } from "@/contexts/store-context";
 import { joinDetails } from "@/domain/format/labels";
@@ -17,7 +17,8 @@ import { SwipeableCard } from "./SwipeableCard";
 
 /** The tilt of the cards under the top one, lowest first. */
 const LOWER_CARD_TILTS = ["-6deg", "7deg"];
-/** Leaves room for the corners of the tilted cards. */
+// Both leave room for the corners of the tilted cards.
+const DECK_ASPECT_RATIO = 0.78;
 const CARD_SCALE = 0.92;
 
 export function Deck({ match }: { match: Match }): ReactNode {
@@ -37,12 +38,12 @@ export function Deck({ match }: { match: Match }): ReactNode {
 		);
 	return (
 		<View style={{ flexGrow: 1, gap: SPACING.sm }}>
-			<CentredSquare>
-				{(side) => {
+			<FittedBox aspectRatio={DECK_ASPECT_RATIO}>
+				{(height) => {
 					const cardBack = (
 						<CardBackView
 							cardBackId={match.cardBackId}
-							width={side * CARD_SCALE * CARD_ASPECT_RATIO}
+							width={height * CARD_SCALE * CARD_ASPECT_RATIO}
 						/>
 					);
 					return (
@@ -64,7 +65,7 @@ export function Deck({ match }: { match: Match }): ReactNode {
 						</>
 					);
 				}}
-			</CentredSquare>
+			</FittedBox>
 			<AppText variant="bodyMedium" isMuted isCentred>
 				{joinDetails([
 					t("board.cardsLeft", { count: cardCount }),

@@ -7,6 +7,7 @@ import { useCardBackPhoto } from "@/hooks/use-card-back-photo";
 import { usePalette } from "@/hooks/use-palette";
 import { BUILT_IN_CARD_BACK_IDS, DEFAULT_CARD_BACK_ID } from "@/models/card-back";
 import { CARD_COLOURS } from "@/theme/palettes";
+import { STROKE } from "@/theme/tokens";
 import { CARD_BACK_PATTERNS, PATTERN_HEIGHT, PATTERN_WIDTH } from "./card-back-patterns";
 
 export const CARD_ASPECT_RATIO = PATTERN_WIDTH / PATTERN_HEIGHT;
@@ -53,6 +54,8 @@ export function CardBackView({
 				padding: width * BORDER_SIZE,
 				borderRadius: width * CORNER_SIZE,
 				backgroundColor: palette.card,
+				borderWidth: STROKE.hairline,
+				borderColor: CARD_COLOURS.rule,
 				boxShadow: CARD_COLOURS.shadow,
 			}}
 		>

@@ -1,51 +1,33 @@
-import { parseISO } from "date-fns/parseISO";
-import { type ReactNode, useState } from "react";
-import { DatePickerModal, en, fr, registerTranslation } from "react-native-paper-dates";
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Row } from "@/components/ui/Row";
 import { useLanguage } from "@/contexts/language-context";
-import { formatShortDate, toCalendarDate } from "@/domain/format/dates";
-import { PickerField } from "./PickerField";
+import { type DatePart, listDateOptions } from "@/domain/format/date-options";
+import { SelectButton } from "./SelectButton";
 
-registerTranslation("en", en);
-registerTranslation("fr", fr);
+const DATE_PARTS: DatePart[] = ["day", "month", "year"];
 
 interface DateFieldProps {
-	label: string;
 	/** A calendar date (YYYY-MM-DD). */
 	date: string;
 	onChange: (date: string) => void;
 }
 
-export function DateField({ label, date, onChange }: DateFieldProps): ReactNode {
+/** Three menus, because a calendar's seven columns are narrower than a thumb on a small phone. */
+export function DateField({ date, onChange }: DateFieldProps): ReactNode {
+	const { t } = useTranslation();
 	const language = useLanguage();
-	const [isOpen, setIsOpen] = useState(false);
-
-	function confirmDate(selection: { date: Date | undefined }): void {
-		if (selection.date) onChange(toCalendarDate(selection.date.getTime()));
-		setIsOpen(false);
-	}
-
 	return (
-		<>
-			<PickerField
-				label={label}
-				icon="calendar"
-				valueLabel={formatShortDate(date, language)}
-				onPress={() => setIsOpen(true)}
-			/>
-			{isOpen && (
-				<DatePickerModal
-					visible
-					mode="single"
-					locale={language}
-					label={label}
-					date={parseISO(date)}
-					startWeekOnMonday
-					allowEditing={false}
-					onChange={confirmDate}
-					onConfirm={confirmDate}
-					onDismiss={() => setIsOpen(false)}
+		<Row isWrapping>
+			{DATE_PARTS.map((part) => (
+				<SelectButton
+					key={part}
+					label={t(`form.datePart.${part}`)}
+					options={listDateOptions(date, part, language)}
+					value={date}
+					onChange={onChange}
 				/>
-			)}
-		</>
+			))}
+		</Row>
 	);
 }

@@ -5,8 +5,9 @@ import { ChoiceChip } from "@/components/form/ChoiceChip";
 import { HelperText } from "@/components/form/HelperText";
 import { Row } from "@/components/ui/Row";
 import { SectionHeader } from "@/components/ui/SectionHeader";
+import { useLayout } from "@/hooks/use-layout";
 import { FOUL_TYPES, type FoulType } from "@/models/foul";
-import { SPACING } from "@/theme/tokens";
+import { CONTROL_HEIGHT, SPACING } from "@/theme/tokens";
 
 interface FoulTypePickerProps {
 	type: FoulType | undefined;
@@ -16,16 +17,25 @@ interface FoulTypePickerProps {
 
 export function FoulTypePicker({ type, error, onChange }: FoulTypePickerProps): ReactNode {
 	const { t } = useTranslation();
+	const { isTablet, isLandscape } = useLayout();
 	return (
 		<View style={{ gap: SPACING.xs }}>
 			<SectionHeader title={t("foul.type")} />
-			<Row role="radiogroup" aria-label={t("foul.type")} isWrapping style={{ gap: SPACING.xs }}>
+			<Row
+				role="radiogroup"
+				aria-label={t("foul.type")}
+				isWrapping
+				style={{ alignItems: "stretch", gap: isTablet ? SPACING.sm : SPACING.xs }}
+			>
 				{FOUL_TYPES.map((each) => (
 					<ChoiceChip
 						key={each}
 						label={t(`foulTypes.${each}`)}
 						isSelected={each === type}
 						onPress={() => onChange(each)}
+						style={
+							isTablet && { flexBasis: isLandscape ? "30%" : "45%", minHeight: CONTROL_HEIGHT.tile }
+						}
 					/>
 				))}
 			</Row>

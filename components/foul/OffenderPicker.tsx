@@ -9,6 +9,7 @@ import { Row } from "@/components/ui/Row";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { Touchable } from "@/components/ui/Touchable";
 import { calculateScores, type TeamScore } from "@/domain/match/scores";
+import { useLayout } from "@/hooks/use-layout";
 import { useTeamFill } from "@/hooks/use-team-fill";
 import type { Match } from "@/models/match";
 import type { Team } from "@/models/team";
@@ -31,6 +32,7 @@ function TeamOption({
 	onChange,
 }: OffenderProps & { score: TeamScore }): ReactNode {
 	const { t } = useTranslation();
+	const { isTablet } = useLayout();
 	const isSelected = offender.teamId === team.id;
 	const colour = getTeamTextColour(team.colour);
 	return (
@@ -43,13 +45,17 @@ function TeamOption({
 			}
 			style={[
 				useTeamFill(team.colour),
-				{ flex: 1, minHeight: CONTROL_HEIGHT.row, borderRadius: CORNER.lg },
+				{
+					flex: 1,
+					minHeight: isTablet ? 2 * CONTROL_HEIGHT.tile : CONTROL_HEIGHT.row,
+					borderRadius: CORNER.lg,
+				},
 			]}
-			contentStyle={{ padding: SPACING.sm }}
+			contentStyle={{ padding: isTablet ? SPACING.md : SPACING.sm }}
 		>
 			<AppIcon name={isSelected ? "check-circle" : "circle-outline"} colour={colour} />
 			<View style={{ flex: 1 }}>
-				<AppText variant="titleSmall" colour={colour}>
+				<AppText variant={isTablet ? "headlineMedium" : "titleSmall"} colour={colour}>
 					{team.name}
 				</AppText>
 				<AppText variant="bodyMedium" colour={colour}>
@@ -61,14 +67,26 @@ function TeamOption({
 }
 
 function PlayerOptions({ team, offender, onChange }: OffenderProps & { team: Team }): ReactNode {
+	const { isTablet } = useLayout();
 	const selectedName = offender.teamId === team.id ? offender.playerName : null;
 	// An earlier foul can name a player who has since left the roster.
 	const playerNames = new Set([...team.players, ...(selectedName ? [selectedName] : [])]);
 	return (
-		<Row isWrapping style={{ flex: 1, gap: SPACING.xs }}>
+		<Row
+			isWrapping
+			style={{
+				flex: 1,
+				gap: isTablet ? SPACING.sm : SPACING.xs,
+				marginTop: isTablet ? SPACING.xs : 0,
+			}}
+		>
 			{[...playerNames].map((name) => (
 				<ChoiceChip
 					key={name}
+					style={{
+						minWidth: "45%",
+						minHeight: isTablet ? CONTROL_HEIGHT.tile : CONTROL_HEIGHT.regular,
+					}}
 					label={name}
 					isSelected={name === selectedName}
 					onPress={() =>

@@ -13,6 +13,7 @@ import { useLayout } from "@/hooks/use-layout";
 import { selectQuickCategory } from "@/store/quick-draw-actions";
 import { CARD_COLOURS } from "@/theme/palettes";
 import { DISPLAY_SIZE, SPACING } from "@/theme/tokens";
+import { CardFan } from "./CardFan";
 
 const PHONE_TITLE_SIZE = 48;
 
@@ -33,6 +34,7 @@ export function QuickImprovTile(): ReactNode {
 					paddingBottom: SPACING.lg,
 				}}
 			>
+				{isTablet && <CardFan />}
 				<DisplayText
 					role="heading"
 					fontSize={isTablet ? DISPLAY_SIZE.xxl : PHONE_TITLE_SIZE}

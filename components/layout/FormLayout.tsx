@@ -4,6 +4,7 @@ import { KeyboardAvoidingView } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
 import type { IconName } from "@/theme/font-assets";
+import { SPACING } from "@/theme/tokens";
 import { ScreenLayout, type ScreenLayoutProps } from "./ScreenLayout";
 import { ScrollBody } from "./ScrollBody";
 
@@ -41,7 +42,9 @@ export function FormLayout({
 					</>
 				}
 			>
-				<ScrollBody isSingleColumn={isSingleColumn}>{children}</ScrollBody>
+				<ScrollBody isSingleColumn={isSingleColumn} paddingTop={SPACING.sm}>
+					{children}
+				</ScrollBody>
 			</ScreenLayout>
 		</KeyboardAvoidingView>
 	);

@@ -1,7 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { Snackbar } from "react-native-paper";
+import { Snackbar, useTheme } from "react-native-paper";
+import { AppText } from "@/components/ui/AppText";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { translateMessage } from "@/i18n/message";
@@ -16,6 +17,7 @@ interface NoticeSnackbarProps {
 export function NoticeSnackbar({ isInline }: NoticeSnackbarProps): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
+	const { inverseOnSurface } = useTheme().colors;
 	const isFocused = useIsFocused();
 	const notice = useAppState((state) => (isFocused ? state.notices[0] : undefined));
 	const text = notice?.messages.map((message) => translateMessage(message, t)).join("\n") ?? null;
@@ -27,6 +29,8 @@ export function NoticeSnackbar({ isInline }: NoticeSnackbarProps): ReactNode {
 			key={notice.id}
 			testID="snackbar"
 			visible
+			// The store times the notice, so that changing screens does not restart it.
+			duration={Number.POSITIVE_INFINITY}
 			onDismiss={() => dismissNotice(store, notice.id)}
 			action={
 				notice.undo && {
@@ -44,7 +48,7 @@ export function NoticeSnackbar({ isInline }: NoticeSnackbarProps): ReactNode {
 			}}
 			style={{ borderRadius: CORNER.md }}
 		>
-			{text}
+			<AppText colour={inverseOnSurface}>{text}</AppText>
 		</Snackbar>
 	);
 }

@@ -8,6 +8,9 @@ import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useLayout } from "@/hooks/use-layout";
 import { CONTROL_HEIGHT, SPACING } from "@/theme/tokens";
 
+/** A longer title steps down in size. */
+const TITLE_LENGTH = { narrow: 16, phone: 24 };
+
 export interface ScreenHeaderProps {
 	title: string;
 	subtitle?: string;
@@ -26,7 +29,10 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useAppNavigation();
-	const { gutter, isShort } = useLayout();
+	const { gutter, isShort, isNarrow, isTwoColumn } = useLayout();
+	const isCrowded =
+		!isTwoColumn && title.length > (isNarrow ? TITLE_LENGTH.narrow : TITLE_LENGTH.phone);
+	const titleVariant = isCrowded ? "titleSmall" : "titleLarge";
 	// An icon button's glyph, not its touch target, lines up with the page margin.
 	const iconInset = gutter - SPACING.md;
 
@@ -44,16 +50,12 @@ export function ScreenHeader({
 			)}
 			<Row style={{ flex: 1, paddingLeft: isTab ? 0 : SPACING.xs }}>
 				{headerLeading}
-				<View style={{ flex: 1 }}>
-					<AppText
-						role="heading"
-						variant={isTab ? "headlineLarge" : "titleLarge"}
-						numberOfLines={2}
-					>
+				<View style={{ flex: 1, paddingVertical: SPACING.xs }}>
+					<AppText role="heading" variant={isTab ? "headlineLarge" : titleVariant}>
 						{title}
 					</AppText>
 					{subtitle !== undefined && (
-						<AppText variant="bodyMedium" isMuted numberOfLines={1}>
+						<AppText variant={isNarrow ? "bodySmall" : "bodyMedium"} isMuted numberOfLines={1}>
 							{subtitle}
 						</AppText>
 					)}

@@ -4,7 +4,8 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CountdownBanner } from "@/components/timer/CountdownBanner";
 import { useLayout } from "@/hooks/use-layout";
 import { usePageStyle } from "@/hooks/use-page-style";
-import { MAX_WIDTH, SPACING } from "@/theme/tokens";
+import { usePalette } from "@/hooks/use-palette";
+import { MAX_WIDTH, SPACING, STROKE } from "@/theme/tokens";
 import { NoticeSnackbar } from "./NoticeSnackbar";
 import { SaveFailureCallout } from "./SaveFailureCallout";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
@@ -13,8 +14,8 @@ export interface ScreenLayoutProps extends ScreenHeaderProps {
 	children: ReactNode;
 	/** The main actions, pinned at the bottom: of the side panel if there is one, else of the screen. */
 	footer?: ReactNode;
-	/** Lets the footer span both columns instead of keeping the width of one. */
-	hasWideFooter?: boolean;
+	/** The footer of a stage spans its body. That of a list or form is a divided bar, one column wide. */
+	isStage?: boolean;
 	/** A column to the right of the body. */
 	sidePanel?: ReactNode;
 	hasWideSidePanel?: boolean;
@@ -29,7 +30,7 @@ export interface ScreenLayoutProps extends ScreenHeaderProps {
 export function ScreenLayout({
 	children,
 	footer,
-	hasWideFooter,
+	isStage,
 	sidePanel,
 	hasWideSidePanel,
 	bodyFooter,
@@ -37,9 +38,10 @@ export function ScreenLayout({
 	hasInlineSnackbar,
 	...headerProps
 }: ScreenLayoutProps): ReactNode {
+	const palette = usePalette();
 	const insets = useSafeAreaInsets();
 	const { gutter, isTwoColumn, isShort } = useLayout();
-	const footerPageStyle = usePageStyle(!hasWideFooter);
+	const footerPageStyle = usePageStyle(!isStage);
 	const footerStyle = {
 		gap: SPACING.sm,
 		paddingTop: SPACING.sm,
@@ -87,7 +89,11 @@ export function ScreenLayout({
 					</View>
 				)}
 			</View>
-			{footer && !sidePanel && <View style={[footerPageStyle, footerStyle]}>{footer}</View>}
+			{footer && !sidePanel && (
+				<View style={!isStage && { borderTopWidth: STROKE.hairline, borderColor: palette.divider }}>
+					<View style={[footerPageStyle, footerStyle]}>{footer}</View>
+				</View>
+			)}
 		</View>
 	);
 }

@@ -5,18 +5,19 @@ import { SPACING } from "@/theme/tokens";
 
 interface ScrollBodyProps {
 	isSingleColumn?: boolean;
+	paddingTop?: number;
 	children: ReactNode;
 }
 
 /** A screen's body, inside the page margins. It fills the screen, and scrolls when it is taller. */
-export function ScrollBody({ isSingleColumn, children }: ScrollBodyProps): ReactNode {
+export function ScrollBody({ isSingleColumn, paddingTop, children }: ScrollBodyProps): ReactNode {
 	const pageStyle = usePageStyle(isSingleColumn);
 	return (
 		<ScrollView
 			keyboardShouldPersistTaps="handled"
 			contentContainerStyle={[
 				pageStyle,
-				{ flexGrow: 1, gap: SPACING.md, paddingBottom: SPACING.sm },
+				{ flexGrow: 1, gap: SPACING.md, paddingTop, paddingBottom: SPACING.sm },
 			]}
 		>
 			{children}

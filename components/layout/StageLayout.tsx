@@ -27,7 +27,7 @@ export function StageLayout({
 	const hasSidePanel = isTwoColumn && isLandscape;
 	return (
 		<ScreenLayout
-			hasWideFooter
+			isStage
 			{...screenProps}
 			sidePanel={
 				hasSidePanel && (

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { AppIcon } from "@/components/ui/AppIcon";
 import { ListRow } from "@/components/ui/ListRow";
 import { formatFoulTitle, joinDetails } from "@/domain/format/labels";
 import type { FoulOutcome } from "@/domain/match/fouls";
@@ -33,7 +34,8 @@ export function FoulRow({ match, outcome, onPress }: FoulRowProps): ReactNode {
 			])}
 			note={foul.note}
 			status={status}
-			stripeColour={palette.warning}
+			stripeColour={palette.divider}
+			leading={<AppIcon name="bullhorn" colour={palette.warning} />}
 			onPress={onPress}
 		/>
 	);

@@ -7,7 +7,7 @@ import Animated, {
 	useSharedValue,
 	withTiming,
 } from "react-native-reanimated";
-import { CentredSquare } from "@/components/ui/CentredSquare";
+import { FittedBox } from "@/components/ui/FittedBox";
 import { FittedText } from "@/components/ui/FittedText";
 import { usePalette } from "@/hooks/use-palette";
 import { useTeamFill } from "@/hooks/use-team-fill";
@@ -95,13 +95,13 @@ export function Puck({ tossNumber, winner, loser }: PuckProps): ReactNode {
 	}, [tossNumber, turnCount]);
 
 	return (
-		<CentredSquare>
+		<FittedBox>
 			{(side) => (
 				<>
 					<PuckFace team={loser} side={side} turnCount={turnCount} turnOffset={0.5} />
 					<PuckFace team={winner} side={side} turnCount={turnCount} turnOffset={0} />
 				</>
 			)}
-		</CentredSquare>
+		</FittedBox>
 	);
 }

@@ -11,9 +11,11 @@ import {
 	formatCardDuration,
 	formatCardResult,
 	formatCardTheme,
+	joinDetails,
 } from "@/domain/format/labels";
 import { isEditable, isInPlay } from "@/domain/match/queries";
 import { useCardMenus } from "@/hooks/use-card-menus";
+import { useLayout } from "@/hooks/use-layout";
 import { usePalette } from "@/hooks/use-palette";
 import type { Card } from "@/models/card";
 import type { Match } from "@/models/match";
@@ -28,12 +30,13 @@ interface ProgrammeCardRowProps {
 export function ProgrammeCardRow({ match, card, cardNumber }: ProgrammeCardRowProps): ReactNode {
 	const { t } = useTranslation();
 	const palette = usePalette();
+	const { isNarrow } = useLayout();
 	const { haptics } = useAppStore().services;
 	const beginDrag = useReorderableDrag();
 	const { stepItems, showCardMenu } = useCardMenus(match, card);
 	const rowContent = {
 		title: formatCardTheme(card, t),
-		details: formatCardDetails(card, t),
+		details: joinDetails([formatCardDetails(card, t), isNarrow && formatCardDuration(card)]),
 		note: card.note,
 		leading: (
 			<DisplayText fontSize={DISPLAY_SIZE.sm} isMuted style={{ minWidth: ICON_SIZE.sm }}>
@@ -61,7 +64,11 @@ export function ProgrammeCardRow({ match, card, cardNumber }: ProgrammeCardRowPr
 			<ListRow
 				{...rowContent}
 				isMuted={card.themeText === ""}
-				trailing={<DisplayText fontSize={DISPLAY_SIZE.sm}>{formatCardDuration(card)}</DisplayText>}
+				trailing={
+					!isNarrow && (
+						<DisplayText fontSize={DISPLAY_SIZE.sm}>{formatCardDuration(card)}</DisplayText>
+					)
+				}
 				onPress={showCardMenu}
 				onLongPress={startDrag}
 				accessibility={{

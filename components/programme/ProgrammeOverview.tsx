@@ -3,7 +3,7 @@ import { View } from "react-native";
 import { CARD_ASPECT_RATIO, CardBackView } from "@/components/card-back/CardBackView";
 import { TeamRosters } from "@/components/match/TeamRosters";
 import { AppText } from "@/components/ui/AppText";
-import { CentredSquare } from "@/components/ui/CentredSquare";
+import { FittedBox } from "@/components/ui/FittedBox";
 import { Panel } from "@/components/ui/Panel";
 import { useLanguage } from "@/contexts/language-context";
 import { formatLongDate } from "@/domain/format/dates";
@@ -25,11 +25,11 @@ export function ProgrammeOverview({ match }: { match: Match }): ReactNode {
 				<TeamRosters match={match} />
 			</View>
 			{isTablet && (
-				<CentredSquare>
-					{(side) => (
-						<CardBackView cardBackId={match.cardBackId} width={side * CARD_ASPECT_RATIO} />
+				<FittedBox aspectRatio={CARD_ASPECT_RATIO}>
+					{(height) => (
+						<CardBackView cardBackId={match.cardBackId} width={height * CARD_ASPECT_RATIO} />
 					)}
-				</CentredSquare>
+				</FittedBox>
 			)}
 		</Panel>
 	);

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { SelectField, type SelectOption } from "@/components/form/SelectField";
+import type { SelectOption } from "@/components/form/SelectButton";
+import { SelectField } from "@/components/form/SelectField";
 import { useAppState } from "@/contexts/store-context";
 
 interface CategoryFieldProps {
@@ -23,7 +24,7 @@ export function CategoryField({ categoryId, nullOption, onChange }: CategoryFiel
 		<SelectField
 			label={t("card.category")}
 			options={options}
-			value={categoryId}
+			value={categories.find(({ id }) => id === categoryId)?.id ?? null}
 			onChange={onChange}
 		/>
 	);

@@ -14,6 +14,7 @@ import type { CategoryFilter } from "@/domain/themes/search-themes";
 import { countThemesByCategory } from "@/domain/themes/theme-bank";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useFocusedAppState } from "@/hooks/use-focused-app-state";
+import { useLayout } from "@/hooks/use-layout";
 import { usePalette } from "@/hooks/use-palette";
 import type { Category } from "@/models/theme";
 
@@ -66,6 +67,8 @@ function CategoryRow({
 export function CategoryList(filterProps: CategoryListProps): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useAppNavigation();
+	const palette = usePalette();
+	const { isTwoColumn } = useLayout();
 	const categories = useAppState((state) => state.categories);
 	const themeCounts = countThemesByCategory(useFocusedAppState((state) => state.themes));
 	const addAction = {
@@ -86,12 +89,12 @@ export function CategoryList(filterProps: CategoryListProps): ReactNode {
 	}
 	return (
 		<>
-			<ListHeader
-				title={t("themes.pane.categories")}
-				action={
-					<ActionButton variant="text" icon="plus" {...addAction} style={{ maxWidth: "60%" }} />
-				}
-			/>
+			{isTwoColumn && (
+				<ListHeader
+					title={t("themes.pane.categories")}
+					action={<IconAction icon="plus" colour={palette.primary} {...addAction} />}
+				/>
+			)}
 			<VirtualList
 				data={categories}
 				renderItem={({ item }) => (

@@ -1,8 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { CentredSquare } from "@/components/ui/CentredSquare";
 import { DisplayText } from "@/components/ui/DisplayText";
+import { FittedBox } from "@/components/ui/FittedBox";
 import { formatClock } from "@/domain/format/durations";
 import { getTotalMs } from "@/domain/timer/countdown";
 import { useAnnouncement } from "@/hooks/use-announcement";
@@ -19,6 +19,7 @@ const CAPTION_SIZE = 0.072;
 interface DialFaceProps extends CountdownStatus {
 	countdown: Countdown;
 	digitsColour?: string;
+	trackColour?: string;
 	/** A muted line above the digits. */
 	overline?: string;
 }
@@ -29,13 +30,14 @@ export function DialFace({
 	colour,
 	caption,
 	digitsColour,
+	trackColour,
 	overline,
 }: DialFaceProps): ReactNode {
 	const characterCount = formatClock(getTotalMs(countdown) / 1000).length;
 	useAnnouncement(useIsFocused() ? caption : null);
 
 	return (
-		<CentredSquare>
+		<FittedBox>
 			{(diameter) => {
 				const fontSize = Math.round(diameter * CAPTION_SIZE);
 				// Both lines keep their height when empty, so that the digits stay centred.
@@ -47,7 +49,12 @@ export function DialFace({
 				return (
 					<>
 						<View style={{ position: "absolute" }}>
-							<ProgressRing countdown={countdown} colour={colour} diameter={diameter} />
+							<ProgressRing
+								countdown={countdown}
+								colour={colour}
+								trackColour={trackColour}
+								diameter={diameter}
+							/>
 						</View>
 						<DisplayText {...lineProps} isMuted>
 							{overline}
@@ -63,6 +70,6 @@ export function DialFace({
 					</>
 				);
 			}}
-		</CentredSquare>
+		</FittedBox>
 	);
 }

@@ -11,12 +11,24 @@ export function FinishedDial({ session }: { session: SessionRecord }): ReactNode
 	const { t } = useTranslation();
 	const palette = usePalette();
 	const { plannedSec, actualSec, completed } = session;
+
+	if (completed) {
+		return (
+			<DialFace
+				countdown={createPausedCountdown(plannedSec, 0)}
+				colour={palette.error}
+				trackColour={palette.error}
+				overline={t("summary.played", { duration: formatClock(actualSec) })}
+				caption={t("summary.completed")}
+			/>
+		);
+	}
 	return (
 		<DialFace
 			countdown={createPausedCountdown(Math.max(plannedSec, actualSec), actualSec)}
-			colour={completed ? palette.error : palette.primary}
+			colour={palette.primary}
 			overline={t("summary.planned", { duration: formatClock(plannedSec) })}
-			caption={t(completed ? "summary.completed" : "summary.stopped")}
+			caption={t("summary.stopped")}
 		/>
 	);
 }

@@ -21,10 +21,16 @@ interface ProgressRingProps {
 	countdown: Countdown;
 	colour: string;
 	diameter: number;
+	trackColour?: string;
 }
 
 /** The remaining fraction of `countdown` as an arc, animated on the UI thread. */
-export function ProgressRing({ countdown, colour, diameter }: ProgressRingProps): ReactNode {
+export function ProgressRing({
+	countdown,
+	colour,
+	diameter,
+	trackColour,
+}: ProgressRingProps): ReactNode {
 	const palette = usePalette();
 	const { appHost } = useAppStore().services;
 	const remainingFraction = useSharedValue(1);
@@ -54,7 +60,7 @@ export function ProgressRing({ countdown, colour, diameter }: ProgressRingProps)
 
 	return (
 		<Svg aria-hidden width={diameter} height={diameter} viewBox="0 0 100 100">
-			<Circle {...RING} stroke={palette.raisedHigh} />
+			<Circle {...RING} stroke={trackColour ?? palette.raisedHigh} />
 			<G transform="rotate(-90 50 50)">
 				<AnimatedCircle
 					{...RING}

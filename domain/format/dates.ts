@@ -17,21 +17,22 @@ function getDayPattern(date: Date, language: Language): string {
 	return language === "fr" && date.getDate() === 1 ? "do" : "d";
 }
 
+/** Formats `date` with a date-fns `pattern`, starting with a capital. */
+export function formatDate(date: Date, pattern: string, language: Language): string {
+	const text = format(date, pattern, { locale: DATE_LOCALES[language] });
+	return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 /** Formats a calendar date or a timestamp as "Saturday 9 January 2027". */
 export function formatLongDate(isoDate: string, language: Language): string {
 	const date = parseISO(isoDate);
-	const text = format(date, `EEEE ${getDayPattern(date, language)} MMMM yyyy`, {
-		locale: DATE_LOCALES[language],
-	});
-	return text.charAt(0).toUpperCase() + text.slice(1);
+	return formatDate(date, `EEEE ${getDayPattern(date, language)} MMMM yyyy`, language);
 }
 
 /** Formats a calendar date or a timestamp as "9 Jan 2027". */
 export function formatShortDate(isoDate: string, language: Language): string {
 	const date = parseISO(isoDate);
-	return format(date, `${getDayPattern(date, language)} MMM yyyy`, {
-		locale: DATE_LOCALES[language],
-	});
+	return formatDate(date, `${getDayPattern(date, language)} MMM yyyy`, language);
 }
 
 export function formatTimeOfDay(timestamp: string, language: Language): string {

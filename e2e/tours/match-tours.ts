@@ -55,7 +55,7 @@ const visitProgramme: Tour = async ({ preview, sample, inspectState }) => {
 	await preview.press("setup.earlierTeams");
 	await inspectState("earlier-teams");
 	await preview.closeSheet();
-	await preview.openField("setup.date");
+	await preview.openField("form.datePart.day");
 	await inspectState("date-picker");
 };
 

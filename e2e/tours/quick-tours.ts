@@ -1,4 +1,12 @@
+import type { Preview } from "../support/preview";
 import type { Tour } from "./tour";
+
+/** A tablet has no menu: it shows the categories beside the card. */
+async function openCategoryMenu(preview: Preview): Promise<void> {
+	await preview.page.getByTestId("card-theme").waitFor();
+	if (await preview.getControl(preview.t("quick.random")).isHidden())
+		await preview.openField("card.category");
+}
 
 const visitFirstLaunch: Tour = async ({ preview, inspectState }) => {
 	await preview.open();
@@ -20,7 +28,7 @@ const visitFirstLaunch: Tour = async ({ preview, inspectState }) => {
 	await preview.press("home.drawTheme");
 	await inspectState("quick-improv");
 	await preview.press("themes.addStarter");
-	await preview.openField("card.category");
+	await openCategoryMenu(preview);
 	await preview.getControl("Puppets").click();
 	await inspectState("empty-category");
 };
@@ -34,9 +42,9 @@ const visitQuickImprov: Tour = async ({ preview, sample, inspectState }) => {
 	await preview.press("card.nature.compared");
 	await preview.getControl("8:00").click();
 	await inspectState("draw");
-	await preview.openField("card.category");
-	await inspectState("category-menu");
-	await preview.closeSheet();
+	await openCategoryMenu(preview);
+	await inspectState("categories");
+	await preview.press("quick.random");
 	await preview
 		.getControl(new RegExp(`^${preview.t("card.showRule", { category: "" }).slice(0, 12)}`))
 		.click();

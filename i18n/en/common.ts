@@ -25,6 +25,7 @@ export const common = {
 		percent: "{{percent}}%",
 	},
 	form: {
+		datePart: { day: "Day", month: "Month", year: "Year" },
 		optional: "Optional",
 		required: "This field is required",
 		tooLong: "Use {{maximum}} characters or fewer",

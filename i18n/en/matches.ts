@@ -20,7 +20,7 @@ export const matches = {
 	setup: {
 		edit: "Teams and details",
 		title: "Match title",
-		date: "Date",
+
 		defaultTitle: "Improv match",
 		defaultRedTeam: "Reds",
 		defaultBlueTeam: "Blues",

@@ -34,6 +34,7 @@ export const quick = {
 		title: "Saved to history",
 		completed: "Time’s up",
 		stopped: "Stopped early",
+		played: "{{duration}} played",
 		planned: "{{duration}} planned",
 		again: "Again",
 		secondTeam: "Second team",

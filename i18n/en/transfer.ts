@@ -2,6 +2,8 @@ export const transfer = {
 	export: {
 		failed: "Export failed, try again",
 		inProgress: "Exporting",
+		backupTooLarge:
+			"A backup holds up to {{megabytes}}\u00a0MB. Delete some card-back photos, then try again.",
 		themesFileName: "kazoo-themes-{{date}}",
 		backupFileName: "kazoo-backup-{{date}}",
 	},
@@ -46,7 +48,7 @@ export const transfer = {
 			missing_theme: "the theme column is empty",
 			unclosed_quote: "a quotation mark is not closed",
 			extra_cells: "it has more cells than the table has columns",
-			above_table: "it stands above the header row",
+			above_table: "it stands above the table",
 		},
 		confirm: "Import",
 		imported_one: "{{count}} theme imported",

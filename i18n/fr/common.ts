@@ -27,6 +27,7 @@ export const common: typeof english = {
 		percent: "{{percent}}\u00a0%",
 	},
 	form: {
+		datePart: { day: "Jour", month: "Mois", year: "Année" },
 		optional: "Facultatif",
 		required: "Ce champ est obligatoire",
 		tooLong: "{{maximum}} caractères au maximum",

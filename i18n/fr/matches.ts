@@ -23,7 +23,7 @@ export const matches: typeof english = {
 	setup: {
 		edit: "Équipes et détails",
 		title: "Titre du match",
-		date: "Date",
+
 		defaultTitle: "Match d’impro",
 		defaultRedTeam: "Les Rouges",
 		defaultBlueTeam: "Les Bleus",

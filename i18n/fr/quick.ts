@@ -37,6 +37,7 @@ export const quick: typeof english = {
 		title: "Séance enregistrée",
 		completed: "Temps écoulé",
 		stopped: "Arrêt avant la fin",
+		played: "{{duration}} de jeu",
 		planned: "Durée prévue\u00a0: {{duration}}",
 		again: "Encore",
 		secondTeam: "Deuxième équipe",

@@ -4,6 +4,8 @@ export const transfer: typeof english = {
 	export: {
 		failed: "Échec de l’export, réessayez",
 		inProgress: "Export en cours",
+		backupTooLarge:
+			"Une sauvegarde est limitée à {{megabytes}}\u00a0Mo. Supprimez des photos des dos de cartons, puis réessayez.",
 		themesFileName: "kazoo-themes-{{date}}",
 		backupFileName: "kazoo-sauvegarde-{{date}}",
 	},
@@ -48,7 +50,7 @@ export const transfer: typeof english = {
 			missing_theme: "la colonne du thème est vide",
 			unclosed_quote: "un guillemet n’est pas fermé",
 			extra_cells: "elle a plus de cellules que le tableau n’a de colonnes",
-			above_table: "elle se trouve au-dessus de la ligne d’en-tête",
+			above_table: "elle se trouve au-dessus du tableau",
 		},
 		confirm: "Importer",
 		imported_one: "{{count}} thème importé",

@@ -1,20 +1,22 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ImprovisationFields } from "@/components/card/ImprovisationFields";
-import { SelectField } from "@/components/form/SelectField";
-import { TextField } from "@/components/form/TextField";
+import { View } from "react-native";
+import { RefereeCard } from "@/components/card/RefereeCard";
 import { FormLayout } from "@/components/layout/FormLayout";
-import { ActionButton } from "@/components/ui/ActionButton";
-import { Columns } from "@/components/ui/Columns";
-import { useAppState, useAppStore } from "@/contexts/store-context";
+import { CardFields } from "@/components/programme/CardFields";
+import { useAppStore } from "@/contexts/store-context";
 import { formatPeriodName } from "@/domain/format/labels";
 import { findCard } from "@/domain/match/queries";
 import { collapseWhitespace } from "@/domain/text";
 import { type StackRoutes, useAppNavigation } from "@/hooks/use-app-navigation";
 import { useForm } from "@/hooks/use-form";
+import { useLayout } from "@/hooks/use-layout";
 import { type CardContent, cardContentSchema } from "@/models/card";
 import type { Match } from "@/models/match";
-import { addCard, drawCardDraft, editCard } from "@/store/programme-actions";
+import { addCard, editCard } from "@/store/programme-actions";
+import { SPACING } from "@/theme/tokens";
+
+const MAX_PREVIEW_HEIGHT = 580;
 
 const BLANK_CONTENT: CardContent = {
 	nature: "mixed",
@@ -33,7 +35,8 @@ export function CardEditorScreen({
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const navigation = useAppNavigation();
-	const categories = useAppState((state) => state.categories);
+	const { isTablet, isTwoColumn, gutter } = useLayout();
+	const hasPreview = isTablet && isTwoColumn;
 	const card = cardId ? findCard(match, cardId) : undefined;
 
 	function saveCard(input: CardContent): void {
@@ -48,57 +51,24 @@ export function CardEditorScreen({
 		initialValues: card ?? BLANK_CONTENT,
 		onSubmit: saveCard,
 	});
-	const { values, updateValues } = form;
-	// A card keeps the name of a category that has since been renamed or deleted.
-	const categoryNames = new Set([null, ...categories.map(({ name }) => name), values.categoryName]);
-
-	function drawTheme(): void {
-		const draft = drawCardDraft(store, match, values.nature);
-		if (draft) updateValues({ themeText: draft.themeText, categoryName: draft.categoryName });
-	}
 
 	return (
 		<FormLayout
 			title={t(card ? "programme.editCard" : "programme.newCard")}
 			subtitle={formatPeriodName(match, period, t)}
 			form={form}
+			isSingleColumn={!hasPreview}
 		>
-			<Columns
-				first={
-					<>
-						<TextField
-							label={t("card.theme")}
-							value={values.themeText}
-							error={form.getError("themeText")}
-							onChangeText={(themeText) => updateValues({ themeText })}
-							isParagraph
-						/>
-						<ActionButton icon="dice-multiple" label={t("home.drawTheme")} onPress={drawTheme} />
-					</>
-				}
-				second={
-					<>
-						<SelectField
-							label={t("card.category")}
-							options={[...categoryNames].map((name) => ({
-								value: name,
-								label: name ?? t("card.noCategory"),
-							}))}
-							value={values.categoryName}
-							onChange={(categoryName) => updateValues({ categoryName })}
-						/>
-						<ImprovisationFields options={values} onChange={updateValues} />
-					</>
-				}
-			/>
-			<TextField
-				label={t("card.note")}
-				hint={t("programme.noteHint")}
-				value={values.note}
-				error={form.getError("note")}
-				onChangeText={(note) => updateValues({ note })}
-				isParagraph
-			/>
+			<View style={{ flexGrow: 1, flexDirection: "row", gap: gutter }}>
+				{hasPreview && (
+					<View aria-hidden style={{ flex: 1, maxHeight: MAX_PREVIEW_HEIGHT }}>
+						<RefereeCard card={form.values} />
+					</View>
+				)}
+				<View style={{ flex: 1, gap: SPACING.md }}>
+					<CardFields match={match} form={form} />
+				</View>
+			</View>
 		</FormLayout>
 	);
 }

@@ -61,13 +61,7 @@ export function MatchSetupScreen({ route, navigation }: ScreenProps<"MatchSetup"
 						selectTextOnFocus
 					/>
 				}
-				second={
-					<DateField
-						label={t("setup.date")}
-						date={values.date}
-						onChange={(date) => updateValues({ date })}
-					/>
-				}
+				second={<DateField date={values.date} onChange={(date) => updateValues({ date })} />}
 			/>
 			<Columns
 				first={<TeamFields form={form} teamIndex={0} nameRef={firstTeamRef} />}

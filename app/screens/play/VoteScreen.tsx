@@ -31,7 +31,7 @@ export function VoteScreen({ match, card }: { match: Match; card: Card }): React
 			subtitle={card.themeText}
 			headerActions={<MenuAction title={match.title} items={menuItems} />}
 			hasInlineSnackbar
-			hasWideFooter
+			isStage
 			footer={
 				<ButtonRow
 					buttons={[

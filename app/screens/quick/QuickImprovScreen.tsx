@@ -1,21 +1,18 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { ImprovisationFields } from "@/components/card/ImprovisationFields";
 import { RefereeCard } from "@/components/card/RefereeCard";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { StageLayout } from "@/components/layout/StageLayout";
 import { EmptyBankPrompt } from "@/components/quick/EmptyBankPrompt";
 import { EmptyCategoryCard } from "@/components/quick/EmptyCategoryCard";
-import { CategoryField } from "@/components/themes/CategoryField";
+import { QuickOptionFields } from "@/components/quick/QuickOptionFields";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useExclusiveCountdown } from "@/hooks/use-exclusive-countdown";
 import { useQuickDraw } from "@/hooks/use-quick-draw";
-import { drawQuickTheme, updateQuickOptions } from "@/store/quick-draw-actions";
+import { drawQuickTheme } from "@/store/quick-draw-actions";
 import { startQuickRun } from "@/store/quick-run-actions";
-import { SPACING } from "@/theme/tokens";
 
 export function QuickImprovScreen(): ReactNode {
 	const { t } = useTranslation();
@@ -41,19 +38,7 @@ export function QuickImprovScreen(): ReactNode {
 	return (
 		<StageLayout
 			title={t("quick.title")}
-			below={
-				<View style={{ gap: SPACING.sm }}>
-					<CategoryField
-						categoryId={options.categoryId}
-						nullOption="random"
-						onChange={(categoryId) => updateQuickOptions(store, { categoryId })}
-					/>
-					<ImprovisationFields
-						options={options}
-						onChange={(changes) => updateQuickOptions(store, changes)}
-					/>
-				</View>
-			}
+			below={<QuickOptionFields options={options} />}
 			footer={
 				<ButtonRow
 					buttons={[

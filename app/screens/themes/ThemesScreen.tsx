@@ -3,21 +3,26 @@ import { useTranslation } from "react-i18next";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { SplitPanes } from "@/components/layout/SplitPanes";
 import { CategoryList } from "@/components/themes/CategoryList";
-import { SelectionActions } from "@/components/themes/SelectionActions";
 import { ThemeList } from "@/components/themes/ThemeList";
+import { ThemesFooter } from "@/components/themes/ThemesFooter";
 import { ThemesMenu } from "@/components/themes/ThemesMenu";
-import { ActionButton } from "@/components/ui/ActionButton";
 import { IconAction } from "@/components/ui/IconAction";
+import { useAppState } from "@/contexts/store-context";
 import type { CategoryFilter } from "@/domain/themes/search-themes";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { useLayout } from "@/hooks/use-layout";
 import { useThemeBrowser } from "@/hooks/use-theme-browser";
 
 export function ThemesScreen(): ReactNode {
 	const { t } = useTranslation();
-	const navigation = useAppNavigation();
+	const _navigation = useAppNavigation();
 	const browser = useThemeBrowser();
 	const [paneId, setPaneId] = useState<"themes" | "categories">("themes");
 	const { selectedIds } = browser;
+	const showsOnlyCategories = !useLayout().isTwoColumn && paneId === "categories";
+	const hasCategories = useAppState((state) => state.categories.length > 0);
+	// An empty list offers its own Add button.
+	const hasFooter = showsOnlyCategories ? hasCategories : browser.hasThemes;
 
 	function showCategory(categoryFilter: CategoryFilter): void {
 		browser.setCategoryFilter(categoryFilter);
@@ -47,20 +52,7 @@ export function ThemesScreen(): ReactNode {
 				)
 			}
 			footer={
-				selectedIds ? (
-					<SelectionActions selectedIds={selectedIds} onDone={() => browser.setSelectedIds(null)} />
-				) : (
-					browser.hasThemes && (
-						<ActionButton
-							variant="filled"
-							icon="plus"
-							label={t("themes.add")}
-							onPress={() =>
-								navigation.navigate("ThemeEditor", { categoryId: browser.categoryFilter })
-							}
-						/>
-					)
-				)
+				hasFooter && <ThemesFooter browser={browser} showsOnlyCategories={showsOnlyCategories} />
 			}
 		>
 			<SplitPanes

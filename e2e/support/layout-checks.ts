@@ -1,0 +1,87 @@
+// These functions run inside the page, so each is self-contained.
+
+/** Returns the elements that scroll sideways, the page included. */
+export function listSidewaysScrollers(): string[] {
+	return [...document.querySelectorAll("html, div")]
+		.filter(
+			(element) =>
+				element.matches("html") || /auto|scroll/.test(getComputedStyle(element).overflowX),
+		)
+		.filter((element) => element.scrollWidth > element.clientWidth + 1)
+		.map((element) => `sideways scroll: ${element.textContent.slice(0, 40)}`);
+}
+
+/** Returns the texts that a line limit cuts short. Only a text containing `userTextMarker` may be. */
+export function listTruncatedTexts(userTextMarker: string): string[] {
+	return [...document.querySelectorAll("[dir=auto]:not(input, textarea)")]
+		.filter(
+			(text) =>
+				text.checkVisibility({ opacityProperty: true }) &&
+				!text.textContent.includes(userTextMarker),
+		)
+		.filter((text) => getComputedStyle(text).overflowX !== "visible")
+		.filter(
+			(text) =>
+				text.scrollWidth > text.clientWidth + 1 || text.scrollHeight > text.clientHeight + 2,
+		)
+		.map((text) => `truncated text: ${text.textContent}`);
+}
+
+/** Returns the texts that extend beyond one of their containers or beyond the window's width. */
+export function listOverflowingTexts(): string[] {
+	const tolerance = 2;
+
+	function isOverflowing(text: Element): boolean {
+		const box = text.getBoundingClientRect();
+		if (box.left < -tolerance || box.right > innerWidth + tolerance) return true;
+		for (let parent = text.parentElement; parent; parent = parent.parentElement) {
+			const style = getComputedStyle(parent);
+			if (/auto|scroll/.test(style.overflowY)) return false;
+			const { top, bottom } = parent.getBoundingClientRect();
+			const isOutside = box.top < top - tolerance || box.bottom > bottom + tolerance;
+			if (isOutside && style.display !== "contents") return true;
+		}
+		return false;
+	}
+
+	// A text field's label straddles the field's outline by design.
+	return [...document.querySelectorAll("[dir=auto]:not([data-testid*=label])")]
+		.filter((text) => text.checkVisibility({ opacityProperty: true }) && isOverflowing(text))
+		.map((text) => `overflowing text: ${text.textContent.slice(0, 40)}`);
+}
+
+/** Returns the controls that are under `minSide` wide or high, or that no scrolling brings under a finger. */
+export function listControlProblems(minSide: number): string[] {
+	const roles = ["button", "checkbox", "menuitem", "radio", "slider", "switch", "tab"];
+	const selector = ["button", "input", "textarea", ...roles.map((role) => `[role=${role}]`)].join();
+
+	function isReachable(control: Element): boolean {
+		control.scrollIntoView({ block: "center", behavior: "instant" });
+		const { x, y, width, height } = control.getBoundingClientRect();
+		const isDisabled = control.matches("[aria-disabled=true]");
+		return isDisabled || control.contains(document.elementFromPoint(x + width / 2, y + height / 2));
+	}
+
+	const controls = [...document.querySelectorAll<HTMLElement>(selector)].filter(
+		(control) =>
+			control.checkVisibility() && !control.closest("[aria-hidden=true], [data-testid$=backdrop]"),
+	);
+	const undersized = controls.filter(
+		(control) => Math.min(control.offsetWidth, control.offsetHeight) < minSide,
+	);
+
+	// A snackbar covers the end of a scrolling body for a few seconds only.
+	const snackbar = document.querySelector<HTMLElement>("[data-testid=snackbar]");
+	snackbar?.style.setProperty("visibility", "hidden");
+	const unreachable = controls.filter(
+		(control) => !snackbar?.contains(control) && !isReachable(control),
+	);
+	snackbar?.style.removeProperty("visibility");
+
+	const getName = (control: Element): string =>
+		(control.ariaLabel ?? control.textContent).slice(0, 40);
+	return [
+		...undersized.map((control) => `undersized control: ${getName(control)}`),
+		...unreachable.map((control) => `unreachable control: ${getName(control)}`),
+	];
+}
