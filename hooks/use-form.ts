@@ -30,6 +30,10 @@ function translateIssue(issue: z.core.$ZodIssue, t: TFunction): string {
 	return t("form.required");
 }
 
+function isLimitIssue(issue: z.core.$ZodIssue): boolean {
+	return issue.code === "too_big" || (issue.code === "custom" && issue.params?.isLimit === true);
+}
+
 /** Holds a form's values, validates them with `schema`, and asks before they are discarded. */
 export function useForm<Values, Output>(options: FormOptions<Values, Output>): Form<Values> {
 	const { t } = useTranslation();
@@ -43,7 +47,7 @@ export function useForm<Values, Output>(options: FormOptions<Values, Output>): F
 	const result = options.schema.safeParse(values);
 	// An exceeded limit shows while the user types; a missing value only after a submit.
 	const issues = (result.error?.issues ?? []).filter(
-		(issue) => wasSubmitted || issue.code === "too_big",
+		(issue) => wasSubmitted || isLimitIssue(issue),
 	);
 
 	function updateValues(changes: Partial<Values>): void {

@@ -2,7 +2,7 @@ import { useWindowDimensions } from "react-native";
 import { useAppState } from "@/contexts/store-context";
 import { BREAKPOINT, SPACING } from "@/theme/tokens";
 
-export interface Layout {
+interface Layout {
 	isTwoColumn: boolean;
 	isTablet: boolean;
 	isLandscape: boolean;

@@ -16,6 +16,10 @@ export function selectTimedMatch(state: AppState): Match | undefined {
 	return Object.values(state.matchesById).find((match) => getMatchCountdown(match) !== null);
 }
 
+export function selectIsCaucus(state: AppState): boolean {
+	return selectTimedMatch(state)?.phase?.kind === "caucus";
+}
+
 /** Returns the one running or paused countdown, of a quick improvisation or of a match. */
 export function selectActiveCountdown(state: AppState): Countdown | null {
 	const timedMatch = selectTimedMatch(state);

@@ -3,21 +3,19 @@ import type { SoundEvent } from "@/models/sound";
 import {
 	finishElapsedCountdown,
 	selectActiveCountdown,
+	selectIsCaucus,
 	selectTimedMatch,
 } from "./active-countdown";
 import type { AppState, AppStore } from "./app-store";
 import { signalEvent } from "./feedback";
+import { finishSavedQuickRun } from "./quick-run-actions";
 
 /** An alert later than this was due while the app was suspended, and stays silent. */
 const MAX_ALERT_DELAY_MS = 1500;
 
-function isCaucus(state: AppState): boolean {
-	return selectTimedMatch(state)?.phase?.kind === "caucus";
-}
-
 function getAlertEvent(state: AppState, alert: CountdownAlert): SoundEvent {
 	if (alert.remainingSec > 0) return "warn";
-	return isCaucus(state) ? "caucus" : "end";
+	return selectIsCaucus(state) ? "caucus" : "end";
 }
 
 /**
@@ -31,7 +29,7 @@ export function startAlertScheduler(store: AppStore): () => void {
 		clearTimeout(timeoutId);
 		const state = store.getState();
 		const countdown = selectActiveCountdown(state);
-		const warnSec = isCaucus(state) ? [] : state.settings.warnSec;
+		const warnSec = selectIsCaucus(state) ? [] : state.settings.warnSec;
 		const alert = countdown && getNextAlert(countdown, warnSec, Date.now());
 		if (alert) scheduleAlert(alert);
 	}
@@ -66,6 +64,7 @@ export function startAlertScheduler(store: AppStore): () => void {
 			scheduleNextAlert();
 	});
 	const unsubscribeFromHost = store.services.appHost.subscribeToForeground(synchronizeWithClock);
+	finishSavedQuickRun(store);
 	synchronizeWithClock();
 
 	return () => {

@@ -14,6 +14,8 @@ export interface Notice {
 	undo?: () => void;
 	/** Identifies the data that the notice is about. The next change of that data removes the notice. */
 	subjectId?: string;
+	/** Keeps the text, without its Undo, after the next change of the subject. */
+	outlivesUndo?: boolean;
 }
 
 export interface FinishedRun {

@@ -3,7 +3,7 @@ import type { Message } from "@/i18n/message";
 import { MAX_BYTES, MAX_COUNT } from "@/models/limits";
 import type { ThemeBank } from "@/models/theme";
 import type { AppStore } from "./app-store";
-import { excludeNoticesAbout, showNotice } from "./notices";
+import { expireNotices, showNotice } from "./notices";
 
 const BANK_SUBJECT_ID = "theme-bank";
 
@@ -23,7 +23,7 @@ function setBank(
 	{ categories, themes }: ThemeBank,
 	previousBank: ThemeBank | null,
 ): void {
-	const notices = excludeNoticesAbout(store.getState().notices, BANK_SUBJECT_ID);
+	const notices = expireNotices(store.getState().notices, BANK_SUBJECT_ID);
 	store.setState({ categories, themes, previousBank, notices });
 }
 

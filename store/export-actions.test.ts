@@ -3,7 +3,7 @@ import { EMPTY_STORED_DATA } from "@/models/stored-data";
 import { createTestCards, createTestCategory, createTestMatch } from "@/test/factories";
 import { createFakeDevice, createFakeServices, type FakeDevice } from "@/test/fakes/fake-services";
 import { type AppStore, createAppStore } from "./app-store";
-import { exportMatch } from "./export-actions";
+import { exportBackup, exportMatch } from "./export-actions";
 
 const { t } = createI18n("en");
 
@@ -57,5 +57,20 @@ describe("exportMatch", () => {
 		const textOutcome = await exportMatch(store, MATCH, "recapText", t);
 
 		expect([pdfOutcome, textOutcome]).toEqual(["failed", "shared"]);
+	});
+});
+
+describe("exportBackup", () => {
+	it("names the limit instead of sharing a backup that restore would refuse", async () => {
+		const device = createFakeDevice({ photos: new Map([["photo.jpg", "A".repeat(50_000_000)]]) });
+		const store = createStore(device);
+		store.setState({ cardBacks: [{ id: "photo", imageFileName: "photo.jpg" }] });
+
+		await exportBackup(store, t);
+
+		expect(device.sharedFiles.length).toBe(0);
+		expect(store.getState().notices).toMatchObject([
+			{ messages: [{ key: "export.backupTooLarge" }] },
+		]);
 	});
 });

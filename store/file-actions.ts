@@ -1,7 +1,7 @@
 import { type DecodeError, decodeTextFile } from "@/domain/files/decode-text-file";
 import type { AppStore } from "./app-store";
 
-export type TextFileResult = { text: string } | { error: DecodeError | "too_large" | "unreadable" };
+type TextFileResult = { text: string } | { error: DecodeError | "too_large" | "unreadable" };
 
 /** Lets the user pick a file and decodes it. Resolves to null when they cancel. */
 export async function pickTextFile(

@@ -7,6 +7,8 @@ import { createTestFoul, createTestFouls, createTestMatch } from "@/test/factori
 import { createFakeDevice, createFakeServices } from "@/test/fakes/fake-services";
 import { type AppStore, createAppStore } from "./app-store";
 import { editFoul, recordFoul } from "./foul-actions";
+import { undoMatchChange } from "./match-updates";
+import { swapStartingTeam } from "./play-actions";
 
 const { t } = createI18n("en");
 
@@ -85,5 +87,30 @@ describe("the notice of editFoul", () => {
 		editFoul(store, "match-1", "foul-3", createTestFoul({ id: "foul-3", type: "cliche" }));
 
 		expect(listNoticeLines(store)).not.toContain("1 point to Blue Moons");
+	});
+});
+
+describe("the notice of a foul that gave away a point", () => {
+	function recordThirdFoul(): AppStore {
+		const store = createStore(createTestFouls({ foulCount: 2 }));
+		recordFoul(store, "match-1", createTestFoul());
+		return store;
+	}
+
+	it("keeps its text, without Undo, after the next change of the match", () => {
+		const store = recordThirdFoul();
+
+		swapStartingTeam(store, "match-1");
+
+		expect(listNoticeLines(store)).toEqual(["Foul on Red Herrings", "1 point to Blue Moons"]);
+		expect(store.getState().notices[0]?.undo).toBeUndefined();
+	});
+
+	it("is removed when the foul is undone", () => {
+		const store = recordThirdFoul();
+
+		undoMatchChange(store);
+
+		expect(listNoticeLines(store)).toEqual([]);
 	});
 });

@@ -1,5 +1,6 @@
 import * as fouls from "@/domain/match/fouls";
-import { getOpponent, getTeam } from "@/domain/match/queries";
+import { getTeam } from "@/domain/match/queries";
+import { calculateScores } from "@/domain/match/scores";
 import type { Message } from "@/i18n/message";
 import type { FoulInput } from "@/models/foul";
 import type { Match } from "@/models/match";
@@ -7,26 +8,35 @@ import type { AppStore } from "./app-store";
 import { signalEvent } from "./feedback";
 import { updateMatchWithUndo } from "./match-updates";
 
-/** Names the team at fault, then the point and the expulsion that the foul causes, if any. */
-function describeFoul(match: Match, foulId: string): Message[] {
-	const outcome = fouls.listFoulOutcomes(match).find(({ foul }) => foul.id === foulId);
-	if (!outcome) return [];
+function describeNewPoints(match: Match, previousMatch: Match): Message[] {
+	const previousScores = calculateScores(previousMatch);
+	return calculateScores(match).flatMap(({ team, totalPoints }, teamIndex): Message[] => {
+		const count = totalPoints - (previousScores[teamIndex]?.totalPoints ?? 0);
+		return count > 0 ? [{ key: "foul.penalty", values: { count, team: team.name } }] : [];
+	});
+}
 
-	const { teamId, playerName } = outcome.foul;
-	const messages: Message[] = [
-		{ key: "foul.recorded", values: { team: getTeam(match, teamId).name } },
-	];
-	if (outcome.penaltyPoints > 0) {
-		const team = getOpponent(match, teamId).name;
-		messages.push({ key: "foul.penalty", values: { count: outcome.penaltyPoints, team } });
-	}
-	if (outcome.causesExpulsion && playerName !== null) {
-		messages.push({
+function describeNewExpulsions(match: Match, previousMatch: Match): Message[] {
+	const previousPlayers = fouls.listExpelledPlayers(previousMatch);
+	return fouls
+		.listExpelledPlayers(match)
+		.filter(
+			({ teamId, playerName }) =>
+				!previousPlayers.some((each) => each.teamId === teamId && each.playerName === playerName),
+		)
+		.map(({ playerName }) => ({
 			key: "foul.expelled",
 			values: { count: match.rules.expulsionFoulCount, player: playerName },
-		});
-	}
-	return messages;
+		}));
+}
+
+/** Names the team at fault, then the points and the expulsions that `previousMatch` lacks. */
+function describeFoul(match: Match, previousMatch: Match, teamId: string): Message[] {
+	return [
+		{ key: "foul.recorded", values: { team: getTeam(match, teamId).name } },
+		...describeNewPoints(match, previousMatch),
+		...describeNewExpulsions(match, previousMatch),
+	];
 }
 
 export function recordFoul(store: AppStore, matchId: string, input: FoulInput): void {
@@ -35,7 +45,7 @@ export function recordFoul(store: AppStore, matchId: string, input: FoulInput): 
 		store,
 		matchId,
 		(match) => fouls.addFoul(match, input, foulId, Date.now()),
-		(match) => describeFoul(match, foulId),
+		(match, previousMatch) => describeFoul(match, previousMatch, input.teamId),
 	);
 	if (changedMatch) signalEvent(store, "foul", "match");
 }
@@ -45,7 +55,7 @@ export function editFoul(store: AppStore, matchId: string, foulId: string, input
 		store,
 		matchId,
 		(match) => fouls.editFoul(match, foulId, input),
-		(match) => describeFoul(match, foulId),
+		(match, previousMatch) => describeFoul(match, previousMatch, input.teamId),
 	);
 }
 

@@ -86,7 +86,7 @@ export function playOvertime(store: AppStore, matchId: string): void {
 }
 
 export function reopenMatch(store: AppStore, matchId: string): void {
-	updateMatchWithUndo(store, matchId, lifecycle.reopenMatch, () => [{ key: "recap.reopened" }]);
+	updateMatch(store, matchId, lifecycle.reopenMatch);
 }
 
 export function awardStar(

@@ -1,7 +1,7 @@
 import type { Message } from "@/i18n/message";
 import type { Match } from "@/models/match";
 import type { AppStore } from "./app-store";
-import { excludeNoticesAbout, showNotice } from "./notices";
+import { expireNotices, showNotice } from "./notices";
 
 type MatchChange = (match: Match) => Match;
 
@@ -15,7 +15,7 @@ export function setMatch(store: AppStore, matchId: string, match: Match | null):
 	store.setState({
 		matchesById: nextMatchesById,
 		previousMatch: previousMatch?.id === matchId ? null : previousMatch,
-		notices: excludeNoticesAbout(notices, matchId),
+		notices: expireNotices(notices, matchId),
 	});
 }
 
@@ -33,15 +33,18 @@ export function updateMatchWithUndo(
 	store: AppStore,
 	matchId: string,
 	change: MatchChange,
-	describeChange: (changedMatch: Match) => Message[],
+	describeChange: (changedMatch: Match, previousMatch: Match) => Message[],
 ): Match | null {
 	const previousMatch = store.getState().matchesById[matchId];
 	const changedMatch = updateMatch(store, matchId, change);
-	if (!changedMatch) return null;
+	if (!previousMatch || !changedMatch) return null;
 
 	store.setState({ previousMatch });
+	const messages = describeChange(changedMatch, previousMatch);
 	showNotice(store, {
-		messages: describeChange(changedMatch),
+		messages,
+		// The lines after the first are a point or an expulsion, which the referee must announce.
+		outlivesUndo: messages.length > 1,
 		subjectId: matchId,
 		undo: () => undoMatchChange(store),
 	});
@@ -50,5 +53,7 @@ export function updateMatchWithUndo(
 
 export function undoMatchChange(store: AppStore): void {
 	const { previousMatch } = store.getState();
-	if (previousMatch) setMatch(store, previousMatch.id, previousMatch);
+	if (!previousMatch) return;
+	store.setState({ notices: [] });
+	setMatch(store, previousMatch.id, previousMatch);
 }

@@ -1,5 +1,5 @@
 import { launchStore, listNoticeKeys } from "@/test/launch-store";
-import { dismissNotice, enqueueNotice, excludeNoticesAbout, showNotice } from "./notices";
+import { dismissNotice, enqueueNotice, expireNotices, showNotice } from "./notices";
 
 async function launchWithNotice() {
 	const { store } = await launchStore();
@@ -56,7 +56,7 @@ describe("dismissNotice", () => {
 	});
 });
 
-describe("excludeNoticesAbout", () => {
+describe("expireNotices", () => {
 	it("keeps the notices of other subjects and those without a subject", () => {
 		const notices = [
 			{ id: "bank", messages: [], subjectId: "theme-bank" },
@@ -64,9 +64,24 @@ describe("excludeNoticesAbout", () => {
 			{ id: "general", messages: [] },
 		];
 
-		expect(excludeNoticesAbout(notices, "theme-bank").map(({ id }) => id)).toEqual([
-			"match",
-			"general",
-		]);
+		expect(expireNotices(notices, "theme-bank").map(({ id }) => id)).toEqual(["match", "general"]);
 	});
+});
+
+describe("startNoticeExpiry", () => {
+	it.each([
+		[5999, ["history.deleted", "timer.soundFailed"]],
+		[6000, ["timer.soundFailed"]],
+		[12_000, []],
+	])(
+		"leaves, %i ms after the first of two notices appeared, %j",
+		async (elapsedMs, expectedKeys) => {
+			const { store } = await launchWithNotice();
+			enqueueNotice(store, { key: "timer.soundFailed" });
+
+			await jest.advanceTimersByTimeAsync(elapsedMs);
+
+			expect(listNoticeKeys(store)).toEqual(expectedKeys);
+		},
+	);
 });

@@ -19,8 +19,11 @@ export function dismissNotice(store: AppStore, noticeId: string): void {
 	store.setState(({ notices }) => ({ notices: notices.filter(({ id }) => id !== noticeId) }));
 }
 
-export function excludeNoticesAbout(notices: Notice[], subjectId: string): Notice[] {
-	return notices.filter((notice) => notice.subjectId !== subjectId);
+export function expireNotices(notices: Notice[], subjectId: string): Notice[] {
+	return notices.flatMap((notice) => {
+		if (notice.subjectId !== subjectId) return [notice];
+		return notice.outlivesUndo ? [{ id: notice.id, messages: notice.messages }] : [];
+	});
 }
 
 /** Dismisses each notice a fixed time after it appears, across screens. Returns the function that stops it. */

@@ -6,6 +6,8 @@ import {
 	redrawCards,
 } from "@/domain/match/generate";
 import * as programme from "@/domain/match/programme";
+import { isOvertime } from "@/domain/match/queries";
+import type { Message } from "@/i18n/message";
 import type { Card, CardContent } from "@/models/card";
 import type { Nature } from "@/models/fields";
 import type { Match } from "@/models/match";
@@ -84,18 +86,23 @@ export function deleteCard(store: AppStore, matchId: string, cardId: string): vo
 	);
 }
 
+function describeMove(match: Match, card: Card, period: number): Message {
+	if (period === card.period) return { key: "programme.reordered" };
+	if (isOvertime(match, period)) return { key: "programme.movedToOvertime" };
+	return { key: "programme.moved", values: { period } };
+}
+
 export function moveCard(
 	store: AppStore,
 	matchId: string,
 	card: Card,
 	position: programme.CardPosition,
 ): void {
-	const key = position.period === card.period ? "programme.reordered" : "programme.moved";
 	const changedMatch = updateMatchWithUndo(
 		store,
 		matchId,
 		(match) => programme.moveCard(match, card.id, position),
-		() => [{ key, values: { period: position.period } }],
+		(match) => [describeMove(match, card, position.period)],
 	);
 	if (!changedMatch) showNotice(store, { messages: [{ key: "programme.periodClosed" }] });
 }

@@ -1,5 +1,5 @@
 import { addRecentThemeId, drawTheme } from "@/domain/themes/draw";
-import type { QuickOptions } from "@/models/session";
+import type { QuickOptions, SessionRecord } from "@/models/session";
 import type { Category } from "@/models/theme";
 import type { AppState, AppStore } from "./app-store";
 
@@ -38,6 +38,15 @@ export function updateQuickOptions(store: AppStore, changes: Partial<QuickOption
 		hasCustomDuration: state.hasCustomDuration || changes.durationSec !== undefined,
 	}));
 	if (changes.categoryId !== undefined) drawQuickTheme(store);
+}
+
+/** Draws the next theme after `session`, with the same options. */
+export function redrawAfterSession(store: AppStore, session: SessionRecord): void {
+	const { quickDraw, quickOptions } = store.getState();
+	// After a restart, only the session still tells that the user's duration applied.
+	if (!quickDraw)
+		store.setState({ hasCustomDuration: session.plannedSec === quickOptions.durationSec });
+	drawQuickTheme(store);
 }
 
 export function endQuickImprovVisit(store: AppStore): void {

@@ -1,5 +1,5 @@
 import { createSessionRecord } from "@/domain/sessions/quick-run";
-import { addSessions } from "@/domain/sessions/session-history";
+import { addSessions, listSessions } from "@/domain/sessions/session-history";
 import {
 	applyCountdownCommand,
 	type CountdownCommand,
@@ -46,6 +46,13 @@ export function finishQuickRun(store: AppStore): void {
 		quickRun: null,
 		finishedRun: { session, turn: quickRun.turn },
 	});
+}
+
+/** Ends a run that a kill left behind, after its SessionRecord was written and before it was cleared. */
+export function finishSavedQuickRun(store: AppStore): void {
+	const { quickRun, sessionsByMonth } = store.getState();
+	const session = quickRun && listSessions(sessionsByMonth).find(({ id }) => id === quickRun.id);
+	if (session) store.setState({ quickRun: null, finishedRun: { session, turn: quickRun.turn } });
 }
 
 export function dismissFinishedRun(store: AppStore): void {

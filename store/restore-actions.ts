@@ -49,14 +49,22 @@ export async function pickBackup(store: AppStore): Promise<RestoreResult | null>
 		: { backup: parsed.backup, addedCounts };
 }
 
+/** Writes the photos of the new card backs, and those whose file this device has lost. */
+async function writePhotos(store: AppStore, backup: Backup, plan: RestorePlan): Promise<void> {
+	const { photoStore } = store.services;
+	for (const { id, imageFileName } of plan.data.cardBacks) {
+		const jpegBase64 = backup.cardBacks.find((cardBack) => cardBack.id === id)?.jpegBase64;
+		const isNeeded = imageFileName in plan.photos || photoStore.getPhotoUri(imageFileName) === null;
+		if (jpegBase64 && isNeeded) await photoStore.writePhoto(imageFileName, jpegBase64);
+	}
+}
+
 export async function restoreBackup(store: AppStore, backup: Backup): Promise<RestoreResult> {
 	await waitForNextFrame();
 	const plannedState = store.getState();
 	const plan = planCurrentRestore(store, backup);
 	try {
-		for (const [fileName, jpegBase64] of Object.entries(plan.photos)) {
-			await store.services.photoStore.writePhoto(fileName, jpegBase64);
-		}
+		await writePhotos(store, backup, plan);
 	} catch {
 		return { error: { key: "backup.error.photos" } };
 	}

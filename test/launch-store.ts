@@ -1,7 +1,6 @@
 import { EMPTY_STORED_DATA, type StoredData } from "@/models/stored-data";
-import { startAlertScheduler } from "@/store/alert-scheduler";
 import { type AppStore, createAppStore } from "@/store/app-store";
-import { startPersistence } from "@/store/persistence";
+import { startStore } from "@/store/start-store";
 import { TEST_NOW_MS } from "./factories";
 import { createFakeDevice, createFakeServices, type FakeDevice } from "./fakes/fake-services";
 
@@ -11,8 +10,7 @@ afterEach(() => jest.clearAllTimers());
 async function loadStore(device: FakeDevice): Promise<AppStore> {
 	const services = createFakeServices(device);
 	const store = createAppStore((await services.repository.loadData()).data, services);
-	startPersistence(store);
-	startAlertScheduler(store);
+	startStore(store);
 	return store;
 }
 

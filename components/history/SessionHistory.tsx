@@ -17,10 +17,11 @@ export function SessionHistory(): ReactNode {
 	const navigation = useAppNavigation();
 	const sessions = listSessions(useFocusedAppState((state) => state.sessionsByMonth));
 	const [pageCount, setPageCount] = useState(1);
-	const rows = groupSessionsByDay(sessions.slice(0, pageCount * PAGE_SIZE)).flatMap((day) => [
-		{ id: day.date, day },
-		...day.sessions,
-	]);
+	const hasNextPage = pageCount * PAGE_SIZE < sessions.length;
+	const days = groupSessionsByDay(sessions.slice(0, pageCount * PAGE_SIZE));
+	// The next page can hold more of the last day, whose count would be too low.
+	const wholeDays = hasNextPage && days.length > 1 ? days.slice(0, -1) : days;
+	const rows = wholeDays.flatMap((day) => [{ id: day.date, day }, ...day.sessions]);
 
 	if (sessions.length === 0) {
 		return (
@@ -40,7 +41,7 @@ export function SessionHistory(): ReactNode {
 			renderItem={({ item }) =>
 				"day" in item ? <DayHeader day={item.day} /> : <SessionRow session={item} />
 			}
-			onEndReached={() => pageCount * PAGE_SIZE < sessions.length && setPageCount(pageCount + 1)}
+			onEndReached={() => hasNextPage && setPageCount(pageCount + 1)}
 		/>
 	);
 }

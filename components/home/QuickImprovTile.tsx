@@ -46,7 +46,7 @@ export function QuickImprovTile(): ReactNode {
 					{joinDetails([
 						category?.name ?? t("home.randomCategory"),
 						t(`card.nature.${nature}`),
-						formatClock(durationSec),
+						formatClock(category?.defaultDurationSec ?? durationSec),
 					])}
 				</AppText>
 			</View>

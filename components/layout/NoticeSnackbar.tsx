@@ -3,8 +3,10 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Snackbar, useTheme } from "react-native-paper";
 import { AppText } from "@/components/ui/AppText";
+import { useBlockPresses } from "@/contexts/press-guard-context";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { usePressGuard } from "@/hooks/use-press-guard";
 import { translateMessage } from "@/i18n/message";
 import { dismissNotice } from "@/store/notices";
 import { CONTROL_HEIGHT, CORNER, MAX_WIDTH, SPACING } from "@/theme/tokens";
@@ -18,10 +20,18 @@ export function NoticeSnackbar({ isInline }: NoticeSnackbarProps): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const { inverseOnSurface } = useTheme().colors;
+	const blockPresses = useBlockPresses();
 	const isFocused = useIsFocused();
 	const notice = useAppState((state) => (isFocused ? state.notices[0] : undefined));
 	const text = notice?.messages.map((message) => translateMessage(message, t)).join("\n") ?? null;
 	useAnnouncement(text);
+	// The controls above an inline snackbar grow into its space when it closes.
+	usePressGuard(isInline && notice?.id);
+
+	function undoAction(): void {
+		blockPresses();
+		notice?.undo?.();
+	}
 
 	if (!notice) return null;
 	return (
@@ -35,7 +45,7 @@ export function NoticeSnackbar({ isInline }: NoticeSnackbarProps): ReactNode {
 			action={
 				notice.undo && {
 					label: t("actions.undo"),
-					onPress: notice.undo,
+					onPress: undoAction,
 					contentStyle: { minHeight: CONTROL_HEIGHT.regular },
 				}
 			}

@@ -55,6 +55,10 @@ export function TeamFields({ form, teamIndex, nameRef }: TeamFieldsProps): React
 					<ActionButton
 						variant="text"
 						icon="history"
+						accessibleName={t("actions.choose", {
+							name: t("setup.team", { teamNumber }),
+							value: t("setup.earlierTeams"),
+						})}
 						label={t("setup.earlierTeams")}
 						onPress={showEarlierTeams}
 					/>

@@ -56,14 +56,14 @@ export function createSetupSchema(t: TFunction): z.ZodType<MatchSetup> {
 	const rosterSchema = z
 		.string()
 		.transform(parseRoster)
-		.refine(
-			(names) => names.length <= MAX_COUNT.playersPerTeam,
-			t("setup.tooManyPlayers", { maximum: MAX_COUNT.playersPerTeam }),
-		)
-		.refine(
-			(names) => names.every((name) => playerNameSchema.safeParse(name).success),
-			t("setup.playerNameTooLong", { maximum: MAX_TEXT_LENGTH.personName }),
-		);
+		.refine((names) => names.length <= MAX_COUNT.playersPerTeam, {
+			message: t("setup.tooManyPlayers", { maximum: MAX_COUNT.playersPerTeam }),
+			params: { isLimit: true },
+		})
+		.refine((names) => names.every((name) => playerNameSchema.safeParse(name).success), {
+			message: t("setup.playerNameTooLong", { maximum: MAX_TEXT_LENGTH.personName }),
+			params: { isLimit: true },
+		});
 	const teamSchema = teamInputSchema.extend({ players: rosterSchema });
 
 	return matchSetupSchema.extend({

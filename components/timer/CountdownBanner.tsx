@@ -1,19 +1,36 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { AppText } from "@/components/ui/AppText";
 import { DisplayText } from "@/components/ui/DisplayText";
+import { IconAction } from "@/components/ui/IconAction";
+import { Row } from "@/components/ui/Row";
 import { Touchable } from "@/components/ui/Touchable";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { isRunning } from "@/domain/timer/countdown";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { useCountdownStatus } from "@/hooks/use-countdown-status";
 import { usePageStyle } from "@/hooks/use-page-style";
 import { usePalette } from "@/hooks/use-palette";
-import { selectActiveCountdown, selectTimedMatch } from "@/store/active-countdown";
+import type { Countdown } from "@/models/countdown";
+import { selectActiveCountdown, selectIsCaucus, selectTimedMatch } from "@/store/active-countdown";
+import { dismissFinishedRun } from "@/store/quick-run-actions";
 import { CORNER, DISPLAY_SIZE, SPACING } from "@/theme/tokens";
 import { CountdownDigits } from "./CountdownDigits";
+
+function RemainingTime({ countdown }: { countdown: Countdown }): ReactNode {
+	const isCaucus = useAppState(selectIsCaucus);
+	const { colour, caption } = useCountdownStatus(countdown, !isCaucus);
+	useAnnouncement(caption);
+	return (
+		<>
+			<AppIcon name={isRunning(countdown) ? "timer-outline" : "pause"} colour={colour} />
+			<CountdownDigits countdown={countdown} fontSize={DISPLAY_SIZE.sm} colour={colour} />
+		</>
+	);
+}
 
 /** Leads back to the active countdown, or to the summary of a run that ended on another screen. */
 export function CountdownBanner(): ReactNode {
@@ -34,19 +51,14 @@ export function CountdownBanner(): ReactNode {
 
 	if (!countdown && !hasFinishedRun) return null;
 	return (
-		<View style={[pageStyle, { paddingBottom: SPACING.sm }]}>
+		<Row style={[pageStyle, { paddingBottom: SPACING.sm }]}>
 			<Touchable
-				aria-label={t("timer.backToTimer")}
 				onPress={openCountdown}
-				style={{ borderRadius: CORNER.lg, backgroundColor: primaryContainer }}
+				style={{ flex: 1, borderRadius: CORNER.lg, backgroundColor: primaryContainer }}
 				contentStyle={{ paddingHorizontal: SPACING.md }}
 			>
-				<AppIcon
-					name={countdown && !isRunning(countdown) ? "pause" : "timer-outline"}
-					colour={colour}
-				/>
 				{countdown ? (
-					<CountdownDigits countdown={countdown} fontSize={DISPLAY_SIZE.sm} colour={colour} />
+					<RemainingTime countdown={countdown} />
 				) : (
 					<DisplayText fontSize={DISPLAY_SIZE.sm} colour={colour}>
 						{t("summary.completed")}
@@ -57,6 +69,13 @@ export function CountdownBanner(): ReactNode {
 				</AppText>
 				<AppIcon name="chevron-right" colour={colour} />
 			</Touchable>
-		</View>
+			{!countdown && (
+				<IconAction
+					icon="close"
+					label={t("actions.close")}
+					onPress={() => dismissFinishedRun(store)}
+				/>
+			)}
+		</Row>
 	);
 }

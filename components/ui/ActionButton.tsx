@@ -15,6 +15,8 @@ type ButtonVariant =
 interface ActionButtonProps {
 	label: string;
 	onPress: () => void;
+	/** The accessible name, where `label` alone is ambiguous. */
+	accessibleName?: string;
 	variant?: ButtonVariant;
 	icon?: IconName;
 	isDisabled?: boolean;
@@ -40,6 +42,7 @@ function getButtonColours(
 /** Unlike Paper's Button, it wraps its label, so long translations and enlarged text stay whole. */
 export function ActionButton({
 	label,
+	accessibleName = label,
 	onPress,
 	variant = "neutral",
 	icon,
@@ -50,7 +53,7 @@ export function ActionButton({
 	const { fill, text } = getButtonColours(variant, usePalette());
 	return (
 		<Touchable
-			aria-label={label}
+			aria-label={accessibleName}
 			onPress={onPress}
 			disabled={isDisabled}
 			aria-busy={isLoading}

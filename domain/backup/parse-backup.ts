@@ -8,7 +8,7 @@ import {
 } from "./backup-format";
 import { parseJson } from "./parse-json";
 
-export type BackupError = "damaged" | "foreign" | "newer_format";
+type BackupError = "damaged" | "foreign" | "newer_format";
 
 const BACKUP_PREFIX = `{"format":"${BACKUP_FORMAT}"`;
 

@@ -74,6 +74,14 @@ describe("listExpelledPlayers", () => {
 		expect(calculateScores(match)).toMatchObject([{ totalPoints: 0 }, { totalPoints: 0 }]);
 	});
 
+	it("keeps counting after the letter case of a name is corrected", () => {
+		const fouls = ["noor", "Noor"].map((playerName) => createTestFoul({ playerName }));
+
+		expect(listExpelledPlayers(createTestMatch({ fouls }))).toEqual([
+			{ teamId: "red", playerName: "Noor" },
+		]);
+	});
+
 	it("ignores fouls without a playerName", () => {
 		expect(listExpelledPlayers(penalisedMatch)).toEqual([]);
 	});

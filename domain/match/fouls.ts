@@ -1,6 +1,7 @@
 import type { Foul, FoulInput } from "@/models/foul";
 import type { Match } from "@/models/match";
 import type { TeamPlayer } from "@/models/team";
+import { getDuplicateKey } from "../text";
 
 /** A foul with its consequences under the match's rules. */
 export interface FoulOutcome {
@@ -25,7 +26,7 @@ export function listFoulOutcomes(match: Match): FoulOutcome[] {
 		const foulTotal = previousTotal + (countsAsMajor ? 2 : 1);
 		totalsByTeam.set(foul.teamId, foulTotal);
 
-		const playerKey = JSON.stringify([foul.teamId, foul.playerName]);
+		const playerKey = JSON.stringify([foul.teamId, getDuplicateKey(foul.playerName ?? "")]);
 		const personalFoulCount = (countsByPlayer.get(playerKey) ?? 0) + 1;
 		countsByPlayer.set(playerKey, personalFoulCount);
 

@@ -4,7 +4,7 @@ import type { CardPosition } from "./programme";
 import { listPeriodCards, listPeriods } from "./queries";
 
 /** The programme as one flat list, so that a card can be dragged across period headers. */
-export type ProgrammeRow =
+type ProgrammeRow =
 	| { kind: "period"; id: string; period: number }
 	| { kind: "card"; id: string; card: Card; cardNumber: number };
 

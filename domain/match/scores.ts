@@ -46,7 +46,7 @@ export function calculateScores(match: Match): [TeamScore, TeamScore] {
 	return [calculateTeamScore(match, firstTeam), calculateTeamScore(match, secondTeam)];
 }
 
-export interface MatchResult {
+interface MatchResult {
 	isDraw: boolean;
 	/** The higher score; the first team's in a draw. */
 	leading: TeamScore;

@@ -18,7 +18,7 @@ export interface ThemeListOptions extends Partial<ColumnSelection> {
 	separator?: Separator;
 }
 
-export type ThemeListError = JsonListError | "html_page";
+type ThemeListError = JsonListError | "html_page";
 
 export interface ThemeList extends CollectedThemes, ColumnSelection {
 	format: "lines" | "table" | "json";

@@ -74,6 +74,7 @@ export const matches = {
 		deleted: "Card deleted",
 		reordered: "Card moved",
 		moved: "Card moved to period {{period}}",
+		movedToOvertime: "Card moved to overtime",
 		periodClosed: "That period is over",
 		move: {
 			up: "Move up",
@@ -91,7 +92,6 @@ export const matches = {
 		exportText: "Export text",
 		exportPdf: "Export PDF",
 		reopen: "Reopen match",
-		reopened: "Match reopened",
 		choosePlayer: "Choose a player",
 		clearStar: "Remove this star",
 		addPlayers: "Add players to the teams",

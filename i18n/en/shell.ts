@@ -41,7 +41,8 @@ export const shell = {
 		continue: "Continue",
 		problem: {
 			corrupt: "{{collection}}: damaged",
-			newer_format: "{{collection}}: saved by a newer Kazoo. Update the app to open this data.",
+			newer_format:
+				"{{collection}}: saved by a newer Kazoo. Update the app to open this data; a change made before then replaces it.",
 			unreadable: "{{collection}}: could not be read",
 		},
 		collection: {

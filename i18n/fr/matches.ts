@@ -81,6 +81,7 @@ export const matches: typeof english = {
 		deleted: "Carton supprimé",
 		reordered: "Carton déplacé",
 		moved: "Carton déplacé en période {{period}}",
+		movedToOvertime: "Carton déplacé en prolongation",
 		periodClosed: "Cette période est terminée",
 		move: {
 			up: "Monter",
@@ -98,7 +99,6 @@ export const matches: typeof english = {
 		exportText: "Export texte",
 		exportPdf: "Export PDF",
 		reopen: "Rouvrir le match",
-		reopened: "Match rouvert",
 		choosePlayer: "À attribuer",
 		clearStar: "Retirer cette étoile",
 		addPlayers: "Ajouter des joueurs aux équipes",

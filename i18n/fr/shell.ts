@@ -44,7 +44,7 @@ export const shell: typeof english = {
 		problem: {
 			corrupt: "{{collection}}\u00a0: données endommagées",
 			newer_format:
-				"{{collection}}\u00a0: données d’une version plus récente de Kazoo. Mettez l’application à jour pour les ouvrir.",
+				"{{collection}}\u00a0: données d’une version plus récente de Kazoo. Mettez l’application à jour pour les ouvrir\u00a0; toute modification faite d’ici là les remplace.",
 			unreadable: "{{collection}}\u00a0: lecture impossible",
 		},
 		collection: {

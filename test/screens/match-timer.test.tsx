@@ -126,7 +126,7 @@ describe("the active countdown", () => {
 		await pressControls("Play", "Back");
 		await suspendApp(device, 10_000);
 
-		await pressControls("Back to the timer");
+		await pressControls(/Back to the timer/);
 
 		expect(screen.getByRole("heading", { name: "Caucus" })).toBeOnTheScreen();
 		expect(screen.getByRole("timer")).toHaveTextContent("0:20");

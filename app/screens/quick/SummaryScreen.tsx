@@ -8,7 +8,7 @@ import { ButtonRow } from "@/components/ui/ButtonRow";
 import { useAppStore } from "@/contexts/store-context";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import type { FinishedRun } from "@/store/app-store";
-import { drawQuickTheme } from "@/store/quick-draw-actions";
+import { redrawAfterSession } from "@/store/quick-draw-actions";
 import { startQuickRun } from "@/store/quick-run-actions";
 
 export function SummaryScreen({
@@ -21,7 +21,7 @@ export function SummaryScreen({
 	const navigation = useAppNavigation();
 
 	function drawAgain(): void {
-		drawQuickTheme(store);
+		redrawAfterSession(store, session);
 		navigation.popTo("QuickImprov");
 	}
 

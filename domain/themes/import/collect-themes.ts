@@ -10,7 +10,7 @@ export interface ThemeRow extends ImportedTheme {
 	rowNumber: number;
 }
 
-export type RefusalReason =
+type RefusalReason =
 	| "theme_too_long"
 	| "category_too_long"
 	| "missing_theme"
@@ -18,7 +18,7 @@ export type RefusalReason =
 	| "extra_cells"
 	| "above_table";
 
-export interface RefusedRow {
+interface RefusedRow {
 	rowNumber: number;
 	text: string;
 	reason: RefusalReason;

@@ -1,0 +1,20 @@
+import { startAlertScheduler } from "./alert-scheduler";
+import type { AppStore } from "./app-store";
+import { recoverPendingCardBack } from "./card-back-actions";
+import { startNoticeExpiry } from "./notices";
+import { startPersistence } from "./persistence";
+
+/** Starts the work that no screen owns. Returns the function that stops it. */
+export function startStore(store: AppStore): () => void {
+	// Persistence comes first: the scheduler finishes a countdown that elapsed while the app was closed.
+	const stopFunctions = [
+		startPersistence(store),
+		startNoticeExpiry(store),
+		startAlertScheduler(store),
+	];
+	void recoverPendingCardBack(store);
+
+	return () => {
+		for (const stopProcess of stopFunctions) stopProcess();
+	};
+}
