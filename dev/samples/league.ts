@@ -40,7 +40,7 @@ const TEAMS = {
 	},
 };
 
-export type TeamKey = keyof typeof TEAMS;
+type TeamKey = keyof typeof TEAMS;
 
 export interface Fixture {
 	title: Record<Language, string>;

@@ -52,7 +52,7 @@ const visitProgramme: Tour = async ({ preview, sample, inspectState }) => {
 	await inspectState("menu");
 	await preview.press("setup.edit");
 	await inspectState("edit-setup");
-	await preview.press("setup.earlierTeams");
+	await preview.openField("setup.team", { teamNumber: 1 });
 	await inspectState("earlier-teams");
 	await preview.closeSheet();
 	await preview.openField("form.datePart.day");

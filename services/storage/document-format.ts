@@ -5,7 +5,7 @@ const FORMAT_VERSION = 1;
 /** `data` is optional, so that a newer format is recognised whatever its other fields are. */
 const envelopeSchema = z.object({ formatVersion: z.int(), data: z.unknown().optional() });
 
-export type DecodedDocument<Value> =
+type DecodedDocument<Value> =
 	| { status: "valid"; value: Value }
 	/** `content` is the part that parsed as JSON, if any. */
 	| { status: "corrupt"; content: unknown }

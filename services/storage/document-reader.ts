@@ -12,7 +12,7 @@ export interface DocumentType<Value> {
 	recover(content: unknown): Value | null;
 }
 
-export interface DocumentReader {
+interface DocumentReader {
 	/** The problems met by the reads so far. */
 	problems: StorageProblem[];
 	/** Resolves to null when the document is absent or has no usable content. */
