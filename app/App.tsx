@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
+import { ServicesContext } from "@/contexts/services-context";
 import type { Services } from "@/services/services";
 import { AppLoader } from "./AppLoader";
 import { ErrorBoundary } from "./ErrorBoundary";
@@ -9,9 +10,11 @@ export function App({ services }: { services: Services }): ReactNode {
 	return (
 		<GestureHandlerRootView>
 			<SafeAreaProvider>
-				<ErrorBoundary appHost={services.appHost}>
-					<AppLoader services={services} />
-				</ErrorBoundary>
+				<ServicesContext value={services}>
+					<ErrorBoundary>
+						<AppLoader />
+					</ErrorBoundary>
+				</ServicesContext>
 			</SafeAreaProvider>
 		</GestureHandlerRootView>
 	);

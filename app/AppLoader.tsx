@@ -1,8 +1,8 @@
 import { useFonts } from "expo-font";
 import { type ReactNode, useEffect, useState } from "react";
+import { useServices } from "@/contexts/services-context";
 import { DEFAULT_SETTINGS } from "@/models/settings";
 import type { LoadResult } from "@/services/repository";
-import type { Services } from "@/services/services";
 import { FONT_ASSETS } from "@/theme/font-assets";
 import { AppearanceProvider } from "./AppearanceProvider";
 import { LoadedApp } from "./LoadedApp";
@@ -13,33 +13,35 @@ import { StorageUnavailableScreen } from "./screens/launch/StorageUnavailableScr
  * Reads the fonts and the stored data behind the splash screen. The store is created only after
  * the user has seen any storage problem, so nothing is overwritten before they choose.
  */
-export function AppLoader({ services }: { services: Services }): ReactNode {
+export function AppLoader(): ReactNode {
+	const services = useServices();
 	const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-	const [load, setLoad] = useState<LoadResult | "pending" | "rejected">("pending");
-	const retryLoad = (): void => setLoad("pending");
+	const [loadState, setLoadState] = useState<LoadResult | "pending" | "rejected">("pending");
+	const retryLoad = (): void => setLoadState("pending");
 
 	useEffect(() => {
-		if (load === "pending") services.repository.loadData().then(setLoad, () => setLoad("rejected"));
-	}, [load, services]);
+		if (loadState === "pending")
+			services.repository.loadData().then(setLoadState, () => setLoadState("rejected"));
+	}, [loadState, services]);
 
-	if (load === "pending" || !(areFontsLoaded || fontError)) return null;
-	if (load === "rejected") {
+	if (loadState === "pending" || !(areFontsLoaded || fontError)) return null;
+	if (loadState === "rejected") {
 		return (
-			<AppearanceProvider appHost={services.appHost} settings={DEFAULT_SETTINGS}>
+			<AppearanceProvider settings={DEFAULT_SETTINGS}>
 				<StorageUnavailableScreen onRetry={retryLoad} />
 			</AppearanceProvider>
 		);
 	}
-	if (load.problems.length > 0) {
+	if (loadState.problems.length > 0) {
 		return (
-			<AppearanceProvider appHost={services.appHost} settings={load.data.settings}>
+			<AppearanceProvider settings={loadState.data.settings}>
 				<StorageProblemScreen
-					problems={load.problems}
+					problems={loadState.problems}
 					onRetry={retryLoad}
-					onContinue={() => setLoad({ data: load.data, problems: [] })}
+					onContinue={() => setLoadState({ data: loadState.data, problems: [] })}
 				/>
 			</AppearanceProvider>
 		);
 	}
-	return <LoadedApp data={load.data} services={services} />;
+	return <LoadedApp data={loadState.data} />;
 }

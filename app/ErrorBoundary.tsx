@@ -1,11 +1,9 @@
 import { Component, type ReactNode } from "react";
 import { DEFAULT_SETTINGS } from "@/models/settings";
-import type { AppHost } from "@/services/app-host";
 import { AppearanceProvider } from "./AppearanceProvider";
 import { CrashScreen } from "./screens/launch/CrashScreen";
 
 interface ErrorBoundaryProps {
-	appHost: AppHost;
 	children: ReactNode;
 }
 
@@ -24,7 +22,7 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, ErrorBoundarySt
 	render(): ReactNode {
 		if (!this.state.hasCrashed) return this.props.children;
 		return (
-			<AppearanceProvider appHost={this.props.appHost} settings={DEFAULT_SETTINGS}>
+			<AppearanceProvider settings={DEFAULT_SETTINGS}>
 				<CrashScreen onRestart={() => this.setState({ hasCrashed: false })} />
 			</AppearanceProvider>
 		);

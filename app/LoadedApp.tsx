@@ -2,15 +2,16 @@ import { type ReactNode, useLayoutEffect, useState } from "react";
 import { useStore } from "zustand";
 import { PressGuardProvider } from "@/components/layout/PressGuardProvider";
 import { SheetProvider } from "@/components/sheets/SheetProvider";
+import { useServices } from "@/contexts/services-context";
 import { StoreContext } from "@/contexts/store-context";
 import type { StoredData } from "@/models/stored-data";
-import type { Services } from "@/services/services";
 import { createAppStore } from "@/store/app-store";
 import { startStore } from "@/store/start-store";
 import { AppearanceProvider } from "./AppearanceProvider";
 import { AppNavigation } from "./navigation/AppNavigation";
 
-export function LoadedApp({ data, services }: { data: StoredData; services: Services }): ReactNode {
+export function LoadedApp({ data }: { data: StoredData }): ReactNode {
+	const services = useServices();
 	const [store] = useState(() => createAppStore(data, services));
 	const settings = useStore(store, (state) => state.settings);
 
@@ -18,7 +19,7 @@ export function LoadedApp({ data, services }: { data: StoredData; services: Serv
 
 	return (
 		<StoreContext value={store}>
-			<AppearanceProvider appHost={services.appHost} settings={settings}>
+			<AppearanceProvider settings={settings}>
 				<PressGuardProvider>
 					<SheetProvider>
 						<AppNavigation />

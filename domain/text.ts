@@ -24,9 +24,3 @@ export function getSearchKey(text: string): string {
 export function getByteLength(text: string): number {
 	return new TextEncoder().encode(text).length;
 }
-
-/** Orders ISO dates and timestamps from oldest to newest. */
-export function compareIsoDates(first: string, second: string): number {
-	if (first === second) return 0;
-	return first < second ? -1 : 1;
-}

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useAppStore } from "@/contexts/store-context";
-import { getMatchCountdown } from "@/domain/match/play";
+import { findMatchCountdown } from "@/domain/match/play";
 import { findRevealedCard, isBlank, listDeckCards } from "@/domain/match/queries";
 import type { Match } from "@/models/match";
 import { controlMatchClock, revealCard } from "@/store/play-actions";
@@ -15,7 +15,7 @@ export function useAudienceAction(match: Match): ButtonAction | null {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const navigation = useAppNavigation();
-	const countdown = getMatchCountdown(match);
+	const countdown = findMatchCountdown(match);
 	const pauseAction = usePauseAction(countdown, (command) =>
 		controlMatchClock(store, match.id, command),
 	);

@@ -1,5 +1,5 @@
 import { useTranslation } from "react-i18next";
-import type { MenuRequest } from "@/contexts/sheet-context";
+import { type MenuRequest, useSheets } from "@/contexts/sheet-context";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { findRevealedCard, isBlank } from "@/domain/match/queries";
 import type { Match } from "@/models/match";
@@ -14,6 +14,7 @@ export function useBoardMenuItems(match: Match): MenuRequest["items"] {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const navigation = useAppNavigation();
+	const { showDialog } = useSheets();
 	const { setupItem } = useMatchMenuItems(match);
 	const { confirmEndMatch } = useEndDialogs(match);
 	const canUndo = useAppState((state) => state.previousMatch?.id === match.id);
@@ -22,6 +23,21 @@ export function useBoardMenuItems(match: Match): MenuRequest["items"] {
 	const card = findRevealedCard(match);
 	const isCardInPlay = match.phase !== null;
 	const canVote = card !== undefined && !isBlank(card) && !isCardInPlay;
+
+	function confirmCancelPlay(): void {
+		const returnToCard = (): void => cancelPlay(store, match.id);
+		// Nothing has been played yet during the caucus.
+		if (match.phase?.kind === "caucus") {
+			returnToCard();
+			return;
+		}
+		showDialog({
+			title: t("play.cancelTitle"),
+			body: t("play.cancelBody"),
+			actions: [{ label: t("play.returnToCard"), variant: "destructive", onPress: returnToCard }],
+			dismissLabel: t("play.keepPlaying"),
+		});
+	}
 
 	return [
 		canUndo && { label: t("board.undo"), icon: "undo", onPress: () => undoMatchChange(store) },
@@ -33,7 +49,7 @@ export function useBoardMenuItems(match: Match): MenuRequest["items"] {
 		isCardInPlay && {
 			label: t("play.cancel"),
 			icon: "arrow-u-left-top",
-			onPress: () => cancelPlay(store, match.id),
+			onPress: confirmCancelPlay,
 		},
 		{
 			label: t("log.title"),

@@ -1,4 +1,5 @@
-import { useAppState, useAppStore } from "@/contexts/store-context";
+import { useServices } from "@/contexts/services-context";
+import { useAppState } from "@/contexts/store-context";
 
 interface CardBackPhoto {
 	/** null for a built-in or deleted card back, and when the file is missing. */
@@ -7,7 +8,7 @@ interface CardBackPhoto {
 }
 
 export function useCardBackPhoto(cardBackId: string): CardBackPhoto {
-	const { photoStore } = useAppStore().services;
+	const { photoStore } = useServices();
 	const cardBack = useAppState((state) => state.cardBacks.find(({ id }) => id === cardBackId));
 	const photoUri = cardBack ? photoStore.getPhotoUri(cardBack.imageFileName) : null;
 	return { photoUri, isMissing: cardBack !== undefined && photoUri === null };

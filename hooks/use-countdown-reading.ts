@@ -1,5 +1,5 @@
 import { useCallback, useSyncExternalStore } from "react";
-import { useAppStore } from "@/contexts/store-context";
+import { useServices } from "@/contexts/services-context";
 import { getRemainingMs, isRunning } from "@/domain/timer/countdown";
 import type { Countdown } from "@/models/countdown";
 
@@ -11,7 +11,7 @@ export function useCountdownReading<Reading extends number | null>(
 	countdown: Countdown,
 	read: (countdown: Countdown, nowMs: number) => Reading,
 ): Reading {
-	const { appHost } = useAppStore().services;
+	const { appHost } = useServices();
 
 	const subscribeToTicks = useCallback(
 		(notify: () => void) => {

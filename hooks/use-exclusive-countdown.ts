@@ -1,7 +1,11 @@
 import { useTranslation } from "react-i18next";
 import { useSheets } from "@/contexts/sheet-context";
 import { useAppStore } from "@/contexts/store-context";
-import { selectActiveCountdown, stopActiveCountdown } from "@/store/active-countdown";
+import {
+	selectActiveCountdown,
+	selectTimedMatch,
+	stopActiveCountdown,
+} from "@/store/active-countdown";
 
 /** Returns a function that runs `startCountdown`, after asking to stop the active countdown if there is one. */
 export function useExclusiveCountdown(): (startCountdown: () => void) => void {
@@ -15,13 +19,16 @@ export function useExclusiveCountdown(): (startCountdown: () => void) => void {
 			startCountdown();
 		}
 
-		if (!selectActiveCountdown(store.getState())) {
+		const state = store.getState();
+		if (!selectActiveCountdown(state)) {
 			startCountdown();
 			return;
 		}
 		showDialog({
 			title: t("timer.replaceTitle"),
-			body: t("timer.replaceBody"),
+			body: t("timer.replaceBody", {
+				name: selectTimedMatch(state)?.title ?? state.quickRun?.themeText,
+			}),
 			actions: [{ label: t("timer.replace"), variant: "filled", onPress: replaceCountdown }],
 		});
 	};

@@ -59,7 +59,7 @@ export function useForm<Values, Output>(options: FormOptions<Values, Output>): F
 		updateValues,
 		runWithoutConfirmation,
 		getError: (path) => {
-			const issue = issues.find((each) => each.path.join(".") === path);
+			const issue = issues.find((candidate) => candidate.path.join(".") === path);
 			return issue && translateIssue(issue, t);
 		},
 		hasErrors: wasSubmitted && !result.success,

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useAppStore } from "@/contexts/store-context";
-import { getPlayingTeam } from "@/domain/match/play";
+import { findPlayingTeam } from "@/domain/match/play";
 import type { Match } from "@/models/match";
 import { startSecondTurn } from "@/store/play-actions";
 import type { ButtonAction } from "./button-action";
@@ -11,7 +11,7 @@ export function useSecondTurnAction(match: Match): ButtonAction {
 	const store = useAppStore();
 	const runExclusively = useExclusiveCountdown();
 	return {
-		label: t("play.startTeam", { team: getPlayingTeam(match)?.name }),
+		label: t("play.startTeam", { team: findPlayingTeam(match)?.name }),
 		icon: "play",
 		onPress: () => runExclusively(() => startSecondTurn(store, match.id)),
 	};

@@ -1,9 +1,15 @@
-/** The operating system's view of the app: lifecycle, language and root window. */
+import type { Settings } from "@/models/settings";
+
+/** The operating system's view of the app: lifecycle, language, screen reader and root window. */
 export interface AppHost {
 	/** Calls `listener` each time the app returns to the foreground. Returns the unsubscribe function. */
 	subscribeToForeground(listener: () => void): () => void;
 	/** Returns the user's language codes ("fr", "en") in order of preference. */
 	getLanguageCodes(): string[];
+	/** Has the screen reader speak `text` after what it is saying. */
+	announceText(text: string): void;
+	/** Applies the appearance setting to the keyboard and the system pickers. */
+	setNativeAppearance(appearance: Settings["appearance"]): void;
 	hideSplashScreen(): void;
 	/** Sets the colour behind the React view, visible during rotation and transitions. */
 	setRootBackground(colour: string): void;

@@ -2,18 +2,19 @@ import {
 	cancelPlay,
 	endElapsedPhases,
 	endTimedPhase,
-	getMatchCountdown,
+	findMatchCountdown,
 } from "@/domain/match/play";
-import { getRemainingMs } from "@/domain/timer/countdown";
+import { getRemainingMs, isStalled } from "@/domain/timer/countdown";
 import type { Countdown } from "@/models/countdown";
 import type { Match } from "@/models/match";
 import type { AppState, AppStore } from "./app-store";
 import { updateMatch } from "./match-updates";
-import { finishQuickRun } from "./quick-run-actions";
+import { controlMatchClock } from "./play-actions";
+import { controlQuickRun, finishQuickRun } from "./quick-run-actions";
 
 /** Returns the match whose caucus or turn is on the clock. */
 export function selectTimedMatch(state: AppState): Match | undefined {
-	return Object.values(state.matchesById).find((match) => getMatchCountdown(match) !== null);
+	return Object.values(state.matchesById).find((match) => findMatchCountdown(match) !== null);
 }
 
 export function selectIsCaucus(state: AppState): boolean {
@@ -23,7 +24,7 @@ export function selectIsCaucus(state: AppState): boolean {
 /** Returns the one running or paused countdown, of a quick improvisation or of a match. */
 export function selectActiveCountdown(state: AppState): Countdown | null {
 	const timedMatch = selectTimedMatch(state);
-	return timedMatch ? getMatchCountdown(timedMatch) : (state.quickRun?.countdown ?? null);
+	return timedMatch ? findMatchCountdown(timedMatch) : (state.quickRun?.countdown ?? null);
 }
 
 export function finishElapsedCountdown(store: AppStore): void {
@@ -32,6 +33,16 @@ export function finishElapsedCountdown(store: AppStore): void {
 	if (timedMatch) updateMatch(store, timedMatch.id, (match) => endElapsedPhases(match, Date.now()));
 	if (state.quickRun && getRemainingMs(state.quickRun.countdown, Date.now()) === 0)
 		finishQuickRun(store);
+}
+
+/** Without this, a countdown would wait for a system clock that was set backwards to catch up. */
+export function resumeStalledCountdown(store: AppStore): void {
+	const countdown = selectActiveCountdown(store.getState());
+	if (!countdown || !isStalled(countdown, Date.now())) return;
+
+	const timedMatch = selectTimedMatch(store.getState());
+	if (timedMatch) controlMatchClock(store, timedMatch.id, "resume");
+	else controlQuickRun(store, "resume");
 }
 
 /** Stops the active countdown so that another can start. */

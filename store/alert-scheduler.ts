@@ -2,6 +2,7 @@ import { type CountdownAlert, getNextAlert } from "@/domain/timer/alerts";
 import type { SoundEvent } from "@/models/sound";
 import {
 	finishElapsedCountdown,
+	resumeStalledCountdown,
 	selectActiveCountdown,
 	selectIsCaucus,
 	selectTimedMatch,
@@ -53,6 +54,7 @@ export function startAlertScheduler(store: AppStore): () => void {
 	}
 
 	function synchronizeWithClock(): void {
+		resumeStalledCountdown(store);
 		finishElapsedCountdown(store);
 		scheduleNextAlert();
 	}

@@ -17,8 +17,3 @@ export async function pickTextFile(
 		return { error: "unreadable" };
 	}
 }
-
-/** Resolves after the next frame, so that a progress state is drawn before a long computation. */
-export function waitForNextFrame(): Promise<void> {
-	return new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve, 0)));
-}

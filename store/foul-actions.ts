@@ -1,6 +1,7 @@
 import * as fouls from "@/domain/match/fouls";
 import { getTeam } from "@/domain/match/queries";
 import { calculateScores } from "@/domain/match/scores";
+import { isSamePlayer } from "@/domain/match/stars";
 import type { Message } from "@/i18n/message";
 import type { FoulInput } from "@/models/foul";
 import type { Match } from "@/models/match";
@@ -8,11 +9,13 @@ import type { AppStore } from "./app-store";
 import { signalEvent } from "./feedback";
 import { updateMatchWithUndo } from "./match-updates";
 
-function describeNewPoints(match: Match, previousMatch: Match): Message[] {
+function describePointChanges(match: Match, previousMatch: Match): Message[] {
 	const previousScores = calculateScores(previousMatch);
 	return calculateScores(match).flatMap(({ team, totalPoints }, teamIndex): Message[] => {
-		const count = totalPoints - (previousScores[teamIndex]?.totalPoints ?? 0);
-		return count > 0 ? [{ key: "foul.penalty", values: { count, team: team.name } }] : [];
+		const difference = totalPoints - (previousScores[teamIndex]?.totalPoints ?? 0);
+		if (difference === 0) return [];
+		const key = difference > 0 ? "foul.penalty" : "foul.penaltyWithdrawn";
+		return [{ key, values: { count: Math.abs(difference), team: team.name } }];
 	});
 }
 
@@ -21,8 +24,7 @@ function describeNewExpulsions(match: Match, previousMatch: Match): Message[] {
 	return fouls
 		.listExpelledPlayers(match)
 		.filter(
-			({ teamId, playerName }) =>
-				!previousPlayers.some((each) => each.teamId === teamId && each.playerName === playerName),
+			(player) => !previousPlayers.some((previousPlayer) => isSamePlayer(player, previousPlayer)),
 		)
 		.map(({ playerName }) => ({
 			key: "foul.expelled",
@@ -30,11 +32,9 @@ function describeNewExpulsions(match: Match, previousMatch: Match): Message[] {
 		}));
 }
 
-/** Names the team at fault, then the points and the expulsions that `previousMatch` lacks. */
-function describeFoul(match: Match, previousMatch: Match, teamId: string): Message[] {
+function describeConsequences(match: Match, previousMatch: Match): Message[] {
 	return [
-		{ key: "foul.recorded", values: { team: getTeam(match, teamId).name } },
-		...describeNewPoints(match, previousMatch),
+		...describePointChanges(match, previousMatch),
 		...describeNewExpulsions(match, previousMatch),
 	];
 }
@@ -45,7 +45,10 @@ export function recordFoul(store: AppStore, matchId: string, input: FoulInput): 
 		store,
 		matchId,
 		(match) => fouls.addFoul(match, input, foulId, Date.now()),
-		(match, previousMatch) => describeFoul(match, previousMatch, input.teamId),
+		(match, previousMatch) => [
+			{ key: "foul.recorded", values: { team: getTeam(match, input.teamId).name } },
+			...describeConsequences(match, previousMatch),
+		],
 	);
 	if (changedMatch) signalEvent(store, "foul", "match");
 }
@@ -55,7 +58,10 @@ export function editFoul(store: AppStore, matchId: string, foulId: string, input
 		store,
 		matchId,
 		(match) => fouls.editFoul(match, foulId, input),
-		(match, previousMatch) => describeFoul(match, previousMatch, input.teamId),
+		(match, previousMatch) => [
+			{ key: "foul.edited" },
+			...describeConsequences(match, previousMatch),
+		],
 	);
 }
 
@@ -64,6 +70,9 @@ export function deleteFoul(store: AppStore, matchId: string, foulId: string): vo
 		store,
 		matchId,
 		(match) => fouls.deleteFoul(match, foulId),
-		() => [{ key: "foul.deleted" }],
+		(match, previousMatch) => [
+			{ key: "foul.deleted" },
+			...describeConsequences(match, previousMatch),
+		],
 	);
 }

@@ -6,8 +6,8 @@ import {
 import { planThemeImport, type ThemeImportPlan } from "@/domain/themes/plan-theme-import";
 import type { AppStore } from "./app-store";
 import { getBank, replaceBank } from "./bank-updates";
-import { waitForNextFrame } from "./file-actions";
 import { saveChanges } from "./persistence";
+import { waitForNextFrame } from "./wait-for-next-frame";
 
 export interface ImportPreview {
 	text: string;

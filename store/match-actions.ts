@@ -2,6 +2,7 @@ import { toCalendarDate } from "@/domain/format/dates";
 import { drawCardContent, generateProgramme } from "@/domain/match/generate";
 import * as lifecycle from "@/domain/match/lifecycle";
 import * as setup from "@/domain/match/setup";
+import * as stars from "@/domain/match/stars";
 import type { Match, MatchSetup } from "@/models/match";
 import { type MatchRules, matchRulesSchema } from "@/models/match-rules";
 import type { TeamPlayer } from "@/models/team";
@@ -95,5 +96,5 @@ export function awardStar(
 	starIndex: number,
 	player: TeamPlayer | null,
 ): void {
-	updateMatch(store, matchId, (match) => lifecycle.awardStar(match, starIndex, player));
+	updateMatch(store, matchId, (match) => stars.awardStar(match, starIndex, player));
 }

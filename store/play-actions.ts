@@ -7,9 +7,13 @@ import type { Match, PlayPhase } from "@/models/match";
 import type { AppStore } from "./app-store";
 import { signalEvent } from "./feedback";
 import { updateMatch, updateMatchWithUndo } from "./match-updates";
+import { dismissFinishedRun } from "./quick-run-actions";
 
 export function revealCard(store: AppStore, matchId: string): void {
-	if (updateMatch(store, matchId, deck.revealTopCard)) signalEvent(store, "reveal", "match");
+	if (!updateMatch(store, matchId, deck.revealTopCard)) return;
+	signalEvent(store, "reveal", "match");
+	// The "Time's up" banner of a warm-up would read as this card's clock.
+	if (store.getState().finishedRun) dismissFinishedRun(store);
 }
 
 export function discardCard(store: AppStore, matchId: string): void {

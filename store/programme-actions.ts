@@ -6,7 +6,7 @@ import {
 	redrawCards,
 } from "@/domain/match/generate";
 import * as programme from "@/domain/match/programme";
-import { isOvertime } from "@/domain/match/queries";
+import { isBlank, isOvertime } from "@/domain/match/queries";
 import type { Message } from "@/i18n/message";
 import type { Card, CardContent } from "@/models/card";
 import type { Nature } from "@/models/fields";
@@ -15,7 +15,6 @@ import type { AppStore } from "./app-store";
 import { getBank } from "./bank-updates";
 import { updateMatch, updateMatchWithUndo } from "./match-updates";
 import { showNotice } from "./notices";
-import { addStarterThemes } from "./theme-actions";
 
 export function getGenerationContext(store: AppStore): GenerationContext {
 	const { settings, matchesById } = store.getState();
@@ -35,15 +34,14 @@ export function regenerateProgramme(store: AppStore, matchId: string): void {
 	updateMatch(store, matchId, (match) => generateProgramme(match, getGenerationContext(store)));
 }
 
-export function fillBlankCardsWithStarterThemes(store: AppStore, matchId: string): void {
-	addStarterThemes(store);
+export function drawBlankCardThemes(store: AppStore, matchId: string): void {
 	updateMatch(store, matchId, (match) => fillBlankCards(match, getGenerationContext(store)));
 }
 
 /** Draws content for the card editor without storing it. Returns null when no theme is left. */
 export function drawCardDraft(store: AppStore, match: Match, nature: Nature): CardContent | null {
 	const content = drawCardContent(match, nature, getGenerationContext(store));
-	if (content.themeText !== "") return content;
+	if (!isBlank(content)) return content;
 	showNoThemeLeft(store);
 	return null;
 }

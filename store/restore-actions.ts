@@ -5,8 +5,9 @@ import type { Message } from "@/i18n/message";
 import { MAX_BYTES } from "@/models/limits";
 import type { AppStore } from "./app-store";
 import { BANK_LIMIT_MESSAGES } from "./bank-updates";
-import { pickTextFile, waitForNextFrame } from "./file-actions";
+import { pickTextFile } from "./file-actions";
 import { saveChanges } from "./persistence";
+import { waitForNextFrame } from "./wait-for-next-frame";
 
 export interface RestoreSummary {
 	backup: Backup;

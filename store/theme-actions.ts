@@ -65,6 +65,10 @@ export function addStarterThemes(store: AppStore): void {
 	const { randomSource } = store.services;
 	const starterBank = createStarterBank(getLanguage(store), randomSource, Date.now());
 	const { bank, addedThemes } = mergeThemeBanks(getBank(store), starterBank, randomSource);
-	replaceBank(store, bank);
-	if (addedThemes.length === 0) showNotice(store, { messages: [{ key: "themes.starterPresent" }] });
+	const count = addedThemes.length;
+
+	if (count === 0) showNotice(store, { messages: [{ key: "themes.starterPresent" }] });
+	// In an empty bank the result is plain to see, and there is nothing to go back to.
+	else if (count === bank.themes.length) replaceBank(store, bank);
+	else replaceBankWithUndo(store, bank, { key: "themes.starterAdded", values: { count } });
 }

@@ -1,7 +1,7 @@
 /** A 4 pt scale. */
-export const SPACING = { hair: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 } as const;
+export const SPACING = { hair: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
-export const CORNER = { sm: 4, md: 10, lg: 16, xl: 24, pill: 28 } as const;
+export const CORNER = { md: 10, lg: 16, xl: 24, pill: 28 } as const;
 
 export const CONTROL_HEIGHT = { regular: 48, main: 56, row: 64, tile: 72 } as const;
 

@@ -21,11 +21,15 @@ function getInitialState(state: AppState): InitialState | undefined {
 	return state.quickRun ? { routes: [{ name: "Tabs" }, { name: "Timer" }] } : undefined;
 }
 
+function getTopScreenName(state: InitialState | undefined): string {
+	return state?.routes.at(-1)?.name ?? "Tabs";
+}
+
 export function AppNavigation(): ReactNode {
 	const store = useAppStore();
 	const [initialState] = useState(() => getInitialState(store.getState()));
-	const [topRouteKey, setTopRouteKey] = useState<string | undefined>(initialState && "initial");
-	usePressGuard(topRouteKey);
+	const [topScreenName, setTopScreenName] = useState(() => getTopScreenName(initialState));
+	usePressGuard(topScreenName);
 	useKeepAwake(useAppState((state) => selectActiveCountdown(state) !== null));
 
 	const paperTheme = useTheme();
@@ -39,8 +43,7 @@ export function AppNavigation(): ReactNode {
 		<NavigationContainer
 			theme={navigationTheme}
 			initialState={initialState}
-			// The first route is the tabs, between which a tap needs no guard.
-			onStateChange={(state) => setTopRouteKey(state?.routes.slice(1).at(-1)?.key)}
+			onStateChange={(state) => setTopScreenName(getTopScreenName(state))}
 		>
 			<RootStack />
 		</NavigationContainer>

@@ -3,7 +3,7 @@ import type { ReactNode } from "react";
 import { NavigationBar } from "@/components/layout/NavigationBar";
 import type { TabRoutes } from "@/hooks/use-app-navigation";
 import { useLayout } from "@/hooks/use-layout";
-import { HistoryScreen } from "../screens/history/HistoryScreen";
+import { HistoryTabScreen } from "../screens/history/HistoryTabScreen";
 import { HomeScreen } from "../screens/home/HomeScreen";
 import { MatchListScreen } from "../screens/match/MatchListScreen";
 import { ThemesScreen } from "../screens/themes/ThemesScreen";
@@ -24,7 +24,7 @@ export function MainTabs(): ReactNode {
 			<Tabs.Screen name="Home" component={HomeScreen} />
 			<Tabs.Screen name="Matches" component={MatchListScreen} />
 			<Tabs.Screen name="Themes" component={ThemesScreen} />
-			<Tabs.Screen name="History" component={HistoryScreen} />
+			<Tabs.Screen name="History" component={HistoryTabScreen} />
 		</Tabs.Navigator>
 	);
 }

@@ -5,7 +5,7 @@ import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { StageLayout } from "@/components/layout/StageLayout";
 import { MatchLog } from "@/components/log/MatchLog";
-import { ScoreBar } from "@/components/match/ScoreBar";
+import { CompactScoreboard } from "@/components/match/CompactScoreboard";
 import { Scoreboard } from "@/components/match/Scoreboard";
 import { Panel } from "@/components/ui/Panel";
 import { useLayout } from "@/hooks/use-layout";
@@ -36,7 +36,7 @@ export function BoardLayout({
 				{...headerProps}
 				above={
 					isShort && !isTwoColumn ? (
-						<ScoreBar match={match} />
+						<CompactScoreboard match={match} />
 					) : (
 						<Scoreboard match={match} isFlexible={isTwoColumn} />
 					)

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { MuteAction } from "@/components/timer/MuteAction";
 import { IconAction } from "@/components/ui/IconAction";
 import { MenuAction } from "@/components/ui/MenuAction";
-import { getMatchCountdown } from "@/domain/match/play";
+import { findMatchCountdown } from "@/domain/match/play";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useBoardMenuItems } from "@/hooks/use-board-menu-items";
 import { useLayout } from "@/hooks/use-layout";
@@ -24,7 +24,7 @@ export function MatchHeaderActions({ match }: { match: Match }): ReactNode {
 				label={t("audience.open")}
 				onPress={() => navigation.navigate("MatchAudience", params)}
 			/>
-			{getMatchCountdown(match) && <MuteAction />}
+			{findMatchCountdown(match) && <MuteAction />}
 			{!match.phase && !isNarrow && (
 				<IconAction
 					icon="format-list-bulleted"

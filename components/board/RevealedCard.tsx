@@ -34,6 +34,7 @@ export function RevealedCard({ match, card }: { match: Match; card: Card }): Rea
 			<FlipIn>
 				<RefereeCard
 					card={card}
+					swipeAction={{ label: t("board.play"), onPress: () => playCard(card) }}
 					actions={
 						<>
 							{card.note !== "" && (

@@ -32,6 +32,7 @@ export function CardBackOption({
 			onPress={onPress}
 			style={{
 				width: "33.3%",
+				justifyContent: "flex-start",
 				borderRadius: CORNER.lg,
 				borderWidth: STROKE.selection,
 				borderColor: isSelected ? palette.primary : palette.background,
@@ -39,7 +40,7 @@ export function CardBackOption({
 			}}
 			contentStyle={{
 				flexDirection: "column",
-				justifyContent: "flex-start",
+
 				paddingVertical: SPACING.md,
 			}}
 		>

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
 import { Row } from "@/components/ui/Row";
-import { Section } from "@/components/ui/Section";
+import { TitledGroup } from "@/components/ui/TitledGroup";
 import { useSheets } from "@/contexts/sheet-context";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { BUILT_IN_CARD_BACK_IDS, type CardBack, DEFAULT_CARD_BACK_ID } from "@/models/card-back";
@@ -20,7 +20,9 @@ export function CardBackPicker({ cardBackId, onChange }: CardBackPickerProps): R
 	const store = useAppStore();
 	const { showDialog } = useSheets();
 	const photos = useAppState((state) => state.cardBacks);
-	const [pick, setPick] = useState<CardBackPickResult | { status: "pending" } | null>(null);
+	const [pickResult, setPickResult] = useState<CardBackPickResult | { status: "pending" } | null>(
+		null,
+	);
 
 	const options = [
 		...BUILT_IN_CARD_BACK_IDS.map((id) => ({ id, name: t(`cardBacks.names.${id}`) })),
@@ -35,9 +37,9 @@ export function CardBackPicker({ cardBackId, onChange }: CardBackPickerProps): R
 	const selectedPhoto = photos.find(({ id }) => id === selectedId);
 
 	async function addPhoto(): Promise<void> {
-		setPick({ status: "pending" });
+		setPickResult({ status: "pending" });
 		const result = await pickCardBack(store);
-		setPick(result);
+		setPickResult(result);
 		if (result.status === "added") onChange(result.cardBackId);
 	}
 
@@ -56,24 +58,24 @@ export function CardBackPicker({ cardBackId, onChange }: CardBackPickerProps): R
 	}
 
 	return (
-		<Section
+		<TitledGroup
 			title={t("cardBacks.title")}
 			action={
 				<ActionButton
 					variant="text"
 					icon="image-plus"
 					label={t("cardBacks.add")}
-					isLoading={pick?.status === "pending"}
+					isLoading={pickResult?.status === "pending"}
 					onPress={addPhoto}
 				/>
 			}
 		>
-			{pick?.status === "denied" && (
+			{pickResult?.status === "denied" && (
 				<Callout
 					severity="warning"
 					message={t("cardBacks.permissionNeeded")}
 					action={
-						pick.canAskAgain
+						pickResult.canAskAgain
 							? undefined
 							: {
 									label: t("cardBacks.openSettings"),
@@ -105,6 +107,6 @@ export function CardBackPicker({ cardBackId, onChange }: CardBackPickerProps): R
 					onPress={() => confirmDelete(selectedPhoto)}
 				/>
 			)}
-		</Section>
+		</TitledGroup>
 	);
 }

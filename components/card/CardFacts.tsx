@@ -45,7 +45,7 @@ function CategoryFact({ categoryName }: { categoryName: string | null }): ReactN
 	const { showDialog } = useSheets();
 	const categories = useAppState((state) => state.categories);
 	const category = findCategoryByName(categories, categoryName ?? "");
-	const fact = { label: t("card.category"), value: categoryName ?? t("card.none") };
+	const fact = { label: t("card.category"), value: categoryName ?? t("card.free") };
 
 	if (!category?.rule) return <Fact {...fact} />;
 	return (

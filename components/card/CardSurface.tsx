@@ -8,6 +8,8 @@ import { CORNER, SPACING } from "@/theme/tokens";
 
 const STRIPE_WIDTH = 18;
 const BAND_HEIGHT = 20;
+/** Wider than any screen: a percentage would not be resolved again after a rotation. */
+const BAND_LENGTH = 4096;
 
 interface CardSurfaceProps {
 	style?: StyleProp<ViewStyle>;
@@ -46,7 +48,7 @@ export function CardSurface({ style, children }: CardSurfaceProps): ReactNode {
 				>
 					<Line
 						x1={STRIPE_WIDTH}
-						x2="100%"
+						x2={BAND_LENGTH}
 						y1={0}
 						y2={0}
 						stroke={palette.card}

@@ -6,6 +6,8 @@ import { AppText } from "@/components/ui/AppText";
 import { FittedText } from "@/components/ui/FittedText";
 import { Row } from "@/components/ui/Row";
 import { formatCardTheme } from "@/domain/format/labels";
+import { isBlank } from "@/domain/match/queries";
+import type { ButtonAction } from "@/hooks/button-action";
 import { useLayout } from "@/hooks/use-layout";
 import type { Improvisation } from "@/models/card";
 import { CARD_COLOURS } from "@/theme/palettes";
@@ -19,10 +21,12 @@ interface RefereeCardProps {
 	card: Improvisation;
 	/** Controls in the top right corner. */
 	actions?: ReactNode;
+	/** Offered to a screen reader in place of a swipe. */
+	swipeAction?: Omit<ButtonAction, "icon">;
 }
 
 /** Reads in the order a referee announces: nature, theme, players, category, duration. */
-export function RefereeCard({ card, actions }: RefereeCardProps): ReactNode {
+export function RefereeCard({ card, actions, swipeAction }: RefereeCardProps): ReactNode {
 	const { t } = useTranslation();
 	const { isTablet, isShort } = useLayout();
 	return (
@@ -43,12 +47,15 @@ export function RefereeCard({ card, actions }: RefereeCardProps): ReactNode {
 			</Row>
 			<View
 				testID="card-theme"
+				accessible
+				accessibilityActions={swipeAction && [{ name: "swipe", label: swipeAction.label }]}
+				onAccessibilityAction={swipeAction?.onPress}
 				style={{ flexGrow: 1, minHeight: MIN_THEME_HEIGHT, paddingBottom: SPACING.sm }}
 			>
 				<FittedText
 					text={formatCardTheme(card, t)}
 					maxFontSize={isTablet ? DISPLAY_SIZE.xxl : DISPLAY_SIZE.xl}
-					colour={card.themeText === "" ? CARD_COLOURS.mutedInk : CARD_COLOURS.ink}
+					colour={isBlank(card) ? CARD_COLOURS.mutedInk : CARD_COLOURS.ink}
 				/>
 			</View>
 			<CardFacts card={card} />

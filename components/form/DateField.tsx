@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { Row } from "@/components/ui/Row";
 import { useLanguage } from "@/contexts/language-context";
 import { type DatePart, listDateOptions } from "@/domain/format/date-options";
@@ -20,13 +21,14 @@ export function DateField({ date, onChange }: DateFieldProps): ReactNode {
 	return (
 		<Row isWrapping>
 			{DATE_PARTS.map((part) => (
-				<SelectButton
-					key={part}
-					label={t(`form.datePart.${part}`)}
-					options={listDateOptions(date, part, language)}
-					value={date}
-					onChange={onChange}
-				/>
+				<View key={part} style={{ flexGrow: 1 }}>
+					<SelectButton
+						label={t(`form.datePart.${part}`)}
+						options={listDateOptions(date, part, language)}
+						value={date}
+						onChange={onChange}
+					/>
+				</View>
 			))}
 		</Row>
 	);

@@ -55,7 +55,9 @@ export function DurationListField({
 						key={valueSec}
 						aria-label={t("actions.remove", { name: formatClock(valueSec) })}
 						onPress={
-							canRemove ? () => onChange(valuesSec.filter((each) => each !== valueSec)) : undefined
+							canRemove
+								? () => onChange(valuesSec.filter((otherSec) => otherSec !== valueSec))
+								: undefined
 						}
 						style={{ borderRadius: CORNER.md, backgroundColor: palette.raisedHigh }}
 						contentStyle={{ paddingHorizontal: SPACING.md }}

@@ -49,7 +49,7 @@ export function SelectButton<Value>({
 		<Touchable
 			aria-label={t("actions.choose", { name: label, value: selectedOption?.label })}
 			onPress={showOptions}
-			style={{ flexGrow: 1, borderRadius: CORNER.md, backgroundColor: palette.raised }}
+			style={{ borderRadius: CORNER.md, backgroundColor: palette.raised }}
 			contentStyle={{
 				paddingLeft: SPACING.md,
 				paddingRight: SPACING.xs,

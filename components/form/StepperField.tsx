@@ -1,13 +1,44 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo } from "react-native";
 import { DisplayText } from "@/components/ui/DisplayText";
 import { IconAction } from "@/components/ui/IconAction";
 import { Row } from "@/components/ui/Row";
-import { useAppStore } from "@/contexts/store-context";
+import { useServices } from "@/contexts/services-context";
 import type { NumberRange } from "@/models/limits";
 import { DISPLAY_SIZE } from "@/theme/tokens";
 import { FieldRow } from "./FieldRow";
+
+const REPEAT_INTERVAL_MS = 80;
+
+interface StepButtonProps {
+	icon: "minus" | "plus";
+	label: string;
+	isDisabled: boolean;
+	onPress: () => void;
+}
+
+/** Repeats its press while it is held. */
+function StepButton(buttonProps: StepButtonProps): ReactNode {
+	const [isHeld, setIsHeld] = useState(false);
+	const repeatPress = useEffectEvent(() =>
+		buttonProps.isDisabled ? setIsHeld(false) : buttonProps.onPress(),
+	);
+
+	useEffect(() => {
+		if (!isHeld) return;
+		const intervalId = setInterval(() => repeatPress(), REPEAT_INTERVAL_MS);
+		return () => clearInterval(intervalId);
+	}, [isHeld]);
+
+	return (
+		<IconAction
+			{...buttonProps}
+			isFilled
+			onLongPress={() => setIsHeld(true)}
+			onPressOut={() => setIsHeld(false)}
+		/>
+	);
+}
 
 interface StepperFieldProps {
 	label: string;
@@ -27,33 +58,31 @@ export function StepperField({
 	...rowProps
 }: StepperFieldProps): ReactNode {
 	const { t } = useTranslation();
-	const { haptics } = useAppStore().services;
+	const { haptics, appHost } = useServices();
 	const name = rowProps.label;
 
 	function changeValue(offset: number): void {
 		const nextValue = Math.min(range.max, Math.max(range.min, value + offset));
 		onChange(nextValue);
 		haptics.triggerHaptic("selection");
-		AccessibilityInfo.announceForAccessibility(formatValue(nextValue));
+		appHost.announceText(formatValue(nextValue));
 	}
 
 	return (
 		<FieldRow {...rowProps}>
 			<Row style={{ gap: 0 }}>
-				<IconAction
+				<StepButton
 					icon="minus"
 					label={t("actions.decrease", { name })}
-					isFilled
 					isDisabled={value <= range.min}
 					onPress={() => changeValue(-range.step)}
 				/>
 				<DisplayText fontSize={DISPLAY_SIZE.sm} isCentred style={{ flex: 1 }}>
 					{formatValue(value)}
 				</DisplayText>
-				<IconAction
+				<StepButton
 					icon="plus"
 					label={t("actions.increase", { name })}
-					isFilled
 					isDisabled={value >= range.max}
 					onPress={() => changeValue(range.step)}
 				/>

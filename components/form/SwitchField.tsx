@@ -15,7 +15,10 @@ interface SwitchFieldProps {
 	onChange: (value: boolean) => void;
 }
 
-/** The whole row is the switch: one large target, and one stop for a screen reader. */
+/**
+ * The whole row is the switch: one large target, and one stop for a screen reader.
+ * The track is only drawn, since Paper's Switch would be a second, undersized control inside it.
+ */
 export function SwitchField({ label, hint, value, onChange }: SwitchFieldProps): ReactNode {
 	const palette = usePalette();
 	return (

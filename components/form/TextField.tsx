@@ -2,7 +2,7 @@ import type { ReactNode, RefObject } from "react";
 import { type TextInputInstance, View } from "react-native";
 import { TextInput, type TextInputProps } from "react-native-paper";
 import { CORNER, SPACING } from "@/theme/tokens";
-import { HelperText } from "./HelperText";
+import { FieldMessage } from "./FieldMessage";
 
 export type TextFieldRef = RefObject<TextInputInstance | null>;
 
@@ -51,7 +51,7 @@ export function TextField({
 				})}
 				{...inputProps}
 			/>
-			<HelperText hint={hint} error={error} />
+			<FieldMessage hint={hint} error={error} />
 		</View>
 	);
 }

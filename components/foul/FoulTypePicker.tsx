@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ChoiceChip } from "@/components/form/ChoiceChip";
-import { HelperText } from "@/components/form/HelperText";
+import { FieldMessage } from "@/components/form/FieldMessage";
 import { Row } from "@/components/ui/Row";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useLayout } from "@/hooks/use-layout";
@@ -27,19 +27,19 @@ export function FoulTypePicker({ type, error, onChange }: FoulTypePickerProps): 
 				isWrapping
 				style={{ alignItems: "stretch", gap: isTablet ? SPACING.sm : SPACING.xs }}
 			>
-				{FOUL_TYPES.map((each) => (
+				{FOUL_TYPES.map((foulType) => (
 					<ChoiceChip
-						key={each}
-						label={t(`foulTypes.${each}`)}
-						isSelected={each === type}
-						onPress={() => onChange(each)}
+						key={foulType}
+						label={t(`foulTypes.${foulType}`)}
+						isSelected={foulType === type}
+						onPress={() => onChange(foulType)}
 						style={
 							isTablet && { flexBasis: isLandscape ? "30%" : "45%", minHeight: CONTROL_HEIGHT.tile }
 						}
 					/>
 				))}
 			</Row>
-			<HelperText error={error} />
+			<FieldMessage error={error} />
 		</View>
 	);
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ChoiceChip } from "@/components/form/ChoiceChip";
-import { HelperText } from "@/components/form/HelperText";
+import { FieldMessage } from "@/components/form/FieldMessage";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/Row";
@@ -119,7 +119,7 @@ export function OffenderPicker({
 					<PlayerOptions key={team.id} team={team} {...offenderProps} />
 				))}
 			</Row>
-			<HelperText error={error} />
+			<FieldMessage error={error} />
 		</View>
 	);
 }

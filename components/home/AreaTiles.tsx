@@ -31,6 +31,7 @@ function AreaTile({
 			onPress={onPress}
 			style={{
 				flexGrow: 1,
+				justifyContent: "flex-start",
 				flexBasis: MIN_TILE_WIDTH * fontScale,
 				borderRadius: CORNER.lg,
 				backgroundColor: palette.raised,
@@ -38,7 +39,6 @@ function AreaTile({
 			contentStyle={{
 				flexDirection: "column",
 				alignItems: "flex-start",
-				justifyContent: "flex-start",
 				gap: 0,
 				paddingVertical: SPACING.lg,
 				paddingHorizontal: isNarrow ? SPACING.sm : SPACING.md,

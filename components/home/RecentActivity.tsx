@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
-import { Section } from "@/components/ui/Section";
-import { listMatchesWithStatus } from "@/domain/match/match-list";
+import { TitledGroup } from "@/components/ui/TitledGroup";
+import { findFeaturedMatch } from "@/domain/match/match-list";
 import { listSessions } from "@/domain/sessions/session-history";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useFocusedAppState } from "@/hooks/use-focused-app-state";
@@ -16,7 +16,7 @@ function FirstMatchInvitation(): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useAppNavigation();
 	return (
-		<Section title={t("home.firstMatchTitle")}>
+		<TitledGroup title={t("home.firstMatchTitle")}>
 			<Panel>
 				<AppText isMuted>{t("home.firstMatchBody")}</AppText>
 				<ActionButton
@@ -26,7 +26,7 @@ function FirstMatchInvitation(): ReactNode {
 					onPress={() => navigation.navigate("MatchSetup", {})}
 				/>
 			</Panel>
-		</Section>
+		</TitledGroup>
 	);
 }
 
@@ -35,9 +35,7 @@ export function RecentActivity(): ReactNode {
 	const { isTablet } = useLayout();
 	const matchesById = useFocusedAppState((state) => state.matchesById);
 	const sessionsByMonth = useFocusedAppState((state) => state.sessionsByMonth);
-	const match =
-		listMatchesWithStatus(matchesById, "in_progress")[0] ??
-		listMatchesWithStatus(matchesById, "finished")[0];
+	const match = findFeaturedMatch(matchesById);
 	const [session] = listSessions(sessionsByMonth);
 
 	if (!match) return session ? <RecentSession session={session} /> : <FirstMatchInvitation />;

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ScoreBar } from "@/components/match/ScoreBar";
+import { CompactScoreboard } from "@/components/match/CompactScoreboard";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
-import { Section } from "@/components/ui/Section";
+import { TitledGroup } from "@/components/ui/TitledGroup";
 import { useLanguage } from "@/contexts/language-context";
 import { formatShortDate } from "@/domain/format/dates";
 import { formatCurrentPeriod } from "@/domain/format/labels";
@@ -18,13 +18,13 @@ export function RecentMatch({ match }: { match: Match }): ReactNode {
 	const isInProgress = match.status === "in_progress";
 
 	return (
-		<Section
+		<TitledGroup
 			title={t(isInProgress ? "home.matchInProgress" : "home.lastMatch")}
 			details={isInProgress ? formatCurrentPeriod(match, t) : formatShortDate(match.date, language)}
 		>
 			<Panel>
 				<AppText variant="titleMedium">{match.title}</AppText>
-				<ScoreBar match={match} />
+				<CompactScoreboard match={match} />
 				<ActionButton
 					variant="tonal"
 					icon={isInProgress ? "play" : "clipboard-text-outline"}
@@ -32,6 +32,6 @@ export function RecentMatch({ match }: { match: Match }): ReactNode {
 					onPress={() => navigation.navigate("Match", { matchId: match.id })}
 				/>
 			</Panel>
-		</Section>
+		</TitledGroup>
 	);
 }

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
-import { Section } from "@/components/ui/Section";
+import { TitledGroup } from "@/components/ui/TitledGroup";
 import { useLanguage } from "@/contexts/language-context";
 import { formatShortDate } from "@/domain/format/dates";
 import { formatClock } from "@/domain/format/durations";
@@ -14,7 +14,10 @@ export function RecentSession({ session }: { session: SessionRecord }): ReactNod
 	const { t } = useTranslation();
 	const language = useLanguage();
 	return (
-		<Section title={t("home.lastSession")} details={formatShortDate(session.startedAt, language)}>
+		<TitledGroup
+			title={t("home.lastSession")}
+			details={formatShortDate(session.startedAt, language)}
+		>
 			<Panel style={{ gap: SPACING.hair }}>
 				<AppText variant="titleMedium">{session.themeText}</AppText>
 				<AppText isMuted>
@@ -25,6 +28,6 @@ export function RecentSession({ session }: { session: SessionRecord }): ReactNod
 					])}
 				</AppText>
 			</Panel>
-		</Section>
+		</TitledGroup>
 	);
 }

@@ -19,7 +19,7 @@ import { BANK_LIMIT_MESSAGES } from "@/store/bank-updates";
 import type { ImportPreview } from "@/store/import-actions";
 import { SPACING } from "@/theme/tokens";
 import { ImportOptionFields } from "./ImportOptionFields";
-import { listPreviewRows, type PreviewRow } from "./preview-rows";
+import { type ImportListItem, listPreviewRows } from "./preview-rows";
 
 interface ImportPreviewStepProps {
 	preview: ImportPreview;
@@ -31,7 +31,7 @@ interface ImportPreviewStepProps {
 function PreviewListRow({
 	row: { title, details, section, isHeader },
 }: {
-	row: PreviewRow;
+	row: ImportListItem;
 }): ReactNode {
 	const palette = usePalette();
 	if (isHeader) return <ListHeader title={title} />;

@@ -5,7 +5,7 @@ import { FormLayout } from "@/components/layout/FormLayout";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
 import { Columns } from "@/components/ui/Columns";
-import { Section } from "@/components/ui/Section";
+import { TitledGroup } from "@/components/ui/TitledGroup";
 import { type Message, translateMessage } from "@/i18n/message";
 
 interface ImportSourceStepProps {
@@ -34,17 +34,17 @@ export function ImportSourceStep({
 			{error && <Callout severity="error" message={translateMessage(error, t)} />}
 			<Columns
 				first={
-					<Section title={t("import.fromFile")} hint={t("import.fileHint")}>
+					<TitledGroup title={t("import.fromFile")} hint={t("import.fileHint")}>
 						<ActionButton
 							variant="tonal"
 							icon="file-outline"
 							label={t("import.chooseFile")}
 							onPress={onPickFile}
 						/>
-					</Section>
+					</TitledGroup>
 				}
 				second={
-					<Section title={t("import.fromText")} hint={t("import.textHint")}>
+					<TitledGroup title={t("import.fromText")} hint={t("import.textHint")}>
 						<TextField
 							label={t("import.list")}
 							value={text}
@@ -52,7 +52,7 @@ export function ImportSourceStep({
 							multiline
 							autoCorrect={false}
 						/>
-					</Section>
+					</TitledGroup>
 				}
 			/>
 		</FormLayout>

@@ -7,7 +7,7 @@ interface RowText {
 	details?: string;
 }
 
-export interface PreviewRow extends RowText {
+export interface ImportListItem extends RowText {
 	id: string;
 	section: "refused" | "categories" | "themes" | "duplicates";
 	isHeader: boolean;
@@ -21,12 +21,12 @@ function createExcerpt(text: string): string {
 }
 
 /** Returns the preview as one list. The refused rows come first, since they need attention. */
-export function listPreviewRows({ list, plan }: ImportPreview, t: TFunction): PreviewRow[] {
+export function listPreviewRows({ list, plan }: ImportPreview, t: TFunction): ImportListItem[] {
 	const categoryNames = new Map<string | null, string>(
 		plan.bank.categories.map(({ id, name }) => [id, name]),
 	);
 
-	function listSectionRows(section: PreviewRow["section"], rows: RowText[]): PreviewRow[] {
+	function listSectionRows(section: ImportListItem["section"], rows: RowText[]): ImportListItem[] {
 		if (rows.length === 0) return [];
 		const header = {
 			id: section,

@@ -11,6 +11,7 @@ import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useLayout } from "@/hooks/use-layout";
 import { usePalette } from "@/hooks/use-palette";
 import { CONTROL_HEIGHT, DISPLAY_SIZE, SPACING } from "@/theme/tokens";
+import { NoticeSnackbar } from "./NoticeSnackbar";
 import { SaveFailureCallout } from "./SaveFailureCallout";
 
 interface AudienceLayoutProps {
@@ -18,7 +19,7 @@ interface AudienceLayoutProps {
 	/** The referee's next step, as a discreet button. */
 	nextAction?: ButtonAction | null;
 	scoreboard?: ReactNode;
-	scene?: ReactNode;
+	improvisation?: ReactNode;
 	clock?: ReactNode;
 }
 
@@ -27,7 +28,7 @@ export function AudienceLayout({
 	title,
 	nextAction,
 	scoreboard,
-	scene,
+	improvisation,
 	clock,
 }: AudienceLayoutProps): ReactNode {
 	const { t } = useTranslation();
@@ -70,11 +71,12 @@ export function AudienceLayout({
 				<View style={{ flexGrow: 1, flexDirection: isLandscape ? "row" : "column", gap: gutter }}>
 					<View style={[{ gap: gutter }, isLandscape ? { flex: 1 } : { flexGrow: 1 }]}>
 						{scoreboard}
-						{scene}
+						{improvisation}
 					</View>
 					{clock && <View style={isLandscape ? { flex: 1 } : { flexGrow: 2 }}>{clock}</View>}
 				</View>
 			</ScrollView>
+			<NoticeSnackbar mode="withoutUndo" />
 		</SafeAreaView>
 	);
 }

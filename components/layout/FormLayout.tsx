@@ -1,8 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { KeyboardAvoidingView } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Callout } from "@/components/ui/Callout";
+import { useFocusedFieldScroll } from "@/hooks/use-focused-field-scroll";
+import { useLayout } from "@/hooks/use-layout";
 import type { IconName } from "@/theme/font-assets";
 import { SPACING } from "@/theme/tokens";
 import { ScreenLayout, type ScreenLayoutProps } from "./ScreenLayout";
@@ -21,28 +24,61 @@ export function FormLayout({
 	submitLabel,
 	submitIcon = "check",
 	isSingleColumn,
+	headerActions,
 	children,
 	...screenProps
 }: FormLayoutProps): ReactNode {
 	const { t } = useTranslation();
+	const insets = useSafeAreaInsets();
+	const scrollRefs = useFocusedFieldScroll();
+	const { isShort, isLandscape } = useLayout();
+	// Above a landscape phone's keyboard there is no room for both a field and a footer.
+	const submitsFromHeader = isShort && isLandscape;
+
+	const errorCallout = form.hasErrors && <Callout severity="error" message={t("form.invalid")} />;
+	const submitButton = (
+		<ActionButton
+			variant="filled"
+			icon={submitIcon}
+			label={submitLabel ?? t("actions.save")}
+			onPress={form.submit}
+			style={submitsFromHeader && { marginVertical: SPACING.xs, marginHorizontal: SPACING.md }}
+		/>
+	);
+
 	return (
 		// Android is edge-to-edge and does not resize for the keyboard, so both platforms pad.
-		<KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+		// The offset cancels the bottom inset, which the keyboard covers.
+		<KeyboardAvoidingView
+			behavior="padding"
+			keyboardVerticalOffset={-insets.bottom}
+			style={{ flex: 1 }}
+		>
 			<ScreenLayout
+				snackbarMode="withoutUndo"
 				{...screenProps}
-				footer={
+				headerActions={
 					<>
-						{form.hasErrors && <Callout severity="error" message={t("form.invalid")} />}
-						<ActionButton
-							variant="filled"
-							icon={submitIcon}
-							label={submitLabel ?? t("actions.save")}
-							onPress={form.submit}
-						/>
+						{headerActions}
+						{submitsFromHeader && submitButton}
 					</>
 				}
+				footer={
+					submitsFromHeader ? (
+						errorCallout
+					) : (
+						<>
+							{errorCallout}
+							{submitButton}
+						</>
+					)
+				}
 			>
-				<ScrollBody isSingleColumn={isSingleColumn} paddingTop={SPACING.sm}>
+				<ScrollBody
+					{...scrollRefs}
+					isSingleColumn={isSingleColumn}
+					contentContainerStyle={{ paddingTop: SPACING.sm }}
+				>
 					{children}
 				</ScrollBody>
 			</ScreenLayout>

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View, type ViewStyle } from "react-native";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { AppText } from "@/components/ui/AppText";
+import { TAB_ROLE } from "@/components/ui/control-roles";
 import { Touchable } from "@/components/ui/Touchable";
 import type { TabRoutes } from "@/hooks/use-app-navigation";
 import { useLayout } from "@/hooks/use-layout";
@@ -47,7 +48,7 @@ export function NavigationBar({ state, navigation, insets }: BottomTabBarProps):
 				return (
 					<Touchable
 						key={name}
-						role="tab"
+						role={TAB_ROLE}
 						aria-label={t(`tabs.${name}`)}
 						aria-selected={isSelected}
 						onPress={() => navigation.navigate(name)}

@@ -11,18 +11,23 @@ import { translateMessage } from "@/i18n/message";
 import { dismissNotice } from "@/store/notices";
 import { CONTROL_HEIGHT, CORNER, MAX_WIDTH, SPACING } from "@/theme/tokens";
 
-interface NoticeSnackbarProps {
-	/** Takes space in the layout instead of covering the bottom of the screen's body. */
-	isInline?: boolean;
-}
+/**
+ * "inline" takes space in the layout instead of covering the end of the screen's body.
+ * "withoutUndo" hides the notices with Undo, which in a form would read as Cancel.
+ */
+export type SnackbarMode = "inline" | "withoutUndo";
 
-export function NoticeSnackbar({ isInline }: NoticeSnackbarProps): ReactNode {
+export function NoticeSnackbar({ mode }: { mode?: SnackbarMode }): ReactNode {
+	const isInline = mode === "inline";
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const { inverseOnSurface } = useTheme().colors;
 	const blockPresses = useBlockPresses();
 	const isFocused = useIsFocused();
-	const notice = useAppState((state) => (isFocused ? state.notices[0] : undefined));
+	const notice = useAppState(({ notices: [firstNotice] }) => {
+		const isHidden = !isFocused || (mode === "withoutUndo" && firstNotice?.undo !== undefined);
+		return isHidden ? undefined : firstNotice;
+	});
 	const text = notice?.messages.map((message) => translateMessage(message, t)).join("\n") ?? null;
 	useAnnouncement(text);
 	// The controls above an inline snackbar grow into its space when it closes.
@@ -39,6 +44,8 @@ export function NoticeSnackbar({ isInline }: NoticeSnackbarProps): ReactNode {
 			key={notice.id}
 			testID="snackbar"
 			visible
+			// The text is announced above; a live region would have TalkBack say it twice.
+			accessibilityLiveRegion="none"
 			// The store times the notice, so that changing screens does not restart it.
 			duration={Number.POSITIVE_INFINITY}
 			onDismiss={() => dismissNotice(store, notice.id)}

@@ -30,9 +30,9 @@ export function ScreenHeader({
 	const { t } = useTranslation();
 	const navigation = useAppNavigation();
 	const { gutter, isShort, isNarrow, isTwoColumn } = useLayout();
-	const isCrowded =
+	const isLongTitle =
 		!isTwoColumn && title.length > (isNarrow ? TITLE_LENGTH.narrow : TITLE_LENGTH.phone);
-	const titleVariant = isCrowded ? "titleSmall" : "titleLarge";
+	const titleVariant = isLongTitle ? "titleSmall" : "titleLarge";
 	// An icon button's glyph, not its touch target, lines up with the page margin.
 	const iconInset = gutter - SPACING.md;
 

@@ -1,14 +1,15 @@
 import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { CountdownBanner } from "@/components/timer/CountdownBanner";
 import { useLayout } from "@/hooks/use-layout";
 import { usePageStyle } from "@/hooks/use-page-style";
 import { usePalette } from "@/hooks/use-palette";
-import { MAX_WIDTH, SPACING, STROKE } from "@/theme/tokens";
-import { NoticeSnackbar } from "./NoticeSnackbar";
+import { SPACING, STROKE } from "@/theme/tokens";
+import { NoticeSnackbar, type SnackbarMode } from "./NoticeSnackbar";
 import { SaveFailureCallout } from "./SaveFailureCallout";
 import { ScreenHeader, type ScreenHeaderProps } from "./ScreenHeader";
+import { SidePanel } from "./SidePanel";
 
 export interface ScreenLayoutProps extends ScreenHeaderProps {
 	children: ReactNode;
@@ -23,7 +24,7 @@ export interface ScreenLayoutProps extends ScreenHeaderProps {
 	bodyFooter?: ReactNode;
 	/** Set by a screen that shows the active countdown itself. */
 	hidesCountdownBanner?: boolean;
-	hasInlineSnackbar?: boolean;
+	snackbarMode?: SnackbarMode;
 }
 
 /** The frame of every screen: safe areas, header, banners, snackbar and pinned actions. */
@@ -35,7 +36,7 @@ export function ScreenLayout({
 	hasWideSidePanel,
 	bodyFooter,
 	hidesCountdownBanner,
-	hasInlineSnackbar,
+	snackbarMode,
 	...headerProps
 }: ScreenLayoutProps): ReactNode {
 	const palette = usePalette();
@@ -68,25 +69,16 @@ export function ScreenLayout({
 				<View style={{ flex: 1 }}>
 					<View style={{ flex: 1 }}>
 						{children}
-						<NoticeSnackbar isInline={hasInlineSnackbar} />
+						<NoticeSnackbar mode={snackbarMode} />
 					</View>
 					{bodyFooter && (
 						<View style={[footerStyle, { paddingHorizontal: gutter }]}>{bodyFooter}</View>
 					)}
 				</View>
 				{sidePanel && (
-					<View
-						style={{
-							width: "48%",
-							maxWidth: hasWideSidePanel ? undefined : MAX_WIDTH.sidePanel,
-							paddingRight: gutter,
-						}}
-					>
-						<ScrollView contentContainerStyle={{ flexGrow: 1, gap: SPACING.md }}>
-							{sidePanel}
-						</ScrollView>
-						<View style={footerStyle}>{footer}</View>
-					</View>
+					<SidePanel isWide={hasWideSidePanel} footer={<View style={footerStyle}>{footer}</View>}>
+						{sidePanel}
+					</SidePanel>
 				)}
 			</View>
 			{footer && !sidePanel && (

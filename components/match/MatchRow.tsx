@@ -9,6 +9,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { Row } from "@/components/ui/Row";
 import { useLanguage } from "@/contexts/language-context";
 import { useSheets } from "@/contexts/sheet-context";
+import { isRestoredCopy } from "@/domain/backup/restore-matches";
 import { formatShortDate } from "@/domain/format/dates";
 import { formatCurrentPeriod, joinDetails } from "@/domain/format/labels";
 import { calculateScores } from "@/domain/match/scores";
@@ -50,6 +51,7 @@ export function MatchRow({ match }: { match: Match }): ReactNode {
 		<ListRow
 			title={match.title}
 			details={joinDetails([
+				isRestoredCopy(match) && t("matches.restoredCopy"),
 				formatShortDate(match.date, language),
 				match.status === "in_progress" && formatCurrentPeriod(match, t),
 				match.status === "draft" && t("card.count", { count: match.cards.length }),

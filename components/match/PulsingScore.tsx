@@ -23,7 +23,8 @@ export function PulsingScore({
 	const { team, totalPoints } = score;
 	const previousMatch = useAppState((state) => state.previousMatch);
 	const previousScore =
-		previousMatch && calculateScores(previousMatch).find((each) => each.team.id === team.id);
+		previousMatch &&
+		calculateScores(previousMatch).find((teamScore) => teamScore.team.id === team.id);
 	const previousPoints = previousScore?.totalPoints ?? totalPoints;
 
 	const scale = useSharedValue(1);

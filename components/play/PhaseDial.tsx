@@ -12,6 +12,17 @@ export function PhaseDial({ card, phase }: { card: Card; phase: PlayPhase }): Re
 	const { t } = useTranslation();
 	const palette = usePalette();
 
+	if (phase.kind === "vote") {
+		const countdown = createPausedCountdown(card.durationSec, 0);
+		return (
+			<DialFace
+				countdown={countdown}
+				colour={palette.error}
+				trackColour={palette.error}
+				caption={t("vote.now")}
+			/>
+		);
+	}
 	if (!("countdown" in phase)) {
 		const countdown = createPausedCountdown(card.durationSec, card.durationSec);
 		return (

@@ -27,13 +27,13 @@ const NAME_SIZE = 0.15;
 
 interface PuckFaceProps {
 	team: Team;
-	side: number;
+	sideLength: number;
 	turnCount: SharedValue<number>;
 	/** 0 for the face that lands upwards, 0.5 for the other. */
 	turnOffset: number;
 }
 
-function PuckFace({ team, side, turnCount, turnOffset }: PuckFaceProps): ReactNode {
+function PuckFace({ team, sideLength, turnCount, turnOffset }: PuckFaceProps): ReactNode {
 	const palette = usePalette();
 	const fillStyle = useTeamFill(team.colour);
 	const animatedStyle = useAnimatedStyle(() => {
@@ -50,10 +50,10 @@ function PuckFace({ team, side, turnCount, turnOffset }: PuckFaceProps): ReactNo
 			style={[
 				{
 					position: "absolute",
-					width: side * PUCK_SIZE,
-					height: side * PUCK_SIZE,
-					padding: side * RIM_SIZE,
-					borderRadius: side,
+					width: sideLength * PUCK_SIZE,
+					height: sideLength * PUCK_SIZE,
+					padding: sideLength * RIM_SIZE,
+					borderRadius: sideLength,
 					borderWidth: STROKE.selection,
 					borderColor: palette.divider,
 					backgroundColor: ARTWORK_COLOURS.ink,
@@ -61,10 +61,12 @@ function PuckFace({ team, side, turnCount, turnOffset }: PuckFaceProps): ReactNo
 				animatedStyle,
 			]}
 		>
-			<View style={[fillStyle, { flex: 1, padding: side * NAME_INSET, borderRadius: side }]}>
+			<View
+				style={[fillStyle, { flex: 1, padding: sideLength * NAME_INSET, borderRadius: sideLength }]}
+			>
 				<FittedText
 					text={team.name}
-					maxFontSize={side * NAME_SIZE}
+					maxFontSize={sideLength * NAME_SIZE}
 					colour={getTeamTextColour(team.colour)}
 					isCentred
 				/>
@@ -96,10 +98,10 @@ export function Puck({ tossNumber, winner, loser }: PuckProps): ReactNode {
 
 	return (
 		<FittedBox>
-			{(side) => (
+			{(sideLength) => (
 				<>
-					<PuckFace team={loser} side={side} turnCount={turnCount} turnOffset={0.5} />
-					<PuckFace team={winner} side={side} turnCount={turnCount} turnOffset={0} />
+					<PuckFace team={loser} sideLength={sideLength} turnCount={turnCount} turnOffset={0.5} />
+					<PuckFace team={winner} sideLength={sideLength} turnCount={turnCount} turnOffset={0} />
 				</>
 			)}
 		</FittedBox>

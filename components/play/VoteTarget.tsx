@@ -29,7 +29,7 @@ export function VoteTarget({
 			aria-label={team.name}
 			onPress={onPress}
 			style={[useTeamFill(team.colour), { flex: 1, borderRadius: CORNER.xl }]}
-			contentStyle={{ flexDirection: "column", padding: SPACING.lg }}
+			contentStyle={{ flexGrow: 1, flexDirection: "column", padding: SPACING.lg }}
 		>
 			<FittedText
 				text={team.name}

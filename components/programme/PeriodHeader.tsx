@@ -2,9 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { IconAction } from "@/components/ui/IconAction";
 import { ListHeader } from "@/components/ui/ListHeader";
-import { formatRoundedDuration } from "@/domain/format/durations";
-import { formatPeriodName, joinDetails } from "@/domain/format/labels";
-import { calculatePlayingSec, listOpenPeriods } from "@/domain/match/programme";
+import { formatCardTotals, formatPeriodName } from "@/domain/format/labels";
+import { listOpenPeriods } from "@/domain/match/programme";
 import { listPeriodCards } from "@/domain/match/queries";
 import { useCardEditor } from "@/hooks/use-card-editor";
 import { usePalette } from "@/hooks/use-palette";
@@ -16,18 +15,11 @@ export function PeriodHeader({ match, period }: { match: Match; period: number }
 	const { openNewCard } = useCardEditor(match);
 	const cards = listPeriodCards(match, period);
 	const title = formatPeriodName(match, period, t);
-	const details =
-		cards.length === 0
-			? t("programme.emptyPeriod")
-			: joinDetails([
-					t("card.count", { count: cards.length }),
-					formatRoundedDuration(calculatePlayingSec(cards), t),
-				]);
 
 	return (
 		<ListHeader
 			title={title}
-			details={details}
+			details={formatCardTotals(cards, t)}
 			action={
 				listOpenPeriods(match).includes(period) && (
 					<IconAction

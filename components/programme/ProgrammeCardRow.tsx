@@ -5,7 +5,7 @@ import { useReorderableDrag } from "react-native-reorderable-list";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { DisplayText } from "@/components/ui/DisplayText";
 import { ListRow } from "@/components/ui/ListRow";
-import { useAppStore } from "@/contexts/store-context";
+import { useServices } from "@/contexts/services-context";
 import {
 	formatCardDetails,
 	formatCardDuration,
@@ -13,7 +13,7 @@ import {
 	formatCardTheme,
 	joinDetails,
 } from "@/domain/format/labels";
-import { isEditable, isInPlay } from "@/domain/match/queries";
+import { isBlank, isEditable, isInPlay } from "@/domain/match/queries";
 import { useCardMenus } from "@/hooks/use-card-menus";
 import { useLayout } from "@/hooks/use-layout";
 import { usePalette } from "@/hooks/use-palette";
@@ -31,7 +31,7 @@ export function ProgrammeCardRow({ match, card, cardNumber }: ProgrammeCardRowPr
 	const { t } = useTranslation();
 	const palette = usePalette();
 	const { isNarrow } = useLayout();
-	const { haptics } = useAppStore().services;
+	const { haptics } = useServices();
 	const beginDrag = useReorderableDrag();
 	const { stepItems, showCardMenu } = useCardMenus(match, card);
 	const rowContent = {
@@ -63,7 +63,7 @@ export function ProgrammeCardRow({ match, card, cardNumber }: ProgrammeCardRowPr
 		<View style={{ backgroundColor: palette.background }}>
 			<ListRow
 				{...rowContent}
-				isMuted={card.themeText === ""}
+				isMuted={isBlank(card)}
 				trailing={
 					!isNarrow && (
 						<DisplayText fontSize={DISPLAY_SIZE.sm}>{formatCardDuration(card)}</DisplayText>

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useState } from "react";
 import ReorderableList, { type ReorderableListReorderEvent } from "react-native-reorderable-list";
 import { useAppStore } from "@/contexts/store-context";
 import { getDropPosition, listProgrammeRows } from "@/domain/match/programme-rows";
@@ -12,9 +12,12 @@ import { ProgrammeCardRow } from "./ProgrammeCardRow";
 export function ProgrammeList({ match }: { match: Match }): ReactNode {
 	const store = useAppStore();
 	const pageStyle = usePageStyle();
+	// The list resets a dropped row only when it renders, and a refused drop changes no data.
+	const [dropCount, setDropCount] = useState(0);
 	const rows = listProgrammeRows(match);
 
 	function dropCard({ from, to }: ReorderableListReorderEvent): void {
+		setDropCount(dropCount + 1);
 		const row = rows[from];
 		if (row?.kind === "card") moveCard(store, match.id, row.card, getDropPosition(rows, from, to));
 	}
@@ -22,6 +25,7 @@ export function ProgrammeList({ match }: { match: Match }): ReactNode {
 	return (
 		<ReorderableList
 			data={rows}
+			extraData={dropCount}
 			keyExtractor={(row) => row.id}
 			onReorder={dropCard}
 			contentContainerStyle={[pageStyle, { paddingBottom: CONTROL_HEIGHT.row }]}

@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { AppText } from "@/components/ui/AppText";
 import { DisplayText } from "@/components/ui/DisplayText";
+import { formatMatchResult } from "@/domain/export/recap-labels";
 import { calculateResult } from "@/domain/match/scores";
 import { usePalette } from "@/hooks/use-palette";
 import { useTeamFill } from "@/hooks/use-team-fill";
@@ -33,7 +34,7 @@ export function ResultBanner({ match }: { match: Match }): ReactNode {
 		>
 			<AppIcon name={isDraw ? "handshake" : "trophy"} colour={colour} size={ICON_SIZE.lg} />
 			<AppText variant="titleLarge" colour={colour} isCentred>
-				{isDraw ? t("match.drawnMatch") : t("match.winner", { team: leading.team.name })}
+				{formatMatchResult(match, t)}
 			</AppText>
 			<DisplayText fontSize={DISPLAY_SIZE.xxl} colour={colour} isCentred>
 				{leading.totalPoints} – {trailing.totalPoints}

@@ -8,12 +8,11 @@ import { type MenuItem, useSheets } from "@/contexts/sheet-context";
 import { useAppStore } from "@/contexts/store-context";
 import { joinDetails } from "@/domain/format/labels";
 import { getTeam } from "@/domain/match/queries";
+import { STAR_RANKS } from "@/domain/match/stars";
 import { useMatchMenuItems } from "@/hooks/use-match-menu-items";
 import { usePalette } from "@/hooks/use-palette";
 import type { Match } from "@/models/match";
 import { awardStar } from "@/store/match-actions";
-
-const STAR_RANKS = ["first", "second", "third"] as const;
 
 interface StarRowProps {
 	match: Match;

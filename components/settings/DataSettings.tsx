@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ButtonRow } from "@/components/ui/ButtonRow";
-import { Section } from "@/components/ui/Section";
+import { TitledGroup } from "@/components/ui/TitledGroup";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { exportBackup } from "@/store/export-actions";
@@ -14,7 +14,7 @@ export function DataSettings(): ReactNode {
 
 	return (
 		<>
-			<Section title={t("settings.data")} hint={t("settings.dataHint")}>
+			<TitledGroup title={t("settings.data")} hint={t("settings.dataHint")}>
 				<ButtonRow
 					buttons={[
 						{
@@ -30,8 +30,8 @@ export function DataSettings(): ReactNode {
 						},
 					]}
 				/>
-			</Section>
-			<Section title={t("settings.privacy")} hint={t("settings.privacyBody")} />
+			</TitledGroup>
+			<TitledGroup title={t("settings.privacy")} hint={t("settings.privacyBody")} />
 		</>
 	);
 }

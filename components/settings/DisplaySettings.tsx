@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { SelectField } from "@/components/form/SelectField";
 import { SwitchField } from "@/components/form/SwitchField";
-import { Section } from "@/components/ui/Section";
+import { TitledGroup } from "@/components/ui/TitledGroup";
 import { useSettings } from "@/hooks/use-settings";
 import { settingsSchema } from "@/models/settings";
 
@@ -12,7 +12,7 @@ export function DisplaySettings(): ReactNode {
 	const { shape } = settingsSchema;
 
 	return (
-		<Section title={t("settings.display")}>
+		<TitledGroup title={t("settings.display")}>
 			<SwitchField
 				label={t("settings.keepAwake")}
 				hint={t("settings.keepAwakeHint")}
@@ -47,6 +47,6 @@ export function DisplaySettings(): ReactNode {
 				value={settings.layout}
 				onChange={(layout) => changeSettings({ layout })}
 			/>
-		</Section>
+		</TitledGroup>
 	);
 }

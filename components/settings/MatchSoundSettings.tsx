@@ -5,7 +5,7 @@ import { SwitchField } from "@/components/form/SwitchField";
 import { Callout } from "@/components/ui/Callout";
 import { IconAction } from "@/components/ui/IconAction";
 import { Row } from "@/components/ui/Row";
-import { Section } from "@/components/ui/Section";
+import { TitledGroup } from "@/components/ui/TitledGroup";
 import { useAppStore } from "@/contexts/store-context";
 import { useSettings } from "@/hooks/use-settings";
 import { SOUND_EVENTS, type SoundEvent } from "@/models/sound";
@@ -18,12 +18,12 @@ export function MatchSoundSettings(): ReactNode {
 	const [{ soundOn, mutedMatchSounds }, changeSettings] = useSettings();
 
 	function toggleSound(event: SoundEvent, isOn: boolean): void {
-		const otherEvents = mutedMatchSounds.filter((each) => each !== event);
+		const otherEvents = mutedMatchSounds.filter((mutedEvent) => mutedEvent !== event);
 		changeSettings({ mutedMatchSounds: isOn ? otherEvents : [...otherEvents, event] });
 	}
 
 	return (
-		<Section title={t("matchSettings.sounds")}>
+		<TitledGroup title={t("matchSettings.sounds")}>
 			{!soundOn && (
 				<Callout
 					severity="warning"
@@ -48,6 +48,6 @@ export function MatchSoundSettings(): ReactNode {
 					</View>
 				</Row>
 			))}
-		</Section>
+		</TitledGroup>
 	);
 }

@@ -6,7 +6,7 @@ import { SwitchField } from "@/components/form/SwitchField";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/Row";
-import { Section } from "@/components/ui/Section";
+import { TitledGroup } from "@/components/ui/TitledGroup";
 import { useAppStore } from "@/contexts/store-context";
 import { usePalette } from "@/hooks/use-palette";
 import { useSettings } from "@/hooks/use-settings";
@@ -24,7 +24,7 @@ export function TimerSettings(): ReactNode {
 
 	return (
 		<>
-			<Section title={t("settings.warnings")} hint={t("settings.warningsHint")}>
+			<TitledGroup title={t("settings.warnings")} hint={t("settings.warningsHint")}>
 				<DurationListField
 					valuesSec={settings.warnSec}
 					range={RANGES.warnSec}
@@ -34,8 +34,8 @@ export function TimerSettings(): ReactNode {
 					limitHint={t("settings.warningLimit", { maximum: MAX_COUNT.warnings })}
 					onChange={(warnSec) => changeSettings({ warnSec })}
 				/>
-			</Section>
-			<Section title={t("settings.sound")}>
+			</TitledGroup>
+			<TitledGroup title={t("settings.sound")}>
 				<SwitchField
 					label={t("settings.playSounds")}
 					hint={t("settings.playSoundsHint")}
@@ -65,7 +65,7 @@ export function TimerSettings(): ReactNode {
 						onPress={() => playSound(store, "warn")}
 					/>
 				</Row>
-			</Section>
+			</TitledGroup>
 		</>
 	);
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StepperField } from "@/components/form/StepperField";
-import { Section } from "@/components/ui/Section";
+import { TitledGroup } from "@/components/ui/TitledGroup";
 import type { Form } from "@/hooks/use-form";
 import { RANGES } from "@/models/limits";
 import type { SetupValues } from "./setup-form";
@@ -17,7 +17,7 @@ export function FormatFields({
 }: FormatFieldsProps): ReactNode {
 	const { t } = useTranslation();
 	return (
-		<Section
+		<TitledGroup
 			title={t("setup.format")}
 			details={t("card.count", { count: values.periods * values.perPeriod })}
 			hint={hasProgramme ? t("setup.formatHint") : undefined}
@@ -36,6 +36,6 @@ export function FormatFields({
 				isCompact
 				onChange={(perPeriod) => updateValues({ perPeriod })}
 			/>
-		</Section>
+		</TitledGroup>
 	);
 }

@@ -1,7 +1,7 @@
 import { type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { TextField, type TextFieldRef } from "@/components/form/TextField";
-import { Section } from "@/components/ui/Section";
+import { TitledGroup } from "@/components/ui/TitledGroup";
 import type { Form } from "@/hooks/use-form";
 import type { SetupValues } from "./setup-form";
 
@@ -9,7 +9,7 @@ export function MatchSheetFields({ form }: { form: Form<SetupValues> }): ReactNo
 	const { t } = useTranslation();
 	const refereeRef: TextFieldRef = useRef(null);
 	return (
-		<Section title={t("setup.matchSheet")} details={t("form.optional")}>
+		<TitledGroup title={t("setup.matchSheet")} details={t("form.optional")}>
 			<TextField
 				label={t("match.venue")}
 				value={form.values.venue}
@@ -26,6 +26,6 @@ export function MatchSheetFields({ form }: { form: Form<SetupValues> }): ReactNo
 				autoCapitalize="words"
 				returnKeyType="done"
 			/>
-		</Section>
+		</TitledGroup>
 	);
 }

@@ -4,11 +4,11 @@ import { View } from "react-native";
 import { TextField, type TextFieldRef } from "@/components/form/TextField";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Row } from "@/components/ui/Row";
-import { Section } from "@/components/ui/Section";
+import { TitledGroup } from "@/components/ui/TitledGroup";
 import { useSheets } from "@/contexts/sheet-context";
 import { useAppState } from "@/contexts/store-context";
 import { listEarlierTeams } from "@/domain/match/match-list";
-import { parseRoster } from "@/domain/match/setup";
+import { parseRoster } from "@/domain/match/roster";
 import type { Form } from "@/hooks/use-form";
 import { SPACING } from "@/theme/tokens";
 import { ColourPicker } from "./ColourPicker";
@@ -48,7 +48,7 @@ export function TeamFields({ form, teamIndex, nameRef }: TeamFieldsProps): React
 	}
 
 	return (
-		<Section
+		<TitledGroup
 			title={t("setup.team", { teamNumber })}
 			action={
 				Object.keys(matchesById).length > 0 && (
@@ -97,6 +97,6 @@ export function TeamFields({ form, teamIndex, nameRef }: TeamFieldsProps): React
 				autoCorrect={false}
 				multiline
 			/>
-		</Section>
+		</TitledGroup>
 	);
 }

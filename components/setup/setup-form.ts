@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import * as z from "zod";
 import { toCalendarDate } from "@/domain/format/dates";
-import { parseRoster } from "@/domain/match/setup";
+import { parseRoster } from "@/domain/match/roster";
 import { getDuplicateKey } from "@/domain/text";
 import { MAX_COUNT, MAX_TEXT_LENGTH } from "@/models/limits";
 import { type MatchSetup, matchSetupSchema } from "@/models/match";

@@ -3,6 +3,7 @@ import { FlatList, View } from "react-native";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { AppText } from "@/components/ui/AppText";
 import { ColourMark } from "@/components/ui/ColourMark";
+import { MENU_ITEM_ROLE } from "@/components/ui/control-roles";
 import { Touchable } from "@/components/ui/Touchable";
 import type { MenuItem, MenuRequest } from "@/contexts/sheet-context";
 import { usePalette } from "@/hooks/use-palette";
@@ -16,7 +17,7 @@ function MenuRow({ item, onClose }: { item: MenuItem; onClose: () => void }): Re
 	const emphasisColour = item.isDestructive ? palette.error : undefined;
 	return (
 		<Touchable
-			role={item.isSelected === undefined ? "menuitem" : "radio"}
+			role={item.isSelected === undefined ? MENU_ITEM_ROLE : "radio"}
 			aria-checked={item.isSelected}
 			aria-label={item.label}
 			accessibilityHint={item.details}

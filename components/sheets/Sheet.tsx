@@ -20,9 +20,10 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
 	const { t } = useTranslation();
 	const palette = usePalette();
 	const { isTablet } = useLayout();
+	const window = useWindowDimensions();
 	const insets = useSafeAreaInsets();
 	// A strip of backdrop stays free above the sheet, to dismiss it by.
-	const maxHeight = useWindowDimensions().height - insets.top - insets.bottom - CONTROL_HEIGHT.main;
+	const maxHeight = window.height - insets.top - insets.bottom - CONTROL_HEIGHT.main;
 	useAnnouncement(title);
 
 	return (
@@ -36,8 +37,8 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
 				padding: SPACING.sm,
 			}}
 			contentContainerStyle={{
-				width: "100%",
-				maxWidth: MAX_WIDTH.sheet,
+				// On iOS, Paper paints a second layer that ignores maxWidth.
+				width: Math.min(MAX_WIDTH.sheet, window.width - 2 * SPACING.sm),
 				borderRadius: CORNER.xl,
 				backgroundColor: palette.raised,
 			}}

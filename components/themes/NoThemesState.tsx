@@ -2,22 +2,15 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { useAppStore } from "@/contexts/store-context";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
-import { addStarterThemes } from "@/store/theme-actions";
+import { AddStarterButton } from "./AddStarterButton";
 
 export function NoThemesState(): ReactNode {
 	const { t } = useTranslation();
-	const store = useAppStore();
 	const navigation = useAppNavigation();
 	return (
 		<EmptyState icon="cards-outline" title={t("themes.emptyTitle")} body={t("themes.emptyBody")}>
-			<ActionButton
-				variant="filled"
-				icon="creation"
-				label={t("themes.addStarter")}
-				onPress={() => addStarterThemes(store)}
-			/>
+			<AddStarterButton />
 			<ActionButton
 				icon="plus"
 				label={t("themes.add")}

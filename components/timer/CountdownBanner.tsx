@@ -8,29 +8,13 @@ import { IconAction } from "@/components/ui/IconAction";
 import { Row } from "@/components/ui/Row";
 import { Touchable } from "@/components/ui/Touchable";
 import { useAppState, useAppStore } from "@/contexts/store-context";
-import { isRunning } from "@/domain/timer/countdown";
-import { useAnnouncement } from "@/hooks/use-announcement";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
-import { useCountdownStatus } from "@/hooks/use-countdown-status";
 import { usePageStyle } from "@/hooks/use-page-style";
 import { usePalette } from "@/hooks/use-palette";
-import type { Countdown } from "@/models/countdown";
-import { selectActiveCountdown, selectIsCaucus, selectTimedMatch } from "@/store/active-countdown";
+import { selectActiveCountdown, selectTimedMatch } from "@/store/active-countdown";
 import { dismissFinishedRun } from "@/store/quick-run-actions";
 import { CORNER, DISPLAY_SIZE, SPACING } from "@/theme/tokens";
-import { CountdownDigits } from "./CountdownDigits";
-
-function RemainingTime({ countdown }: { countdown: Countdown }): ReactNode {
-	const isCaucus = useAppState(selectIsCaucus);
-	const { colour, caption } = useCountdownStatus(countdown, !isCaucus);
-	useAnnouncement(caption);
-	return (
-		<>
-			<AppIcon name={isRunning(countdown) ? "timer-outline" : "pause"} colour={colour} />
-			<CountdownDigits countdown={countdown} fontSize={DISPLAY_SIZE.sm} colour={colour} />
-		</>
-	);
-}
+import { RemainingTime } from "./RemainingTime";
 
 /** Leads back to the active countdown, or to the summary of a run that ended on another screen. */
 export function CountdownBanner(): ReactNode {

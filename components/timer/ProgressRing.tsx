@@ -7,7 +7,7 @@ import Animated, {
 	withTiming,
 } from "react-native-reanimated";
 import Svg, { Circle, G } from "react-native-svg";
-import { useAppStore } from "@/contexts/store-context";
+import { useServices } from "@/contexts/services-context";
 import { getRemainingMs, getTotalMs, isRunning } from "@/domain/timer/countdown";
 import { usePalette } from "@/hooks/use-palette";
 import type { Countdown } from "@/models/countdown";
@@ -16,6 +16,8 @@ const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
 const RING = { cx: 50, cy: 50, r: 47.5, strokeWidth: 4.5, fill: "none" };
 const CIRCUMFERENCE = 2 * Math.PI * RING.r;
+/** Each change redraws the whole drawing in software, so the arc moves in steps of about a point. */
+const ARC_STEP_COUNT = 1200;
 
 interface ProgressRingProps {
 	countdown: Countdown;
@@ -32,7 +34,7 @@ export function ProgressRing({
 	trackColour,
 }: ProgressRingProps): ReactNode {
 	const palette = usePalette();
-	const { appHost } = useAppStore().services;
+	const { appHost } = useServices();
 	const remainingFraction = useSharedValue(1);
 
 	useEffect(() => {
@@ -54,9 +56,10 @@ export function ProgressRing({
 		return appHost.subscribeToForeground(synchronizeArc);
 	}, [countdown, appHost, remainingFraction]);
 
-	const arcProps = useAnimatedProps(() => ({
-		strokeDashoffset: CIRCUMFERENCE * (1 - remainingFraction.get()),
-	}));
+	const arcProps = useAnimatedProps(() => {
+		const elapsedStepCount = Math.round((1 - remainingFraction.get()) * ARC_STEP_COUNT);
+		return { strokeDashoffset: (CIRCUMFERENCE * elapsedStepCount) / ARC_STEP_COUNT };
+	});
 
 	return (
 		<Svg aria-hidden width={diameter} height={diameter} viewBox="0 0 100 100">

@@ -10,6 +10,8 @@ interface IconActionProps {
 	/** The accessible name. */
 	label: string;
 	onPress: () => void;
+	onLongPress?: () => void;
+	onPressOut?: () => void;
 	colour?: string;
 	isFilled?: boolean;
 	isDisabled?: boolean;
@@ -18,16 +20,16 @@ interface IconActionProps {
 export function IconAction({
 	icon,
 	label,
-	onPress,
 	colour,
 	isFilled,
 	isDisabled,
+	...pressHandlers
 }: IconActionProps): ReactNode {
 	const palette = usePalette();
 	return (
 		<Touchable
 			aria-label={label}
-			onPress={onPress}
+			{...pressHandlers}
 			disabled={isDisabled}
 			style={[{ borderRadius: CORNER.pill }, isFilled && { backgroundColor: palette.raisedHigh }]}
 		>

@@ -23,7 +23,11 @@ export function Touchable({
 			borderless
 			{...rippleProps}
 			style={[
-				{ minWidth: CONTROL_HEIGHT.regular, minHeight: CONTROL_HEIGHT.regular },
+				{
+					minWidth: CONTROL_HEIGHT.regular,
+					minHeight: CONTROL_HEIGHT.regular,
+					justifyContent: "center",
+				},
 				rippleProps.disabled && { opacity: DISABLED_OPACITY },
 				style,
 			]}
@@ -31,7 +35,6 @@ export function Touchable({
 			<View
 				style={[
 					{
-						flexGrow: 1,
 						flexDirection: "row",
 						alignItems: "center",
 						justifyContent: "center",

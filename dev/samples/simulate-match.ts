@@ -1,10 +1,11 @@
 import { revealTopCard } from "@/domain/match/deck";
 import { addFoul } from "@/domain/match/fouls";
 import { generateProgramme } from "@/domain/match/generate";
-import { awardStar, endPeriod, finishMatch, startMatch } from "@/domain/match/lifecycle";
+import { endPeriod, finishMatch, startMatch } from "@/domain/match/lifecycle";
 import { recordVote, skipToVote } from "@/domain/match/play";
 import { listDeckCards } from "@/domain/match/queries";
 import { createMatch } from "@/domain/match/setup";
+import { awardStar } from "@/domain/match/stars";
 import { pickRandom, shuffleItems } from "@/domain/random";
 import { DRAW_VOTE } from "@/models/card";
 import { FOUL_TYPES } from "@/models/foul";

@@ -160,7 +160,7 @@ describe("planRestore with arbitrary data", () => {
 
 	function createRowsArbitrary<Row extends { id: string }>(
 		row: fc.Arbitrary<Row>,
-		getText: (row: Row) => string = (each) => each.id,
+		getText: (row: Row) => string = (row) => row.id,
 	): fc.Arbitrary<Row[]> {
 		return fc.uniqueArray(row, {
 			comparator: (first, second) =>

@@ -1,10 +1,15 @@
 import { type Match, type MatchesById, matchSchema } from "@/models/match";
-import { cancelPlay, getMatchCountdown } from "../match/play";
+import { cancelPlay, findMatchCountdown } from "../match/play";
 
 const FNV_OFFSET_BASIS = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
 /** The length of a UUID. It keeps the id of a copy of a copy within the limit of idSchema. */
 const ID_PREFIX_LENGTH = 36;
+const COPY_ID_INFIX = "-copy-";
+
+export function isRestoredCopy(match: Match): boolean {
+	return match.id.includes(COPY_ID_INFIX);
+}
 
 /** Returns the 32-bit FNV-1a hash of `text`, in hexadecimal. */
 function calculateHash(text: string): string {
@@ -26,12 +31,12 @@ function getRestoredId(match: Match, localMatch: Match | undefined): string {
 	if (!localMatch) return match.id;
 	const content = serializeContent(match);
 	if (content === serializeContent(localMatch)) return match.id;
-	return `${match.id.slice(0, ID_PREFIX_LENGTH)}-copy-${calculateHash(content)}`;
+	return `${match.id.slice(0, ID_PREFIX_LENGTH)}${COPY_ID_INFIX}${calculateHash(content)}`;
 }
 
 /** Only one countdown may be active, so a restored card in a timed phase returns to revealed. */
 function removeCountdown(match: Match): Match {
-	return getMatchCountdown(match) ? cancelPlay(match) : match;
+	return findMatchCountdown(match) ? cancelPlay(match) : match;
 }
 
 /** Returns the matches that a restore adds: those with a new id, and a copy of each that differs. */

@@ -1,5 +1,4 @@
 import type { TFunction } from "i18next";
-import type { Card } from "@/models/card";
 import type { Match } from "@/models/match";
 import { formatLongDate } from "../format/dates";
 import type { DocumentContext } from "./document-context";
@@ -15,9 +14,4 @@ export function listMatchDetails(match: Match, { t, language }: DocumentContext)
 	if (match.venue) details.push(formatField(t("match.venue"), match.venue, t));
 	if (match.referee) details.push(formatField(t("match.referee"), match.referee, t));
 	return details;
-}
-
-/** Cards are numbered across periods, as on the programme screen. */
-export function getCardNumber(match: Match, card: Card): number {
-	return match.cards.indexOf(card) + 1;
 }

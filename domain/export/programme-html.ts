@@ -2,11 +2,10 @@ import type { TFunction } from "i18next";
 import type { Card } from "@/models/card";
 import type { Match } from "@/models/match";
 import { formatCardDuration, formatPeriodName, formatPlayers, joinDetails } from "../format/labels";
-import { isBlank } from "../match/queries";
+import { getCardNumber, isBlank } from "../match/queries";
 import { findCategoryByName } from "../themes/theme-bank";
 import { getCardFontSizePt } from "./card-font-sizes";
 import type { DocumentContext } from "./document-context";
-import { getCardNumber } from "./document-labels";
 import { type Html, html } from "./html";
 import { buildHtmlDocument, renderStripes } from "./html-document";
 import { PROGRAMME_STYLES } from "./programme-styles";
@@ -24,7 +23,7 @@ function renderTheme(card: Card): Html {
 
 function renderCategory(card: Card, t: TFunction): Html {
 	if (isBlank(card) && card.categoryName === null) return WRITING_LINE;
-	const name = card.categoryName ?? t("card.noCategory");
+	const name = card.categoryName ?? t("card.free");
 	return html`<p style="font-size: ${getCardFontSizePt("category", name)}pt">${name}</p>`;
 }
 

@@ -1,22 +1,10 @@
 import type { TFunction } from "i18next";
-import type { Card } from "@/models/card";
 import type { Match } from "@/models/match";
-import { formatRoundedDuration } from "../format/durations";
-import { formatPeriodName, joinDetails } from "../format/labels";
-import { calculatePlayingSec } from "../match/programme";
+import { formatCardTotals, formatPeriodName } from "../format/labels";
 import { listPeriodCards, listPeriods } from "../match/queries";
 import type { DocumentContext } from "./document-context";
 import { formatField, listMatchDetails } from "./document-labels";
 import { buildTextDocument, listCardLines } from "./text-document";
-
-/** Returns "4 cards · 17 min". */
-function formatCardTotals(cards: Card[], t: TFunction): string {
-	if (cards.length === 0) return t("documents.noCards");
-	return joinDetails([
-		t("card.count", { count: cards.length }),
-		formatRoundedDuration(calculatePlayingSec(cards), t),
-	]);
-}
 
 function listPeriodLines(match: Match, period: number, t: TFunction): string[] {
 	const cards = listPeriodCards(match, period);

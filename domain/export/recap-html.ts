@@ -12,7 +12,7 @@ import { renderCardTable, renderFoulTable } from "./recap-tables-html";
 
 const STRIPE_COUNT = 51;
 
-function renderHeader(match: Match, context: DocumentContext): Html {
+function renderSheetHeader(match: Match, context: DocumentContext): Html {
 	return html`${renderStripes(STRIPE_COUNT)}
 		<header>
 			<div class="match-title">
@@ -51,7 +51,7 @@ export function buildRecapHtml(match: Match, context: DocumentContext): string {
 		language,
 		styles: RECAP_STYLES,
 		body: html`
-			${renderHeader(match, context)}
+			${renderSheetHeader(match, context)}
 			${renderSummary(match, t)}
 			${renderCardTable(match, t)}
 			${renderFoulTable(match, t)}

@@ -5,8 +5,7 @@ import type { TeamPlayer } from "@/models/team";
 import type { FoulOutcome } from "../match/fouls";
 import { getOpponent } from "../match/queries";
 import { calculateResult } from "../match/scores";
-
-const STAR_RANKS = ["first", "second", "third"] as const;
+import { STAR_RANKS } from "../match/stars";
 
 interface AwardedStar {
 	label: string;

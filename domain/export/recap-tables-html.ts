@@ -9,8 +9,7 @@ import {
 	formatPlayers,
 } from "../format/labels";
 import { type FoulOutcome, listFoulOutcomes } from "../match/fouls";
-import { findTeam, getTeam, listPeriodCards, listPeriods } from "../match/queries";
-import { getCardNumber } from "./document-labels";
+import { findTeam, getCardNumber, getTeam, listPeriodCards, listPeriods } from "../match/queries";
 import { type Html, html } from "./html";
 import { formatFoulType, listFoulPenalties } from "./recap-labels";
 import { renderTeamLabel } from "./team-html";

@@ -7,7 +7,7 @@ import {
 	formatCardTheme,
 	joinDetails,
 } from "../format/labels";
-import { getCardNumber } from "./document-labels";
+import { getCardNumber } from "../match/queries";
 
 const LINE_BREAKS = /\s*[\r\n]\s*/g;
 

@@ -2,8 +2,9 @@ import type { TFunction } from "i18next";
 import { type Card, DRAW_VOTE, type Improvisation } from "@/models/card";
 import type { Match } from "@/models/match";
 import type { FoulOutcome } from "../match/fouls";
+import { calculatePlayingSec } from "../match/programme";
 import { findTeam, isOvertime } from "../match/queries";
-import { formatClock } from "./durations";
+import { formatClock, formatRoundedDuration } from "./durations";
 
 /** Joins the non-empty parts of a metadata line with middle dots. */
 export function joinDetails(parts: readonly (string | null | undefined | false)[]): string {
@@ -38,6 +39,15 @@ export function formatCardResult(match: Match, card: Card, t: TFunction): string
 	if (card.state === "discarded") return t("card.discarded");
 	if (card.winnerTeamId === DRAW_VOTE) return t("match.draw");
 	return findTeam(match, card.winnerTeamId)?.name ?? t("card.notPlayed");
+}
+
+/** Returns "4 cards · 17 min". */
+export function formatCardTotals(cards: Card[], t: TFunction): string {
+	if (cards.length === 0) return t("documents.noCards");
+	return joinDetails([
+		t("card.count", { count: cards.length }),
+		formatRoundedDuration(calculatePlayingSec(cards), t),
+	]);
 }
 
 export function formatPeriodName(match: Match, period: number, t: TFunction): string {

@@ -23,6 +23,7 @@ import * as programme from "./programme";
 import { getDropPosition, listProgrammeRows } from "./programme-rows";
 import { calculateScores } from "./scores";
 import { applySetup, createMatch } from "./setup";
+import { awardStar } from "./stars";
 
 /** What the referee entered, recorded apart from the match. A null value is a deletion. */
 interface Inputs {
@@ -259,7 +260,7 @@ const ACTIONS: Record<string, Action> = {
 	awardStar: {
 		weight: 1,
 		apply: ({ match, foul: { teamId }, random }) =>
-			lifecycle.awardStar(match, random.drawIndex(3), { teamId, playerName: "Noor" }),
+			awardStar(match, random.drawIndex(3), { teamId, playerName: "Noor" }),
 	},
 	restart: { weight: 5, apply: ({ match }) => saveMatches([match]).then(loadMatch) },
 };

@@ -61,7 +61,9 @@ describe("listFoulOutcomes", () => {
 				fouls: createTestFouls({ playerName: "Noor", foulCount: 3 }),
 			});
 
-			expect(listFoulOutcomes(match).map((each) => each.causesExpulsion)).toEqual(expectedFlags);
+			expect(listFoulOutcomes(match).map((outcome) => outcome.causesExpulsion)).toEqual(
+				expectedFlags,
+			);
 		},
 	);
 });

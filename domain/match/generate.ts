@@ -31,6 +31,10 @@ const listPlayedThemeKeys = memoizeByReference((match: Match) =>
 		.map((card) => getDuplicateKey(card.themeText)),
 );
 
+function collectThemeKeys(cards: readonly Card[]): Set<string> {
+	return new Set(cards.map((card) => getDuplicateKey(card.themeText)));
+}
+
 /** Returns the items that satisfy `predicate`, or all of them when none does. */
 function preferItems<Item>(items: Item[], predicate: (item: Item) => boolean): Item[] {
 	const preferredItems = items.filter(predicate);
@@ -48,7 +52,7 @@ function createCardGenerator(
 ): (nature: Nature) => CardContent {
 	const { bank, random } = context;
 	const playedKeys = new Set(context.earlierMatches.flatMap(listPlayedThemeKeys));
-	const usedKeys = new Set(existingCards.map((card) => getDuplicateKey(card.themeText)));
+	const usedKeys = collectThemeKeys(existingCards);
 	const keptCards = existingCards.filter(({ id }) => !replacedCardIds.includes(id));
 	const usedCategoryNames = new Set(keptCards.map((card) => card.categoryName));
 
@@ -101,9 +105,15 @@ export function generateProgramme(match: Match, context: GenerationContext): Mat
 	if (match.status !== "draft") return match;
 	const generateCard = createCardGenerator([], context);
 	const natures = drawNatures(match.periods * match.perPeriod, context.random);
-	const cards = natures.map((nature, cardIndex) => {
+	const contents = natures.map(generateCard);
+	// Unused categories are drawn first, so the rare ones would otherwise all open the match.
+	const drawnContents = shuffleItems(
+		contents.filter((content) => !isBlank(content)),
+		context.random,
+	);
+	const cards = [...drawnContents, ...contents.filter(isBlank)].map((content, cardIndex) => {
 		const period = Math.floor(cardIndex / match.perPeriod) + 1;
-		return createCard(generateCard(nature), context.random.createId(), period);
+		return createCard(content, context.random.createId(), period);
 	});
 	return replaceCards(match, cards);
 }
@@ -127,13 +137,31 @@ export function redrawCards(
 	const generateCard = createCardGenerator(match.cards, context, cardIds);
 	return cards.reduce((editedMatch, card) => {
 		const content = generateCard(card.nature);
-		return content.themeText === ""
+		return isBlank(content)
 			? editedMatch
 			: editCard(editedMatch, card.id, { ...content, note: card.note });
 	}, match);
 }
 
+/** Gives each blank card a theme. Its players stay, as do a category and a duration that the referee set. */
 export function fillBlankCards(match: Match, context: GenerationContext): Match {
+	const generateCard = createCardGenerator(match.cards, context);
 	const blankCards = match.cards.filter((card) => isBlank(card) && isEditable(match, card));
-	return redrawCards(match, blankCards, context);
+	return blankCards.reduce((filledMatch, card) => {
+		const content = generateCard(card.nature);
+		if (isBlank(content)) return filledMatch;
+
+		const isEdited =
+			card.categoryName !== null || !context.defaultDurationsSec.includes(card.durationSec);
+		return editCard(filledMatch, card.id, {
+			themeText: content.themeText,
+			categoryName: card.categoryName ?? content.categoryName,
+			durationSec: isEdited ? card.durationSec : content.durationSec,
+		});
+	}, match);
+}
+
+export function hasUnusedTheme(match: Match, themes: Theme[]): boolean {
+	const usedKeys = collectThemeKeys(match.cards);
+	return listKeyedThemes(themes).some(({ key }) => !usedKeys.has(key));
 }

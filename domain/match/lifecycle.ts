@@ -1,7 +1,6 @@
 import type { Card, CardContent } from "@/models/card";
 import type { Match } from "@/models/match";
 import type { MatchRules } from "@/models/match-rules";
-import type { TeamPlayer } from "@/models/team";
 import { replaceCards, updateCard } from "./card-list";
 import { addCard, canAddCard } from "./programme";
 import {
@@ -73,14 +72,4 @@ export function addOvertimeCard(match: Match, content: CardContent, cardId: stri
 	const overtimePeriod = match.periods + 1;
 	const overtimeMatch = { ...returnRevealedCardToDeck(match), currentPeriod: overtimePeriod };
 	return addCard(overtimeMatch, content, cardId, overtimePeriod);
-}
-
-/** Awards the star at `starIndex` to `player`, who loses any other star. null clears the star. */
-export function awardStar(match: Match, starIndex: number, player: TeamPlayer | null): Match {
-	const stars = match.stars.map((star, index) => {
-		if (index === starIndex) return player;
-		const isSamePlayer = star?.teamId === player?.teamId && star?.playerName === player?.playerName;
-		return isSamePlayer ? null : star;
-	});
-	return { ...match, stars };
 }

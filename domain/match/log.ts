@@ -1,6 +1,6 @@
 import type { Card } from "@/models/card";
 import type { Match } from "@/models/match";
-import { compareIsoDates } from "../text";
+import { compareIsoDates } from "../compare-iso-dates";
 import { type FoulOutcome, listFoulOutcomes } from "./fouls";
 import { listPeriodCards } from "./queries";
 

@@ -1,6 +1,9 @@
 import type { Match, MatchesById } from "@/models/match";
 import type { TeamInput } from "@/models/team";
-import { compareIsoDates, getDuplicateKey } from "../text";
+import { isRestoredCopy } from "../backup/restore-matches";
+import { compareIsoDates } from "../compare-iso-dates";
+import { getDuplicateKey } from "../text";
+import { findMatchCountdown } from "./play";
 
 /** Returns the matches by date, newest first. */
 export function listMatches(matchesById: MatchesById): Match[] {
@@ -13,6 +16,17 @@ export function listMatches(matchesById: MatchesById): Match[] {
 
 export function listMatchesWithStatus(matchesById: MatchesById, status: Match["status"]): Match[] {
 	return listMatches(matchesById).filter((match) => match.status === status);
+}
+
+/** Returns the match on the clock, else the latest in progress, else the latest finished one. */
+export function findFeaturedMatch(matchesById: MatchesById): Match | undefined {
+	// A copy from an older backup would pass its stale score off as the current one.
+	const matches = listMatches(matchesById).filter((match) => !isRestoredCopy(match));
+	return (
+		matches.find(findMatchCountdown) ??
+		matches.find((match) => match.status === "in_progress") ??
+		matches.find((match) => match.status === "finished")
+	);
 }
 
 /** Returns each team name once, with its most recent colour and roster, most recent first. */

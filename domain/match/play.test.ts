@@ -9,7 +9,7 @@ import {
 	changeVote,
 	endElapsedPhases,
 	endTimedPhase,
-	getPlayingTeam,
+	findPlayingTeam,
 	recordVote,
 	skipToVote,
 	startCaucus,
@@ -218,9 +218,9 @@ describe("changeVote", () => {
 	});
 });
 
-describe("getPlayingTeam", () => {
+describe("findPlayingTeam", () => {
 	it("returns the first team before any toss", () => {
-		expect(getPlayingTeam(compared)?.id).toBe("red");
+		expect(findPlayingTeam(compared)?.id).toBe("red");
 	});
 
 	it.each([
@@ -229,11 +229,11 @@ describe("getPlayingTeam", () => {
 		["red", "between turns", betweenTurns],
 		["red", "in the second turn", secondTurn],
 	])("returns %s %s when blue starts", (expectedTeamId, _phase, match) => {
-		expect(getPlayingTeam({ ...match, startingTeamId: "blue" })?.id).toBe(expectedTeamId);
+		expect(findPlayingTeam({ ...match, startingTeamId: "blue" })?.id).toBe(expectedTeamId);
 	});
 
 	it("returns null for a mixed card", () => {
-		expect(getPlayingTeam(mixedTurn)).toBeNull();
+		expect(findPlayingTeam(mixedTurn)).toBeNull();
 	});
 });
 

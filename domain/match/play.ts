@@ -24,12 +24,12 @@ import {
 // A transition that does not apply to the current phase returns the same match, so that a
 // repeated or late tap changes nothing.
 
-export function getMatchCountdown(match: Match): Countdown | null {
+export function findMatchCountdown(match: Match): Countdown | null {
 	return match.phase && "countdown" in match.phase ? match.phase.countdown : null;
 }
 
 /** Returns the team that plays the current or next turn of a compared card; null otherwise. */
-export function getPlayingTeam(match: Match): Team | null {
+export function findPlayingTeam(match: Match): Team | null {
 	if (findRevealedCard(match)?.nature !== "compared") return null;
 	const startingTeam = getStartingTeam(match);
 	const isSecondTurn = match.phase?.kind === "between_turns" || match.phase?.kind === "second_turn";
@@ -52,7 +52,7 @@ export function skipToVote(match: Match): Match {
 /** Ends the caucus or the turn at `endMs` and enters the phase that follows it. */
 export function endTimedPhase(match: Match, endMs: number): Match {
 	const card = findRevealedCard(match);
-	if (!card || !getMatchCountdown(match)) return match;
+	if (!card || !findMatchCountdown(match)) return match;
 
 	if (match.phase?.kind === "caucus") {
 		return {
@@ -66,7 +66,7 @@ export function endTimedPhase(match: Match, endMs: number): Match {
 
 /** Ends each phase whose deadline has passed, at that deadline. */
 export function endElapsedPhases(match: Match, nowMs: number): Match {
-	const countdown = getMatchCountdown(match);
+	const countdown = findMatchCountdown(match);
 	const deadlineMs = countdown && getDeadlineMs(countdown);
 	if (deadlineMs === null || deadlineMs > nowMs) return match;
 	return endElapsedPhases(endTimedPhase(match, deadlineMs), nowMs);
@@ -97,7 +97,7 @@ export function cancelPlay(match: Match): Match {
 	return match.phase ? { ...match, phase: null } : match;
 }
 
-function validateVote(match: Match, winnerTeamId: string): string {
+function resolveVoteId(match: Match, winnerTeamId: string): string {
 	return winnerTeamId === DRAW_VOTE ? DRAW_VOTE : getTeam(match, winnerTeamId).id;
 }
 
@@ -106,7 +106,7 @@ export function recordVote(match: Match, winnerTeamId: string, nowMs: number): M
 	if (!card || match.phase?.kind !== "vote") return match;
 	return updateCard({ ...match, phase: null }, card.id, {
 		state: "played",
-		winnerTeamId: validateVote(match, winnerTeamId),
+		winnerTeamId: resolveVoteId(match, winnerTeamId),
 		playedAt: new Date(nowMs).toISOString(),
 	});
 }
@@ -115,7 +115,7 @@ export function changeVote(match: Match, cardId: string, winnerTeamId: string): 
 	const card = findCard(match, cardId);
 	if (card?.state !== "played" || match.status !== "in_progress") return match;
 	if (card.winnerTeamId === winnerTeamId) return match;
-	return updateCard(match, cardId, { winnerTeamId: validateVote(match, winnerTeamId) });
+	return updateCard(match, cardId, { winnerTeamId: resolveVoteId(match, winnerTeamId) });
 }
 
 export function tossPuck(match: Match, random: RandomSource): Match {

@@ -1,7 +1,7 @@
 import type { Card } from "@/models/card";
 import type { Match } from "@/models/match";
 import type { CardPosition } from "./programme";
-import { listPeriodCards, listPeriods } from "./queries";
+import { getCardNumber, listPeriodCards, listPeriods } from "./queries";
 
 /** The programme as one flat list, so that a card can be dragged across period headers. */
 type ProgrammeRow =
@@ -16,7 +16,7 @@ export function listProgrammeRows(match: Match): ProgrammeRow[] {
 				kind: "card",
 				id: card.id,
 				card,
-				cardNumber: match.cards.indexOf(card) + 1,
+				cardNumber: getCardNumber(match, card),
 			}),
 		),
 	]);

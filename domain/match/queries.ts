@@ -26,6 +26,11 @@ export function findCard(match: Match, cardId: string): Card | undefined {
 	return match.cards.find((card) => card.id === cardId);
 }
 
+/** Cards are numbered from 1 across periods. */
+export function getCardNumber(match: Match, card: Card): number {
+	return match.cards.indexOf(card) + 1;
+}
+
 export function findRevealedCard(match: Match): Card | undefined {
 	return match.cards.find((card) => card.state === "revealed");
 }
@@ -43,7 +48,7 @@ export function isUnplayed(card: Card): boolean {
 	return card.state === "deck" || card.state === "revealed";
 }
 
-export function isBlank(card: Card): boolean {
+export function isBlank(card: Pick<Card, "themeText">): boolean {
 	return card.themeText === "";
 }
 

@@ -2,13 +2,14 @@ import { createSeededRandomSource } from "@/dev/seeded-random-source";
 import { type Match, type MatchSetup, matchSchema } from "@/models/match";
 import {
 	createTestCards,
+	createTestFoul,
 	createTestFouls,
 	createTestMatch,
 	TEST_NOW_MS,
 	TEST_TIMESTAMP,
 } from "@/test/factories";
 import { calculateScores } from "./scores";
-import { applySetup, createMatch, duplicateMatch, parseRoster } from "./setup";
+import { applySetup, createMatch, duplicateMatch } from "./setup";
 
 const setup: MatchSetup = {
 	title: "Spring final",
@@ -47,6 +48,19 @@ describe("createMatch", () => {
 });
 
 describe("applySetup", () => {
+	it("carries a respelled name into the player's fouls and star", () => {
+		const player = { teamId: "red", playerName: "Camille" };
+		const match = createTestMatch({ fouls: [createTestFoul(player)], stars: [player, null, null] });
+		const [red, blue] = match.teams;
+
+		const { fouls, stars } = applySetup(match, {
+			...match,
+			teams: [{ ...red, players: ["Camille R."] }, blue],
+		});
+
+		expect([fouls[0]?.playerName, stars[0]?.playerName]).toEqual(["Camille R.", "Camille R."]);
+	});
+
 	it("replaces the setup of a draft", () => {
 		expect(applySetup(createTestMatch({ status: "draft" }), setup)).toMatchObject(setup);
 	});
@@ -124,32 +138,5 @@ describe("duplicateMatch", () => {
 
 	it("shares no id with the original", () => {
 		expect(listIds(duplicate).filter((id) => listIds(match).includes(id))).toEqual([]);
-	});
-});
-
-describe("parseRoster", () => {
-	it.each([
-		["lines", "Anne-Marie Roy\nNoor"],
-		["Windows line ends and blank lines", "Anne-Marie Roy\r\n\r\nNoor\r\n"],
-		["Unicode line separators", "Anne-Marie Roy\u2028Noor"],
-		["commas", "Anne-Marie Roy, Noor,"],
-		["semicolons and no-break spaces", "Anne-Marie\u00a0Roy\u00a0; Noor"],
-		["spreadsheet cells", "Anne-Marie Roy\tNoor"],
-		["dashes", "- Anne-Marie Roy\n– Noor"],
-		["numbers", "1. Anne-Marie Roy\n2) Noor"],
-		["bullets followed by a tab", "•\tAnne-Marie Roy\n\t•\tNoor"],
-		["numbers followed by a tab", "1.\tAnne-Marie Roy\n2.\tNoor"],
-		["markers without a space", "-Anne-Marie Roy\n2.Noor"],
-		["a repeated name", "Anne-Marie Roy\nNoor\nNOOR"],
-	])("parses a list with %s", (_format, text) => {
-		expect(parseRoster(text)).toEqual(["Anne-Marie Roy", "Noor"]);
-	});
-
-	it("keeps a number that is part of a name", () => {
-		expect(parseRoster("12 Noor\n2.0")).toEqual(["12 Noor", "2.0"]);
-	});
-
-	it("returns no name for blank text", () => {
-		expect(parseRoster(" \n ")).toEqual([]);
 	});
 });

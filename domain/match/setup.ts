@@ -1,9 +1,9 @@
 import type { Match, MatchSetup } from "@/models/match";
 import { DEFAULT_MATCH_RULES } from "@/models/match-rules";
 import type { RandomSource } from "@/models/random-source";
-import { collapseWhitespace, getDuplicateKey } from "../text";
 import { createCard, replaceCards } from "./card-list";
-import { isOvertime } from "./queries";
+import { getTeam, isOvertime } from "./queries";
+import { resolvePlayerName } from "./roster";
 
 export function createMatch(setup: MatchSetup, random: RandomSource, nowMs: number): Match {
 	return {
@@ -26,6 +26,23 @@ export function createMatch(setup: MatchSetup, random: RandomSource, nowMs: numb
 	};
 }
 
+/** Lets fouls and stars follow the players whose name was respelled since `previousMatch`. */
+function renamePlayers(match: Match, previousMatch: Match): Match {
+	function resolveName(teamId: string, playerName: string): string {
+		return resolvePlayerName(playerName, getTeam(previousMatch, teamId), getTeam(match, teamId));
+	}
+	return {
+		...match,
+		fouls: match.fouls.map((foul) => ({
+			...foul,
+			playerName: foul.playerName && resolveName(foul.teamId, foul.playerName),
+		})),
+		stars: match.stars.map(
+			(star) => star && { ...star, playerName: resolveName(star.teamId, star.playerName) },
+		),
+	};
+}
+
 /** The number of periods changes only in a draft, where orphaned cards move to the last period. */
 export function applySetup(match: Match, setup: MatchSetup): Match {
 	const editedMatch: Match = {
@@ -36,7 +53,8 @@ export function applySetup(match: Match, setup: MatchSetup): Match {
 			{ ...setup.teams[1], id: match.teams[1].id },
 		],
 	};
-	if (match.status !== "draft") return { ...editedMatch, periods: match.periods };
+	if (match.status !== "draft")
+		return renamePlayers({ ...editedMatch, periods: match.periods }, match);
 
 	const cards = match.cards.map((card) => ({
 		...card,
@@ -56,19 +74,4 @@ export function duplicateMatch(
 		.filter((card) => !isOvertime(match, card.period))
 		.map((card) => createCard(card, random.createId(), card.period));
 	return replaceCards(createMatch({ ...match, date }, random, nowMs), cards);
-}
-
-const NAME_SEPARATORS = /[\n\r\t\v\u2028\u2029,;]/;
-/** Word processors put a tab after a marker, so a marker can be a whole entry. */
-const LIST_MARKER = /^([-–—*•◦·]|\d+[.)](?!\d))\s*/;
-
-/** Splits a typed or pasted list into names, without list markers, blanks or duplicates. */
-export function parseRoster(text: string): string[] {
-	const namesByKey = new Map<string, string>();
-	for (const entry of text.split(NAME_SEPARATORS)) {
-		const name = collapseWhitespace(entry).replace(LIST_MARKER, "");
-		const key = getDuplicateKey(name);
-		if (name !== "" && !namesByKey.has(key)) namesByKey.set(key, name);
-	}
-	return [...namesByKey.values()];
 }

@@ -1,6 +1,6 @@
 import type { SessionRecord, SessionsByMonth } from "@/models/session";
+import { compareIsoDates } from "../compare-iso-dates";
 import { toCalendarDate } from "../format/dates";
-import { compareIsoDates } from "../text";
 
 export interface SessionDay {
 	/** The local calendar date (YYYY-MM-DD). */

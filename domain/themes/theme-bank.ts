@@ -27,7 +27,7 @@ export function findCategoryByName(
 export function upsertTheme(bank: ThemeBank, theme: Theme): ThemeBank {
 	const exists = bank.themes.some(({ id }) => id === theme.id);
 	const themes = exists
-		? bank.themes.map((each) => (each.id === theme.id ? theme : each))
+		? bank.themes.map((row) => (row.id === theme.id ? theme : row))
 		: [theme, ...bank.themes];
 	return { ...bank, themes };
 }
@@ -35,7 +35,7 @@ export function upsertTheme(bank: ThemeBank, theme: Theme): ThemeBank {
 export function upsertCategory(bank: ThemeBank, category: Category): ThemeBank {
 	const exists = bank.categories.some(({ id }) => id === category.id);
 	const categories = exists
-		? bank.categories.map((each) => (each.id === category.id ? category : each))
+		? bank.categories.map((row) => (row.id === category.id ? category : row))
 		: [...bank.categories, category];
 	return { ...bank, categories };
 }

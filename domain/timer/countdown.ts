@@ -12,6 +12,11 @@ export function isRunning(countdown: Countdown): boolean {
 	return countdown.resumedAtMs !== null;
 }
 
+/** Returns true when the system clock was set back to before the latest start or resume. */
+export function isStalled(countdown: Countdown, nowMs: number): boolean {
+	return countdown.resumedAtMs !== null && countdown.resumedAtMs > nowMs;
+}
+
 export function getTotalMs(countdown: Countdown): number {
 	return (countdown.plannedSec + countdown.addedSec) * 1000;
 }
@@ -51,7 +56,8 @@ export function applyCountdownCommand(
 			if (!isRunning(countdown)) return countdown;
 			return { ...countdown, accumulatedMs: getElapsedMs(countdown, nowMs), resumedAtMs: null };
 		case "resume":
-			return isRunning(countdown) ? countdown : { ...countdown, resumedAtMs: nowMs };
+			if (isRunning(countdown) && !isStalled(countdown, nowMs)) return countdown;
+			return { ...countdown, resumedAtMs: nowMs };
 		case "extend":
 			return { ...countdown, addedSec: countdown.addedSec + EXTENSION_SEC };
 		case "reset":

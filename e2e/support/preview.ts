@@ -21,7 +21,7 @@ export class Preview {
 
 	getControl(name: string | RegExp): Locator {
 		return CONTROL_ROLES.map((role) => this.page.getByRole(role, { name, exact: true })).reduce(
-			(all, each) => all.or(each),
+			(all, locator) => all.or(locator),
 		);
 	}
 

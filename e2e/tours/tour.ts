@@ -1,6 +1,6 @@
 import type { Preview } from "../support/preview";
 
-export interface TourContext {
+interface TourContext {
 	preview: Preview;
 	/** The sample that a tour opens when it needs data. */
 	sample: string;

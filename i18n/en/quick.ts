@@ -27,7 +27,7 @@ export const quick = {
 		backToTimer: "Back to the timer",
 		soundFailed: "A sound could not be played",
 		replaceTitle: "Another timer is active",
-		replaceBody: "Only one timer can run at a time. Stop the other one to start this one.",
+		replaceBody: "Only one timer can run at a time, and “{{name}}” is on the clock.",
 		replace: "Stop it and start",
 	},
 	summary: {

@@ -48,7 +48,7 @@ export const transfer = {
 			missing_theme: "the theme column is empty",
 			unclosed_quote: "a quotation mark is not closed",
 			extra_cells: "it has more cells than the table has columns",
-			above_table: "it stands above the table",
+			above_table: "it comes before the table",
 		},
 		confirm: "Import",
 		imported_one: "{{count}} theme imported",
@@ -83,7 +83,7 @@ export const transfer = {
 		sourceBody:
 			"Choose a file made with “Back up”. You will see what it holds before anything changes.",
 		inProgress: "Going through your backup…",
-		dated: "Backup of {{date}}",
+		dated: "Backup from {{date}}",
 		previewBody:
 			"Restoring applies its settings and adds what this device lacks. Nothing is deleted.",
 		restored: "Backup restored",

@@ -17,9 +17,9 @@ export const documents: typeof english = {
 		team: "Équipe",
 		player: "Joueur",
 		majorFoul: "{{type}} (majeure)",
-		penalty: "Sanction",
+		penalty: "Pénalité",
 		expulsion: "Expulsion",
-		noFouls: "Aucune faute sifflée",
+		noFouls: "Aucune faute signalée",
 		captain: "Capitaine",
 		categoryRule: "Règle",
 		rules: {

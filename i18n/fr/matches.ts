@@ -15,6 +15,7 @@ export const matches: typeof english = {
 			"Nommez deux équipes\u00a0: Kazoo écrit le programme, tient le score et remplit la feuille de match.",
 		duplicate: "Dupliquer en brouillon",
 		duplicated: "Match dupliqué en brouillon",
+		restoredCopy: "Copie issue d’une sauvegarde",
 		delete: "Supprimer le match",
 		deleteTitle: "Supprimer ce match\u00a0?",
 		deleteBody:
@@ -31,7 +32,7 @@ export const matches: typeof english = {
 		teamName: "Nom de l’équipe {{teamNumber}}",
 		teamColour: "Couleur de l’équipe {{teamNumber}}",
 		sameName: "Les deux équipes doivent porter des noms différents",
-		earlierTeams: "Équipes connues",
+		earlierTeams: "Équipes précédentes",
 		roster: "Joueurs de l’équipe {{teamNumber}}",
 		rosterHint: "Facultatif. Tapez ou collez les noms, un par ligne ou séparés par des virgules.",
 		playerCount_one: "{{count}} joueur",
@@ -61,7 +62,6 @@ export const matches: typeof english = {
 		title: "Programme",
 		playingTime: "{{duration}} de jeu",
 		start: "Lancer le match",
-		emptyPeriod: "Aucun carton",
 		inPlay: "En jeu",
 		addTo: "{{period}}\u00a0: ajouter un carton",
 		newCard: "Nouveau carton",
@@ -73,6 +73,7 @@ export const matches: typeof english = {
 		tooFewThemes_other:
 			"Pas assez de thèmes\u00a0: {{count}} cartons sont vierges. Touchez un carton pour le remplir.",
 		noThemeLeft: "Votre banque n’a plus de thème inutilisé à tirer",
+		drawThemes: "Tirer des thèmes",
 		regenerate: "Régénérer",
 		regenerateTitle: "Régénérer le programme\u00a0?",
 		regenerateBody:

@@ -14,7 +14,7 @@ export const quick: typeof english = {
 	},
 	timer: {
 		title: "Chrono",
-		turn: "Comparée · tour {{turn}}/2",
+		turn: "Comparée · {{turn}}/2",
 		pause: "Pause",
 		resume: "Reprendre",
 		stop: "Arrêter",
@@ -28,13 +28,14 @@ export const quick: typeof english = {
 		lastMinutes_other: "{{count}} dernières minutes",
 		lessThan: "Moins de {{duration}}",
 		backToTimer: "Retour au chrono",
-		soundFailed: "Impossible de jouer un son",
+		soundFailed: "Impossible de lire un son",
 		replaceTitle: "Un autre chrono est en cours",
-		replaceBody: "Un seul chrono peut tourner à la fois. Arrêtez l’autre pour démarrer celui-ci.",
+		replaceBody:
+			"Un seul chrono peut tourner à la fois, et celui de «\u00a0{{name}}\u00a0» est lancé.",
 		replace: "L’arrêter et démarrer",
 	},
 	summary: {
-		title: "Séance enregistrée",
+		title: "Impro enregistrée",
 		completed: "Temps écoulé",
 		stopped: "Arrêt avant la fin",
 		played: "{{duration}} de jeu",

@@ -13,6 +13,8 @@ export const themes: typeof english = {
 		add: "Ajouter un thème",
 		addStarter: "Ajouter les thèmes de départ",
 		starterPresent: "Vous avez déjà tous les thèmes de départ",
+		starterAdded_one: "{{count}} thème de départ ajouté",
+		starterAdded_other: "{{count}} thèmes de départ ajoutés",
 		export: "Exporter les thèmes",
 		emptyTitle: "Aucun thème pour l’instant",
 		emptyBody: "Les thèmes sont les titres que Kazoo tire pour vos impros et vos matchs.",

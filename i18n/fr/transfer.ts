@@ -12,7 +12,8 @@ export const transfer: typeof english = {
 	import: {
 		title: "Importer des thèmes",
 		fromFile: "Depuis un fichier",
-		fileHint: "Un fichier CSV, texte ou JSON. Enregistrez d’abord votre tableur en CSV UTF-8.",
+		fileHint:
+			"Un fichier CSV, texte ou JSON. Enregistrez d’abord votre feuille de calcul en CSV UTF-8.",
 		chooseFile: "Choisir un fichier",
 		fromText: "Ou collez une liste",
 		textHint: "Un thème par ligne, ou des cellules copiées depuis un tableur.",
@@ -99,7 +100,7 @@ export const transfer: typeof english = {
 			themes: "Thèmes",
 			categories: "Catégories",
 			matches: "Matchs",
-			sessions: "Séances",
+			sessions: "Impros",
 			cardBacks: "Photos pour les cartons",
 		},
 		error: {

@@ -1,6 +1,6 @@
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { setBackgroundColorAsync } from "expo-system-ui";
-import { AppState, type AppStateStatus } from "react-native";
+import { AccessibilityInfo, Appearance, AppState, type AppStateStatus } from "react-native";
 import { createDeviceAppHost } from "./app-host";
 
 jest.mock("expo-localization", () => ({
@@ -78,5 +78,29 @@ describe("setRootBackground", () => {
 		createDeviceAppHost().setRootBackground("#0E1414");
 
 		expect(setBackgroundColorAsync).toHaveBeenCalledWith("#0E1414");
+	});
+});
+
+describe("announceText", () => {
+	it("queues the text behind the current announcement", () => {
+		createDeviceAppHost().announceText("Last minute");
+
+		expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenCalledWith(
+			"Last minute",
+			{ queue: true },
+		);
+	});
+});
+
+describe("setNativeAppearance", () => {
+	it.each([
+		["dark", "dark"],
+		["system", "auto"],
+	] as const)("maps %s to the colour scheme %s", (appearance, expectedScheme) => {
+		const setColorScheme = jest.spyOn(Appearance, "setColorScheme").mockImplementation();
+
+		createDeviceAppHost().setNativeAppearance(appearance);
+
+		expect(setColorScheme).toHaveBeenCalledWith(expectedScheme);
 	});
 });

@@ -1,7 +1,7 @@
 import { getLocales } from "expo-localization";
 import { hide, preventAutoHideAsync } from "expo-splash-screen";
 import { setBackgroundColorAsync } from "expo-system-ui";
-import { AppState } from "react-native";
+import { AccessibilityInfo, Appearance, AppState } from "react-native";
 import type { AppHost } from "../app-host";
 import { ignoreRejection } from "./ignore-rejection";
 
@@ -17,6 +17,10 @@ export function createDeviceAppHost(): AppHost {
 			return () => subscription.remove();
 		},
 		getLanguageCodes: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
+		announceText: (text) =>
+			AccessibilityInfo.announceForAccessibilityWithOptions(text, { queue: true }),
+		setNativeAppearance: (appearance) =>
+			Appearance.setColorScheme(appearance === "system" ? "auto" : appearance),
 		hideSplashScreen: () => hide(),
 		setRootBackground: (colour) => ignoreRejection(setBackgroundColorAsync(colour)),
 	};

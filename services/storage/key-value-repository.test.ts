@@ -273,7 +273,9 @@ describe("ten seasons of data", () => {
 		categories,
 		themes: createTestThemes(5000, { categoryId: "sung" }),
 		sessionsByMonth: addSessions({}, sessions),
-		matchesById: Object.fromEntries(finishedMatches.map((each) => [each.id, each])),
+		matchesById: Object.fromEntries(
+			finishedMatches.map((finishedMatch) => [finishedMatch.id, finishedMatch]),
+		),
 	};
 
 	async function listVoteWrites(data: StoredData): Promise<FakeKeyValueStore["writes"]> {

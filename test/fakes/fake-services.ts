@@ -12,6 +12,7 @@ export interface FakeDevice {
 	storage: FakeKeyValueStore;
 	languageCodes: string[];
 	foregroundListeners: Set<() => void>;
+	announcements: string[];
 	playedSounds: SoundEvent[];
 	playedVolumes: number[];
 	shouldRejectSounds: boolean;
@@ -32,6 +33,7 @@ export function createFakeDevice(overrides: Partial<FakeDevice> = {}): FakeDevic
 		storage: createFakeKeyValueStore(),
 		languageCodes: ["en"],
 		foregroundListeners: new Set(),
+		announcements: [],
 		playedSounds: [],
 		playedVolumes: [],
 		shouldRejectSounds: false,
@@ -60,6 +62,8 @@ export function createFakeServices(device: FakeDevice): Services {
 				return () => device.foregroundListeners.delete(listener);
 			},
 			getLanguageCodes: () => device.languageCodes,
+			announceText: (text) => device.announcements.push(text),
+			setNativeAppearance() {},
 			hideSplashScreen() {},
 			setRootBackground() {},
 		},

@@ -50,7 +50,11 @@ describe("Android Back", () => {
 
 	/** Like Android, calls the newest handler first and stops at the first that returns true. */
 	async function pressHardwareBack(): Promise<void> {
-		await act(() => [...backHandlers].reverse().some((handler) => handler()));
+		await act(() =>
+			[...backHandlers]
+				.reverse()
+				.some((handler) => handler({ type: "hardwareBackPress", timeStamp: Date.now() })),
+		);
 	}
 
 	it("closes the top dialog and leaves its screen open", async () => {

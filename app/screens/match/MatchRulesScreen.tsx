@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FormLayout } from "@/components/layout/FormLayout";
-import { ScoreBar } from "@/components/match/ScoreBar";
+import { CompactScoreboard } from "@/components/match/CompactScoreboard";
 import { MatchRulesFields } from "@/components/settings/MatchRulesFields";
 import { AppText } from "@/components/ui/AppText";
 import { useAppStore } from "@/contexts/store-context";
@@ -26,7 +26,7 @@ export function MatchRulesScreen({ match }: { match: Match }): ReactNode {
 
 	return (
 		<FormLayout title={t("rules.thisMatch")} subtitle={match.title} form={form} isSingleColumn>
-			<ScoreBar match={{ ...match, rules: form.values }} />
+			<CompactScoreboard match={{ ...match, rules: form.values }} />
 			<AppText variant="bodyMedium" isMuted>
 				{t("rules.thisMatchHint")}
 			</AppText>

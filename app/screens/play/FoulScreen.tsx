@@ -1,22 +1,20 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { SwitchField } from "@/components/form/SwitchField";
 import { TextField } from "@/components/form/TextField";
 import { FoulTypePicker } from "@/components/foul/FoulTypePicker";
+import { HeaderClock } from "@/components/foul/HeaderClock";
 import { OffenderPicker } from "@/components/foul/OffenderPicker";
 import { FormLayout } from "@/components/layout/FormLayout";
-import { CountdownDigits } from "@/components/timer/CountdownDigits";
 import { Columns } from "@/components/ui/Columns";
 import { useAppStore } from "@/contexts/store-context";
 import { formatPeriodName } from "@/domain/format/labels";
-import { getMatchCountdown } from "@/domain/match/play";
+import { findMatchCountdown } from "@/domain/match/play";
 import { type StackRoutes, useAppNavigation } from "@/hooks/use-app-navigation";
 import { useForm } from "@/hooks/use-form";
 import { type FoulInput, foulInputSchema, MAJOR_FOUL_TYPES } from "@/models/foul";
 import type { Match } from "@/models/match";
 import { editFoul, recordFoul } from "@/store/foul-actions";
-import { DISPLAY_SIZE, SPACING } from "@/theme/tokens";
 
 /** The team and the type are unset until the referee chooses them. */
 type FoulValues = Partial<FoulInput> & Pick<FoulInput, "playerName" | "isMajor" | "note">;
@@ -28,7 +26,6 @@ export function FoulScreen({ match, foulId }: StackRoutes["Foul"] & { match: Mat
 	const store = useAppStore();
 	const navigation = useAppNavigation();
 	const foul = match.fouls.find(({ id }) => id === foulId);
-	const countdown = getMatchCountdown(match);
 	const { majorFoulsOn } = match.rules;
 
 	const form = useForm<FoulValues, FoulInput>({
@@ -48,15 +45,8 @@ export function FoulScreen({ match, foulId }: StackRoutes["Foul"] & { match: Mat
 		<FormLayout
 			title={t(foul ? "foul.edit" : "foul.title")}
 			subtitle={formatPeriodName(match, foul?.period ?? match.currentPeriod, t)}
-			headerActions={
-				countdown && (
-					<View style={{ paddingHorizontal: SPACING.md }}>
-						<CountdownDigits countdown={countdown} fontSize={DISPLAY_SIZE.lg} />
-					</View>
-				)
-			}
+			headerActions={<HeaderClock countdown={findMatchCountdown(match)} />}
 			hidesCountdownBanner
-			hasInlineSnackbar
 			form={form}
 			submitLabel={t(foul ? "actions.save" : "foul.record")}
 			submitIcon="bullhorn"

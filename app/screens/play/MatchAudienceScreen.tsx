@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { AudienceLayout } from "@/components/layout/AudienceLayout";
 import { Scoreboard } from "@/components/match/Scoreboard";
 import { PhaseDial } from "@/components/play/PhaseDial";
-import { SceneHeading } from "@/components/timer/SceneHeading";
+import { ImprovisationHeading } from "@/components/timer/ImprovisationHeading";
 import { formatCurrentPeriod, joinDetails } from "@/domain/format/labels";
 import { formatPhaseTitle } from "@/domain/format/phase-labels";
 import { findRevealedCard } from "@/domain/match/queries";
@@ -25,8 +25,8 @@ export function MatchAudienceScreen({ match }: { match: Match }): ReactNode {
 			title={joinDetails([formatCurrentPeriod(match, t), activity])}
 			nextAction={nextAction}
 			scoreboard={<Scoreboard match={match} isFlexible />}
-			scene={card && <SceneHeading scene={card} />}
-			clock={card && phase && phase.kind !== "vote" && <PhaseDial card={card} phase={phase} />}
+			improvisation={card && <ImprovisationHeading improvisation={card} />}
+			clock={card && phase && <PhaseDial card={card} phase={phase} />}
 		/>
 	);
 }

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { MatchLog } from "@/components/log/MatchLog";
+import { CompactScoreboard } from "@/components/match/CompactScoreboard";
 import { PeriodTable } from "@/components/match/PeriodTable";
-import { ScoreBar } from "@/components/match/ScoreBar";
 import { Scoreboard } from "@/components/match/Scoreboard";
 import { Columns } from "@/components/ui/Columns";
 import { useLayout } from "@/hooks/use-layout";
@@ -24,7 +24,7 @@ export function MatchLogScreen({ match }: { match: Match }): ReactNode {
 								<PeriodTable match={match} />
 							</>
 						) : (
-							<ScoreBar match={match} />
+							<CompactScoreboard match={match} />
 						)
 					}
 					second={<MatchLog match={match} />}

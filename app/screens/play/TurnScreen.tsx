@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { MatchHeaderActions } from "@/components/board/MatchHeaderActions";
 import { StageLayout } from "@/components/layout/StageLayout";
-import { ScoreBar } from "@/components/match/ScoreBar";
+import { CompactScoreboard } from "@/components/match/CompactScoreboard";
 import { Scoreboard } from "@/components/match/Scoreboard";
 import { PhaseDial } from "@/components/play/PhaseDial";
 import { TurnControls } from "@/components/play/TurnControls";
-import { SceneHeading } from "@/components/timer/SceneHeading";
+import { ImprovisationHeading } from "@/components/timer/ImprovisationHeading";
 import { formatPhaseSubtitle, formatPhaseTitle } from "@/domain/format/phase-labels";
 import { useLayout } from "@/hooks/use-layout";
 import type { Card } from "@/models/card";
@@ -30,8 +30,8 @@ export function TurnScreen({ match, card, phase }: TurnScreenProps): ReactNode {
 			hidesCountdownBanner={"countdown" in phase}
 			above={
 				<>
-					{isTablet ? <Scoreboard match={match} /> : <ScoreBar match={match} />}
-					<SceneHeading scene={card} />
+					{isTablet ? <Scoreboard match={match} /> : <CompactScoreboard match={match} />}
+					<ImprovisationHeading improvisation={card} />
 				</>
 			}
 			// The key cancels a press that began in the previous phase.

@@ -30,7 +30,7 @@ export function VoteScreen({ match, card }: { match: Match; card: Card }): React
 			title={t("vote.title")}
 			subtitle={card.themeText}
 			headerActions={<MenuAction title={match.title} items={menuItems} />}
-			hasInlineSnackbar
+			snackbarMode="inline"
 			isStage
 			footer={
 				<ButtonRow

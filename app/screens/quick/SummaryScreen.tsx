@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { StageLayout } from "@/components/layout/StageLayout";
 import { FinishedDial } from "@/components/timer/FinishedDial";
-import { SceneHeading } from "@/components/timer/SceneHeading";
+import { ImprovisationHeading } from "@/components/timer/ImprovisationHeading";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { useAppStore } from "@/contexts/store-context";
@@ -30,7 +30,7 @@ export function SummaryScreen({
 			title={t("summary.title")}
 			subtitle={t(`card.natureTitle.${session.nature}`)}
 			hidesCountdownBanner
-			above={<SceneHeading scene={session} />}
+			above={<ImprovisationHeading improvisation={session} />}
 			footer={
 				<>
 					{session.nature === "compared" && turn === 1 && (

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { AudienceLayout } from "@/components/layout/AudienceLayout";
 import { CountdownDial } from "@/components/timer/CountdownDial";
 import { FinishedDial } from "@/components/timer/FinishedDial";
-import { SceneHeading } from "@/components/timer/SceneHeading";
+import { ImprovisationHeading } from "@/components/timer/ImprovisationHeading";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { usePauseAction } from "@/hooks/use-pause-action";
 import { controlQuickRun } from "@/store/quick-run-actions";
@@ -14,14 +14,14 @@ export function TimerAudienceScreen(): ReactNode {
 	const run = useAppState((state) => state.quickRun);
 	const session = useAppState((state) => state.finishedRun?.session);
 	const pauseAction = usePauseAction(run?.countdown, (command) => controlQuickRun(store, command));
-	const scene = run ?? session;
+	const improvisation = run ?? session;
 
-	if (!scene) return null;
+	if (!improvisation) return null;
 	return (
 		<AudienceLayout
-			title={t(`card.natureTitle.${scene.nature}`)}
+			title={t(`card.natureTitle.${improvisation.nature}`)}
 			nextAction={run && pauseAction}
-			scene={<SceneHeading scene={scene} />}
+			improvisation={<ImprovisationHeading improvisation={improvisation} />}
 			clock={
 				run ? (
 					<CountdownDial countdown={run.countdown} />

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { StageLayout } from "@/components/layout/StageLayout";
 import { CountdownControls } from "@/components/timer/CountdownControls";
 import { CountdownDial } from "@/components/timer/CountdownDial";
+import { ImprovisationHeading } from "@/components/timer/ImprovisationHeading";
 import { MuteAction } from "@/components/timer/MuteAction";
-import { SceneHeading } from "@/components/timer/SceneHeading";
 import { IconAction } from "@/components/ui/IconAction";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
@@ -41,7 +41,7 @@ export function TimerScreen(): ReactNode {
 				</>
 			}
 			hidesCountdownBanner
-			above={<SceneHeading scene={run} />}
+			above={<ImprovisationHeading improvisation={run} />}
 			footer={
 				<CountdownControls
 					countdown={run.countdown}

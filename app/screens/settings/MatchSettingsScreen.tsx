@@ -8,7 +8,7 @@ import { ScrollBody } from "@/components/layout/ScrollBody";
 import { MatchRulesFields } from "@/components/settings/MatchRulesFields";
 import { MatchSoundSettings } from "@/components/settings/MatchSoundSettings";
 import { Columns } from "@/components/ui/Columns";
-import { Section } from "@/components/ui/Section";
+import { TitledGroup } from "@/components/ui/TitledGroup";
 import { formatClock } from "@/domain/format/durations";
 import { useSettings } from "@/hooks/use-settings";
 import { RANGES } from "@/models/limits";
@@ -25,10 +25,10 @@ export function MatchSettingsScreen(): ReactNode {
 				<Columns
 					first={
 						<>
-							<Section title={t("rules.title")} hint={t("rules.defaultsHint")}>
+							<TitledGroup title={t("rules.title")} hint={t("rules.defaultsHint")}>
 								<MatchRulesFields rules={settings} onChange={changeSettings} />
-							</Section>
-							<Section title={t("play.caucus")}>
+							</TitledGroup>
+							<TitledGroup title={t("play.caucus")}>
 								<StepperField
 									label={t("matchSettings.caucusLength")}
 									value={settings.caucusSec}
@@ -37,8 +37,11 @@ export function MatchSettingsScreen(): ReactNode {
 									isCompact
 									onChange={(caucusSec) => changeSettings({ caucusSec })}
 								/>
-							</Section>
-							<Section title={t("matchSettings.durations")} hint={t("matchSettings.durationsHint")}>
+							</TitledGroup>
+							<TitledGroup
+								title={t("matchSettings.durations")}
+								hint={t("matchSettings.durationsHint")}
+							>
 								<DurationListField
 									valuesSec={settings.defaultDurationsSec}
 									range={RANGES.durationSec}
@@ -48,7 +51,7 @@ export function MatchSettingsScreen(): ReactNode {
 									limitHint={t("matchSettings.durationLimit")}
 									onChange={(defaultDurationsSec) => changeSettings({ defaultDurationsSec })}
 								/>
-							</Section>
+							</TitledGroup>
 						</>
 					}
 					second={

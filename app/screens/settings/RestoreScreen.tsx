@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ProgressScreen } from "@/components/layout/ProgressScreen";
+import { PendingTaskScreen } from "@/components/layout/PendingTaskScreen";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { BackupContents } from "@/components/settings/BackupContents";
 import { ActionButton } from "@/components/ui/ActionButton";
@@ -43,7 +43,7 @@ export function RestoreScreen({ navigation }: ScreenProps<"Restore">): ReactNode
 	}
 
 	if (step.name === "progress")
-		return <ProgressScreen title={title} message={t("backup.inProgress")} />;
+		return <PendingTaskScreen title={title} message={t("backup.inProgress")} />;
 	if (step.name === "source") {
 		return (
 			<ScreenLayout

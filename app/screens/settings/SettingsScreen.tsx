@@ -7,7 +7,7 @@ import { DisplaySettings } from "@/components/settings/DisplaySettings";
 import { TimerSettings } from "@/components/settings/TimerSettings";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Columns } from "@/components/ui/Columns";
-import { Section } from "@/components/ui/Section";
+import { TitledGroup } from "@/components/ui/TitledGroup";
 import type { ScreenProps } from "@/hooks/use-app-navigation";
 
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNode {
@@ -24,13 +24,13 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
 					}
 					second={
 						<>
-							<Section title={t("tabs.Matches")} hint={t("settings.matchHint")}>
+							<TitledGroup title={t("tabs.Matches")} hint={t("settings.matchHint")}>
 								<ActionButton
 									icon="whistle"
 									label={t("matchSettings.title")}
 									onPress={() => navigation.navigate("MatchSettings")}
 								/>
-							</Section>
+							</TitledGroup>
 							<DataSettings />
 						</>
 					}

@@ -26,7 +26,7 @@ export function CategoryEditorScreen({
 	const ruleRef: TextFieldRef = useRef(null);
 	const categories = useAppState((state) => state.categories);
 	const category = categories.find(({ id }) => id === route.params.categoryId);
-	const otherCategories = categories.filter((each) => each !== category);
+	const otherCategories = categories.filter((otherCategory) => otherCategory !== category);
 
 	const form = useForm<CategoryInput, CategoryInput>({
 		schema: categoryInputSchema.refine(({ name }) => !findCategoryByName(otherCategories, name), {

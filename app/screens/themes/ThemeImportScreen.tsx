@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ImportPreviewStep } from "@/components/import/ImportPreviewStep";
 import { ImportResultStep } from "@/components/import/ImportResultStep";
 import { ImportSourceStep } from "@/components/import/ImportSourceStep";
-import { ProgressScreen } from "@/components/layout/ProgressScreen";
+import { PendingTaskScreen } from "@/components/layout/PendingTaskScreen";
 import { useDiscardConfirmation } from "@/hooks/use-discard-confirmation";
 import { usePressGuard } from "@/hooks/use-press-guard";
 import { useThemeImport } from "@/hooks/use-theme-import";
@@ -27,7 +27,7 @@ export function ThemeImportScreen(): ReactNode {
 				/>
 			);
 		case "progress":
-			return <ProgressScreen title={t("import.title")} message={t("import.inProgress")} />;
+			return <PendingTaskScreen title={t("import.title")} message={t("import.inProgress")} />;
 		case "preview":
 			return (
 				<ImportPreviewStep

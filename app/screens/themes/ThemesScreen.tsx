@@ -9,13 +9,11 @@ import { ThemesMenu } from "@/components/themes/ThemesMenu";
 import { IconAction } from "@/components/ui/IconAction";
 import { useAppState } from "@/contexts/store-context";
 import type { CategoryFilter } from "@/domain/themes/search-themes";
-import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useLayout } from "@/hooks/use-layout";
 import { useThemeBrowser } from "@/hooks/use-theme-browser";
 
 export function ThemesScreen(): ReactNode {
 	const { t } = useTranslation();
-	const _navigation = useAppNavigation();
 	const browser = useThemeBrowser();
 	const [paneId, setPaneId] = useState<"themes" | "categories">("themes");
 	const { selectedIds } = browser;

@@ -5,7 +5,13 @@ import { AppText } from "@/components/ui/AppText";
 import { SPACING } from "@/theme/tokens";
 import { ScreenLayout } from "./ScreenLayout";
 
-export function ProgressScreen({ title, message }: { title: string; message: string }): ReactNode {
+export function PendingTaskScreen({
+	title,
+	message,
+}: {
+	title: string;
+	message: string;
+}): ReactNode {
 	return (
 		<ScreenLayout title={title}>
 			<View style={{ flex: 1, justifyContent: "center", gap: SPACING.lg, padding: SPACING.xl }}>

@@ -8,24 +8,26 @@ import { useLayout } from "@/hooks/use-layout";
 import type { Improvisation } from "@/models/card";
 import { DISPLAY_SIZE } from "@/theme/tokens";
 
-interface SceneHeadingProps {
-	scene: Pick<Improvisation, "themeText" | "categoryName" | "players">;
+interface ImprovisationHeadingProps {
+	improvisation: Pick<Improvisation, "themeText" | "categoryName" | "players">;
 }
 
 /** The theme being played, with its category and number of players. */
-export function SceneHeading({ scene }: SceneHeadingProps): ReactNode {
+export function ImprovisationHeading({ improvisation }: ImprovisationHeadingProps): ReactNode {
 	const { t } = useTranslation();
 	const { isTablet } = useLayout();
 	const players =
-		scene.players === 0 ? t("card.unlimitedPlayers") : formatPlayers(scene.players, t);
+		improvisation.players === 0
+			? t("card.unlimitedPlayers")
+			: formatPlayers(improvisation.players, t);
 	return (
 		<FittedText
-			text={scene.themeText}
+			text={improvisation.themeText}
 			maxFontSize={isTablet ? DISPLAY_SIZE.xxl : DISPLAY_SIZE.lg}
 			isCentred
 			caption={
 				<AppText variant={isTablet ? "titleLarge" : "bodyLarge"} isMuted isCentred>
-					{joinDetails([scene.categoryName, players])}
+					{joinDetails([improvisation.categoryName, players])}
 				</AppText>
 			}
 		/>

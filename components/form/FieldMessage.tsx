@@ -3,14 +3,14 @@ import { AppText } from "@/components/ui/AppText";
 import { usePalette } from "@/hooks/use-palette";
 import { SPACING } from "@/theme/tokens";
 
-interface HelperTextProps {
+interface FieldMessageProps {
 	hint?: string;
 	/** Takes the place of the hint. */
 	error?: string;
 }
 
-/** The line under a field. */
-export function HelperText({ hint, error }: HelperTextProps): ReactNode {
+/** The line under a field. Unlike Paper's HelperText, it follows the system text size fully. */
+export function FieldMessage({ hint, error }: FieldMessageProps): ReactNode {
 	const palette = usePalette();
 	if (!error && !hint) return null;
 	return (

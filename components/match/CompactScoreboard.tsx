@@ -40,7 +40,7 @@ function BarHalf({ score, side }: ScoreHalfProps): ReactNode {
 }
 
 /** The score on one line, for screens whose main subject is something else. */
-export function ScoreBar({ match }: { match: Match }): ReactNode {
+export function CompactScoreboard({ match }: { match: Match }): ReactNode {
 	const [firstScore, secondScore] = calculateScores(match);
 	return (
 		<View style={{ flexDirection: "row", gap: SPACING.hair }}>

@@ -11,7 +11,7 @@ import { useFocusedAppState } from "@/hooks/use-focused-app-state";
 import { useLayout } from "@/hooks/use-layout";
 import { clearSessions, selectSessionCount } from "@/store/session-actions";
 
-export function HistoryScreen(): ReactNode {
+export function HistoryTabScreen(): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const { showDialog } = useSheets();

@@ -4,13 +4,13 @@ import { SPACING } from "@/theme/tokens";
 import { AppText } from "./AppText";
 import { SectionHeader } from "./SectionHeader";
 
-interface SectionProps extends ComponentProps<typeof SectionHeader> {
+interface TitledGroupProps extends ComponentProps<typeof SectionHeader> {
 	hint?: string;
 	children?: ReactNode;
 }
 
 /** A titled group of a form or a settings screen. */
-export function Section({ hint, children, ...headerProps }: SectionProps): ReactNode {
+export function TitledGroup({ hint, children, ...headerProps }: TitledGroupProps): ReactNode {
 	return (
 		<View style={{ gap: SPACING.md, paddingVertical: SPACING.xs }}>
 			<View>

@@ -1,0 +1,24 @@
+import type { ReactNode } from "react";
+import { AppIcon } from "@/components/ui/AppIcon";
+import { useAppState } from "@/contexts/store-context";
+import { isRunning } from "@/domain/timer/countdown";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useCountdownStatus } from "@/hooks/use-countdown-status";
+import type { Countdown } from "@/models/countdown";
+import { selectIsCaucus } from "@/store/active-countdown";
+import { DISPLAY_SIZE } from "@/theme/tokens";
+import { CountdownDigits } from "./CountdownDigits";
+
+/** The active countdown on one line. Its icon and colour stand in for the dial's caption. */
+export function RemainingTime({ countdown }: { countdown: Countdown }): ReactNode {
+	const isCaucus = useAppState(selectIsCaucus);
+	const { colour, caption } = useCountdownStatus(countdown, !isCaucus);
+	const runningIcon = caption ? "timer-alert" : "timer-outline";
+	useAnnouncement(caption);
+	return (
+		<>
+			<AppIcon name={isRunning(countdown) ? runningIcon : "pause"} colour={colour} />
+			<CountdownDigits countdown={countdown} fontSize={DISPLAY_SIZE.md} colour={colour} />
+		</>
+	);
+}
