@@ -10,6 +10,7 @@ const FRENCH_HEADERS = { theme: "Thème", category: "Catégorie" };
 const SYNTAX_TEXTS = [
 	...["Theme", "Category", "a;Thème;Catégorie;b", "# x", "- x", "1. x", "[x]", '["x"]', "sep=;"],
 	...["=1+1", "'=1+1", "''@x", "'Tis", '"', '"To be"', 'He said, "hi"', "```", "<html>"],
+	...["Mixtes", "Dear diary:", "Titre / Thème", "| a | b |", "|---|---|"],
 ];
 
 function createBank(pairs: ImportedTheme[]): ThemeBank {

@@ -78,6 +78,15 @@ describe("parseThemeList with plain lines", () => {
 		"Name, rank, number",
 		"Title, lost",
 		"Category",
+		"Theme park",
+		"Title fight",
+		"Title match",
+		"Titre de transport",
+		"Nom de code",
+		"Title or nothing",
+		"Mixed feelings",
+		"Mission: lunch",
+		"Either | or",
 		"Un œuf; deux poules",
 		"Veni;vidi",
 		'"To be"',
@@ -134,6 +143,36 @@ describe("parseThemeList with plain lines", () => {
 
 	it("returns no theme and no error for blank text", () => {
 		expect(parseThemeList(" \n")).toMatchObject({ themes: [], refusedRows: [], error: null });
+	});
+});
+
+describe("parseThemeList with section headings", () => {
+	it.each([
+		["a spaced colon", "Mixtes :\nBrume\n\nComparées\u00a0:\nMarée basse"],
+		["no blank line between sections", "Warm-up:\nBrume\nFinal:\nMarée basse"],
+		["Markdown emphasis", "**Warm-up:**\nBrume\n**Final**:\nMarée basse"],
+		["a nature and no colon", "MIXTES\nBrume\n-- Impros comparées (1) --\nMarée basse"],
+		["their own list markers", "1. Mixtes :\n- Brume\n2. Comparées :\n- Marée basse"],
+		["ambiguous markers on their items", "Mixtes :\n-Brume\nComparées :\n-Marée basse"],
+		["a header above them", "Thèmes\nMixtes :\nBrume\nComparées :\nMarée basse"],
+		["a header and marked items", "Thèmes\nMixtes :\n- Brume\nComparées :\n- Marée basse"],
+		["table rows under them", "Mixtes :\nBrume\tLibre\nComparées\t\nMarée basse\tRimée"],
+	])("does not import headings with %s", (_description, text) => {
+		expect(parseTexts(text)).toEqual(["Brume", "Marée basse"]);
+	});
+
+	it("reports a heading above unmarked lines, since it may be a theme", () => {
+		expect(parseThemeList("Low tide\nDear diary:\nRoom 13").refusedRows).toEqual([
+			{ rowNumber: 2, text: "Dear diary:", reason: "missing_theme" },
+		]);
+	});
+
+	it("does not report a heading above marked items", () => {
+		expect(parseThemeList("Mixtes :\n- Brume").refusedRows).toEqual([]);
+	});
+
+	it("keeps a theme that ends with a colon in a table of several columns", () => {
+		expect(parseTexts("Theme,Category\nDear diary:,")).toEqual(["Dear diary:"]);
 	});
 });
 
@@ -252,6 +291,116 @@ describe("parseThemeList with a table", () => {
 			["=1+1", "@home"],
 			["'Tis the season", null],
 		]);
+	});
+});
+
+describe("parseThemeList with header labels", () => {
+	it.each([
+		"Thème;Catégorie de jeu;Durée",
+		"Thème;Catégorie LNI;Durée",
+		"Titre / Thème;Catégorie / Style;Durée",
+		"Nom ou titre;Type/Catégorie;Lieu",
+		"Nom de l'impro;Style de jeu;Lieu",
+		"Thème proposé;Catégorie imposée;Lieu",
+		"Scene name;Game category;Venue",
+	])("reads the theme and category under %j", (header) => {
+		expect(parsePairs(`${header}\nBrume;Chantée;3`)).toEqual([["Brume", "Chantée"]]);
+	});
+
+	it.each(["Nom de l’impro\nBrume", "Nom de l'impro;Lieu\nBrume;Lyon", "Titre / Thème\nBrume"])(
+		"skips a header whose only known label is the theme's: %j",
+		(text) => {
+			expect(parseTexts(text)).toEqual(["Brume"]);
+		},
+	);
+
+	it.each([
+		"Name,Suggestion,Category",
+		"Nom,Impro,Catégorie",
+		"Votre nom,Votre idée,Style",
+		"Name,Which theme would you like?,Category",
+	])("does not select the people's names under %j", (header) => {
+		expect(parsePairs(`${header}\nNoor Haddad,Fog,Sung`)).toEqual([["Fog", "Sung"]]);
+	});
+
+	it.each(["Impro,Nom,Catégorie\n1,Fog,Sung", "Theme ID,Name,Category\nab-1,Fog,Sung"])(
+		"selects the name column beside a column of identifiers: %j",
+		(text) => {
+			expect(parseTexts(text)).toEqual(["Fog"]);
+		},
+	);
+
+	it("prefers a category label to a header that only contains the word", () => {
+		expect(parsePairs("Thème;Sous-catégorie;Catégorie\nBrume;Opéra;Chantée")).toEqual([
+			["Brume", "Chantée"],
+		]);
+	});
+
+	it.each([
+		["Theme park", "Sung"],
+		["Title fight", "Free style"],
+		["Titre de transport", "Catégorie libre"],
+	])("keeps the first row %j, %j", (theme, category) => {
+		expect(parseTexts(`${theme};${category}\nLow tide;Rimée`)).toEqual([theme, "Low tide"]);
+	});
+});
+
+describe("parseThemeList with a Markdown table", () => {
+	const HEADER = "| Theme | Category |\n|---|---|";
+	const ROWS = "| Low tide | Sung |\n| Room 13 | |";
+
+	it.each([
+		["outer pipes", `${HEADER}\n${ROWS}`],
+		["no outer pipes", "# | Theme | Category\n- | --- | ---\n1 | Low tide | Sung\n2 | Room 13 |"],
+		["aligned columns", `| Theme | Category |\n| :--- | :-: |\n${ROWS}`],
+		["unknown labels", `| Pitch | Manner |\n|---|---|\n${ROWS}`],
+		["an empty header", `| | |\n|---|---|\n${ROWS}`],
+		["no rule", `| Theme | Category |\n${ROWS}`],
+		["no header", ROWS],
+		["inline markup", `${HEADER}\n| **Low tide** | Sung |\n| Room<br>13 | |`],
+		[
+			"a rule under each row",
+			`${HEADER}\n| Low tide | Sung |\n|---|---|\n| Room 13 | |\n|---|---|`,
+		],
+		[
+			"a second table",
+			`${HEADER}\n| Low tide | Sung |\n\n## Final\n| Title | Style |\n|-|-|\n| Room 13 | |`,
+		],
+	])("reads a table with %s", (_description, text) => {
+		expect(parseThemeList(text)).toMatchObject({
+			themes: [
+				{ text: "Low tide", categoryName: "Sung" },
+				{ text: "Room 13", categoryName: null },
+			],
+			refusedRows: [],
+		});
+	});
+
+	it("keeps the quotes and escaped pipes of a cell", () => {
+		expect(parseTexts(`${HEADER}\n| "Yes, and" | |\n| Either \\| or | |`)).toEqual([
+			'"Yes, and"',
+			"Either | or",
+		]);
+	});
+
+	it("refuses a row that an unescaped pipe has shifted", () => {
+		expect(parseThemeList(`${HEADER}\n| Either | or | Sung |`).refusedRows).toEqual([
+			{ rowNumber: 3, text: "| Either | or | Sung |", reason: "extra_cells" },
+		]);
+	});
+
+	it("reports the prose around the table", () => {
+		expect(parseThemeList(`Here they are\n\n${HEADER}\n${ROWS}\n\nHave fun`).refusedRows).toEqual([
+			{ rowNumber: 1, text: "Here they are", reason: "above_table" },
+			{ rowNumber: 8, text: "Have fun", reason: "missing_theme" },
+		]);
+	});
+
+	it("applies a column choice that is passed with the detected separator", () => {
+		const text = `${HEADER}\n| Low tide | Sung |`;
+		const { separator } = parseThemeList(text);
+
+		expect(parsePairs(text, { separator, themeColumnIndex: 1 })).toEqual([["Sung", null]]);
 	});
 });
 
@@ -398,7 +547,7 @@ describe("parseThemeList with arbitrary text", () => {
 		const property = fc.property(textArbitrary, (text) => {
 			const texts = parseTexts(text);
 
-			expect(texts.map((each) => themeTextSchema.parse(each))).toEqual(texts);
+			expect(texts.map((themeText) => themeTextSchema.parse(themeText))).toEqual(texts);
 		});
 
 		fc.assert(property, PARAMETERS);

@@ -4,10 +4,11 @@ import {
 	removeSeparatorDeclaration,
 	type Separator,
 } from "./import/detect-separator";
+import { readMarkdownTable } from "./import/markdown-table";
 import { normalizeListText } from "./import/normalize-list-text";
 import { type JsonListError, parseJsonList } from "./import/parse-json-list";
 import { parseLines } from "./import/parse-lines";
-import { parseTable } from "./import/parse-table";
+import { parseTable, readDelimitedTable } from "./import/parse-table";
 import type { ColumnSelection } from "./import/select-columns";
 
 export type { ImportedTheme } from "./import/collect-themes";
@@ -53,18 +54,23 @@ export function parseThemeList(text: string, options: ThemeListOptions = {}): Th
 		return { ...EMPTY_THEME_LIST, ...collectThemes(json.rows), format: "json", error: json.error };
 	}
 
-	const separator = options.separator ?? detectSeparator(normalizedText);
+	// `Separator` has no pipe: a Markdown table is reported as "tab", like other pasted cells.
+	const allowsMarkdown = options.separator === undefined || options.separator === "tab";
+	const markdownTable = allowsMarkdown ? readMarkdownTable(normalizedText) : null;
+	const separator = markdownTable ? "tab" : (options.separator ?? detectSeparator(normalizedText));
 	if (separator === "none") {
 		return { ...EMPTY_THEME_LIST, ...collectThemes(parseLines(normalizedText)) };
 	}
 
-	const table = parseTable(removeSeparatorDeclaration(normalizedText), separator, options);
+	const table =
+		markdownTable ?? readDelimitedTable(removeSeparatorDeclaration(normalizedText), separator);
+	const { rows, columns, selection } = parseTable(table, options);
 	return {
-		...collectThemes(table.rows),
-		...table.selection,
+		...collectThemes(rows),
+		...selection,
 		format: "table",
 		separator,
-		columns: table.columns.map(({ header, values }) => ({ header, sample: values[0] ?? "" })),
+		columns: columns.map(({ header, values }) => ({ header, sample: values[0] ?? "" })),
 		error: null,
 	};
 }

@@ -7,7 +7,6 @@ import {
 	countFilledCells,
 	DELIMITERS,
 	parseTableRows,
-	splitRows,
 	type TableRow,
 } from "./table-rows";
 
@@ -26,6 +25,7 @@ const SAMPLE_LENGTH = 5000;
 /** Excel's first line "sep=;", which it does not show as a row. */
 const SEPARATOR_DECLARATION = /^"?sep=([,;\t])"?[,;\t ]*\n/i;
 const UNSPACED_SEMICOLON = /;(?!\s)/;
+const LINE_WITH_OPENING_QUOTE = /^"/m;
 
 export function removeSeparatorDeclaration(text: string): string {
 	return text.replace(SEPARATOR_DECLARATION, "");
@@ -81,25 +81,29 @@ function hasSemicolonColumns({ separator, rows }: Sample): boolean {
 	);
 }
 
-/** A spreadsheet quotes the cells that need it and no other, as Papa Parse does. */
-function hasSpreadsheetQuoting(text: string, separator: ColumnSeparator): boolean {
+/**
+ * A one-column CSV file without a header differs from a plain list only by its quoting. It has
+ * quotes exactly where a CSV writer puts them: around `"Yes, and"`, but not around `"To be"`.
+ */
+function hasOnlyCsvQuotes(text: string, separator: ColumnSeparator): boolean {
+	if (!LINE_WITH_OPENING_QUOTE.test(text)) return false;
 	const config = { delimiter: DELIMITERS[separator] };
-	const quotedRows = splitRows(text, config.delimiter).filter((row) => row.includes('"'));
-	return (
-		quotedRows.length > 0 &&
-		quotedRows.every((row) => Papa.unparse(Papa.parse(row, config).data, config) === row)
-	);
+	return parseTableRows(text, separator)
+		.filter((row) => row.text.includes('"'))
+		.every((row) => Papa.unparse(Papa.parse(row.text, config).data, config) === row.text);
 }
 
+/** Read as plain lines, such a table would keep its header, trailing commas or quotes as text. */
 function isSingleColumnTable(text: string, { separator, rows }: Sample): boolean {
 	const hasHeader = findHeaderRow(rows) && !isMarkedList(rows.slice(1).map((row) => row.text));
 	const hasEmptyColumns = separator === "comma" && rows.length > 1 && rows.every(hasSeveralCells);
-	if (!hasHeader && !hasEmptyColumns && !hasSpreadsheetQuoting(text, separator)) return false;
+	if (!hasHeader && !hasEmptyColumns && !hasOnlyCsvQuotes(text, separator)) return false;
 	return parseTableRows(text, separator).every(
 		(row) => row.cells[0] !== "" && countFilledCells(row) === 1,
 	);
 }
 
+/** Papa Parse's own detection is not used: it splits a plain list at the commas of its titles. */
 export function detectSeparator(text: string): Separator {
 	const samples = COLUMN_SEPARATORS.map((separator) => ({
 		separator,

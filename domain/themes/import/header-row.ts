@@ -1,29 +1,8 @@
-import { collapseWhitespace, getSearchKey } from "@/domain/text";
+import { getHeaderKind, type HeaderKind } from "./header-labels";
 import { countFilledCells, type TableRow } from "./table-rows";
-
-/** "text" and "style" stand for the theme and the category where no column has that header. */
-export type HeaderKind = "theme" | "text" | "category" | "style" | "other";
-
-const HEADER_PATTERNS: [HeaderKind, RegExp][] = [
-	["theme", /^(improv |(nom|texte|titre) du )?(theme|title|titre|subject|sujet|topic|prompt)s?$/],
-	["theme", /^(theme ?(title|text|name)|(theme|titre|sujet)s? (de l|d) impro(visation)?)$/],
-	["text", /^(name|nom|text|texte|intitule|libelle|suggestion|impro|improv|improvisation)s?$/],
-	["category", /^(category( ?name)?|(nom de la )?categories?)$/],
-	["style", /^(style|genre|contrainte)s?$/],
-	["other", /^(nature|type|duration|duree|time|temps|date|note|comment|commentaire)s?$/],
-	["other", /^(id|n|no|number|numero|author|auteur|(n\w* (of |de )?)?(players|joueurs))$/],
-];
-
-/** A unit or remark in parentheses, and punctuation: "Durée (min)", "Theme:", "N°". */
-const HEADER_DECORATION = /\([^()]*\)|[:.*°'_]/g;
 
 const MAX_TITLE_ROW_COUNT = 3;
 const HEADER_SEARCH_ROW_COUNT = 20;
-
-export function getHeaderKind(cell: string): HeaderKind | null {
-	const key = collapseWhitespace(getSearchKey(cell).replace(HEADER_DECORATION, " "));
-	return HEADER_PATTERNS.find(([_kind, pattern]) => pattern.test(key))?.[0] ?? null;
-}
 
 export function listHeaderKinds(row: TableRow): HeaderKind[] {
 	return row.cells.flatMap((cell) => getHeaderKind(cell) ?? []);
@@ -58,6 +37,7 @@ function hasDataValue(row: TableRow, rows: readonly TableRow[]): boolean {
 	);
 }
 
+/** Two labels, one of them for the theme or the category, are a header at any position. */
 function isCertainHeader(row: TableRow): boolean {
 	const kinds = listHeaderKinds(row);
 	return kinds.length > 1 && (kinds.includes("theme") || kinds.includes("category"));

@@ -1,4 +1,5 @@
 import { hasMajority } from "./majority";
+import { isSectionHeading } from "./section-headings";
 
 const UNAMBIGUOUS_MARKERS = [
 	// Word pastes its Symbol and Wingdings bullets as private-use characters.
@@ -37,7 +38,7 @@ export function hasListMarker(line: string, markers: readonly RegExp[]): boolean
 }
 
 export function isMarkedList(lines: readonly string[]): boolean {
-	const trimmedLines = lines.map((line) => line.trim());
-	const markers = detectListMarkers(trimmedLines);
-	return hasMajority(trimmedLines, (line) => hasListMarker(line, markers));
+	const items = lines.map((line) => line.trim()).filter((line) => !isSectionHeading(line));
+	const markers = detectListMarkers(items);
+	return hasMajority(items, (item) => hasListMarker(item, markers));
 }

@@ -2,7 +2,7 @@ const BYTE_ORDER_MARK = /^\ufeff/;
 const LINE_END = /\r\n?|\n/;
 const CODE_FENCE = /^\s*```\w*\s*$/;
 /** A blank line or a comment. A line with a delimiter may be a header, such as "# ;Title". */
-const PREAMBLE_LINE = /^\s*$|^(#{1,6}|\/\/) [^\t;,]*$/;
+const PREAMBLE_LINE = /^\s*$|^(#{1,6}|\/\/) [^\t;,|]*$/;
 
 /**
  * Returns `text` with "\n" line ends. Markdown code fences and leading comments become blank lines,

@@ -1,39 +1,40 @@
 import { collapseWhitespace } from "@/domain/text";
 import { type ParsedRow, refuseRow } from "./collect-themes";
-import { getHeaderKind } from "./header-row";
+import { type ContentLine, listContentLines } from "./content-lines";
+import { getHeaderKind } from "./header-labels";
 import { detectListMarkers, hasListMarker, removeListMarker } from "./list-markers";
+import { isSectionHeading } from "./section-headings";
 
-/** Word and Apple Notes paste a soft line break as a vertical tab and as U+2028. */
-const LINE_BREAK = /[\n\v\u2028\u2029]/;
-/** Web pages fill their empty paragraphs with it. */
-const ZERO_WIDTH_SPACE = "\u200b";
-const MARKDOWN_HEADING = /^#{1,6}\s/;
-const HORIZONTAL_RULE = /^[-=_*]{3,}$/;
-
-function isContentLine(line: string): boolean {
-	return line !== "" && !MARKDOWN_HEADING.test(line) && !HORIZONTAL_RULE.test(line);
+/**
+ * Returns true for a line such as "Themes" or "Warm-up:" that introduces marked items, directly
+ * or through a subheading.
+ */
+function isMarkedListHeading(
+	line: string,
+	nextLines: readonly ContentLine[],
+	markers: readonly RegExp[],
+): boolean {
+	const nextItem = nextLines.find(({ text }) => !isSectionHeading(text))?.text ?? "";
+	const precedesItems = hasListMarker(nextItem, markers) && !hasListMarker(line, markers);
+	return precedesItems && (isSectionHeading(line) || getHeaderKind(line) === "theme");
 }
 
-/** Returns true for a line such as "Themes" or "Warm-up:" that introduces marked items. */
-function isListHeading(line: string, nextLine: string, markers: readonly RegExp[]): boolean {
-	const precedesItems = hasListMarker(nextLine, markers) && !hasListMarker(line, markers);
-	return precedesItems && (line.endsWith(":") || getHeaderKind(line) === "theme");
+function parseLine(line: ContentLine, markers: readonly RegExp[]): ParsedRow {
+	const themeText = collapseWhitespace(removeListMarker(line.text, markers));
+	// A heading without marked items may be a theme, such as "Dear diary:", so it is reported.
+	if (themeText === "" || isSectionHeading(themeText)) return refuseRow(line, "missing_theme");
+	return { rowNumber: line.rowNumber, text: themeText, categoryName: null };
 }
 
 /** Parses `text` as one theme per line. */
 export function parseLines(text: string): ParsedRow[] {
-	const lines = text
-		.replaceAll(ZERO_WIDTH_SPACE, "")
-		.split(LINE_BREAK)
-		.map((line, lineIndex) => ({ rowNumber: lineIndex + 1, text: line.trim() }))
-		.filter((line) => isContentLine(line.text));
-	const markers = detectListMarkers(lines.map((line) => line.text));
-
+	const lines = listContentLines(text);
+	const markers = detectListMarkers(
+		lines.map((line) => line.text).filter((lineText) => !isSectionHeading(lineText)),
+	);
 	return lines
-		.filter((line, index) => !isListHeading(line.text, lines[index + 1]?.text ?? "", markers))
-		.map((line) => {
-			const themeText = collapseWhitespace(removeListMarker(line.text, markers));
-			if (themeText === "") return refuseRow(line, "missing_theme");
-			return { rowNumber: line.rowNumber, text: themeText, categoryName: null };
-		});
+		.filter(
+			(line, index) => !isMarkedListHeading(line.text, lines.slice(index + 1, index + 3), markers),
+		)
+		.map((line) => parseLine(line, markers));
 }

@@ -1,13 +1,16 @@
+import Papa from "papaparse";
 import { type ParsedRow, refuseRow } from "./collect-themes";
 import { removeFormulaEscape } from "./formula-escape";
 import { countSeparatedTitleRows, findHeaderRow, isRepeatedHeader, isTitleRow } from "./header-row";
 import { hasMajority } from "./majority";
+import { isSectionHeading } from "./section-headings";
 import { type ColumnSelection, selectColumns, type TableColumn } from "./select-columns";
 import {
 	type ColumnSeparator,
 	countFilledCells,
 	DELIMITERS,
 	parseTableRows,
+	type Table,
 	type TableRow,
 } from "./table-rows";
 
@@ -17,6 +20,8 @@ interface ParsedTable {
 	selection: ColumnSelection;
 }
 
+const UNCLOSED_QUOTE = /^"[^"]*$/;
+
 function getTableStartIndex(rows: readonly TableRow[], header: TableRow | undefined): number {
 	if (header) return rows.indexOf(header);
 	const hasSeveralColumns = hasMajority(rows.slice(1), (row) => countFilledCells(row) > 1);
@@ -25,33 +30,40 @@ function getTableStartIndex(rows: readonly TableRow[], header: TableRow | undefi
 
 /** Returns the columns up to the last one that has a header or a value. */
 function listColumns(header: TableRow | undefined, dataRows: readonly TableRow[]): TableColumn[] {
-	const columns: TableColumn[] = [];
-	for (const row of header ? [header, ...dataRows] : dataRows) {
-		row.cells.forEach((cell, index) => {
-			if (cell === "") return;
-			columns[index] ??= { index, header: null, values: [] };
-			if (row === header) columns[index].header = cell;
-			else columns[index].values.push(cell);
-		});
-	}
-	return Array.from(columns, (column, index) => column ?? { index, header: null, values: [] });
+	const rows = header ? [header, ...dataRows] : dataRows;
+	const columnCount = rows
+		.flatMap((row) => row.cells.map((cell, index) => (cell === "" ? 0 : index + 1)))
+		.reduce((maximum, columnNumber) => Math.max(maximum, columnNumber), 0);
+	return Array.from({ length: columnCount }, (_value, index) => ({
+		index,
+		header: header?.cells[index] || null,
+		values: dataRows.map((row) => row.cells[index] ?? "").filter((cell) => cell !== ""),
+	}));
 }
 
-/** Returns true when an unquoted comma or semicolon in a title has shifted the cells of `row`. */
-function hasExtraCells(
-	row: TableRow,
-	expectedCellCount: number,
-	separator: ColumnSeparator,
-): boolean {
-	if (separator === "tab" || expectedCellCount === 1) return false;
-	const hasSpacedDelimiter = row.text.trim().includes(`${DELIMITERS[separator]} `);
+/** A lone opening quote that the row escapes as valid CSV, as export does, is part of the text. */
+function hasUnclosedQuote({ cells, text }: TableRow): boolean {
+	return cells.some((cell) => UNCLOSED_QUOTE.test(cell) && !text.includes(Papa.unparse([[cell]])));
+}
+
+/** Returns true when an unquoted delimiter in a title has shifted the cells of `row`. */
+function hasExtraCells(row: TableRow, expectedCellCount: number, delimiter: string): boolean {
+	// No title contains a tab, and a first row of one cell does not give the width of the table.
+	if (delimiter === DELIMITERS.tab || expectedCellCount === 1) return false;
+	// An empty extra cell is a trailing delimiter in "Fog,Sung," but a shift in "Yes, and,".
+	const hasSpacedDelimiter = row.text.trim().includes(`${delimiter} `);
 	return row.cells.slice(expectedCellCount).some((cell) => cell !== "" || hasSpacedDelimiter);
+}
+
+/** A quoted row is a theme, so that an exported "Mixtes" imports back. */
+function isSectionRow(row: TableRow): boolean {
+	return countFilledCells(row) === 1 && !row.text.includes('"') && isSectionHeading(row.text);
 }
 
 function parseDataRow(row: TableRow, selection: ColumnSelection): ParsedRow {
 	const { themeColumnIndex, categoryColumnIndex } = selection;
 	const themeCell = row.cells[themeColumnIndex];
-	if (!themeCell) return refuseRow(row, "missing_theme");
+	if (!themeCell || isSectionRow(row)) return refuseRow(row, "missing_theme");
 
 	const categoryCell = categoryColumnIndex === null ? null : row.cells[categoryColumnIndex];
 	return {
@@ -61,13 +73,13 @@ function parseDataRow(row: TableRow, selection: ColumnSelection): ParsedRow {
 	};
 }
 
-export function parseTable(
-	text: string,
-	separator: ColumnSeparator,
-	choice: Partial<ColumnSelection>,
-): ParsedTable {
-	const tableRows = parseTableRows(text, separator);
-	const header = findHeaderRow(tableRows);
+export function readDelimitedTable(text: string, separator: ColumnSeparator): Table {
+	const rows = parseTableRows(text, separator);
+	return { rows, header: findHeaderRow(rows), delimiter: DELIMITERS[separator] };
+}
+
+export function parseTable(table: Table, choice: Partial<ColumnSelection>): ParsedTable {
+	const { rows: tableRows, header, delimiter } = table;
 	const startIndex = getTableStartIndex(tableRows, header);
 	const dataRows = tableRows
 		.slice(startIndex)
@@ -80,10 +92,11 @@ export function parseTable(
 		.slice(0, startIndex)
 		.filter((row, rowIndex) => !header || !isTitleRow(row, rowIndex))
 		.map((row) => refuseRow(row, "above_table"));
-	const expectedCellCount = tableRows[startIndex]?.cells.length ?? 0;
+	const firstRow = header ?? dataRows.find((row) => row.cells.length > 0);
+	const expectedCellCount = firstRow?.cells.length ?? 0;
 	const parsedRows = dataRows.map((row) => {
-		if (row.hasUnclosedQuote) return refuseRow(row, "unclosed_quote");
-		if (hasExtraCells(row, expectedCellCount, separator)) return refuseRow(row, "extra_cells");
+		if (hasUnclosedQuote(row)) return refuseRow(row, "unclosed_quote");
+		if (hasExtraCells(row, expectedCellCount, delimiter)) return refuseRow(row, "extra_cells");
 		return parseDataRow(row, selection);
 	});
 	return { rows: [...rowsAboveTable, ...parsedRows], columns, selection };

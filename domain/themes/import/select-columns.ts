@@ -1,6 +1,6 @@
 import { getSearchKey } from "@/domain/text";
 import { MAX_TEXT_LENGTH } from "@/models/limits";
-import { getHeaderKind, type HeaderKind } from "./header-row";
+import { getHeaderKind, type HeaderKind, inferHeaderKind } from "./header-labels";
 import { hasMajority } from "./majority";
 
 export interface TableColumn {
@@ -41,14 +41,22 @@ function isCategoryLike(value: string): boolean {
 function filterByHeader(
 	columns: readonly TableColumn[],
 	kinds: readonly (HeaderKind | null)[],
+	getKind: (header: string) => HeaderKind | null,
 ): TableColumn[] | undefined {
 	return kinds
-		.map((kind) => columns.filter((column) => getHeaderKind(column.header ?? "") === kind))
+		.map((kind) => columns.filter((column) => getKind(column.header ?? "") === kind))
 		.find((matchingColumns) => matchingColumns.length > 0);
 }
 
 function detectThemeColumnIndex(columns: readonly TableColumn[]): number {
-	const candidates = filterByHeader(columns, ["theme", "text", null]) ?? columns;
+	// A column headed "Impro" may hold only the numbers of the improvisations.
+	const textColumns = columns.filter((column) => column.values.some((value) => WORD.test(value)));
+	const candidates =
+		filterByHeader(columns, ["theme"], getHeaderKind) ??
+		filterByHeader(textColumns, ["text"], getHeaderKind) ??
+		filterByHeader(textColumns, ["theme", "text"], inferHeaderKind) ??
+		filterByHeader(columns, ["name", null], getHeaderKind) ??
+		columns;
 	const [bestCandidate] = candidates
 		.map((column) => ({ index: column.index, score: calculateThemeScore(column) }))
 		.sort((first, second) => second.score - first.score);
@@ -64,10 +72,14 @@ function detectCategoryColumn(
 		...columns.slice(themeColumnIndex + 1),
 		...columns.slice(0, themeColumnIndex),
 	];
-	const hasHeader = columns.some((column) => column.header !== null);
-	return hasHeader
-		? filterByHeader(candidates, ["category", "style"])?.[0]
-		: candidates.find((column) => hasMajority(column.values, isCategoryLike));
+	const labelledColumns =
+		filterByHeader(candidates, ["category", "style"], getHeaderKind) ??
+		filterByHeader(candidates, ["category", "style"], inferHeaderKind);
+	if (labelledColumns) return labelledColumns[0];
+
+	const hasKnownLabel = columns.some((column) => getHeaderKind(column.header ?? "") !== null);
+	if (hasKnownLabel) return undefined;
+	return candidates.find((column) => hasMajority(column.values, isCategoryLike));
 }
 
 /** Detects each column that `choice` leaves undefined or sets to an index that cannot be used. */
