@@ -45,7 +45,7 @@ export const transfer = {
 		reason: {
 			theme_too_long: "the theme is over {{theme}} characters",
 			category_too_long: "the category is over {{categoryName}} characters",
-			missing_theme: "the theme column is empty",
+			missing_theme: "it holds no theme",
 			unclosed_quote: "a quotation mark is not closed",
 			extra_cells: "it has more cells than the table has columns",
 			above_table: "it comes before the table",

@@ -48,7 +48,7 @@ export const transfer: typeof english = {
 		reason: {
 			theme_too_long: "le thème dépasse {{theme}} caractères",
 			category_too_long: "la catégorie dépasse {{categoryName}} caractères",
-			missing_theme: "la colonne du thème est vide",
+			missing_theme: "elle ne contient pas de thème",
 			unclosed_quote: "un guillemet n’est pas fermé",
 			extra_cells: "elle a plus de cellules que le tableau n’a de colonnes",
 			above_table: "elle se trouve au-dessus du tableau",
