@@ -1,10 +1,8 @@
 import { DEFAULT_SETTINGS, type Settings } from "@/models/settings";
-import { EMPTY_STORED_DATA } from "@/models/stored-data";
 import { createTestCard, TEST_NOW_MS } from "@/test/factories";
-import { createFakeDevice, createFakeServices, type FakeDevice } from "@/test/fakes/fake-services";
-import { launchStore, restartStore } from "@/test/launch-store";
+import { returnToForeground, shiftSystemClock } from "@/test/fake-clock";
+import { createTestStore, launchStore, restartStore } from "@/test/launch-store";
 import { startAlertScheduler } from "./alert-scheduler";
-import { createAppStore } from "./app-store";
 import { controlQuickRun, finishQuickRun, startQuickRun } from "./quick-run-actions";
 import { updateSettings } from "./settings-actions";
 
@@ -17,15 +15,6 @@ async function startRun(durationSec: number, settings: Partial<Settings> = {}) {
 	};
 	startQuickRun(store, createTestCard({ durationSec }), 1);
 	return { store, device, soundLog };
-}
-
-/** Moves the wall clock without running any timeout. */
-function shiftSystemClock(offsetMs: number): void {
-	jest.setSystemTime(Date.now() + offsetMs);
-}
-
-function emitForegroundEvent(device: FakeDevice): void {
-	for (const listener of device.foregroundListeners) listener();
 }
 
 describe("in the foreground", () => {
@@ -127,13 +116,12 @@ describe("in the foreground", () => {
 	});
 
 	it("plays nothing after the scheduler is stopped", () => {
-		const device = createFakeDevice();
-		const store = createAppStore(EMPTY_STORED_DATA, createFakeServices(device));
+		const { store, device } = createTestStore();
 		const stopScheduler = startAlertScheduler(store);
 		startQuickRun(store, createTestCard({ durationSec: 30 }), 1);
 
 		stopScheduler();
-		emitForegroundEvent(device);
+		returnToForeground(device, 0);
 		jest.advanceTimersByTime(30_000);
 
 		expect(device.playedSounds).toEqual([]);
@@ -170,8 +158,7 @@ describe("after the background", () => {
 	it("skips the warning that passed and plays the later alerts on time", async () => {
 		const { device, soundLog } = await startRun(120);
 
-		shiftSystemClock(90_000);
-		emitForegroundEvent(device);
+		returnToForeground(device, 90_000);
 		jest.advanceTimersByTime(120_000);
 
 		expect(soundLog).toEqual([
@@ -193,8 +180,7 @@ describe("after the background", () => {
 	it("finishes an elapsed run silently, with actualSec at the deadline", async () => {
 		const { store, device, soundLog } = await startRun(120);
 
-		shiftSystemClock(600_000);
-		emitForegroundEvent(device);
+		returnToForeground(device, 600_000);
 
 		expect(store.getState().finishedRun?.session).toMatchObject({
 			completed: true,

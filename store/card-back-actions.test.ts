@@ -1,7 +1,7 @@
-import { EMPTY_STORED_DATA } from "@/models/stored-data";
 import type { PhotoPickResult } from "@/services/photo-picker";
-import { createFakeDevice, createFakeServices, type FakeDevice } from "@/test/fakes/fake-services";
-import { type AppStore, createAppStore } from "./app-store";
+import type { FakeDevice } from "@/test/fakes/fake-services";
+import { createTestStore } from "@/test/launch-store";
+import type { AppStore } from "./app-store";
 import { deleteCardBack, pickCardBack, recoverPendingCardBack } from "./card-back-actions";
 import { updateSettings } from "./settings-actions";
 
@@ -11,8 +11,7 @@ let device: FakeDevice;
 let store: AppStore;
 
 beforeEach(() => {
-	device = createFakeDevice({ nextPhoto: PICKED_PHOTO });
-	store = createAppStore(EMPTY_STORED_DATA, createFakeServices(device));
+	({ store, device } = createTestStore({}, { nextPhoto: PICKED_PHOTO }));
 });
 
 function listCardBackPhotos(): (string | undefined)[] {

@@ -1,8 +1,6 @@
 import { createI18n } from "@/i18n/create-i18n";
-import { EMPTY_STORED_DATA } from "@/models/stored-data";
 import { createTestCards, createTestCategory, createTestMatch } from "@/test/factories";
-import { createFakeDevice, createFakeServices, type FakeDevice } from "@/test/fakes/fake-services";
-import { type AppStore, createAppStore } from "./app-store";
+import { createTestStore } from "@/test/launch-store";
 import { exportBackup, exportMatch } from "./export-actions";
 
 const { t } = createI18n("en");
@@ -12,11 +10,6 @@ const MATCH = createTestMatch({
 	cards: createTestCards([{ categoryName: "Sung", winnerTeamId: "red" }]),
 });
 
-function createStore(device: FakeDevice): AppStore {
-	const categories = [createTestCategory({ rule: "Every line is sung." })];
-	return createAppStore({ ...EMPTY_STORED_DATA, categories }, createFakeServices(device));
-}
-
 describe("exportMatch", () => {
 	it.each([
 		["recapPdf", "match-sheet.pdf", ">Red Herrings win<"],
@@ -24,9 +17,10 @@ describe("exportMatch", () => {
 		["programmePdf", "programme.pdf", "Every line is sung."],
 		["programmeText", "programme.txt", "Programme: Winter cup"],
 	] as const)("shares %s as %s, containing %j", async (kind, expectedSuffix, expectedText) => {
-		const device = createFakeDevice();
+		const categories = [createTestCategory({ rule: "Every line is sung." })];
+		const { store, device } = createTestStore({ categories });
 
-		await exportMatch(createStore(device), MATCH, kind, t);
+		await exportMatch(store, MATCH, kind, t);
 
 		expect(device.sharedFiles).toEqual([
 			{
@@ -37,8 +31,7 @@ describe("exportMatch", () => {
 	});
 
 	it("refuses a second export while one is active", async () => {
-		const device = createFakeDevice();
-		const store = createStore(device);
+		const { store, device } = createTestStore();
 
 		const outcomes = await Promise.all([
 			exportMatch(store, MATCH, "recapPdf", t),
@@ -50,7 +43,7 @@ describe("exportMatch", () => {
 	});
 
 	it("shares the text after the PDF failed", async () => {
-		const store = createStore(createFakeDevice());
+		const { store } = createTestStore();
 		store.services.fileExporter.sharePdf = () => Promise.reject(new Error("print rejected"));
 
 		const pdfOutcome = await exportMatch(store, MATCH, "recapPdf", t);
@@ -62,9 +55,10 @@ describe("exportMatch", () => {
 
 describe("exportBackup", () => {
 	it("names the limit instead of sharing a backup that restore would refuse", async () => {
-		const device = createFakeDevice({ photos: new Map([["photo.jpg", "A".repeat(50_000_000)]]) });
-		const store = createStore(device);
-		store.setState({ cardBacks: [{ id: "photo", imageFileName: "photo.jpg" }] });
+		const { store, device } = createTestStore(
+			{ cardBacks: [{ id: "photo", imageFileName: "photo.jpg" }] },
+			{ photos: new Map([["photo.jpg", "A".repeat(50_000_000)]]) },
+		);
 
 		await exportBackup(store, t);
 

@@ -1,6 +1,5 @@
 import { calculateScores } from "@/domain/match/scores";
 import type { Match } from "@/models/match";
-import { EMPTY_STORED_DATA } from "@/models/stored-data";
 import {
 	createTestCards,
 	createTestCategory,
@@ -8,8 +7,8 @@ import {
 	createTestTheme,
 	createTestThemes,
 } from "@/test/factories";
-import { createFakeDevice, createFakeServices } from "@/test/fakes/fake-services";
-import { type AppStore, createAppStore } from "./app-store";
+import { createMatchStore, createTestStore } from "@/test/launch-store";
+import type { AppStore } from "./app-store";
 import {
 	createMatch,
 	editMatchRules,
@@ -27,11 +26,6 @@ const BANK = {
 	categories: [createTestCategory()],
 	themes: createTestThemes(3, { categoryId: "sung" }),
 };
-
-function createStore(overrides: Partial<Match> = {}, device = createFakeDevice()): AppStore {
-	const matchesById = { "match-1": createTestMatch(overrides) };
-	return createAppStore({ ...EMPTY_STORED_DATA, ...BANK, matchesById }, createFakeServices(device));
-}
 
 function getMatch(store: AppStore, matchId = "match-1"): Match {
 	const match = store.getState().matchesById[matchId];
@@ -51,7 +45,7 @@ function playTopCard(store: AppStore, winnerTeamId: string): void {
 
 describe("createMatch", () => {
 	it("draws durations from defaultDurationsSec of the settings", () => {
-		const store = createStore();
+		const { store } = createTestStore(BANK);
 		updateSettings(store, { defaultDurationsSec: [45] });
 
 		const draft = createDraft(store, 3);
@@ -60,13 +54,11 @@ describe("createMatch", () => {
 	});
 
 	it("prefers the theme that no earlier match played, even when recently drawn", () => {
-		const store = createStore({
-			cards: createTestCards([
-				{ themeText: "Theme 1", winnerTeamId: "red" },
-				{ themeText: "Theme 3", winnerTeamId: "blue" },
-			]),
-		});
-		store.setState({ recentThemeIds: ["theme-2"] });
+		const cards = createTestCards([
+			{ themeText: "Theme 1", winnerTeamId: "red" },
+			{ themeText: "Theme 3", winnerTeamId: "blue" },
+		]);
+		const { store } = createMatchStore({ cards }, { ...BANK, recentThemeIds: ["theme-2"] });
 
 		const drafts = Array.from({ length: 10 }, () => createDraft(store, 1));
 
@@ -74,7 +66,7 @@ describe("createMatch", () => {
 	});
 
 	it("adds nothing to recentThemeIds", () => {
-		const store = createStore();
+		const { store } = createTestStore(BANK);
 
 		createDraft(store, 3);
 
@@ -93,7 +85,7 @@ describe("createMatch", () => {
 		],
 		["its category is deleted", (store) => deleteCategory(store, "sung")],
 	])("creates a card that keeps its text when %s", (_name, changeBank) => {
-		const store = createStore();
+		const { store } = createTestStore(BANK);
 		const draftId = createDraft(store, 3).id;
 
 		changeBank(store);
@@ -114,7 +106,7 @@ describe("match rules", () => {
 	};
 
 	it("are copied from the settings by startMatch", () => {
-		const store = createStore({ status: "draft" });
+		const { store } = createMatchStore({ status: "draft" });
 		updateSettings(store, LEAGUE_RULES);
 
 		startMatch(store, "match-1");
@@ -123,7 +115,7 @@ describe("match rules", () => {
 	});
 
 	it("ignore settings changed after startMatch", () => {
-		const store = createStore({ status: "draft", cards: createTestCards([{}]) });
+		const { store } = createMatchStore({ status: "draft", cards: createTestCards([{}]) });
 		startMatch(store, "match-1");
 		updateSettings(store, LEAGUE_RULES);
 
@@ -136,7 +128,7 @@ describe("match rules", () => {
 	});
 
 	it("are not copied again by reopenMatch", () => {
-		const store = createStore({ status: "finished" });
+		const { store } = createMatchStore({ status: "finished" });
 		updateSettings(store, LEAGUE_RULES);
 
 		reopenMatch(store, "match-1");
@@ -145,7 +137,7 @@ describe("match rules", () => {
 	});
 
 	it("are changed for one match without changing the settings", () => {
-		const store = createStore();
+		const { store } = createMatchStore();
 
 		editMatchRules(store, "match-1", LEAGUE_RULES);
 
@@ -158,7 +150,7 @@ describe("match rules", () => {
 
 describe("playOvertime", () => {
 	it("is repeatable until a deciding card is won", () => {
-		const store = createStore({ periods: 1 });
+		const { store } = createMatchStore({ periods: 1 }, BANK);
 
 		for (const vote of ["draw", "draw", "blue"]) {
 			playOvertime(store, "match-1");
@@ -176,7 +168,7 @@ describe("playOvertime", () => {
 		[["Theme 1", "Theme 2", "Theme 3"], ""],
 	])("after the themes %j, adds a card with themeText %j", (themeTexts, expectedText) => {
 		const cards = createTestCards(themeTexts.map((themeText) => ({ themeText })));
-		const store = createStore({ periods: 1, cards });
+		const { store } = createMatchStore({ periods: 1, cards }, BANK);
 
 		playOvertime(store, "match-1");
 
@@ -189,18 +181,18 @@ describe.each<[string, (store: AppStore) => void]>([
 	["finishMatch", (store) => finishMatch(store, "match-1")],
 ])("%s", (_name, runAction) => {
 	it("plays the period sound", () => {
-		const device = createFakeDevice();
+		const { store, device } = createMatchStore();
 
-		runAction(createStore({}, device));
+		runAction(store);
 
 		expect(device.playedSounds).toEqual(["period"]);
 	});
 
 	it("plays no sound when a card in play prevents it", () => {
-		const device = createFakeDevice();
 		const cards = createTestCards([{ state: "revealed" }]);
+		const { store, device } = createMatchStore({ cards, phase: { kind: "vote" } });
 
-		runAction(createStore({ cards, phase: { kind: "vote" } }, device));
+		runAction(store);
 
 		expect(device.playedSounds).toEqual([]);
 	});

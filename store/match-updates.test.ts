@@ -1,6 +1,5 @@
 import { startCountdown } from "@/domain/timer/countdown";
 import type { Match } from "@/models/match";
-import { EMPTY_STORED_DATA } from "@/models/stored-data";
 import {
 	createTestCard,
 	createTestCards,
@@ -8,9 +7,9 @@ import {
 	createTestMatch,
 	TEST_NOW_MS,
 } from "@/test/factories";
-import { createFakeDevice, createFakeServices } from "@/test/fakes/fake-services";
+import { createMatchStore } from "@/test/launch-store";
 import { finishElapsedCountdown } from "./active-countdown";
-import { type AppStore, createAppStore } from "./app-store";
+import type { AppStore } from "./app-store";
 import { deleteFoul, recordFoul } from "./foul-actions";
 import { deleteMatch, endPeriod, finishMatch, playOvertime } from "./match-actions";
 import { undoMatchChange } from "./match-updates";
@@ -39,18 +38,7 @@ const TURN_MATCH: Match = {
 	...BOARD_MATCH,
 	phase: { kind: "first_turn", countdown: startCountdown(180, TEST_NOW_MS) },
 };
-
-function createStore(match: Match): AppStore {
-	const matchesById = { "match-1": match, "match-2": createTestMatch({ id: "match-2" }) };
-	return createAppStore(
-		{ ...EMPTY_STORED_DATA, matchesById },
-		createFakeServices(createFakeDevice()),
-	);
-}
-
-beforeEach(() => {
-	jest.useFakeTimers({ now: TEST_NOW_MS });
-});
+const SECOND_MATCH_DATA = { matchesById: { "match-2": createTestMatch({ id: "match-2" }) } };
 
 describe.each<[string, Match, (store: AppStore) => void]>([
 	["a vote", VOTE_MATCH, (store) => recordVote(store, "match-1", "red")],
@@ -70,7 +58,7 @@ describe.each<[string, Match, (store: AppStore) => void]>([
 	["a returned card", BOARD_MATCH, (store) => returnDiscardedCard(store, "match-1", "card-2")],
 ])("Undo of %s", (_name, match, runAction) => {
 	it("is offered by the notice", () => {
-		const store = createStore(match);
+		const { store } = createMatchStore(match);
 
 		runAction(store);
 
@@ -78,7 +66,7 @@ describe.each<[string, Match, (store: AppStore) => void]>([
 	});
 
 	it("restores the previous match", () => {
-		const store = createStore(match);
+		const { store } = createMatchStore(match);
 		runAction(store);
 
 		store.getState().notices[0]?.undo?.();
@@ -89,7 +77,7 @@ describe.each<[string, Match, (store: AppStore) => void]>([
 
 describe("undoMatchChange", () => {
 	it("reverts only the latest of two actions, even when called twice", () => {
-		const store = createStore(VOTE_MATCH);
+		const { store } = createMatchStore(VOTE_MATCH);
 		recordVote(store, "match-1", "red");
 		const matchAfterVote = store.getState().matchesById["match-1"];
 		recordFoul(store, "match-1", createTestFoul());
@@ -101,7 +89,7 @@ describe("undoMatchChange", () => {
 	});
 
 	it("is no longer offered after the match's next change", () => {
-		const store = createStore(VOTE_MATCH);
+		const { store } = createMatchStore(VOTE_MATCH);
 		recordVote(store, "match-1", "red");
 
 		revealCard(store, "match-1");
@@ -110,7 +98,7 @@ describe("undoMatchChange", () => {
 	});
 
 	it("keeps a vote after the match's next change", () => {
-		const store = createStore(VOTE_MATCH);
+		const { store } = createMatchStore(VOTE_MATCH);
 		recordVote(store, "match-1", "red");
 		revealCard(store, "match-1");
 
@@ -126,7 +114,7 @@ describe("undoMatchChange", () => {
 		["a repeated vote that changes nothing", (store) => recordVote(store, "match-1", "blue")],
 		["a change of another match", (store) => swapStartingTeam(store, "match-2")],
 	])("still applies after %s", (_name, runAction) => {
-		const store = createStore(VOTE_MATCH);
+		const { store } = createMatchStore(VOTE_MATCH, SECOND_MATCH_DATA);
 		recordVote(store, "match-1", "red");
 		runAction(store);
 
@@ -136,7 +124,7 @@ describe("undoMatchChange", () => {
 	});
 
 	it("does not restore a deleted match", () => {
-		const store = createStore(VOTE_MATCH);
+		const { store } = createMatchStore(VOTE_MATCH, SECOND_MATCH_DATA);
 		recordVote(store, "match-1", "red");
 		deleteMatch(store, "match-1");
 
@@ -148,7 +136,7 @@ describe("undoMatchChange", () => {
 
 describe("Undo of a foul called during a turn", () => {
 	function createStoreAfterFoul(): AppStore {
-		const store = createStore(TURN_MATCH);
+		const { store } = createMatchStore(TURN_MATCH);
 		recordFoul(store, "match-1", createTestFoul());
 		jest.advanceTimersByTime(5000);
 		return store;

@@ -1,10 +1,10 @@
 import type { Nature } from "@/models/fields";
-import { EMPTY_STORED_DATA } from "@/models/stored-data";
-import { createTestCard, createTestFoul, createTestMatch, TEST_NOW_MS } from "@/test/factories";
-import { createFakeDevice, createFakeServices, type FakeDevice } from "@/test/fakes/fake-services";
+import { createTestCard, createTestFoul, TEST_NOW_MS } from "@/test/factories";
+import { returnToForeground } from "@/test/fake-clock";
+import { createMatchStore, type StoreFixture } from "@/test/launch-store";
 import { stopActiveCountdown } from "./active-countdown";
 import { startAlertScheduler } from "./alert-scheduler";
-import { type AppStore, createAppStore } from "./app-store";
+import type { AppStore } from "./app-store";
 import { recordFoul } from "./foul-actions";
 import { finishMatch } from "./match-actions";
 import {
@@ -20,21 +20,11 @@ import { updateSettings } from "./settings-actions";
 
 const HOUR_MS = 3_600_000;
 
-let device: FakeDevice;
-
-beforeEach(() => {
-	jest.useFakeTimers({ now: TEST_NOW_MS });
-	device = createFakeDevice();
-});
-afterEach(() => jest.clearAllTimers());
-
-/** The match has one period of one 3:00 card. */
-function createStore(nature: Nature = "mixed"): AppStore {
-	const match = createTestMatch({ periods: 1, cards: [createTestCard({ nature })] });
-	const data = { ...EMPTY_STORED_DATA, matchesById: { "match-1": match } };
-	const store = createAppStore(data, createFakeServices(device));
+/** Starts the alert scheduler on a match with one period of one 3:00 card. */
+function startOneCardMatch(nature: Nature = "mixed"): StoreFixture {
+	const { store, device } = createMatchStore({ periods: 1, cards: [createTestCard({ nature })] });
 	startAlertScheduler(store);
-	return store;
+	return { store, device };
 }
 
 /** Reveals the card, starts its caucus and runs the timers due within `elapsedMs`. */
@@ -48,11 +38,6 @@ function getPhase(store: AppStore) {
 	return store.getState().matchesById["match-1"]?.phase;
 }
 
-function returnToForeground(backgroundMs: number): void {
-	jest.setSystemTime(Date.now() + backgroundMs);
-	for (const listener of device.foregroundListeners) listener();
-}
-
 describe("a mixed card left to its clock", () => {
 	it.each([
 		[29_999, "caucus"],
@@ -61,7 +46,7 @@ describe("a mixed card left to its clock", () => {
 		[210_000, "vote"],
 		[HOUR_MS, "vote"],
 	])("is, after %i ms, in phase %s", (elapsedMs, expectedKind) => {
-		const store = createStore();
+		const { store } = startOneCardMatch();
 
 		playCard(store, elapsedMs);
 
@@ -74,7 +59,9 @@ describe("a mixed card left to its clock", () => {
 		[150_000, ["reveal", "caucus", "warn"]],
 		[HOUR_MS, ["reveal", "caucus", "warn", "warn", "end"]],
 	])("has played, after %i ms, the sounds %j", (elapsedMs, expectedSounds) => {
-		playCard(createStore(), elapsedMs);
+		const { store, device } = startOneCardMatch();
+
+		playCard(store, elapsedMs);
 
 		expect(device.playedSounds).toEqual(expectedSounds);
 	});
@@ -82,7 +69,7 @@ describe("a mixed card left to its clock", () => {
 
 describe("the caucus", () => {
 	it("does not end while paused", () => {
-		const store = createStore();
+		const { store } = startOneCardMatch();
 		playCard(store, 10_000);
 
 		controlMatchClock(store, "match-1", "pause");
@@ -92,10 +79,10 @@ describe("the caucus", () => {
 	});
 
 	it("starts the first turn at a deadline that passed in the background", () => {
-		const store = createStore();
+		const { store, device } = startOneCardMatch();
 		playCard(store);
 
-		returnToForeground(50_000);
+		returnToForeground(device, 50_000);
 
 		expect(getPhase(store)).toMatchObject({
 			kind: "first_turn",
@@ -104,16 +91,17 @@ describe("the caucus", () => {
 	});
 
 	it("plays no stale sound after it and the turn elapsed in the background", () => {
-		playCard(createStore());
+		const { store, device } = startOneCardMatch();
+		playCard(store);
 
-		returnToForeground(HOUR_MS);
+		returnToForeground(device, HOUR_MS);
 		jest.advanceTimersByTime(HOUR_MS);
 
 		expect(device.playedSounds).toEqual(["reveal"]);
 	});
 
 	it("plays no sound after cancelPlay", () => {
-		const store = createStore();
+		const { store, device } = startOneCardMatch();
 		playCard(store, 10_000);
 
 		cancelPlay(store, "match-1");
@@ -123,7 +111,7 @@ describe("the caucus", () => {
 	});
 
 	it("does not stop the first turn when skipped after its deadline", () => {
-		const store = createStore();
+		const { store } = startOneCardMatch();
 		playCard(store, 30_000);
 
 		endTimedPhase(store, "match-1", "caucus");
@@ -134,7 +122,7 @@ describe("the caucus", () => {
 
 describe("a compared card", () => {
 	it("never starts the second turn by itself", () => {
-		const store = createStore("compared");
+		const { store } = startOneCardMatch("compared");
 
 		playCard(store, HOUR_MS);
 
@@ -142,7 +130,7 @@ describe("a compared card", () => {
 	});
 
 	it("leads to the vote when the second turn elapses", () => {
-		const store = createStore("compared");
+		const { store } = startOneCardMatch("compared");
 		playCard(store, HOUR_MS);
 
 		startSecondTurn(store, "match-1");
@@ -155,7 +143,7 @@ describe("a compared card", () => {
 		["caucus", 0, null],
 		["first turn", 30_000, { kind: "between_turns" }],
 	])("has no countdown after stopActiveCountdown in its %s", (_name, elapsedMs, expectedPhase) => {
-		const store = createStore("compared");
+		const { store } = startOneCardMatch("compared");
 		playCard(store, elapsedMs);
 
 		stopActiveCountdown(store);
@@ -165,16 +153,16 @@ describe("a compared card", () => {
 });
 
 describe("recordVote", () => {
-	function createStoreAtVote(): AppStore {
-		const store = createStore();
+	function playUntilVote(): StoreFixture {
+		const { store, device } = startOneCardMatch();
 		playCard(store, 210_000);
 		device.playedSounds = [];
 		device.haptics = [];
-		return store;
+		return { store, device };
 	}
 
 	it("signals a repeated vote once", () => {
-		const store = createStoreAtVote();
+		const { store, device } = playUntilVote();
 
 		recordVote(store, "match-1", "red");
 		recordVote(store, "match-1", "red");
@@ -183,7 +171,7 @@ describe("recordVote", () => {
 	});
 
 	it("creates no SessionRecord", () => {
-		const store = createStoreAtVote();
+		const { store } = playUntilVote();
 
 		recordVote(store, "match-1", "red");
 
@@ -191,7 +179,7 @@ describe("recordVote", () => {
 	});
 
 	it("keeps its notice first when its sound fails", async () => {
-		const store = createStoreAtVote();
+		const { store, device } = playUntilVote();
 		device.shouldRejectSounds = true;
 
 		recordVote(store, "match-1", "red");
@@ -221,7 +209,7 @@ describe("match sounds", () => {
 		["foul", "reveal caucus warn warn end point period"],
 		["period", "reveal caucus warn warn end point foul"],
 	] as const)("omit only %s when it is muted", (mutedEvent, expectedSounds) => {
-		const store = createStore();
+		const { store, device } = startOneCardMatch();
 		updateSettings(store, { mutedMatchSounds: [mutedEvent] });
 
 		playWholeMatch(store);
@@ -230,7 +218,7 @@ describe("match sounds", () => {
 	});
 
 	it("leave one haptic per event when soundOn is false", () => {
-		const store = createStore();
+		const { store, device } = startOneCardMatch();
 		updateSettings(store, { soundOn: false });
 
 		playWholeMatch(store);

@@ -1,10 +1,30 @@
 import { fireEvent, screen } from "@testing-library/react-native";
+import type { AccessibilityActionInfo } from "react-native";
+import type { TestInstance } from "test-renderer";
+import { TAB_ROLE } from "@/components/ui/control-roles";
 import { advanceTime } from "./render-app";
 
 const CONTROL_ROLES = /^(button|checkbox|menuitem|radio|switch)$/;
 
-export function getControl(name: string | RegExp) {
-	return screen.getByRole(CONTROL_ROLES, { name });
+/** On iOS a tab has the role "button", so only its parent tells it from a control of the same name. */
+function isTab(element: TestInstance): boolean {
+	return element.parent?.props.role === "tablist";
+}
+
+function getOnlyElement(elements: TestInstance[], name: string | RegExp): TestInstance {
+	if (elements.length === 1) return elements[0];
+	throw new Error(`expected 1 element with name ${name}, found ${elements.length}`);
+}
+
+/** Returns the named control outside the tab bar. */
+export function getControl(name: string | RegExp): TestInstance {
+	const elements = screen.getAllByRole(CONTROL_ROLES, { name });
+	const controls = elements.filter((element) => !isTab(element));
+	return getOnlyElement(controls, name);
+}
+
+export function getTab(name: string): TestInstance {
+	return getOnlyElement(screen.getAllByRole(TAB_ROLE, { name }).filter(isTab), name);
 }
 
 /** Presses each named control in turn. */
@@ -16,9 +36,20 @@ export async function pressControls(...names: (string | RegExp)[]): Promise<void
 }
 
 export async function openTab(name: string): Promise<void> {
-	await fireEvent.press(screen.getByRole("tab", { name }));
+	await fireEvent.press(getTab(name));
 }
 
 export async function fillField(label: string, text: string): Promise<void> {
 	await fireEvent.changeText(screen.getByLabelText(label), text);
+}
+
+/** Performs the action that a screen reader lists as `label` for `element`. */
+export async function performAccessibilityAction(
+	element: TestInstance,
+	label: string,
+): Promise<void> {
+	const actions: AccessibilityActionInfo[] = element.props.accessibilityActions ?? [];
+	const actionName = actions.find((action) => action.label === label)?.name;
+	if (!actionName) throw new Error(`element has no accessibility action with label ${label}`);
+	await fireEvent(element, "accessibilityAction", { nativeEvent: { actionName } });
 }

@@ -2,10 +2,8 @@ import { calculateScores } from "@/domain/match/scores";
 import type { FoulInput } from "@/models/foul";
 import { type Match, matchSetupSchema } from "@/models/match";
 import { DEFAULT_MATCH_RULES } from "@/models/match-rules";
-import { EMPTY_STORED_DATA } from "@/models/stored-data";
-import { createKeyValueRepository } from "@/services/storage/key-value-repository";
 import { startAlertScheduler } from "@/store/alert-scheduler";
-import { type AppStore, createAppStore } from "@/store/app-store";
+import type { AppStore } from "@/store/app-store";
 import * as foulActions from "@/store/foul-actions";
 import * as matchActions from "@/store/match-actions";
 import { undoMatchChange } from "@/store/match-updates";
@@ -13,8 +11,8 @@ import { saveChanges, startPersistence } from "@/store/persistence";
 import * as playActions from "@/store/play-actions";
 import * as programmeActions from "@/store/programme-actions";
 import { createTestMatch, createTestThemes, TEST_NOW_MS } from "./factories";
-import { createFakeKeyValueStore, type FakeKeyValueStore } from "./fakes/fake-key-value-store";
-import { createFakeDevice, createFakeServices } from "./fakes/fake-services";
+import { createTestStore } from "./launch-store";
+import { loadAfterWrites } from "./load-after-writes";
 
 const SETUP = matchSetupSchema.parse(createTestMatch({ periods: 2, perPeriod: 3 }));
 const FOUL: FoulInput = {
@@ -122,9 +120,7 @@ function* runMatchActions(store: AppStore): Generator<void> {
 
 /** Runs every action with persistence on. The writes of the actions that `isRejected` selects fail. */
 async function playMatch(isRejected: (actionIndex: number) => boolean = () => false) {
-	const device = createFakeDevice();
-	const data = { ...EMPTY_STORED_DATA, themes: createTestThemes(20) };
-	const store = createAppStore(data, createFakeServices(device));
+	const { store, device } = createTestStore({ themes: createTestThemes(20) });
 	await saveChanges(store);
 	startPersistence(store);
 	startAlertScheduler(store);
@@ -140,21 +136,6 @@ async function playMatch(isRejected: (actionIndex: number) => boolean = () => fa
 	return { store, storage: device.storage, checkpoints };
 }
 
-/** Returns what a launch reads when the app was killed after the first `writeCount` writes. */
-async function loadAfterWrites({ writes }: FakeKeyValueStore, writeCount: number) {
-	const storage = createFakeKeyValueStore();
-	for (const { key, value } of writes.slice(0, writeCount)) {
-		await (value === null ? storage.removeItem(key) : storage.setItem(key, value));
-	}
-	const { data, problems } = await createKeyValueRepository(storage).loadData();
-	return { matches: Object.values(data.matchesById), problems };
-}
-
-beforeEach(() => {
-	jest.useFakeTimers({ now: TEST_NOW_MS });
-});
-afterEach(() => jest.clearAllTimers());
-
 describe("a whole match", () => {
 	it("makes exactly one write per action", async () => {
 		const { checkpoints } = await playMatch();
@@ -169,7 +150,7 @@ describe("a whole match", () => {
 		const { storage, checkpoints } = await playMatch();
 
 		for (const { match, writeCount } of checkpoints) {
-			expect(await loadAfterWrites(storage, writeCount)).toEqual({
+			expect(await loadAfterWrites(storage.writes.slice(0, writeCount))).toEqual({
 				matches: [match],
 				problems: [],
 			});
@@ -179,7 +160,7 @@ describe("a whole match", () => {
 	it("loads, after the last write, with every point", async () => {
 		const { storage } = await playMatch();
 
-		const { matches } = await loadAfterWrites(storage, storage.writes.length);
+		const { matches } = await loadAfterWrites(storage.writes);
 
 		expect(matches.flatMap(calculateScores)).toMatchObject([
 			{ periodPoints: [1, 1, 1], foulTotal: 3 },
@@ -199,7 +180,7 @@ describe.each<[string, (actionIndex: number) => boolean]>([
 		let expectedMatch: Match | undefined;
 		for (const [actionIndex, { match, writeCount }] of checkpoints.entries()) {
 			if (!isRejected(actionIndex)) expectedMatch = match;
-			expect(await loadAfterWrites(storage, writeCount)).toEqual({
+			expect(await loadAfterWrites(storage.writes.slice(0, writeCount))).toEqual({
 				matches: [expectedMatch],
 				problems: [],
 			});
@@ -233,7 +214,7 @@ describe("a whole match with every write rejected", () => {
 
 		await saveChanges(store);
 
-		const { matches } = await loadAfterWrites(storage, storage.writes.length);
+		const { matches } = await loadAfterWrites(storage.writes);
 		expect(matches).toEqual([checkpoints.at(-1)?.match]);
 	});
 });

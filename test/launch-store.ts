@@ -1,11 +1,39 @@
+import type { Match } from "@/models/match";
 import { EMPTY_STORED_DATA, type StoredData } from "@/models/stored-data";
 import { type AppStore, createAppStore } from "@/store/app-store";
 import { startStore } from "@/store/start-store";
-import { TEST_NOW_MS } from "./factories";
-import { createFakeDevice, createFakeServices, type FakeDevice } from "./fakes/fake-services";
+import { createTestMatch } from "./factories";
+import {
+	createDeviceWithData,
+	createFakeDevice,
+	createFakeServices,
+	type FakeDevice,
+} from "./fakes/fake-services";
+import "./fake-clock";
 
-beforeEach(() => jest.useFakeTimers({ now: TEST_NOW_MS }));
-afterEach(() => jest.clearAllTimers());
+export interface StoreFixture {
+	store: AppStore;
+	device: FakeDevice;
+}
+
+/** Returns a store that holds `data` and is not started: it writes nothing and sets no timer. */
+export function createTestStore(
+	data: Partial<StoredData> = {},
+	deviceOverrides: Partial<FakeDevice> = {},
+): StoreFixture {
+	const device = createFakeDevice(deviceOverrides);
+	const store = createAppStore({ ...EMPTY_STORED_DATA, ...data }, createFakeServices(device));
+	return { store, device };
+}
+
+/** Like `createTestStore`, with the match "match-1" added to `data`. */
+export function createMatchStore(
+	overrides: Partial<Match> = {},
+	data: Partial<StoredData> = {},
+): StoreFixture {
+	const matchesById = { "match-1": createTestMatch(overrides), ...data.matchesById };
+	return createTestStore({ ...data, matchesById });
+}
 
 async function loadStore(device: FakeDevice): Promise<AppStore> {
 	const services = createFakeServices(device);
@@ -18,9 +46,8 @@ async function loadStore(device: FakeDevice): Promise<AppStore> {
 export async function launchStore(
 	data: Partial<StoredData> = {},
 	deviceOverrides: Partial<FakeDevice> = {},
-): Promise<{ store: AppStore; device: FakeDevice }> {
-	const device = createFakeDevice(deviceOverrides);
-	await createFakeServices(device).repository.saveData({ ...EMPTY_STORED_DATA, ...data });
+): Promise<StoreFixture> {
+	const device = await createDeviceWithData(data, deviceOverrides);
 	return { store: await loadStore(device), device };
 }
 

@@ -1,18 +1,15 @@
 import { act, render, screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 import { App } from "@/app/App";
-import { EMPTY_STORED_DATA, type StoredData } from "@/models/stored-data";
+import type { Match } from "@/models/match";
+import type { StoredData } from "@/models/stored-data";
 import { createKeyValueRepository } from "@/services/storage/key-value-repository";
-import { TEST_NOW_MS } from "./factories";
-import { createFakeDevice, createFakeServices, type FakeDevice } from "./fakes/fake-services";
+import { returnToForeground, shiftSystemClock } from "./fake-clock";
+import { createDeviceWithData, createFakeServices, type FakeDevice } from "./fakes/fake-services";
 
 const PHONE_WINDOW = { width: 390, height: 844, scale: 3, fontScale: 1 };
 
-beforeEach(() => {
-	jest.useFakeTimers({ now: TEST_NOW_MS });
-	Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW });
-});
-afterEach(() => jest.clearAllTimers());
+beforeEach(() => Dimensions.set({ window: PHONE_WINDOW, screen: PHONE_WINDOW }));
 
 /** Runs the timers and the promises that are due within `durationMs`. */
 export async function advanceTime(durationMs: number): Promise<void> {
@@ -29,8 +26,7 @@ export async function renderApp(
 	data: Partial<StoredData> = {},
 	deviceOverrides: Partial<FakeDevice> = {},
 ): Promise<FakeDevice> {
-	const device = createFakeDevice(deviceOverrides);
-	await createKeyValueRepository(device.storage).saveData({ ...EMPTY_STORED_DATA, ...data });
+	const device = await createDeviceWithData(data, deviceOverrides);
 	await launchApp(device);
 	return device;
 }
@@ -38,16 +34,13 @@ export async function renderApp(
 /** Kills the app, lets `closedMs` pass, and launches it from what it stored. */
 export async function restartApp(device: FakeDevice, closedMs = 0): Promise<void> {
 	await screen.unmount();
-	jest.setSystemTime(Date.now() + closedMs);
+	shiftSystemClock(closedMs);
 	await launchApp(device);
 }
 
 /** Lets `durationMs` pass without running any timer, as in the background, then returns to the app. */
 export async function suspendApp(device: FakeDevice, durationMs: number): Promise<void> {
-	jest.setSystemTime(Date.now() + durationMs);
-	await act(() => {
-		for (const listener of [...device.foregroundListeners]) listener();
-	});
+	await act(() => returnToForeground(device, durationMs));
 }
 
 export async function resizeWindow(width: number, height: number): Promise<void> {
@@ -57,4 +50,8 @@ export async function resizeWindow(width: number, height: number): Promise<void>
 
 export async function readStoredData(device: FakeDevice): Promise<StoredData> {
 	return (await createKeyValueRepository(device.storage).loadData()).data;
+}
+
+export async function readStoredMatches(device: FakeDevice): Promise<Match[]> {
+	return Object.values((await readStoredData(device)).matchesById);
 }

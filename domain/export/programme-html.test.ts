@@ -1,19 +1,18 @@
-import { createI18n } from "@/i18n/create-i18n";
 import type { Language } from "@/i18n/language";
 import type { Card } from "@/models/card";
+import { createDocumentContext, stripHtmlTags } from "@/test/documents";
 import { createTestCards, createTestCategory, createTestMatch } from "@/test/factories";
-import { collapseWhitespace } from "../text";
 import { buildProgrammeHtml } from "./programme-html";
 
-function buildMarkup(cards: Partial<Card>[], language: Language = "en"): string {
+function buildMarkup(cards: Partial<Card>[], language?: Language): string {
 	const categories = [createTestCategory({ name: "Sung", rule: "Sing every line." })];
 	const match = createTestMatch({ cards: createTestCards(cards) });
-	return buildProgrammeHtml(match, { t: createI18n(language).t, language, categories });
+	return buildProgrammeHtml(match, createDocumentContext(language, categories));
 }
 
 function listCardTexts(markup: string): string[] {
 	const cardElements = markup.match(/<article>.*?<\/article>/gs) ?? [];
-	return cardElements.map((element) => collapseWhitespace(element.replace(/<[^>]+>/g, " ")));
+	return cardElements.map(stripHtmlTags);
 }
 
 describe("buildProgrammeHtml", () => {

@@ -1,14 +1,11 @@
-import { createI18n } from "@/i18n/create-i18n";
 import type { Card } from "@/models/card";
+import { createDocumentContext } from "@/test/documents";
 import { createTestCards, createTestMatch } from "@/test/factories";
-import type { DocumentContext } from "./document-context";
 import { buildProgrammeText } from "./programme-text";
-
-const CONTEXT: DocumentContext = { t: createI18n("en").t, language: "en", categories: [] };
 
 function buildParagraphs(cards: Partial<Card>[]): string[] {
 	const match = createTestMatch({ cards: createTestCards(cards) });
-	return buildProgrammeText(match, CONTEXT).split("\n\n");
+	return buildProgrammeText(match, createDocumentContext()).split("\n\n");
 }
 
 describe("buildProgrammeText", () => {

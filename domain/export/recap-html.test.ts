@@ -1,7 +1,7 @@
-import { createI18n } from "@/i18n/create-i18n";
 import type { Language } from "@/i18n/language";
 import type { Match } from "@/models/match";
 import { DEFAULT_MATCH_RULES } from "@/models/match-rules";
+import { createDocumentContext, stripHtmlTags } from "@/test/documents";
 import {
 	createTestCards,
 	createTestFoul,
@@ -12,13 +12,13 @@ import { buildRecapHtml } from "./recap-html";
 
 const [RED_TEAM, BLUE_TEAM] = createTestMatch().teams;
 
-function buildMarkup(overrides: Partial<Match>, language: Language = "en"): string {
+function buildMarkup(overrides: Partial<Match>, language?: Language): string {
 	const match = createTestMatch({ status: "finished", ...overrides });
-	return buildRecapHtml(match, { t: createI18n(language).t, language, categories: [] });
+	return buildRecapHtml(match, createDocumentContext(language));
 }
 
 function buildTextContent(overrides: Partial<Match>, language?: Language): string {
-	return buildMarkup(overrides, language).replace(/(<head>.*<\/head>|<[^>]+>|\s)+/gs, " ");
+	return stripHtmlTags(buildMarkup(overrides, language));
 }
 
 describe("buildRecapHtml", () => {

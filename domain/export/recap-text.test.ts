@@ -1,7 +1,7 @@
-import { createI18n } from "@/i18n/create-i18n";
 import type { Language } from "@/i18n/language";
 import type { Match } from "@/models/match";
 import { DEFAULT_MATCH_RULES } from "@/models/match-rules";
+import { createDocumentContext } from "@/test/documents";
 import {
 	createTestCards,
 	createTestFoul,
@@ -12,10 +12,9 @@ import { buildRecapText } from "./recap-text";
 
 const [RED_TEAM, BLUE_TEAM] = createTestMatch().teams;
 
-function buildParagraphs(overrides: Partial<Match>, language: Language = "en"): string[] {
+function buildParagraphs(overrides: Partial<Match>, language?: Language): string[] {
 	const match = createTestMatch({ status: "finished", ...overrides });
-	const context = { t: createI18n(language).t, language, categories: [] };
-	return buildRecapText(match, context).split("\n\n");
+	return buildRecapText(match, createDocumentContext(language)).split("\n\n");
 }
 
 describe("buildRecapText", () => {

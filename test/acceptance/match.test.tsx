@@ -1,10 +1,11 @@
 import { screen, within } from "@testing-library/react-native";
 import { SPIN_DURATION_MS } from "@/components/play/Puck";
-import type { Match } from "@/models/match";
-import { createTestCards, createTestMatch, createTestThemes } from "../factories";
+import { stripHtmlTags } from "../documents";
+import { createTestCards, createTestThemes } from "../factories";
 import type { FakeDevice } from "../fakes/fake-services";
 import { getControl, openTab, pressControls } from "../interactions";
-import { advanceTime, readStoredData, renderApp, restartApp } from "../render-app";
+import { resumeMatch } from "../open-screens";
+import { advanceTime, readStoredMatches, renderApp, restartApp } from "../render-app";
 
 async function generateProgramme(): Promise<FakeDevice> {
 	const device = await renderApp({ themes: createTestThemes(20) });
@@ -12,21 +13,11 @@ async function generateProgramme(): Promise<FakeDevice> {
 	return device;
 }
 
-async function resumeMatch(overrides: Partial<Match>): Promise<FakeDevice> {
-	const device = await renderApp({ matchesById: { "match-1": createTestMatch(overrides) } });
-	await pressControls("Resume match");
-	return device;
-}
-
-async function readMatch(device: FakeDevice): Promise<Match | undefined> {
-	return Object.values((await readStoredData(device)).matchesById)[0];
-}
-
 describe("acceptance check 5: programme generation", () => {
 	it("generates 3 periods of 4 cards with distinct themes", async () => {
 		const device = await generateProgramme();
 
-		const cards = (await readMatch(device))?.cards ?? [];
+		const [{ cards }] = await readStoredMatches(device);
 		expect(screen.getByText(/^12 cards/)).toBeOnTheScreen();
 		expect(cards.map((card) => card.period)).toEqual([1, 1, 1, 1, 2, 2, 2, 2, 3, 3, 3, 3]);
 		expect(new Set(cards.map((card) => card.themeText).filter(Boolean)).size).toBe(12);
@@ -39,7 +30,8 @@ describe("acceptance check 6: discard", () => {
 
 		await pressControls("Reveal card", "Discard", "More actions", "End match", "Finish as a draw");
 
-		expect((await readMatch(device))?.cards).toMatchObject([{ state: "discarded" }]);
+		const [{ cards }] = await readStoredMatches(device);
+		expect(cards).toMatchObject([{ state: "discarded" }]);
 		expect(screen.getByText("Card 1")).toBeOnTheScreen();
 		expect(screen.getByText("Discarded")).toBeOnTheScreen();
 	});
@@ -69,8 +61,8 @@ describe("acceptance check 8: puck toss", () => {
 			results.push(screen.getByText(/ start$/).children[0]);
 		}
 
-		const match = await readMatch(device);
-		const startingTeam = match?.teams.find((team) => team.id === match.startingTeamId);
+		const [match] = await readStoredMatches(device);
+		const startingTeam = match.teams.find((team) => team.id === match.startingTeamId);
 		expect(new Set(results)).toEqual(new Set(["Reds start", "Blues start"]));
 		expect(results.at(-1)).toBe(`${startingTeam?.name} start`);
 	});
@@ -81,7 +73,7 @@ describe("acceptance check 9: foul threshold", () => {
 		[2, "Blue Moons, 0 points, 0 fouls"],
 		[3, "Blue Moons, 1 point, 0 fouls"],
 	])("shows, after %i fouls of Red Herrings, %j", async (foulCount, expectedScore) => {
-		await resumeMatch({});
+		await resumeMatch();
 
 		for (let foulIndex = 0; foulIndex < foulCount; foulIndex += 1) {
 			await pressControls("Foul", "Red Herrings", "Cliché", "Call the foul");
@@ -98,7 +90,8 @@ describe("acceptance check 10: draw vote", () => {
 
 		await pressControls("Draw");
 
-		expect((await readMatch(device))?.cards[1]).toMatchObject({
+		const [{ cards }] = await readStoredMatches(device);
+		expect(cards[1]).toMatchObject({
 			state: "played",
 			winnerTeamId: "draw",
 		});
@@ -119,23 +112,27 @@ describe("acceptance check 11: export and reopen", () => {
 		return device;
 	}
 
-	it.each([
-		["Export PDF", /\.pdf$/, /Red Herrings\s+2\s+Blue Moons\s+1\s/],
-		["Export text", /\.txt$/, /Red Herrings 2 – 1 Blue Moons/],
-	])(
-		"%s shares a file with the score and the card list",
-		async (label, expectedExtension, expectedScore) => {
-			const device = await finishMatch();
+	it("shares a PDF with the score and the card list", async () => {
+		const device = await finishMatch();
 
-			await pressControls(label);
+		await pressControls("Export PDF");
 
-			const [file] = device.sharedFiles;
-			const textWithoutTags = file?.content.replace(/<[^>]+>/g, " ");
-			expect(file?.fileName).toMatch(expectedExtension);
-			expect(textWithoutTags).toMatch(expectedScore);
-			expect(textWithoutTags).toMatch(/Card 1.+Card 2.+Card 3/s);
-		},
-	);
+		const [{ fileName, content }] = device.sharedFiles;
+		expect(fileName).toMatch(/\.pdf$/);
+		expect(stripHtmlTags(content)).toContain("Red Herrings 2 Blue Moons 1 ");
+		expect(stripHtmlTags(content)).toMatch(/Card 1.+Card 2.+Card 3/);
+	});
+
+	it("shares a text file with the score and the card list", async () => {
+		const device = await finishMatch();
+
+		await pressControls("Export text");
+
+		const [{ fileName, content }] = device.sharedFiles;
+		expect(fileName).toMatch(/\.txt$/);
+		expect(content).toContain("Red Herrings 2 – 1 Blue Moons");
+		expect(content).toMatch(/Card 1.+Card 2.+Card 3/s);
+	});
 
 	it("lists the match with its date and score in Match History after a restart", async () => {
 		const device = await finishMatch();

@@ -1,17 +1,8 @@
 import { screen } from "@testing-library/react-native";
-import { DEFAULT_QUICK_OPTIONS } from "@/models/session";
 import { createTestCategory, createTestThemes } from "../factories";
 import { openTab, pressControls } from "../interactions";
+import { startQuickTimer } from "../open-screens";
 import { advanceTime, readStoredData, renderApp, suspendApp } from "../render-app";
-
-async function startTimer(durationSec: number) {
-	const device = await renderApp({
-		themes: createTestThemes(1),
-		quickOptions: { ...DEFAULT_QUICK_OPTIONS, durationSec },
-	});
-	await pressControls("Draw a theme", "Start");
-	return device;
-}
 
 describe("acceptance check 1: empty bank", () => {
 	it("shows the prompt on a fresh install", async () => {
@@ -57,7 +48,7 @@ describe("acceptance check 3: session saved", () => {
 		[29_999, ["warn"]],
 		[30_000, ["warn", "end"]],
 	])("has played, %i ms into a 0:30 timer, the sounds %j", async (elapsedMs, expectedSounds) => {
-		const device = await startTimer(30);
+		const device = await startQuickTimer(30);
 
 		await advanceTime(elapsedMs);
 
@@ -65,7 +56,7 @@ describe("acceptance check 3: session saved", () => {
 	});
 
 	it("stores a completed record with actualSec 30", async () => {
-		const device = await startTimer(30);
+		const device = await startQuickTimer(30);
 
 		await advanceTime(30_000);
 
@@ -75,7 +66,7 @@ describe("acceptance check 3: session saved", () => {
 	});
 
 	it("lists the session in History", async () => {
-		await startTimer(30);
+		await startQuickTimer(30);
 		await advanceTime(30_000);
 
 		await pressControls("Home");
@@ -88,7 +79,7 @@ describe("acceptance check 3: session saved", () => {
 
 describe("acceptance check 4: background timing", () => {
 	it("shows 1:00 of 2:00 after 60 s in the background", async () => {
-		const device = await startTimer(120);
+		const device = await startQuickTimer(120);
 
 		await suspendApp(device, 60_000);
 

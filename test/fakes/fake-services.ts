@@ -1,5 +1,6 @@
 import { createSeededRandomSource } from "@/dev/seeded-random-source";
 import type { SoundEvent } from "@/models/sound";
+import { EMPTY_STORED_DATA, type StoredData } from "@/models/stored-data";
 import type { PickedFile } from "@/services/file-picker";
 import type { HapticKind } from "@/services/haptics";
 import type { PhotoPickResult } from "@/services/photo-picker";
@@ -47,6 +48,16 @@ export function createFakeDevice(overrides: Partial<FakeDevice> = {}): FakeDevic
 		photos: new Map(),
 		...overrides,
 	};
+}
+
+/** Returns a new fake device whose storage holds `data`. */
+export async function createDeviceWithData(
+	data: Partial<StoredData>,
+	overrides: Partial<FakeDevice>,
+): Promise<FakeDevice> {
+	const device = createFakeDevice(overrides);
+	await createKeyValueRepository(device.storage).saveData({ ...EMPTY_STORED_DATA, ...data });
+	return device;
 }
 
 export function createFakeServices(device: FakeDevice): Services {

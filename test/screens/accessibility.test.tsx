@@ -1,31 +1,26 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
 import { createTestSession, createTestThemes } from "../factories";
 import { getControl, pressControls } from "../interactions";
 import { renderTab, startQuickTimer } from "../open-screens";
 import { advanceTime, renderApp, suspendApp } from "../render-app";
 
-const announceMock = jest.mocked(AccessibilityInfo.announceForAccessibility);
-
-beforeEach(() => announceMock.mockClear());
-
 describe("the screen reader", () => {
 	it("announces each drawn theme once", async () => {
-		await renderApp({ themes: createTestThemes(2), recentThemeIds: ["theme-2"] });
+		const device = await renderApp({ themes: createTestThemes(2), recentThemeIds: ["theme-2"] });
 
 		await pressControls("Draw a theme", "Compared", "Redraw");
 
-		expect(announceMock.mock.calls).toEqual([["Theme 1"], ["Theme 2"]]);
+		expect(device.announcements).toEqual(["Theme 1", "Theme 2"]);
 	});
 
 	it("announces the warning and the end, and no tick", async () => {
 		const device = await startQuickTimer(30);
 		await suspendApp(device, 18_000);
-		announceMock.mockClear();
+		device.announcements = [];
 
 		for (let tickIndex = 0; tickIndex < 12; tickIndex += 1) await advanceTime(1000);
 
-		expect(announceMock.mock.calls).toEqual([["Last 10 seconds"], ["Time’s up"]]);
+		expect(device.announcements).toEqual(["Last 10 seconds", "Time’s up"]);
 	});
 
 	it("reads the remaining time in the name of the banner", async () => {

@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { createTestCards, createTestFoul, createTestMatch } from "../factories";
 import { pressControls } from "../interactions";
-import { renderApp, suspendApp } from "../render-app";
+import { resumeMatch } from "../open-screens";
+import { suspendApp } from "../render-app";
 
 const MATCH = createTestMatch({
 	cards: createTestCards([
@@ -14,8 +15,8 @@ const MATCH = createTestMatch({
 const PRIVATE_TEXT = /Last train|Dim the lights|Argued with the referee/;
 
 async function openAudienceView() {
-	const device = await renderApp({ matchesById: { "match-1": MATCH } });
-	await pressControls("Resume match", "Audience view");
+	const device = await resumeMatch(MATCH);
+	await pressControls("Audience view");
 	return device;
 }
 

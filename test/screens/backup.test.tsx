@@ -38,7 +38,7 @@ describe("Restore a backup", () => {
 	it("shows what the file holds and adds, before any write", async () => {
 		const device = await pickBackupFile(BACKUP_TEXT);
 
-		expect(screen.getByText("Backup of 9 Jan 2027")).toBeOnTheScreen();
+		expect(screen.getByText("Backup from 9 Jan 2027")).toBeOnTheScreen();
 		expect(screen.getByText("3 in the backup")).toBeOnTheScreen();
 		expect(screen.getByText("+2")).toBeOnTheScreen();
 		expect(device.storage.writes).toEqual([]);

@@ -1,32 +1,17 @@
 import { screen, within } from "@testing-library/react-native";
-import { AccessibilityInfo } from "react-native";
-import type { Card } from "@/models/card";
-import type { Match } from "@/models/match";
-import {
-	createTestCards,
-	createTestCategory,
-	createTestMatch,
-	createTestTheme,
-} from "../factories";
+import { MENU_ITEM_ROLE } from "@/components/ui/control-roles";
+import { createTestCards, createTestCategory, createTestTheme } from "../factories";
 import { getControl, pressControls } from "../interactions";
-import { renderApp } from "../render-app";
+import { resumeMatch } from "../open-screens";
 
-async function openBoard(cardEntries: Partial<Card>[], overrides: Partial<Match> = {}) {
-	const device = await renderApp({
-		themes: [createTestTheme()],
-		categories: [createTestCategory({ rule: "Every line is sung." })],
-		cardBacks: [{ id: "missing-photo", imageFileName: "missing-photo.jpg" }],
-		matchesById: {
-			"match-1": createTestMatch({ cards: createTestCards(cardEntries), ...overrides }),
-		},
-	});
-	await pressControls("Resume match");
-	return device;
-}
+const BANK = {
+	themes: [createTestTheme()],
+	categories: [createTestCategory({ rule: "Every line is sung." })],
+};
 
 describe("the deck", () => {
 	it("reveals only its top card on a tap", async () => {
-		await openBoard([{}, {}]);
+		await resumeMatch({ cards: createTestCards([{}, {}]) });
 
 		await pressControls("Top card, face down");
 
@@ -35,7 +20,7 @@ describe("the deck", () => {
 	});
 
 	it("takes an added card when empty", async () => {
-		await openBoard([], { currentPeriod: 2 });
+		await resumeMatch({ currentPeriod: 2 }, BANK);
 
 		await pressControls("Add card", "Draw a theme", "Save");
 
@@ -43,7 +28,10 @@ describe("the deck", () => {
 	});
 
 	it("shows the default back, and says why, when its photo is missing", async () => {
-		await openBoard([{}], { cardBackId: "missing-photo" });
+		await resumeMatch(
+			{ cards: createTestCards([{}]), cardBackId: "missing-photo" },
+			{ cardBacks: [{ id: "missing-photo", imageFileName: "missing-photo.jpg" }] },
+		);
 
 		expect(
 			within(getControl("Top card, face down")).getByTestId("card-back-stripes"),
@@ -54,22 +42,26 @@ describe("the deck", () => {
 
 describe("a revealed card", () => {
 	it("can move only to later periods", async () => {
-		await openBoard([{ period: 2, state: "revealed" }], { currentPeriod: 2 });
+		const cards = createTestCards([{ period: 2, state: "revealed" }]);
+		await resumeMatch({ cards, currentPeriod: 2 });
 
 		await pressControls("Move");
 
-		expect(screen.getByRole("menuitem")).toHaveAccessibleName("Move to period 3");
+		const menu = within(screen.getByLabelText("Move this card"));
+		expect(menu.getByRole(MENU_ITEM_ROLE)).toHaveAccessibleName("Move to period 3");
 	});
 
 	it("offers Set theme instead of Play while blank", async () => {
-		await openBoard([{ state: "revealed", themeText: "" }]);
+		const cards = createTestCards([{ state: "revealed", themeText: "" }]);
+		await resumeMatch({ cards }, BANK);
 
 		expect(getControl("Set theme")).toBeOnTheScreen();
 		expect(screen.queryByRole("button", { name: "Play" })).not.toBeOnTheScreen();
 	});
 
 	it("is played after a theme is drawn for it", async () => {
-		await openBoard([{ state: "revealed", themeText: "" }]);
+		const cards = createTestCards([{ state: "revealed", themeText: "" }]);
+		await resumeMatch({ cards }, BANK);
 
 		await pressControls("Set theme", "Draw a theme", "Save", "Play");
 
@@ -79,9 +71,12 @@ describe("a revealed card", () => {
 
 	it.each([
 		["Referee’s note", "Dim the lights"],
-		["Show the rule of Sung", "Every line is sung."],
+		["Show the rule for Sung", "Every line is sung."],
 	])("shows, only after a tap on %j, the text %j", async (label, expectedText) => {
-		await openBoard([{ state: "revealed", categoryName: "Sung", note: "Dim the lights" }]);
+		const cards = createTestCards([
+			{ state: "revealed", categoryName: "Sung", note: "Dim the lights" },
+		]);
+		await resumeMatch({ cards }, BANK);
 		expect(screen.queryByText(expectedText)).not.toBeOnTheScreen();
 
 		await pressControls(label);
@@ -91,9 +86,11 @@ describe("a revealed card", () => {
 });
 
 describe("the vote", () => {
-	async function openLastVote(): Promise<void> {
-		await openBoard([{ state: "revealed" }], { periods: 1 });
+	async function openLastVote() {
+		const cards = createTestCards([{ state: "revealed" }]);
+		const device = await resumeMatch({ cards, periods: 1 });
 		await pressControls("More actions", "Vote without the timer");
+		return device;
 	}
 
 	it("adds the point in one tap, and leaves the match open after the last card", async () => {
@@ -106,14 +103,12 @@ describe("the vote", () => {
 	});
 
 	it("announces the new score", async () => {
-		await openLastVote();
-		jest.mocked(AccessibilityInfo.announceForAccessibility).mockClear();
+		const device = await openLastVote();
+		device.announcements = [];
 
 		await pressControls("Red Herrings");
 
-		expect(AccessibilityInfo.announceForAccessibility).toHaveBeenCalledWith(
-			"Red Herrings, 1 point. Blue Moons, 0 points",
-		);
+		expect(device.announcements).toContain("Red Herrings, 1 point. Blue Moons, 0 points");
 	});
 });
 
@@ -122,7 +117,7 @@ describe("End period", () => {
 		["Carry over to period 2", "3 cards left in this period"],
 		["Leave as not played", "1 card left in this period"],
 	])("starts the next period, after %j, with %j", async (answer, expectedText) => {
-		await openBoard([{ state: "revealed" }, {}, { period: 2 }]);
+		await resumeMatch({ cards: createTestCards([{ state: "revealed" }, {}, { period: 2 }]) });
 
 		await pressControls("End period", answer);
 
@@ -131,18 +126,19 @@ describe("End period", () => {
 	});
 
 	it("asks to end the match in the last period, without overtime when a team leads", async () => {
-		await openBoard([{ winnerTeamId: "blue" }, {}], { periods: 1 });
+		await resumeMatch({ cards: createTestCards([{ winnerTeamId: "blue" }, {}]), periods: 1 });
 
 		await pressControls("End period");
 
-		expect(screen.getByText("Blue Moons win 1–0. 1 card stays not played.")).toBeOnTheScreen();
+		expect(screen.getByText("Blue Moons win 1–0. 1 card will not be played.")).toBeOnTheScreen();
 		expect(screen.queryByRole("button", { name: /deciding/ })).not.toBeOnTheScreen();
 	});
 });
 
 describe("End match with equal scores", () => {
 	it("finishes as a draw", async () => {
-		await openBoard([{ winnerTeamId: "red" }, { winnerTeamId: "blue" }], { periods: 1 });
+		const cards = createTestCards([{ winnerTeamId: "red" }, { winnerTeamId: "blue" }]);
+		await resumeMatch({ cards, periods: 1 });
 
 		await pressControls("End match", "Finish as a draw");
 
@@ -151,7 +147,8 @@ describe("End match with equal scores", () => {
 	});
 
 	it("deals another deciding card after a drawn one", async () => {
-		await openBoard([{ period: 2, winnerTeamId: "draw" }], { periods: 1, currentPeriod: 2 });
+		const cards = createTestCards([{ period: 2, winnerTeamId: "draw" }]);
+		await resumeMatch({ cards, periods: 1, currentPeriod: 2 }, BANK);
 
 		await pressControls("End match", "Play a deciding improvisation", "Reveal card");
 
@@ -160,7 +157,7 @@ describe("End match with equal scores", () => {
 	});
 
 	it("names overtime, not a period number, when an unplayed card moves there", async () => {
-		await openBoard([{}], { periods: 1 });
+		await resumeMatch({ cards: createTestCards([{}]), periods: 1 }, BANK);
 		await pressControls("End period", "Play a deciding improvisation");
 
 		await pressControls("More actions", "Programme", /Card 1/, "Move to overtime");

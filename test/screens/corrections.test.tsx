@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { createTestCards, createTestFoul, createTestFouls, createTestMatch } from "../factories";
 import { pressControls } from "../interactions";
-import { renderApp, resizeWindow, suspendApp } from "../render-app";
+import { resumeMatch } from "../open-screens";
+import { resizeWindow, suspendApp } from "../render-app";
 
 /** Red Herrings lead 2–1: they won two votes, and their third foul gave a point away. */
 const MATCH = createTestMatch({
@@ -18,15 +19,9 @@ const MATCH = createTestMatch({
 	],
 });
 
-async function openBoard() {
-	const device = await renderApp({ matchesById: { "match-1": MATCH } });
-	await pressControls("Resume match");
-	return device;
-}
-
 describe("Undo", () => {
 	it("lets a wrong vote be taken again", async () => {
-		await openBoard();
+		await resumeMatch(MATCH);
 		await pressControls("Reveal card", "More actions", "Vote without the timer", "Red Herrings");
 
 		await pressControls("Undo", "Blue Moons");
@@ -36,7 +31,7 @@ describe("Undo", () => {
 	});
 
 	it("reverts a foul through the menu and leaves the clock running", async () => {
-		const device = await openBoard();
+		const device = await resumeMatch(MATCH);
 		await pressControls("Reveal card", "Play", "Skip", "Foul", "Jules", "Cliché", "Call the foul");
 		await suspendApp(device, 20_000);
 
@@ -48,7 +43,7 @@ describe("Undo", () => {
 	});
 
 	it("is removed from the snackbar and the menu by the match's next change", async () => {
-		await openBoard();
+		await resumeMatch(MATCH);
 		await pressControls("Reveal card", "Discard");
 
 		await pressControls("Reveal card", "More actions");
@@ -87,7 +82,7 @@ describe("the match log", () => {
 		"applies $correction to the board, the recap and both exports",
 		async ({ labels, ...expected }) => {
 			const { redPoints, bluePoints } = expected;
-			const device = await openBoard();
+			const device = await resumeMatch(MATCH);
 
 			await pressControls("More actions", "Match log", ...labels, "Back");
 
@@ -109,7 +104,7 @@ describe("the match log", () => {
 	);
 
 	it("returns a discarded card to the deck from beside the score of a tablet", async () => {
-		await openBoard();
+		await resumeMatch(MATCH);
 		await resizeWindow(1180, 820);
 
 		await pressControls(/Card 3/, "Return to the deck");
@@ -120,7 +115,7 @@ describe("the match log", () => {
 
 describe("the rules of this match", () => {
 	it("apply to earlier votes and fouls", async () => {
-		await openBoard();
+		await resumeMatch(MATCH);
 		await pressControls("More actions", "Rules of this match");
 
 		await pressControls("Points per win: increase", "Foul threshold: increase", "Save");

@@ -1,20 +1,15 @@
 import { screen } from "@testing-library/react-native";
-import type { Match } from "@/models/match";
 import { DEFAULT_MATCH_RULES } from "@/models/match-rules";
 import { createTestCard, createTestFoul, createTestMatch } from "../factories";
 import { fillField, getControl, pressControls } from "../interactions";
-import { readStoredData, renderApp, suspendApp } from "../render-app";
+import { resumeMatch } from "../open-screens";
+import { readStoredData, suspendApp } from "../render-app";
 
-async function openBoard(overrides: Partial<Match> = {}) {
-	const match = createTestMatch({ cards: [createTestCard({ state: "revealed" })], ...overrides });
-	const device = await renderApp({ matchesById: { "match-1": match } });
-	await pressControls("Resume match");
-	return device;
-}
+const MATCH = createTestMatch({ cards: [createTestCard({ state: "revealed" })] });
 
 describe("a foul", () => {
 	it("takes four taps and no typing", async () => {
-		await openBoard();
+		await resumeMatch(MATCH);
 
 		await pressControls("Foul", "Priya", "Roughness", "Call the foul");
 
@@ -22,7 +17,7 @@ describe("a foul", () => {
 	});
 
 	it("leaves the clock running, from the caucus into the turn", async () => {
-		const device = await openBoard();
+		const device = await resumeMatch(MATCH);
 		await pressControls("Play", "Foul");
 
 		await suspendApp(device, 45_000);
@@ -32,7 +27,7 @@ describe("a foul", () => {
 	});
 
 	it("is recorded whole when the turn ends while it is being entered", async () => {
-		const device = await openBoard();
+		const device = await resumeMatch(MATCH);
 		await pressControls("Play", "Skip", "Foul", "Noor", "Off theme");
 		await fillField("Note (optional)", "Never reached the sea");
 		await suspendApp(device, 180_000);
@@ -46,7 +41,7 @@ describe("a foul", () => {
 	});
 
 	it("returns to the wait for the second turn when called between two turns", async () => {
-		await openBoard({ cards: [createTestCard({ nature: "compared", state: "revealed" })] });
+		await resumeMatch({ cards: [createTestCard({ nature: "compared", state: "revealed" })] });
 		await pressControls("Play", "Skip", "Stop");
 
 		await pressControls("Foul", "Red Herrings", "Delay of game", "Call the foul");
@@ -56,7 +51,7 @@ describe("a foul", () => {
 	});
 
 	it("drops the chosen player when the other team is chosen", async () => {
-		const device = await openBoard();
+		const device = await resumeMatch(MATCH);
 
 		await pressControls("Foul", "Noor", "Blue Moons", "Cliché", "Call the foul");
 
@@ -66,7 +61,7 @@ describe("a foul", () => {
 	});
 
 	it("needs a team and a type", async () => {
-		await openBoard();
+		await resumeMatch(MATCH);
 
 		await pressControls("Foul", "Call the foul");
 
@@ -75,7 +70,8 @@ describe("a foul", () => {
 	});
 
 	it("shows the point and the expulsion that it causes over a running turn", async () => {
-		await openBoard({
+		await resumeMatch({
+			...MATCH,
 			fouls: [createTestFoul(), createTestFoul({ id: "foul-2", playerName: "Noor" })],
 		});
 		await pressControls("Play", "Skip");
@@ -91,7 +87,7 @@ describe("a major foul", () => {
 	const rules = { ...DEFAULT_MATCH_RULES, majorFoulsOn: true };
 
 	it("is not offered by default", async () => {
-		await openBoard();
+		await resumeMatch(MATCH);
 
 		await pressControls("Foul", "Obstruction");
 
@@ -99,7 +95,7 @@ describe("a major foul", () => {
 	});
 
 	it("is preselected for the three major types only", async () => {
-		await openBoard({ rules });
+		await resumeMatch({ ...MATCH, rules });
 		await pressControls("Foul");
 
 		const preselectedTypes = [];
@@ -113,7 +109,7 @@ describe("a major foul", () => {
 	});
 
 	it("counts twice when marked by the referee", async () => {
-		await openBoard({ rules, fouls: [createTestFoul()] });
+		await resumeMatch({ ...MATCH, rules, fouls: [createTestFoul()] });
 
 		await pressControls("Foul", "Red Herrings", "Roughness", "Major foul", "Call the foul");
 

@@ -1,7 +1,7 @@
 import { screen } from "@testing-library/react-native";
 import { DEFAULT_QUICK_OPTIONS } from "@/models/session";
 import { createTestCategory, createTestMatch, createTestSession } from "../factories";
-import { pressControls } from "../interactions";
+import { getTab, pressControls } from "../interactions";
 import { startQuickTimer } from "../open-screens";
 import { renderApp } from "../render-app";
 
@@ -14,7 +14,7 @@ describe("the tiles", () => {
 
 		await pressControls(tileName);
 
-		expect(screen.getByRole("tab", { name: tabName })).toBeSelected();
+		expect(getTab(tabName)).toBeSelected();
 	});
 
 	it("show the duration that Quick improv opens with for the chosen category", async () => {

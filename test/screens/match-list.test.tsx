@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { createTestCards, createTestFoul, createTestMatch, TEST_TIMESTAMP } from "../factories";
 import { getControl, openTab, pressControls } from "../interactions";
-import { readStoredData, renderApp } from "../render-app";
+import { renderTab } from "../open-screens";
+import { readStoredData, readStoredMatches, renderApp } from "../render-app";
 
 const FINISHED_MATCH = createTestMatch({
 	id: "autumn",
@@ -13,8 +14,8 @@ const FINISHED_MATCH = createTestMatch({
 	fouls: [createTestFoul()],
 });
 
-async function openMatchList() {
-	const device = await renderApp({
+function openMatchList() {
+	return renderTab("Matches", {
 		matchesById: {
 			autumn: FINISHED_MATCH,
 			spring: createTestMatch({
@@ -26,8 +27,6 @@ async function openMatchList() {
 			winter: createTestMatch({ id: "winter" }),
 		},
 	});
-	await openTab("Matches");
-	return device;
 }
 
 describe("Match List", () => {
@@ -61,7 +60,7 @@ describe("Match List", () => {
 
 		await pressControls("More actions for Autumn final", "Duplicate as a new draft");
 
-		const matches = Object.values((await readStoredData(device)).matchesById);
+		const matches = await readStoredMatches(device);
 		expect(getControl("Start match")).toBeOnTheScreen();
 		expect(matches.filter(({ title }) => title === "Autumn final")).toMatchObject([
 			FINISHED_MATCH,

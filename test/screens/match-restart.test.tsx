@@ -1,7 +1,8 @@
 import { screen } from "@testing-library/react-native";
 import { createTestCards, createTestFoul, createTestMatch } from "../factories";
 import { fillField, getControl, pressControls } from "../interactions";
-import { renderApp, restartApp, suspendApp } from "../render-app";
+import { resumeMatch } from "../open-screens";
+import { restartApp, suspendApp } from "../render-app";
 
 const MATCH = createTestMatch({
 	cards: createTestCards([{ winnerTeamId: "red" }, { nature: "compared" }]),
@@ -10,8 +11,8 @@ const MATCH = createTestMatch({
 
 /** Reveals a compared card of 3:00, which Blue Moons start. */
 async function revealCard() {
-	const device = await renderApp({ matchesById: { "match-1": MATCH } });
-	await pressControls("Resume match", "Reveal card", "Swap");
+	const device = await resumeMatch(MATCH);
+	await pressControls("Reveal card", "Swap");
 	return device;
 }
 

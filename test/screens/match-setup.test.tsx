@@ -1,18 +1,14 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import type { Match } from "@/models/match";
 import { createTestCards, createTestMatch } from "../factories";
 import type { FakeDevice } from "../fakes/fake-services";
 import { fillField, getControl, openTab, pressControls } from "../interactions";
-import { readStoredData, renderApp, suspendApp } from "../render-app";
+import { resumeMatch } from "../open-screens";
+import { readStoredMatches, renderApp, suspendApp } from "../render-app";
 
 async function openNewMatch(): Promise<FakeDevice> {
 	const device = await renderApp();
 	await pressControls("New match");
 	return device;
-}
-
-async function readMatches(device: FakeDevice): Promise<Match[]> {
-	return Object.values((await readStoredData(device)).matchesById);
 }
 
 describe("Match Setup of a new match", () => {
@@ -22,7 +18,7 @@ describe("Match Setup of a new match", () => {
 
 		await pressControls("Generate programme");
 
-		expect(await readMatches(device)).toMatchObject([
+		expect(await readStoredMatches(device)).toMatchObject([
 			{
 				title: "Improv match",
 				date: "2027-01-09",
@@ -39,7 +35,7 @@ describe("Match Setup of a new match", () => {
 
 		await pressControls("New match", "Generate programme", "Add starter themes", "Start match");
 
-		const [match] = await readMatches(device);
+		const [match] = await readStoredMatches(device);
 		expect(match?.status).toBe("in_progress");
 		expect(match?.cards.filter((card) => card.themeText !== "")).toHaveLength(12);
 	});
@@ -54,19 +50,19 @@ describe("Match Setup of a new match", () => {
 		await pressControls("Generate programme");
 
 		expect(screen.getByText(expectedError)).toBeOnTheScreen();
-		expect(await readMatches(device)).toEqual([]);
+		expect(await readStoredMatches(device)).toEqual([]);
 	});
 
 	it.each([
 		["Match title", "Use 60 characters or fewer", "x".repeat(61)],
 		[
 			"Team 1 players",
-			"A name has up to 40 characters. Separate names with commas.",
+			"A name can have at most 40 characters. Separate names with commas.",
 			"x".repeat(41),
 		],
 		[
 			"Team 2 players",
-			"A team has up to 30 players",
+			"A team can have at most 30 players",
 			Array.from({ length: 31 }, (_value, index) => `Player ${index}`).join(),
 		],
 	])("names the limit of %s at once: %j", async (label, expectedError, text) => {
@@ -83,7 +79,7 @@ describe("Match Setup of a new match", () => {
 		await fillField("Team 1 players", "1. Zoé\r\n2. Jean-Luc\r\n\r\n• Noor, Sam\n");
 		await pressControls("Generate programme");
 
-		const [match] = await readMatches(device);
+		const [match] = await readStoredMatches(device);
 		expect(match?.teams[0].players).toEqual(["Zoé", "Jean-Luc", "Noor", "Sam"]);
 	});
 
@@ -121,7 +117,7 @@ describe("Match Setup of an existing match", () => {
 
 		await pressControls("Periods: decrease", "Save");
 
-		expect(await readMatches(device)).toMatchObject([
+		expect(await readStoredMatches(device)).toMatchObject([
 			{
 				periods: 2,
 				cards: [
@@ -134,8 +130,8 @@ describe("Match Setup of an existing match", () => {
 
 	it("keeps the votes, and the phase that the clock reached while the form was open", async () => {
 		const cards = createTestCards([{ winnerTeamId: "red" }, { state: "revealed" }]);
-		const device = await renderApp({ matchesById: { "match-1": createTestMatch({ cards }) } });
-		await pressControls("Resume match", "Play", "More actions", "Teams and details");
+		const device = await resumeMatch({ cards });
+		await pressControls("Play", "More actions", "Teams and details");
 		await fillField("Team 1 name", "Crimson Tide");
 		await suspendApp(device, 40_000);
 

@@ -1,8 +1,9 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import type { Card } from "@/models/card";
 import { createTestCards, createTestMatch, createTestTheme } from "../factories";
 import type { FakeDevice } from "../fakes/fake-services";
-import { fillField, getControl, pressControls } from "../interactions";
+import { fillField, getControl, performAccessibilityAction, pressControls } from "../interactions";
+import { resumeMatch } from "../open-screens";
 import { readStoredData, renderApp } from "../render-app";
 
 /** The bank has one theme, "The spare key". */
@@ -61,11 +62,8 @@ describe("Programme of a draft", () => {
 
 	it("moves a card to an empty earlier period by accessibility action", async () => {
 		const device = await openDraft([{ period: 2 }]);
-		const row = getControl(/Card 1/);
-		const actions: { name: string; label: string }[] = row.props.accessibilityActions;
-		const actionName = actions.find(({ label }) => label === "Move up")?.name;
 
-		await fireEvent(row, "accessibilityAction", { nativeEvent: { actionName } });
+		await performAccessibilityAction(getControl(/Card 1/), "Move up");
 
 		expect(await readProgramme(device)).toEqual(["1: Card 1"]);
 	});
@@ -85,7 +83,7 @@ describe("Programme of a draft", () => {
 
 		await pressControls("Period 1: add a card");
 
-		expect(screen.getByText("A match has up to 100 cards")).toBeOnTheScreen();
+		expect(screen.getByText("A match can have at most 100 cards")).toBeOnTheScreen();
 	});
 
 	it("shares the cards as a PDF and the running order as text", async () => {
@@ -108,12 +106,23 @@ describe("Programme with too few themes", () => {
 		expect(screen.getByText(/^Not enough themes: 2 cards are blank/)).toBeOnTheScreen();
 	});
 
-	it("fills only the blank cards with starter themes", async () => {
-		const device = await openDraft([{}, { themeText: "" }]);
+	it("fills only the blank cards with starter themes when the bank has no unused theme", async () => {
+		const device = await openDraft([{ themeText: "The spare key" }, { themeText: "" }]);
 
 		await pressControls("Add starter themes");
 
-		expect(await readProgramme(device)).toEqual(["1: Card 1", expect.stringMatching(/^1: .+/)]);
+		expect(await readProgramme(device)).toEqual([
+			"1: The spare key",
+			expect.stringMatching(/^1: .+/),
+		]);
+	});
+
+	it("draws from the bank alone while it has an unused theme", async () => {
+		const device = await openDraft([{}, { themeText: "" }, { themeText: "" }]);
+
+		await pressControls("Draw themes");
+
+		expect(await readProgramme(device)).toEqual(["1: Card 1", "1: The spare key", "1: "]);
 	});
 
 	it("says so when a redraw has no unused theme", async () => {
@@ -128,9 +137,9 @@ describe("Programme with too few themes", () => {
 describe("Programme during a match", () => {
 	it("offers to edit a card in the deck, but neither a played one nor the one in play", async () => {
 		const cards = createTestCards([{ winnerTeamId: "red" }, { state: "revealed" }, {}]);
-		await renderApp({ matchesById: { "match-1": createTestMatch({ cards }) } });
+		await resumeMatch({ cards });
 
-		await pressControls("Resume match", "Play", "More actions", "Programme");
+		await pressControls("Play", "More actions", "Programme");
 
 		expect(screen.getByText("In play")).toBeOnTheScreen();
 		expect(screen.queryByRole("button", { name: /Card [12]/ })).not.toBeOnTheScreen();

@@ -31,7 +31,7 @@ describe("search and filter", () => {
 
 		await fillField("Search themes", "volcano");
 
-		expect(screen.getByText("No theme matches")).toBeOnTheScreen();
+		expect(screen.getByText("No themes found")).toBeOnTheScreen();
 	});
 
 	it("list only the themes of the pressed category", async () => {
