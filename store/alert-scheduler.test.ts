@@ -188,6 +188,15 @@ describe("after the background", () => {
 		});
 		expect(soundLog).toEqual([]);
 	});
+
+	it("resumes a run that stalled because the system clock was set backwards", async () => {
+		const { store, device } = await startRun(30);
+
+		returnToForeground(device, -3_600_000);
+		jest.advanceTimersByTime(30_000);
+
+		expect(store.getState().finishedRun?.session).toMatchObject({ completed: true, actualSec: 30 });
+	});
 });
 
 describe("after a kill", () => {

@@ -4,7 +4,7 @@ import { DEFAULT_MATCH_RULES } from "@/models/match-rules";
 import { createTestFoul, createTestFouls } from "@/test/factories";
 import { createMatchStore } from "@/test/launch-store";
 import type { AppStore } from "./app-store";
-import { editFoul, recordFoul } from "./foul-actions";
+import { deleteFoul, editFoul, recordFoul } from "./foul-actions";
 import { undoMatchChange } from "./match-updates";
 import { swapStartingTeam } from "./play-actions";
 
@@ -63,7 +63,7 @@ describe("the notice of editFoul", () => {
 
 		editFoul(store, "match-1", "blue-foul", { ...blueFoul, teamId: "red" });
 
-		expect(listNoticeLines(store)).toContain("1 point to Blue Moons");
+		expect(listNoticeLines(store)).toEqual(["Foul corrected", "1 point to Blue Moons"]);
 	});
 
 	it("names the point when the edit makes a later foul reach foulThreshold", () => {
@@ -72,7 +72,7 @@ describe("the notice of editFoul", () => {
 
 		editFoul(store, "match-1", "blue-foul", { ...blueFoul, teamId: "red" });
 
-		expect(listNoticeLines(store)).toContain("1 point to Blue Moons");
+		expect(listNoticeLines(store)).toEqual(["Foul corrected", "1 point to Blue Moons"]);
 	});
 
 	it("names no point when the edit leaves the score unchanged", () => {
@@ -80,7 +80,31 @@ describe("the notice of editFoul", () => {
 
 		editFoul(store, "match-1", "foul-3", createTestFoul({ id: "foul-3", type: "cliche" }));
 
-		expect(listNoticeLines(store)).not.toContain("1 point to Blue Moons");
+		expect(listNoticeLines(store)).toEqual(["Foul corrected"]);
+	});
+
+	it("names the point taken back when the foul goes to the other team", () => {
+		const { store } = createMatchStore({ fouls: createTestFouls({ foulCount: 3 }) });
+
+		editFoul(store, "match-1", "foul-3", createTestFoul({ id: "foul-3", teamId: "blue" }));
+
+		expect(listNoticeLines(store)).toEqual([
+			"Foul corrected",
+			"1 point taken back from Blue Moons",
+		]);
+	});
+});
+
+describe("the notice of deleteFoul", () => {
+	it.each([
+		[2, ["Foul deleted"]],
+		[3, ["Foul deleted", "1 point taken back from Blue Moons"]],
+	])("is, for one of the team's %i fouls, %j", (foulCount, expectedLines) => {
+		const { store } = createMatchStore({ fouls: createTestFouls({ foulCount }) });
+
+		deleteFoul(store, "match-1", "foul-1");
+
+		expect(listNoticeLines(store)).toEqual(expectedLines);
 	});
 });
 

@@ -11,7 +11,7 @@ import { createMatchStore } from "@/test/launch-store";
 import { finishElapsedCountdown } from "./active-countdown";
 import type { AppStore } from "./app-store";
 import { deleteFoul, recordFoul } from "./foul-actions";
-import { deleteMatch, endPeriod, finishMatch, playOvertime } from "./match-actions";
+import { deleteMatch, endPeriod, finishMatch, playOvertime, reopenMatch } from "./match-actions";
 import { undoMatchChange } from "./match-updates";
 import {
 	changeVote,
@@ -95,6 +95,15 @@ describe("undoMatchChange", () => {
 		revealCard(store, "match-1");
 
 		expect(store.getState().notices.filter((notice) => notice.undo)).toEqual([]);
+	});
+
+	it("is not offered after reopenMatch", () => {
+		const { store } = createMatchStore(BOARD_MATCH);
+		finishMatch(store, "match-1");
+
+		reopenMatch(store, "match-1");
+
+		expect(store.getState()).toMatchObject({ notices: [], previousMatch: null });
 	});
 
 	it("keeps a vote after the match's next change", () => {

@@ -90,6 +90,16 @@ describe("the caucus", () => {
 		});
 	});
 
+	it("resumes in the foreground after the system clock was set backwards", () => {
+		const { store, device } = startOneCardMatch();
+		playCard(store);
+
+		returnToForeground(device, -HOUR_MS);
+		jest.advanceTimersByTime(30_000);
+
+		expect(getPhase(store)?.kind).toBe("first_turn");
+	});
+
 	it("plays no stale sound after it and the turn elapsed in the background", () => {
 		const { store, device } = startOneCardMatch();
 		playCard(store);

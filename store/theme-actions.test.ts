@@ -11,6 +11,14 @@ import { launchStore, listNoticeKeys } from "@/test/launch-store";
 import { addStarterThemes, deleteCategory, deleteThemes, saveTheme } from "./theme-actions";
 
 describe("addStarterThemes", () => {
+	it("shows no notice in an empty bank", async () => {
+		const { store } = await launchStore();
+
+		addStarterThemes(store);
+
+		expect(listNoticeKeys(store)).toEqual([]);
+	});
+
 	it("adds nothing the second time, and says so", async () => {
 		const { store } = await launchStore();
 		addStarterThemes(store);

@@ -43,13 +43,20 @@ export async function fillField(label: string, text: string): Promise<void> {
 	await fireEvent.changeText(screen.getByLabelText(label), text);
 }
 
-/** Performs the action that a screen reader lists as `label` for `element`. */
+/** Returns `element`, or the ancestor that a screen reader focuses in its place. */
+function getAccessibleElement(element: TestInstance): TestInstance {
+	if (element.props.accessible || !element.parent) return element;
+	return getAccessibleElement(element.parent);
+}
+
+/** Performs the action that a screen reader lists as `label` when it reaches `element`. */
 export async function performAccessibilityAction(
 	element: TestInstance,
 	label: string,
 ): Promise<void> {
-	const actions: AccessibilityActionInfo[] = element.props.accessibilityActions ?? [];
+	const target = getAccessibleElement(element);
+	const actions: AccessibilityActionInfo[] = target.props.accessibilityActions ?? [];
 	const actionName = actions.find((action) => action.label === label)?.name;
 	if (!actionName) throw new Error(`element has no accessibility action with label ${label}`);
-	await fireEvent(element, "accessibilityAction", { nativeEvent: { actionName } });
+	await fireEvent(target, "accessibilityAction", { nativeEvent: { actionName } });
 }

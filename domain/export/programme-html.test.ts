@@ -32,6 +32,12 @@ describe("buildProgrammeHtml", () => {
 		expect(listCardTexts(markup)[1]).toContain("Période 3 · Carton 2");
 	});
 
+	it("prints Free for a card without a category", () => {
+		const markup = buildMarkup([{ categoryName: null }]);
+
+		expect(listCardTexts(markup)[0]).toContain("Category Free Duration");
+	});
+
 	it("prints the rule of the card's category", () => {
 		const markup = buildMarkup([{ categoryName: "Sung" }]);
 

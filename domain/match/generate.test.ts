@@ -17,6 +17,7 @@ import {
 	fillBlankCards,
 	type GenerationContext,
 	generateProgramme,
+	hasUnusedTheme,
 	redrawCards,
 } from "./generate";
 
@@ -138,6 +139,14 @@ describe("generateProgramme: themes", () => {
 		]);
 	});
 
+	it("never shuffles a blank card in among the drawn ones", () => {
+		const programmes = sampleProgrammes(4, { themes: createTestThemes(2) });
+
+		const lastCards = programmes.flatMap((cards) => cards.slice(2));
+
+		expect(collectValues(lastCards, "themeText")).toEqual(new Set([""]));
+	});
+
 	it("treats themes that differ only in letter case as one", () => {
 		const themes = ["Low tide", "LOW TIDE"].map((text) => createTestTheme({ text }));
 
@@ -208,6 +217,14 @@ describe("generateProgramme: categories", () => {
 		});
 
 		expect(listCombinations(programmes, "categoryName")).toEqual(["Silent, Sung"]);
+	});
+
+	it("puts the card of a rare category at any position", () => {
+		const cards = sampleProgrammes(4, { categories, themes: [...sungThemes, silentTheme] }).flat();
+
+		const silentCards = cards.filter((card) => card.categoryName === "Silent");
+
+		expect(collectValues(silentCards, "order")).toEqual(new Set([0, 1, 2, 3]));
 	});
 
 	it("does not favour themes without a category once every category is used", () => {
@@ -333,4 +350,54 @@ describe("fillBlankCards", () => {
 
 		expect(themeTexts).toEqual(["", "Theme 1"]);
 	});
+});
+
+describe("fillBlankCards: the other fields of a card", () => {
+	/** By default, the drawn category is Sung, which lasts 150 s. */
+	function fillBlankCard(
+		overrides: Partial<Card>,
+		categories = [{ ...sung, defaultDurationSec: 150 }],
+	): Card {
+		const match = createTestMatch({ cards: createTestCards([{ themeText: "", ...overrides }]) });
+		return fillBlankCards(match, createContext({ categories })).cards[0];
+	}
+
+	it("gives an unedited card the drawn category and its default duration", () => {
+		expect(fillBlankCard({})).toMatchObject({ categoryName: "Sung", durationSec: 150 });
+	});
+
+	it("keeps the players", () => {
+		expect(fillBlankCard({ players: 7 }).players).toBe(7);
+	});
+
+	it("keeps a category that the referee set, with the card's duration", () => {
+		const card = fillBlankCard({ categoryName: "Western", durationSec: 180 });
+
+		expect(card).toMatchObject({ categoryName: "Western", durationSec: 180 });
+	});
+
+	it("keeps a duration that is not in defaultDurationsSec", () => {
+		expect(fillBlankCard({ durationSec: 45 }).durationSec).toBe(45);
+	});
+
+	it("keeps a duration in defaultDurationsSec when no drawn category has a default", () => {
+		const cards = [60, 300].map((durationSec) => fillBlankCard({ durationSec }, []));
+
+		expect(cards.map((card) => card.durationSec)).toEqual([60, 300]);
+	});
+});
+
+describe("hasUnusedTheme", () => {
+	it.each([
+		[false, 0],
+		[false, 1],
+		[true, 2],
+	])(
+		"returns %s for a bank of %i themes when a card has the first",
+		(expectedResult, themeCount) => {
+			const match = createTestMatch({ cards: createTestCards([{ themeText: "THEME 1" }]) });
+
+			expect(hasUnusedTheme(match, createTestThemes(themeCount))).toBe(expectedResult);
+		},
+	);
 });

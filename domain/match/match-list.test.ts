@@ -1,5 +1,11 @@
-import { createTestMatch } from "@/test/factories";
-import { listEarlierTeams, listMatches, listMatchesWithStatus } from "./match-list";
+import { createTestCard, createTestMatch, TEST_NOW_MS } from "@/test/factories";
+import {
+	findFeaturedMatch,
+	listEarlierTeams,
+	listMatches,
+	listMatchesWithStatus,
+} from "./match-list";
+import { startCaucus } from "./play";
 
 describe("listMatches", () => {
 	it("sorts by date, then by createdAt, newest first", () => {
@@ -17,6 +23,37 @@ describe("listMatchesWithStatus", () => {
 		const finished = createTestMatch({ status: "finished" });
 
 		expect(listMatchesWithStatus({ draft, finished }, "finished")).toEqual([finished]);
+	});
+});
+
+describe("findFeaturedMatch", () => {
+	const january = createTestMatch({
+		date: "2027-01-09",
+		cards: [createTestCard({ state: "revealed" })],
+	});
+
+	it("prefers the match on the clock to a later one in progress", () => {
+		const timed = startCaucus(january, 30, TEST_NOW_MS);
+		const february = createTestMatch({ date: "2027-02-06" });
+
+		expect(findFeaturedMatch({ february, timed })).toBe(timed);
+	});
+
+	it("prefers a match in progress to a later finished one", () => {
+		const february = createTestMatch({ date: "2027-02-06", status: "finished" });
+
+		expect(findFeaturedMatch({ february, january })).toBe(january);
+	});
+
+	it("prefers a finished match to its restored copy in progress", () => {
+		const finished = createTestMatch({ status: "finished" });
+		const copy = createTestMatch({ id: "match-1-copy-1a2b" });
+
+		expect(findFeaturedMatch({ copy, finished })).toBe(finished);
+	});
+
+	it("returns undefined when the only match is a draft", () => {
+		expect(findFeaturedMatch({ draft: createTestMatch({ status: "draft" }) })).toBeUndefined();
 	});
 });
 

@@ -90,6 +90,12 @@ describe("calculateScores: fouls", () => {
 		]);
 	});
 
+	it("awards no point for an expulsion", () => {
+		const match = createTestMatch({ fouls: createTestFouls({ playerName: "Noor", foulCount: 2 }) });
+
+		expect(calculateScores(match)).toMatchObject([{ totalPoints: 0 }, { totalPoints: 0 }]);
+	});
+
 	it("counts a major foul once by default", () => {
 		const fouls = createTestFouls({ teamId: "red", isMajor: true, foulCount: 3 });
 

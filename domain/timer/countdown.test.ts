@@ -68,6 +68,10 @@ describe("applyCountdownCommand", () => {
 		expect(applyCountdownCommand(running, "resume", 50_000)).toBe(running);
 	});
 
+	it("counts from nowMs on resume when the system clock was set before the start", () => {
+		expect(getDeadlineMs(applyCountdownCommand(running, "resume", -50_000))).toBe(70_000);
+	});
+
 	it("adds 30 s on extend without changing plannedSec", () => {
 		const extended = applyCountdownCommand(running, "extend", 100_000);
 

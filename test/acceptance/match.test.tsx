@@ -25,13 +25,19 @@ describe("acceptance check 5: programme generation", () => {
 });
 
 describe("acceptance check 6: discard", () => {
-	it("stores the card as discarded and lists it so in the recap", async () => {
+	it("stores the card as discarded", async () => {
 		const device = await resumeMatch({ cards: createTestCards([{}]) });
+
+		await pressControls("Reveal card", "Discard");
+
+		expect(await readStoredMatches(device)).toMatchObject([{ cards: [{ state: "discarded" }] }]);
+	});
+
+	it("lists the card as discarded in the recap", async () => {
+		await resumeMatch({ cards: createTestCards([{}]) });
 
 		await pressControls("Reveal card", "Discard", "More actions", "End match", "Finish as a draw");
 
-		const [{ cards }] = await readStoredMatches(device);
-		expect(cards).toMatchObject([{ state: "discarded" }]);
 		expect(screen.getByText("Card 1")).toBeOnTheScreen();
 		expect(screen.getByText("Discarded")).toBeOnTheScreen();
 	});

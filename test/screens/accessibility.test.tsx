@@ -1,7 +1,8 @@
-import { fireEvent, screen } from "@testing-library/react-native";
-import { createTestSession, createTestThemes } from "../factories";
-import { getControl, pressControls } from "../interactions";
-import { renderTab, startQuickTimer } from "../open-screens";
+import { screen } from "@testing-library/react-native";
+import { Platform } from "react-native";
+import { createTestCard, createTestSession, createTestThemes } from "../factories";
+import { getControl, getTab, performAccessibilityAction, pressControls } from "../interactions";
+import { renderTab, resumeMatch, startQuickTimer } from "../open-screens";
 import { advanceTime, renderApp, suspendApp } from "../render-app";
 
 describe("the screen reader", () => {
@@ -23,6 +24,15 @@ describe("the screen reader", () => {
 		expect(device.announcements).toEqual(["Last 10 seconds", "Time’s up"]);
 	});
 
+	it("announces the new value of a stepper", async () => {
+		const device = await renderTab("Matches");
+		await pressControls("Match settings");
+
+		await pressControls("Caucus length: increase");
+
+		expect(device.announcements).toEqual(["0:35"]);
+	});
+
 	it("reads the remaining time in the name of the banner", async () => {
 		await startQuickTimer(120);
 
@@ -34,10 +44,33 @@ describe("the screen reader", () => {
 	it("deletes a session with the action that replaces the swipe", async () => {
 		await renderTab("History", { sessionsByMonth: { "2027-01": [createTestSession()] } });
 
-		await fireEvent(screen.getByText("The spare key"), "accessibilityAction", {
-			nativeEvent: { actionName: "delete" },
-		});
+		await performAccessibilityAction(screen.getByText("The spare key"), "Delete");
 
 		expect(screen.getByText("No sessions yet")).toBeOnTheScreen();
+	});
+
+	it("plays the revealed card with the action that replaces the swipe", async () => {
+		await resumeMatch({ cards: [createTestCard({ state: "revealed" })] });
+
+		await performAccessibilityAction(screen.getByText("Low tide"), "Play");
+
+		expect(screen.getByRole("heading", { name: "Caucus" })).toBeOnTheScreen();
+	});
+});
+
+describe("the role", () => {
+	it("of a tab is button on iOS and tab on Android", async () => {
+		await renderApp();
+
+		expect(getTab("Themes")).toHaveProp("role", Platform.OS === "ios" ? "button" : "tab");
+	});
+
+	it("of a menu item is button on iOS and menuitem on Android", async () => {
+		await resumeMatch();
+
+		await pressControls("More actions");
+
+		const expectedRole = Platform.OS === "ios" ? "button" : "menuitem";
+		expect(getControl("Programme")).toHaveProp("role", expectedRole);
 	});
 });

@@ -20,13 +20,26 @@ async function openAudienceView() {
 	return device;
 }
 
+async function playUntilVote(): Promise<void> {
+	const device = await openAudienceView();
+	await pressControls("Reveal card", "Play");
+	await suspendApp(device, 210_000);
+	await pressControls("Start Blue Moons");
+	await suspendApp(device, 180_000);
+}
+
 describe("the audience view of a match", () => {
-	it("shows the score, the fouls and the period, and no face-down card", async () => {
+	it("shows the score, the fouls and the period", async () => {
 		await openAudienceView();
 
 		expect(screen.getByLabelText("Red Herrings, 1 point, 0 fouls")).toBeOnTheScreen();
 		expect(screen.getByLabelText("Blue Moons, 0 points, 1 foul")).toBeOnTheScreen();
 		expect(screen.getByText(/Period 1 of 3/)).toBeOnTheScreen();
+	});
+
+	it("shows no face-down card", async () => {
+		await openAudienceView();
+
 		expect(screen.queryByText(/Low tide|Last train/)).not.toBeOnTheScreen();
 	});
 
@@ -60,12 +73,14 @@ describe("the audience view of a match", () => {
 		expect(screen.getByRole("timer")).toHaveTextContent("2:50");
 	});
 
+	it("shows Time to vote after the last turn", async () => {
+		await playUntilVote();
+
+		expect(screen.getByText("Time to vote")).toBeOnTheScreen();
+	});
+
 	it("leads to the vote after the last turn", async () => {
-		const device = await openAudienceView();
-		await pressControls("Reveal card", "Play");
-		await suspendApp(device, 210_000);
-		await pressControls("Start Blue Moons");
-		await suspendApp(device, 180_000);
+		await playUntilVote();
 
 		await pressControls("Vote");
 

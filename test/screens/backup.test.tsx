@@ -35,12 +35,17 @@ describe("Back up", () => {
 });
 
 describe("Restore a backup", () => {
-	it("shows what the file holds and adds, before any write", async () => {
-		const device = await pickBackupFile(BACKUP_TEXT);
+	it("shows what the file holds and adds", async () => {
+		await pickBackupFile(BACKUP_TEXT);
 
 		expect(screen.getByText("Backup from 9 Jan 2027")).toBeOnTheScreen();
 		expect(screen.getByText("3 in the backup")).toBeOnTheScreen();
 		expect(screen.getByText("+2")).toBeOnTheScreen();
+	});
+
+	it("writes nothing before Restore is pressed", async () => {
+		const device = await pickBackupFile(BACKUP_TEXT);
+
 		expect(device.storage.writes).toEqual([]);
 	});
 

@@ -69,19 +69,33 @@ describe("a revealed card", () => {
 		expect(screen.getByText("The spare key")).toBeOnTheScreen();
 	});
 
-	it.each([
-		["Referee’s note", "Dim the lights"],
-		["Show the rule for Sung", "Every line is sung."],
-	])("shows, only after a tap on %j, the text %j", async (label, expectedText) => {
-		const cards = createTestCards([
-			{ state: "revealed", categoryName: "Sung", note: "Dim the lights" },
-		]);
+	it("reads Free when it has no category", async () => {
+		await resumeMatch({ cards: createTestCards([{ state: "revealed", categoryName: null }]) });
+
+		expect(screen.getByText("Free")).toBeOnTheScreen();
+	});
+});
+
+describe.each([
+	["note", "Referee’s note", "Dim the lights"],
+	["category rule", "Show the rule for Sung", "Every line is sung."],
+])("the %s of a revealed card", (_name, label, text) => {
+	const cards = createTestCards([
+		{ state: "revealed", categoryName: "Sung", note: "Dim the lights" },
+	]);
+
+	it("is hidden at first", async () => {
 		await resumeMatch({ cards }, BANK);
-		expect(screen.queryByText(expectedText)).not.toBeOnTheScreen();
+
+		expect(screen.queryByText(text)).not.toBeOnTheScreen();
+	});
+
+	it("is shown after a tap on its button", async () => {
+		await resumeMatch({ cards }, BANK);
 
 		await pressControls(label);
 
-		expect(screen.getByText(expectedText)).toBeOnTheScreen();
+		expect(screen.getByText(text)).toBeOnTheScreen();
 	});
 });
 
@@ -93,12 +107,19 @@ describe("the vote", () => {
 		return device;
 	}
 
-	it("adds the point in one tap, and leaves the match open after the last card", async () => {
+	it("adds the point in one tap", async () => {
 		await openLastVote();
 
 		await pressControls("Blue Moons");
 
 		expect(screen.getByLabelText("Blue Moons, 1 point, 0 fouls")).toBeOnTheScreen();
+	});
+
+	it("leaves the match open after the last card", async () => {
+		await openLastVote();
+
+		await pressControls("Blue Moons");
+
 		expect(getControl("Foul")).toBeOnTheScreen();
 	});
 
@@ -124,13 +145,24 @@ describe("End period", () => {
 		expect(screen.getByRole("heading", { name: "Period 2 of 3" })).toBeOnTheScreen();
 		expect(screen.getByText(expectedText)).toBeOnTheScreen();
 	});
+});
 
-	it("asks to end the match in the last period, without overtime when a team leads", async () => {
-		await resumeMatch({ cards: createTestCards([{ winnerTeamId: "blue" }, {}]), periods: 1 });
+describe("End period in the last period, when a team leads", () => {
+	const cards = createTestCards([{ winnerTeamId: "blue" }, {}]);
+
+	it("asks to end the match", async () => {
+		await resumeMatch({ cards, periods: 1 });
 
 		await pressControls("End period");
 
 		expect(screen.getByText("Blue Moons win 1–0. 1 card will not be played.")).toBeOnTheScreen();
+	});
+
+	it("offers no overtime", async () => {
+		await resumeMatch({ cards, periods: 1 });
+
+		await pressControls("End period");
+
 		expect(screen.queryByRole("button", { name: /deciding/ })).not.toBeOnTheScreen();
 	});
 });

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { stripHtmlTags } from "../documents";
 import { createTestCards, createTestFoul, createTestFouls, createTestMatch } from "../factories";
 import { pressControls } from "../interactions";
 import { resumeMatch } from "../open-screens";
@@ -52,57 +53,80 @@ describe("Undo", () => {
 	});
 });
 
+describe.each([
+	{
+		correction: "a changed vote",
+		labels: [/Card 1/, "Blue Moons"],
+		redPoints: 1,
+		bluePoints: 2,
+		result: "Blue Moons win",
+		score: "2 – 1",
+	},
+	{
+		correction: "a deleted foul",
+		labels: [/roughness/, "Delete foul"],
+		redPoints: 2,
+		bluePoints: 0,
+		result: "Red Herrings win",
+		score: "2 – 0",
+	},
+	{
+		correction: "a foul given to the other team",
+		labels: [/roughness/, "Edit foul", "Jules", "Save"],
+		redPoints: 2,
+		bluePoints: 0,
+		result: "Red Herrings win",
+		score: "2 – 0",
+	},
+])("$correction in the match log", ({ labels, redPoints, bluePoints, result, score }) => {
+	async function applyCorrection() {
+		const device = await resumeMatch(MATCH);
+		await pressControls("More actions", "Match log", ...labels, "Back");
+		return device;
+	}
+
+	async function finishCorrectedMatch() {
+		const device = await applyCorrection();
+		await pressControls("More actions", "End match", "End match");
+		return device;
+	}
+
+	it("changes the score on the board", async () => {
+		await applyCorrection();
+
+		expect(
+			screen.getByLabelText(new RegExp(`^Red Herrings, ${redPoints} point`)),
+		).toBeOnTheScreen();
+		expect(screen.getByLabelText(new RegExp(`^Blue Moons, ${bluePoints} point`))).toBeOnTheScreen();
+	});
+
+	it("changes the result in the recap", async () => {
+		await finishCorrectedMatch();
+
+		expect(screen.getByText(result)).toBeOnTheScreen();
+		expect(screen.getByText(score)).toBeOnTheScreen();
+	});
+
+	it("changes the score in the text export", async () => {
+		const device = await finishCorrectedMatch();
+
+		await pressControls("Export text");
+
+		const [{ content }] = device.sharedFiles;
+		expect(content).toContain(`Red Herrings ${redPoints} – ${bluePoints} Blue Moons`);
+	});
+
+	it("changes the score in the PDF export", async () => {
+		const device = await finishCorrectedMatch();
+
+		await pressControls("Export PDF");
+
+		const [{ content }] = device.sharedFiles;
+		expect(stripHtmlTags(content)).toContain(`Red Herrings ${redPoints} Blue Moons ${bluePoints} `);
+	});
+});
+
 describe("the match log", () => {
-	it.each([
-		{
-			correction: "a changed vote",
-			labels: [/Card 1/, "Blue Moons"],
-			redPoints: 1,
-			bluePoints: 2,
-			result: "Blue Moons win",
-			score: "2 – 1",
-		},
-		{
-			correction: "a deleted foul",
-			labels: [/roughness/, "Delete foul"],
-			redPoints: 2,
-			bluePoints: 0,
-			result: "Red Herrings win",
-			score: "2 – 0",
-		},
-		{
-			correction: "a foul given to the other team",
-			labels: [/roughness/, "Edit foul", "Jules", "Save"],
-			redPoints: 2,
-			bluePoints: 0,
-			result: "Red Herrings win",
-			score: "2 – 0",
-		},
-	])(
-		"applies $correction to the board, the recap and both exports",
-		async ({ labels, ...expected }) => {
-			const { redPoints, bluePoints } = expected;
-			const device = await resumeMatch(MATCH);
-
-			await pressControls("More actions", "Match log", ...labels, "Back");
-
-			expect(
-				screen.getByLabelText(new RegExp(`^Red Herrings, ${redPoints} point`)),
-			).toBeOnTheScreen();
-			expect(
-				screen.getByLabelText(new RegExp(`^Blue Moons, ${bluePoints} point`)),
-			).toBeOnTheScreen();
-			await pressControls("More actions", "End match", "End match", "Export text", "Export PDF");
-			expect(screen.getByText(expected.result)).toBeOnTheScreen();
-			expect(screen.getByText(expected.score)).toBeOnTheScreen();
-			const [text, pdfText] = device.sharedFiles.map(({ content }) =>
-				content.replace(/(<[^>]+>|\s)+/g, " "),
-			);
-			expect(text).toContain(`Red Herrings ${redPoints} – ${bluePoints} Blue Moons`);
-			expect(pdfText).toContain(`Red Herrings ${redPoints} Blue Moons ${bluePoints} `);
-		},
-	);
-
 	it("returns a discarded card to the deck from beside the score of a tablet", async () => {
 		await resumeMatch(MATCH);
 		await resizeWindow(1180, 820);

@@ -83,6 +83,25 @@ describe("a foul", () => {
 	});
 });
 
+describe("the foul form", () => {
+	it("shows Time’s up when its clock ends", async () => {
+		const device = await resumeMatch(MATCH);
+		await pressControls("Play", "Skip", "Foul");
+
+		await suspendApp(device, 180_000);
+
+		expect(screen.getByText("Time’s up")).toBeOnTheScreen();
+	});
+
+	it("does not show Time’s up when opened without a clock", async () => {
+		await resumeMatch(MATCH);
+
+		await pressControls("Foul");
+
+		expect(screen.queryByText("Time’s up")).not.toBeOnTheScreen();
+	});
+});
+
 describe("a major foul", () => {
 	const rules = { ...DEFAULT_MATCH_RULES, majorFoulsOn: true };
 

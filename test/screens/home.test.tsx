@@ -1,7 +1,12 @@
 import { screen } from "@testing-library/react-native";
 import { DEFAULT_QUICK_OPTIONS } from "@/models/session";
-import { createTestCategory, createTestMatch, createTestSession } from "../factories";
-import { getTab, pressControls } from "../interactions";
+import {
+	createTestCard,
+	createTestCategory,
+	createTestMatch,
+	createTestSession,
+} from "../factories";
+import { getTab, openTab, pressControls } from "../interactions";
 import { startQuickTimer } from "../open-screens";
 import { renderApp } from "../render-app";
 
@@ -35,6 +40,28 @@ describe("the recent activity", () => {
 
 		expect(screen.getByText("Last session")).toBeOnTheScreen();
 		expect(screen.getByText("Theme 1")).toBeOnTheScreen();
+	});
+
+	it("shows the match on the clock rather than a later one in progress", async () => {
+		await renderApp({
+			matchesById: {
+				"match-1": createTestMatch({ cards: [createTestCard({ state: "revealed" })] }),
+				spring: createTestMatch({ id: "spring", title: "Spring gala", date: "2027-04-03" }),
+			},
+		});
+
+		await pressControls("Match", /^Winter cup/, "Play", "Back");
+		await openTab("Home");
+
+		expect(screen.getByText(/^(Winter cup|Spring gala)$/)).toHaveTextContent("Winter cup");
+	});
+
+	it("never shows a restored copy of a match", async () => {
+		const copy = createTestMatch({ id: "match-1-copy-1a2b" });
+
+		await renderApp({ matchesById: { [copy.id]: copy } });
+
+		expect(screen.queryByText("Winter cup")).not.toBeOnTheScreen();
 	});
 
 	it.each([

@@ -1,7 +1,7 @@
-import { screen } from "@testing-library/react-native";
+import { screen, within } from "@testing-library/react-native";
 import { DEFAULT_SETTINGS } from "@/models/settings";
 import { createTestThemes } from "../factories";
-import { fillField, pressControls } from "../interactions";
+import { fillField, getControl, pressControls } from "../interactions";
 import { renderTab, startQuickTimer } from "../open-screens";
 import { advanceTime, renderApp, resizeWindow } from "../render-app";
 
@@ -33,6 +33,38 @@ describe("rotation", () => {
 		await advanceTime(500);
 
 		expect(screen.getByRole("timer")).toHaveTextContent("1:58");
+	});
+});
+
+describe("the submit button of a form", () => {
+	async function openThemeFormAtSize(width: number, height: number): Promise<void> {
+		await renderTab("Themes");
+		await pressControls("Add a theme");
+		await resizeWindow(width, height);
+	}
+
+	function isSaveInHeader(): boolean {
+		const header = getControl("Back").parent;
+		return header !== null && within(header).queryByRole("button", { name: "Save" }) !== null;
+	}
+
+	it.each([
+		["a landscape phone", true, 844, 390],
+		["a portrait phone", false, 390, 844],
+		["a landscape tablet", false, 1180, 820],
+	])("is in the header on %s: %s", async (_device, expectedResult, width, height) => {
+		await openThemeFormAtSize(width, height);
+
+		expect(isSaveInHeader()).toBe(expectedResult);
+	});
+
+	it("saves from the header of a landscape phone", async () => {
+		await openThemeFormAtSize(844, 390);
+		await fillField("Theme", "Low tide");
+
+		await pressControls("Save");
+
+		expect(getControl("Low tide")).toBeOnTheScreen();
 	});
 });
 

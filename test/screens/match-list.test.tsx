@@ -55,6 +55,15 @@ describe("Match List", () => {
 		]);
 	});
 
+	it("labels only the restored copy of a match", async () => {
+		const copy = createTestMatch({ id: "autumn-copy-1a2b" });
+
+		await renderTab("Matches", { matchesById: { autumn: FINISHED_MATCH, [copy.id]: copy } });
+
+		expect(getControl(/^Winter cup/)).toHaveTextContent(/Copy from a backup/);
+		expect(getControl(/^Autumn final/)).not.toHaveTextContent(/Copy from a backup/);
+	});
+
 	it("opens a duplicate as a draft for today, without results", async () => {
 		const device = await openMatchList();
 

@@ -1,9 +1,11 @@
 import { screen } from "@testing-library/react-native";
 import { createTestCards, createTestFoul, createTestMatch } from "../factories";
+import type { FakeDevice } from "../fakes/fake-services";
 import { fillField, getControl, pressControls } from "../interactions";
 import { resumeMatch } from "../open-screens";
 import { restartApp, suspendApp } from "../render-app";
 
+const HOUR_MS = 3_600_000;
 const MATCH = createTestMatch({
 	cards: createTestCards([{ winnerTeamId: "red" }, { nature: "compared" }]),
 	fouls: [createTestFoul()],
@@ -41,7 +43,10 @@ describe("a restart 5 s into a countdown, after 10 s closed", () => {
 });
 
 describe("a restart after an hour closed", () => {
-	const HOUR_MS = 3_600_000;
+	async function openRecapAfterRestart(device: FakeDevice): Promise<void> {
+		await restartApp(device, HOUR_MS);
+		await pressControls("Resume match", "More actions", "End match", "End match");
+	}
 
 	it.each([
 		["a revealed card", "Play", []],
@@ -58,40 +63,75 @@ describe("a restart after an hour closed", () => {
 		expect(getControl(expectedLabel)).toBeOnTheScreen();
 	});
 
-	it("silently ends the caucus and the first turn, and waits for the second", async () => {
+	it("ends the caucus and the first turn, and waits for the second", async () => {
 		const device = await revealCard();
 		await pressControls("Play");
 
 		await restartApp(device, HOUR_MS);
 
 		expect(getControl("Start Red Herrings")).toBeOnTheScreen();
+	});
+
+	it("plays no sound for the phases that elapsed", async () => {
+		const device = await revealCard();
+		await pressControls("Play");
+
+		await restartApp(device, HOUR_MS);
+
 		expect(device.playedSounds).toEqual(["reveal"]);
 	});
 
-	it("keeps an edited card, an edited roster and a foul with its note", async () => {
+	it("keeps an edited card", async () => {
 		const device = await revealCard();
 		await pressControls("Edit card");
 		await fillField("Theme", "Cœur de pirate 🎭");
-		await pressControls("Save", "More actions", "Teams and details");
+		await pressControls("Save");
+
+		await openRecapAfterRestart(device);
+
+		expect(screen.getByText("Cœur de pirate 🎭")).toBeOnTheScreen();
+	});
+
+	it("keeps an edited roster", async () => {
+		const device = await revealCard();
+		await pressControls("More actions", "Teams and details");
 		await fillField("Team 2 players", "Jules, Priya, Zoé");
-		await pressControls("Save", "Foul", "Priya", "Roughness");
+		await pressControls("Save");
+
+		await openRecapAfterRestart(device);
+
+		expect(screen.getByText("Jules, Priya, Zoé")).toBeOnTheScreen();
+	});
+
+	it("keeps a foul with its note", async () => {
+		const device = await revealCard();
+		await pressControls("Foul", "Priya", "Roughness");
 		await fillField("Note (optional)", "Pushed a chair");
 		await pressControls("Call the foul");
 
-		await restartApp(device, HOUR_MS);
-		await pressControls("Resume match", "More actions", "End match", "End match");
+		await openRecapAfterRestart(device);
 
-		expect(screen.getByText("Cœur de pirate 🎭")).toBeOnTheScreen();
-		expect(screen.getByText("Jules, Priya, Zoé")).toBeOnTheScreen();
 		expect(screen.getByText("Pushed a chair")).toBeOnTheScreen();
 	});
+});
 
-	it("keeps a vote whose failed save was retried", async () => {
+describe("a vote whose save failed", () => {
+	async function rejectVoteWrite(): Promise<FakeDevice> {
 		const device = await revealCard();
 		await pressControls("More actions", "Vote without the timer");
 		device.storage.shouldRejectWrite = () => true;
 		await pressControls("Blue Moons");
+		return device;
+	}
+
+	it("is reported", async () => {
+		await rejectVoteWrite();
+
 		expect(screen.getByText("Could not save, try again")).toBeOnTheScreen();
+	});
+
+	it("survives a restart after Try again", async () => {
+		const device = await rejectVoteWrite();
 		device.storage.shouldRejectWrite = () => false;
 		await pressControls("Try again");
 

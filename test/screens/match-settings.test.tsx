@@ -76,17 +76,6 @@ describe("Match Settings", () => {
 });
 
 describe("card backs", () => {
-	it("keep the built-ins beside an explanation when the photo permission is denied", async () => {
-		const device = await openMatchSettings();
-		device.nextPhoto = { status: "denied", canAskAgain: false };
-
-		await pressControls("Add a photo", "Curtain");
-
-		expect(screen.getByText(/^Kazoo needs permission to use a photo/)).toBeOnTheScreen();
-		expect(getControl("Open device settings")).toBeOnTheScreen();
-		expect(getControl("Curtain")).toBeChecked();
-	});
-
 	it("fall back to the default in a match whose photo is deleted", async () => {
 		await openMatchSettings();
 
@@ -114,5 +103,30 @@ describe("card backs", () => {
 
 		expect(screen.getByText("Your photo was added to the card backs")).toBeOnTheScreen();
 		expect((await readStoredData(device)).cardBacks).toHaveLength(1);
+	});
+});
+
+describe("a denied photo permission", () => {
+	async function denyPhotoPermission(): Promise<void> {
+		const device = await openMatchSettings();
+		device.nextPhoto = { status: "denied", canAskAgain: false };
+		await pressControls("Add a photo");
+	}
+
+	it("leaves the built-in card backs selectable", async () => {
+		await denyPhotoPermission();
+
+		await pressControls("Curtain");
+
+		expect(getControl("Curtain")).toBeChecked();
+	});
+
+	it("stays explained, with a link to the device settings, after a built-in is chosen", async () => {
+		await denyPhotoPermission();
+
+		await pressControls("Curtain");
+
+		expect(screen.getByText(/^Kazoo needs permission to use a photo/)).toBeOnTheScreen();
+		expect(getControl("Open device settings")).toBeOnTheScreen();
 	});
 });

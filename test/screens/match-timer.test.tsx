@@ -46,9 +46,14 @@ describe("a mixed card", () => {
 });
 
 describe("a compared card", () => {
+	it("names the first team as the starting one before any toss", async () => {
+		await openRevealedCard("compared");
+
+		expect(screen.getByText("Red Herrings start")).toBeOnTheScreen();
+	});
+
 	it("gives the first turn to the second team after Swap", async () => {
 		await openRevealedCard("compared");
-		expect(screen.getByText("Red Herrings start")).toBeOnTheScreen();
 
 		await pressControls("Swap", "Play", "Skip");
 
@@ -117,14 +122,21 @@ describe("the press guard", () => {
 		return device;
 	}
 
-	it("covers the vote for 400 ms after Stop", async () => {
+	it("still covers the vote 399 ms after Stop", async () => {
 		await openUnguardedTurn();
 
 		await pressControls("Stop");
-
 		await advanceTime(399);
+
 		expect(screen.getByTestId("press-guard")).toBeOnTheScreen();
-		await advanceTime(1);
+	});
+
+	it("uncovers the vote 400 ms after Stop", async () => {
+		await openUnguardedTurn();
+
+		await pressControls("Stop");
+		await advanceTime(400);
+
 		expect(screen.queryByTestId("press-guard")).not.toBeOnTheScreen();
 	});
 

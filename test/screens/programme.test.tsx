@@ -1,4 +1,4 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
 import type { Card } from "@/models/card";
 import { createTestCards, createTestMatch, createTestTheme } from "../factories";
 import type { FakeDevice } from "../fakes/fake-services";
@@ -135,14 +135,44 @@ describe("Programme with too few themes", () => {
 });
 
 describe("Programme during a match", () => {
-	it("offers to edit a card in the deck, but neither a played one nor the one in play", async () => {
+	async function openProgrammeDuringPlay(): Promise<void> {
 		const cards = createTestCards([{ winnerTeamId: "red" }, { state: "revealed" }, {}]);
 		await resumeMatch({ cards });
-
 		await pressControls("Play", "More actions", "Programme");
+	}
+
+	it("marks the card in play", async () => {
+		await openProgrammeDuringPlay();
 
 		expect(screen.getByText("In play")).toBeOnTheScreen();
+	});
+
+	it("offers to edit a card in the deck, but neither a played one nor the one in play", async () => {
+		await openProgrammeDuringPlay();
+
 		expect(screen.queryByRole("button", { name: /Card [12]/ })).not.toBeOnTheScreen();
 		expect(getControl(/Card 3/)).toBeOnTheScreen();
+	});
+});
+
+describe("a card dropped in a period that is over", () => {
+	async function dropCardInFirstPeriod(): Promise<FakeDevice> {
+		const device = await resumeMatch({ currentPeriod: 2, cards: createTestCards([{ period: 2 }]) });
+		await pressControls("More actions", "Programme");
+		// Rows 0 and 1 are the headers of periods 1 and 2.
+		await fireEvent(getControl(/Card 1/), "reorder", { from: 2, to: 1 });
+		return device;
+	}
+
+	it("is refused with a notice", async () => {
+		await dropCardInFirstPeriod();
+
+		expect(screen.getByText("That period is over")).toBeOnTheScreen();
+	});
+
+	it("stays in its period", async () => {
+		const device = await dropCardInFirstPeriod();
+
+		expect(await readProgramme(device)).toEqual(["2: Card 1"]);
 	});
 });

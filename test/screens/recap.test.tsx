@@ -23,23 +23,43 @@ async function openRecap() {
 }
 
 describe("Recap", () => {
-	it("shows the result and the points of each period, overtime included", async () => {
+	it("shows the result", async () => {
+		await openRecap();
+
+		expect(screen.getByText("Blue Moons win")).toBeOnTheScreen();
+		expect(screen.getByText("2 – 1")).toBeOnTheScreen();
+	});
+
+	it("shows the points of each period, overtime included", async () => {
 		await openRecap();
 
 		const [redRow, blueRow] = screen.getAllByTestId("period-results");
-		expect(screen.getByText("Blue Moons win")).toBeOnTheScreen();
-		expect(screen.getByText("2 – 1")).toBeOnTheScreen();
-		expect(screen.getByRole("heading", { name: "Overtime" })).toBeOnTheScreen();
 		expect(redRow).toHaveTextContent(["Red Herrings", 1, 0, 1].join(""));
 		expect(blueRow).toHaveTextContent(["Blue Moons", 1, 1, 2].join(""));
 	});
 
-	it("lists unplayed cards, fouls with their penalty, and expulsions", async () => {
+	it("gives overtime a heading of its own", async () => {
+		await openRecap();
+
+		expect(screen.getByRole("heading", { name: "Overtime" })).toBeOnTheScreen();
+	});
+
+	it("lists unplayed cards", async () => {
 		await openRecap();
 
 		expect(screen.getByText("Not played")).toBeOnTheScreen();
+	});
+
+	it("lists the fouls with their penalty", async () => {
+		await openRecap();
+
 		expect(screen.getAllByText("Foul: showboating")).toHaveLength(3);
 		expect(screen.getByText("+1 Blue Moons")).toBeOnTheScreen();
+	});
+
+	it("lists the expulsions", async () => {
+		await openRecap();
+
 		expect(screen.getByRole("heading", { name: "Expulsions" })).toBeOnTheScreen();
 		expect(screen.getByText("Noor")).toBeOnTheScreen();
 	});
@@ -51,30 +71,6 @@ describe("Recap", () => {
 
 		expect(getControl("Foul")).toBeOnTheScreen();
 		expect(screen.getByLabelText("Blue Moons, 2 points, 0 fouls")).toBeOnTheScreen();
-	});
-
-	it("shows and exports a star chosen from the rosters", async () => {
-		const device = await openRecap();
-
-		await pressControls(/Second star/, "Priya", "Export text", "Export PDF");
-
-		const expectedFile = { content: expect.stringMatching(/Second star.{1,200}Priya/s) };
-		expect(getControl(/Second star/)).toHaveTextContent(/Priya/);
-		expect(device.sharedFiles).toMatchObject([expectedFile, expectedFile]);
-	});
-
-	it("shows and exports a venue and a referee entered after the match", async () => {
-		const device = await openRecap();
-		await pressControls("More actions", "Teams and details");
-		await fillField("Venue", "The Attic");
-		await fillField("Referee", "Yvon Leduc");
-
-		await pressControls("Save", "Export text", "Export PDF");
-
-		const expectedFile = { content: expect.stringMatching(/The Attic.+Yvon Leduc/s) };
-		expect(screen.getByText(/The Attic/)).toBeOnTheScreen();
-		expect(screen.getByText(/Yvon Leduc/)).toBeOnTheScreen();
-		expect(device.sharedFiles).toMatchObject([expectedFile, expectedFile]);
 	});
 
 	it("exports in the interface language, not the device's", async () => {
@@ -90,6 +86,53 @@ describe("Recap", () => {
 			content: expect.stringMatching(/Samedi 9 janvier 2027.+Cabotinage/s),
 		};
 		expect(device.sharedFiles).toEqual([expectedFile, expectedFile]);
+	});
+});
+
+describe("a star chosen from the rosters", () => {
+	it("is shown", async () => {
+		await openRecap();
+
+		await pressControls(/Second star/, "Priya");
+
+		expect(getControl(/Second star/)).toHaveTextContent(/Priya/);
+	});
+
+	it("is exported", async () => {
+		const device = await openRecap();
+		await pressControls(/Second star/, "Priya");
+
+		await pressControls("Export text", "Export PDF");
+
+		const expectedFile = { content: expect.stringMatching(/Second star.{1,200}Priya/s) };
+		expect(device.sharedFiles).toMatchObject([expectedFile, expectedFile]);
+	});
+});
+
+describe("a venue and a referee entered after the match", () => {
+	async function enterVenueAndReferee() {
+		const device = await openRecap();
+		await pressControls("More actions", "Teams and details");
+		await fillField("Venue", "The Attic");
+		await fillField("Referee", "Yvon Leduc");
+		await pressControls("Save");
+		return device;
+	}
+
+	it("are shown", async () => {
+		await enterVenueAndReferee();
+
+		expect(screen.getByText(/The Attic/)).toBeOnTheScreen();
+		expect(screen.getByText(/Yvon Leduc/)).toBeOnTheScreen();
+	});
+
+	it("are exported", async () => {
+		const device = await enterVenueAndReferee();
+
+		await pressControls("Export text", "Export PDF");
+
+		const expectedFile = { content: expect.stringMatching(/The Attic.+Yvon Leduc/s) };
+		expect(device.sharedFiles).toMatchObject([expectedFile, expectedFile]);
 	});
 });
 

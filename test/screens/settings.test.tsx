@@ -1,7 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { DEFAULT_SETTINGS, type Settings } from "@/models/settings";
 import { getControl, pressControls } from "../interactions";
-import { readStoredData, renderApp, restartApp } from "../render-app";
+import { readStoredData, renderApp, restartApp, suspendApp } from "../render-app";
 
 async function openSettings(settings: Partial<Settings> = {}) {
 	const device = await renderApp({ settings: { ...DEFAULT_SETTINGS, ...settings } });
@@ -72,6 +72,15 @@ describe("sound and display settings", () => {
 describe("language", () => {
 	it("follows the device by default", async () => {
 		await renderApp({}, { languageCodes: ["fr"] });
+
+		expect(getControl("Tirer un thème")).toBeOnTheScreen();
+	});
+
+	it("follows a change on the device on return to the foreground", async () => {
+		const device = await renderApp();
+		device.languageCodes = ["fr"];
+
+		await suspendApp(device, 10_000);
 
 		expect(getControl("Tirer un thème")).toBeOnTheScreen();
 	});

@@ -81,6 +81,25 @@ describe("a selection", () => {
 	});
 });
 
+describe("starter themes added to a bank that has themes", () => {
+	it("are counted in a notice", async () => {
+		await renderTab("Themes", BANK);
+
+		await pressControls("More actions", "Add starter themes");
+
+		expect(screen.getByText(/^\d+ starter themes added$/)).toBeOnTheScreen();
+	});
+
+	it("are removed by Undo", async () => {
+		const device = await renderTab("Themes", BANK);
+		await pressControls("More actions", "Add starter themes");
+
+		await pressControls("Undo");
+
+		expect(await readStoredData(device)).toMatchObject(BANK);
+	});
+});
+
 describe("Export themes", () => {
 	it("shares the whole bank as a dated CSV file, whatever the search", async () => {
 		const device = await renderTab("Themes", BANK);

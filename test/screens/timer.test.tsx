@@ -1,5 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { DEFAULT_SETTINGS } from "@/models/settings";
+import { createTestCard, createTestMatch } from "../factories";
 import { getControl, pressControls } from "../interactions";
 import { startQuickTimer } from "../open-screens";
 import { advanceTime, readStoredData, restartApp, suspendApp } from "../render-app";
@@ -130,15 +131,46 @@ describe("the banner", () => {
 
 		expect(getControl("Pause")).toBeOnTheScreen();
 	});
+});
 
-	it("leads to the summary of a run that ended in the background", async () => {
-		const device = await startQuickTimer(120);
+describe("the banner of a run that ended in the background", () => {
+	async function finishRunFromHome(): Promise<void> {
+		const matchesById = { "match-1": createTestMatch({ cards: [createTestCard()] }) };
+		const device = await startQuickTimer(120, { matchesById });
 		await pressControls("Back", "Back");
 		await suspendApp(device, 600_000);
+	}
+
+	it("leads to the summary", async () => {
+		await finishRunFromHome();
 
 		await pressControls(/Back to the timer/);
 
 		expect(screen.getByText("Saved to history")).toBeOnTheScreen();
+	});
+
+	it("is dismissed by Close", async () => {
+		await finishRunFromHome();
+
+		await pressControls("Close");
+
+		expect(screen.queryByText("Time’s up")).not.toBeOnTheScreen();
+	});
+
+	it("stays on the board of a match", async () => {
+		await finishRunFromHome();
+
+		await pressControls("Resume match");
+
+		expect(screen.getByText("Time’s up")).toBeOnTheScreen();
+	});
+
+	it("is dismissed when a card is revealed", async () => {
+		await finishRunFromHome();
+
+		await pressControls("Resume match", "Reveal card");
+
+		expect(screen.queryByText("Time’s up")).not.toBeOnTheScreen();
 	});
 });
 
@@ -149,6 +181,12 @@ describe("starting a second countdown", () => {
 		await pressControls("Back", "5:00", "Start");
 		return device;
 	}
+
+	it("names the theme that is on the clock", async () => {
+		await requestSecondCountdown();
+
+		expect(screen.getByText(/“Theme 1” is on the clock/)).toBeOnTheScreen();
+	});
 
 	it("keeps the first on Cancel", async () => {
 		await requestSecondCountdown();
