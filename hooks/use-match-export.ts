@@ -10,7 +10,7 @@ export function useMatchExport(match: Match): (kind: MatchExportKind) => void {
 	const store = useAppStore();
 	const { showDialog } = useSheets();
 
-	async function runExport(kind: MatchExportKind): Promise<void> {
+	const runExport = async (kind: MatchExportKind): Promise<void> => {
 		if ((await exportMatch(store, match, kind, t)) !== "failed") return;
 		showDialog({
 			title: t("export.failed"),
@@ -19,7 +19,7 @@ export function useMatchExport(match: Match): (kind: MatchExportKind) => void {
 				{ label: t("actions.tryAgain"), variant: "filled", onPress: () => runExport(kind) },
 			],
 		});
-	}
+	};
 
 	return runExport;
 }

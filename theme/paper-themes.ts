@@ -1,30 +1,18 @@
 import { configureFonts, MD3DarkTheme, MD3LightTheme, type MD3Theme } from "react-native-paper";
 import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from "./palettes";
 import { FONT_FAMILY } from "./tokens";
+import { TYPE_SCALE } from "./type-scale";
 
-type FontVariant = MD3Theme["fonts"]["bodyLarge"];
+// The weight is in the family name; any other fontWeight makes Android fall back to Roboto.
+const BASE_FONTS = configureFonts({
+	config: { fontFamily: FONT_FAMILY.regular, fontWeight: "400", letterSpacing: 0 },
+});
 
-function createFont(fontFamily: string, fontSize: number, lineHeight: number): FontVariant {
-	// The weight is in the family name; any other fontWeight makes Android fall back to Roboto.
-	return { fontFamily, fontSize, lineHeight, fontWeight: "400", letterSpacing: 0 };
-}
-
-const { regular, semibold, display } = FONT_FAMILY;
-
+/** Paper's text field uses bodyLarge, and its snackbar action labelLarge. */
 const FONTS: MD3Theme["fonts"] = {
-	...configureFonts({ config: { fontFamily: regular, fontWeight: "400" } }),
-	headlineLarge: createFont(display, 34, 42),
-	headlineMedium: createFont(display, 28, 34),
-	headlineSmall: createFont(semibold, 24, 30),
-	titleLarge: createFont(semibold, 20, 26),
-	titleMedium: createFont(semibold, 18, 24),
-	titleSmall: createFont(semibold, 16, 22),
-	labelLarge: createFont(semibold, 15, 20),
-	labelMedium: createFont(semibold, 14, 18),
-	labelSmall: createFont(semibold, 13, 16),
-	bodyLarge: createFont(regular, 16, 23),
-	bodyMedium: createFont(regular, 14, 20),
-	bodySmall: createFont(regular, 13, 16),
+	...BASE_FONTS,
+	bodyLarge: { ...BASE_FONTS.bodyLarge, ...TYPE_SCALE.bodyLarge },
+	labelLarge: { ...BASE_FONTS.labelLarge, ...TYPE_SCALE.labelLarge },
 };
 
 function createPaperTheme(baseTheme: MD3Theme, palette: Palette): MD3Theme {

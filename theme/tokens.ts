@@ -23,7 +23,7 @@ export const BREAKPOINT = {
 	shortHeight: 700,
 } as const;
 
-export const DISABLED_OPACITY = 0.38;
+export const OPACITY = { pressed: 0.7, disabled: 0.38 } as const;
 
 /** A custom font needs one family name per weight. */
 export const FONT_FAMILY = {

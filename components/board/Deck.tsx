@@ -40,26 +40,20 @@ export function Deck({ match }: { match: Match }): ReactNode {
 		<View style={{ flexGrow: 1, gap: SPACING.sm }}>
 			<FittedBox aspectRatio={DECK_ASPECT_RATIO}>
 				{(height) => {
-					const cardBack = (
-						<CardBackView
-							cardBackId={match.cardBackId}
-							width={height * CARD_SCALE * CARD_ASPECT_RATIO}
-						/>
-					);
+					const cardBack = {
+						cardBackId: match.cardBackId,
+						width: height * CARD_SCALE * CARD_ASPECT_RATIO,
+					};
 					return (
 						<>
 							{LOWER_CARD_TILTS.slice(0, cardCount - 1).map((rotate) => (
 								<View key={rotate} style={{ position: "absolute", transform: [{ rotate }] }}>
-									{cardBack}
+									<CardBackView {...cardBack} isCovered />
 								</View>
 							))}
 							<SwipeableCard onSwipe={revealTopCard}>
-								<Touchable
-									aria-label={t("board.topCard")}
-									borderless={false}
-									onPress={revealTopCard}
-								>
-									{cardBack}
+								<Touchable aria-label={t("board.topCard")} onPress={revealTopCard}>
+									<CardBackView {...cardBack} />
 								</Touchable>
 							</SwipeableCard>
 						</>

@@ -37,8 +37,6 @@ export function CardBackOption({
 				borderWidth: STROKE.selection,
 				borderColor: isSelected ? palette.primary : palette.background,
 				backgroundColor: isSelected ? palette.raised : palette.background,
-			}}
-			contentStyle={{
 				flexDirection: "column",
 
 				paddingVertical: SPACING.md,

@@ -16,8 +16,14 @@ export const CARD_ASPECT_RATIO = PATTERN_WIDTH / PATTERN_HEIGHT;
 const BORDER_SIZE = 0.04;
 const CORNER_SIZE = 0.1;
 
+interface DesignProps {
+	cardBackId: string;
+	/** Leaves out the logo, which another card hides. */
+	isCovered?: boolean;
+}
+
 /** An id that is not a built-in design, such as that of a deleted photo, shows the default design. */
-function BuiltInDesign({ cardBackId }: { cardBackId: string }): ReactNode {
+function BuiltInDesign({ cardBackId, isCovered }: DesignProps): ReactNode {
 	const builtInId = BUILT_IN_CARD_BACK_IDS.find((id) => id === cardBackId) ?? DEFAULT_CARD_BACK_ID;
 	const { background, shapes } = CARD_BACK_PATTERNS[builtInId];
 	return (
@@ -30,22 +36,18 @@ function BuiltInDesign({ cardBackId }: { cardBackId: string }): ReactNode {
 		>
 			<Rect width={PATTERN_WIDTH} height={PATTERN_HEIGHT} fill={background} />
 			{shapes}
-			<G transform="translate(58 98) scale(0.84)">
-				<LogoArtwork />
-			</G>
+			{!isCovered && (
+				<G transform="translate(58 98) scale(0.84)">
+					<LogoArtwork />
+				</G>
+			)}
 		</Svg>
 	);
 }
 
-export function CardBackView({
-	cardBackId,
-	width,
-}: {
-	cardBackId: string;
-	width: number;
-}): ReactNode {
+export function CardBackView({ width, ...design }: DesignProps & { width: number }): ReactNode {
 	const palette = usePalette();
-	const { photoUri } = useCardBackPhoto(cardBackId);
+	const { photoUri } = useCardBackPhoto(design.cardBackId);
 	return (
 		<View
 			style={{
@@ -71,7 +73,7 @@ export function CardBackView({
 						style={{ flex: 1 }}
 					/>
 				) : (
-					<BuiltInDesign cardBackId={cardBackId} />
+					<BuiltInDesign {...design} />
 				)}
 			</View>
 		</View>

@@ -24,7 +24,7 @@ function Fact({ label, value, hasInfoIcon }: FactProps): ReactNode {
 	const { isShort } = useLayout();
 	return (
 		<View style={{ flexShrink: 1, minHeight: CONTROL_HEIGHT.regular }}>
-			<Row style={{ gap: SPACING.xs }}>
+			<Row style={{ gap: SPACING.xs, justifyContent: "flex-start" }}>
 				<AppText variant="bodyMedium" colour={CARD_COLOURS.mutedInk}>
 					{label}
 				</AppText>
@@ -59,7 +59,6 @@ function CategoryFact({ categoryName }: { categoryName: string | null }): ReactN
 					dismissLabel: t("actions.done"),
 				})
 			}
-			contentStyle={{ justifyContent: "flex-start" }}
 		>
 			<Fact {...fact} hasInfoIcon />
 		</Touchable>

@@ -28,10 +28,10 @@ export function ChoiceChip({ label, isSelected, onPress, style }: ChoiceChipProp
 					borderWidth: STROKE.selection,
 					borderColor: isSelected ? palette.primary : palette.raised,
 					backgroundColor: isSelected ? palette.primaryContainer : palette.raised,
+					paddingHorizontal: SPACING.sm,
 				},
 				style,
 			]}
-			contentStyle={{ paddingHorizontal: SPACING.sm }}
 		>
 			<AppText
 				variant="labelLarge"

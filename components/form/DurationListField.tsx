@@ -59,8 +59,11 @@ export function DurationListField({
 								? () => onChange(valuesSec.filter((otherSec) => otherSec !== valueSec))
 								: undefined
 						}
-						style={{ borderRadius: CORNER.md, backgroundColor: palette.raisedHigh }}
-						contentStyle={{ paddingHorizontal: SPACING.md }}
+						style={{
+							borderRadius: CORNER.md,
+							backgroundColor: palette.raisedHigh,
+							paddingHorizontal: SPACING.md,
+						}}
 					>
 						<DisplayText fontSize={DISPLAY_SIZE.sm}>{formatClock(valueSec)}</DisplayText>
 						{canRemove && <AppIcon name="close" colour={palette.mutedText} size={ICON_SIZE.sm} />}

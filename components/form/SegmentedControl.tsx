@@ -44,8 +44,9 @@ export function SegmentedControl<Value extends string>({
 							flexGrow: 1,
 							flexShrink: 1,
 							backgroundColor: isSelected ? palette.primaryContainer : palette.raised,
+							gap: SPACING.xs,
+							paddingHorizontal: SPACING.sm,
 						}}
-						contentStyle={{ gap: SPACING.xs, paddingHorizontal: SPACING.sm }}
 					>
 						{isSelected && <AppIcon name="check" colour={colour} size={ICON_SIZE.sm} />}
 						<AppText variant="labelLarge" colour={colour} isCentred style={{ flexShrink: 1 }}>

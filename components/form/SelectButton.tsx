@@ -49,8 +49,9 @@ export function SelectButton<Value>({
 		<Touchable
 			aria-label={t("actions.choose", { name: label, value: selectedOption?.label })}
 			onPress={showOptions}
-			style={{ borderRadius: CORNER.md, backgroundColor: palette.raised }}
-			contentStyle={{
+			style={{
+				borderRadius: CORNER.md,
+				backgroundColor: palette.raised,
 				paddingLeft: SPACING.md,
 				paddingRight: SPACING.xs,
 				paddingVertical: SPACING.xs,

@@ -49,9 +49,9 @@ function TeamOption({
 					flex: 1,
 					minHeight: isTablet ? 2 * CONTROL_HEIGHT.tile : CONTROL_HEIGHT.row,
 					borderRadius: CORNER.lg,
+					padding: isTablet ? SPACING.md : SPACING.sm,
 				},
 			]}
-			contentStyle={{ padding: isTablet ? SPACING.md : SPACING.sm }}
 		>
 			<AppIcon name={isSelected ? "check-circle" : "circle-outline"} colour={colour} />
 			<View style={{ flex: 1 }}>

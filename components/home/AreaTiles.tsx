@@ -35,8 +35,6 @@ function AreaTile({
 				flexBasis: MIN_TILE_WIDTH * fontScale,
 				borderRadius: CORNER.lg,
 				backgroundColor: palette.raised,
-			}}
-			contentStyle={{
 				flexDirection: "column",
 				alignItems: "flex-start",
 				gap: 0,

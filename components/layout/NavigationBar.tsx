@@ -52,8 +52,9 @@ export function NavigationBar({ state, navigation, insets }: BottomTabBarProps):
 						aria-label={t(`tabs.${name}`)}
 						aria-selected={isSelected}
 						onPress={() => navigation.navigate(name)}
-						style={{ flex: isRail ? undefined : 1, borderRadius: CORNER.lg }}
-						contentStyle={{
+						style={{
+							flex: isRail ? undefined : 1,
+							borderRadius: CORNER.lg,
 							flexDirection: "column",
 							gap: SPACING.hair,
 							paddingVertical: SPACING.sm,

@@ -28,8 +28,10 @@ export function VoteTarget({
 		<Touchable
 			aria-label={team.name}
 			onPress={onPress}
-			style={[useTeamFill(team.colour), { flex: 1, borderRadius: CORNER.xl }]}
-			contentStyle={{ flexGrow: 1, flexDirection: "column", padding: SPACING.lg }}
+			style={[
+				useTeamFill(team.colour),
+				{ flex: 1, borderRadius: CORNER.xl, flexDirection: "column", padding: SPACING.lg },
+			]}
 		>
 			<FittedText
 				text={team.name}

@@ -26,10 +26,14 @@ function MenuRow({ item, onClose }: { item: MenuItem; onClose: () => void }): Re
 				item.onPress();
 			}}
 			style={[
-				{ minHeight: CONTROL_HEIGHT.main },
+				{
+					minHeight: CONTROL_HEIGHT.main,
+					gap: SPACING.lg,
+					paddingHorizontal: SPACING.xl,
+					paddingVertical: SPACING.sm,
+				},
 				item.isSelected && { backgroundColor: palette.raisedHigh },
 			]}
-			contentStyle={{ gap: SPACING.lg, paddingHorizontal: SPACING.xl, paddingVertical: SPACING.sm }}
 		>
 			{item.icon && <AppIcon name={item.icon} colour={emphasisColour ?? palette.mutedText} />}
 			{item.colour !== undefined && <ColourMark shape="dot" colour={item.colour} />}

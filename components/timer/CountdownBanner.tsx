@@ -38,8 +38,12 @@ export function CountdownBanner(): ReactNode {
 		<Row style={[pageStyle, { paddingBottom: SPACING.sm }]}>
 			<Touchable
 				onPress={openCountdown}
-				style={{ flex: 1, borderRadius: CORNER.lg, backgroundColor: primaryContainer }}
-				contentStyle={{ paddingHorizontal: SPACING.md }}
+				style={{
+					flex: 1,
+					borderRadius: CORNER.lg,
+					backgroundColor: primaryContainer,
+					paddingHorizontal: SPACING.md,
+				}}
 			>
 				{countdown ? (
 					<RemainingTime countdown={countdown} />

@@ -63,13 +63,11 @@ export function ActionButton({
 					borderRadius: CORNER.pill,
 					maxWidth: "100%",
 					minHeight: fill ? CONTROL_HEIGHT.main : CONTROL_HEIGHT.regular,
+					paddingHorizontal: fill ? SPACING.lg : SPACING.md,
+					paddingVertical: SPACING.xs,
 				},
 				style,
 			]}
-			contentStyle={{
-				paddingHorizontal: fill ? SPACING.lg : SPACING.md,
-				paddingVertical: SPACING.xs,
-			}}
 		>
 			{isLoading && <ActivityIndicator aria-hidden color={text} size={ICON_SIZE.sm} />}
 			{icon && !isLoading && <AppIcon name={icon} colour={text} />}

@@ -1,8 +1,16 @@
 import type { ReactNode } from "react";
-import { Text, type TextProps } from "react-native-paper";
+import { StyleSheet, Text, type TextProps } from "react-native";
 import { usePalette } from "@/hooks/use-palette";
+import { TYPE_SCALE } from "@/theme/type-scale";
 
-interface AppTextProps extends Omit<TextProps<never>, "ref"> {
+const styles = StyleSheet.create({
+	...TYPE_SCALE,
+	base: { maxWidth: "100%" },
+	centred: { textAlign: "center" },
+});
+
+interface AppTextProps extends TextProps {
+	variant?: keyof typeof TYPE_SCALE;
 	isMuted?: boolean;
 	isCentred?: boolean;
 	colour?: string;
@@ -21,8 +29,7 @@ export function AppText({
 	return (
 		<Text
 			{...textProps}
-			variant={variant}
-			style={[{ color, maxWidth: "100%" }, isCentred && { textAlign: "center" }, style]}
+			style={[styles.base, styles[variant], isCentred && styles.centred, { color }, style]}
 		/>
 	);
 }

@@ -8,6 +8,7 @@ import { Row } from "./Row";
 import { Touchable } from "./Touchable";
 
 const CONTENT_STYLE: ViewStyle = {
+	flex: 1,
 	minHeight: CONTROL_HEIGHT.row,
 	paddingVertical: SPACING.md,
 	gap: SPACING.md,
@@ -82,13 +83,12 @@ export function ListRow(props: ListRowProps): ReactNode {
 					{...accessibility}
 					onPress={onPress}
 					onLongPress={onLongPress}
-					style={{ flex: 1 }}
-					contentStyle={CONTENT_STYLE}
+					style={CONTENT_STYLE}
 				>
 					{content}
 				</Touchable>
 			) : (
-				<Row accessible {...accessibility} style={[CONTENT_STYLE, { flex: 1 }]}>
+				<Row accessible {...accessibility} style={CONTENT_STYLE}>
 					{content}
 				</Row>
 			)}

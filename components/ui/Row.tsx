@@ -1,20 +1,16 @@
 import type { ReactNode } from "react";
-import { View, type ViewProps } from "react-native";
+import { StyleSheet, View, type ViewProps } from "react-native";
 import { SPACING } from "@/theme/tokens";
+
+const styles = StyleSheet.create({
+	row: { flexDirection: "row", alignItems: "center", gap: SPACING.sm },
+	wrapping: { flexWrap: "wrap" },
+});
 
 interface RowProps extends ViewProps {
 	isWrapping?: boolean;
 }
 
 export function Row({ isWrapping, style, ...viewProps }: RowProps): ReactNode {
-	return (
-		<View
-			{...viewProps}
-			style={[
-				{ flexDirection: "row", alignItems: "center", gap: SPACING.sm },
-				isWrapping && { flexWrap: "wrap" },
-				style,
-			]}
-		/>
-	);
+	return <View {...viewProps} style={[styles.row, isWrapping && styles.wrapping, style]} />;
 }

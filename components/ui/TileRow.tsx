@@ -22,8 +22,10 @@ export function TileRow({ actions }: { actions: ButtonAction[] }): ReactNode {
 						minHeight: CONTROL_HEIGHT.main,
 						borderRadius: CORNER.lg,
 						backgroundColor: palette.raisedHigh,
+						flexDirection: "column",
+						gap: 0,
+						padding: SPACING.xs,
 					}}
-					contentStyle={{ flexDirection: "column", gap: 0, padding: SPACING.xs }}
 				>
 					<AppIcon name={icon} colour={palette.text} />
 					<AppText variant="labelMedium" isCentred>

@@ -1,50 +1,45 @@
-import type { ComponentProps, ReactNode } from "react";
-import { type StyleProp, View, type ViewStyle } from "react-native";
-import { TouchableRipple } from "react-native-paper";
-import { CONTROL_HEIGHT, DISABLED_OPACITY, SPACING } from "@/theme/tokens";
+import type { ReactNode } from "react";
+import {
+	Pressable,
+	type PressableProps,
+	type StyleProp,
+	StyleSheet,
+	type ViewStyle,
+} from "react-native";
+import { CONTROL_HEIGHT, OPACITY, SPACING } from "@/theme/tokens";
 
-interface TouchableProps
-	extends Omit<ComponentProps<typeof TouchableRipple>, "children" | "style"> {
-	children: ReactNode;
+const styles = StyleSheet.create({
+	base: {
+		minWidth: CONTROL_HEIGHT.regular,
+		minHeight: CONTROL_HEIGHT.regular,
+		flexDirection: "row",
+		alignItems: "center",
+		justifyContent: "center",
+		gap: SPACING.sm,
+	},
+	pressed: { opacity: OPACITY.pressed },
+	disabled: { opacity: OPACITY.disabled },
+});
+
+interface TouchableProps extends Omit<PressableProps, "style"> {
 	style?: StyleProp<ViewStyle>;
-	contentStyle?: StyleProp<ViewStyle>;
 }
 
-/** The base of every control: a thumb-sized target with pressed and disabled states around a centred row. */
-export function Touchable({
-	children,
-	style,
-	contentStyle,
-	...rippleProps
-}: TouchableProps): ReactNode {
+/**
+ * The base of every control: a thumb-sized, centred row with pressed and disabled states.
+ * It is one view, where Paper's TouchableRipple needs a second for its content.
+ */
+export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNode {
 	return (
-		<TouchableRipple
+		<Pressable
 			role="button"
-			borderless
-			{...rippleProps}
-			style={[
-				{
-					minWidth: CONTROL_HEIGHT.regular,
-					minHeight: CONTROL_HEIGHT.regular,
-					justifyContent: "center",
-				},
-				rippleProps.disabled && { opacity: DISABLED_OPACITY },
+			{...pressableProps}
+			style={({ pressed }) => [
+				styles.base,
 				style,
+				pressed && styles.pressed,
+				pressableProps.disabled && styles.disabled,
 			]}
-		>
-			<View
-				style={[
-					{
-						flexDirection: "row",
-						alignItems: "center",
-						justifyContent: "center",
-						gap: SPACING.sm,
-					},
-					contentStyle,
-				]}
-			>
-				{children}
-			</View>
-		</TouchableRipple>
+		/>
 	);
 }

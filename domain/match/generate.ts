@@ -153,10 +153,11 @@ export function fillBlankCards(match: Match, context: GenerationContext): Match 
 
 		const isEdited =
 			card.categoryName !== null || !context.defaultDurationsSec.includes(card.durationSec);
+		const category = context.bank.categories.find(({ name }) => name === content.categoryName);
 		return editCard(filledMatch, card.id, {
 			themeText: content.themeText,
 			categoryName: card.categoryName ?? content.categoryName,
-			durationSec: isEdited ? card.durationSec : content.durationSec,
+			durationSec: isEdited ? card.durationSec : (category?.defaultDurationSec ?? card.durationSec),
 		});
 	}, match);
 }

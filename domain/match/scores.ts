@@ -1,6 +1,7 @@
 import { type Card, DRAW_VOTE } from "@/models/card";
 import type { Match } from "@/models/match";
 import type { Team } from "@/models/team";
+import { memoizeByReference } from "../memoize";
 import { calculateFoulTotal, listFoulOutcomes } from "./fouls";
 import { listPeriodCards, listPeriods } from "./queries";
 
@@ -41,10 +42,10 @@ function calculateTeamScore(match: Match, team: Team): TeamScore {
 }
 
 /** The only source of scores: the board, the recap and the exports all call it. */
-export function calculateScores(match: Match): [TeamScore, TeamScore] {
+export const calculateScores = memoizeByReference((match: Match): [TeamScore, TeamScore] => {
 	const [firstTeam, secondTeam] = match.teams;
 	return [calculateTeamScore(match, firstTeam), calculateTeamScore(match, secondTeam)];
-}
+});
 
 interface MatchResult {
 	isDraw: boolean;

@@ -19,7 +19,7 @@ export interface StoredDocument {
 }
 
 /** Categories precede the themes that refer to them, and a session precedes the removal of its run. */
-const WRITE_ORDER: readonly CollectionName[] = [
+export const WRITE_ORDER: readonly CollectionName[] = [
 	"matchesById",
 	"sessionsByMonth",
 	"quickRun",

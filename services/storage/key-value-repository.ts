@@ -4,7 +4,7 @@ import { type CollectionName, EMPTY_STORED_DATA, type StoredData } from "@/model
 import type { LoadResult, Repository } from "../repository";
 import { backUpDocument } from "./document-backup";
 import { encodeDocument } from "./document-format";
-import { type StoredDocument, splitIntoDocuments } from "./document-keys";
+import { type StoredDocument, splitIntoDocuments, WRITE_ORDER } from "./document-keys";
 import type { KeyValueStore } from "./key-value-store";
 import { loadStoredData } from "./load-stored-data";
 
@@ -70,11 +70,19 @@ export function createKeyValueRepository(store: KeyValueStore): Repository {
 	async function writeLatestData(): Promise<void> {
 		const documents = splitIntoDocuments(latestData);
 		const errors = new Map<CollectionName, unknown>();
-		for (const [key, document] of documents) {
-			if (savedDocuments.get(key)?.value === document.value) continue;
-			const prerequisite = PREREQUISITES[document.collection];
+		const changedDocuments = [...documents].filter(
+			([key, { value }]) => savedDocuments.get(key)?.value !== value,
+		);
+		for (const collection of WRITE_ORDER) {
+			const prerequisite = PREREQUISITES[collection];
 			if (prerequisite && errors.has(prerequisite)) continue;
-			await writeDocument(key, document).catch((error) => errors.set(document.collection, error));
+			// The documents of one collection are independent, and a restore changes hundreds.
+			const writes = changedDocuments
+				.filter(([_key, document]) => document.collection === collection)
+				.map(([key, document]) =>
+					writeDocument(key, document).catch((error) => errors.set(collection, error)),
+				);
+			await Promise.all(writes);
 		}
 		for (const [key, document] of savedDocuments) {
 			if (documents.has(key)) continue;
