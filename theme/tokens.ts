@@ -32,7 +32,7 @@ export const FONT_FAMILY = {
 	display: "BarlowCondensed_700Bold",
 } as const;
 
-export const DISPLAY_SIZE = { sm: 22, md: 28, lg: 36, xl: 60, xxl: 96 } as const;
+export const DISPLAY_SIZE = { xxs: 15, xs: 18, sm: 22, md: 28, lg: 36, xl: 60, xxl: 96 } as const;
 
 /** A smaller line height cuts the accents off capitals on iOS and Android. */
 export const DISPLAY_LINE_HEIGHT = 1.12;

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ScrollView } from "react-native";
+import { ScrollView, View } from "react-native";
 import type { ScreenHeaderProps } from "@/components/layout/ScreenHeader";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { ScrollBody } from "@/components/layout/ScrollBody";
@@ -11,6 +11,9 @@ import { Panel } from "@/components/ui/Panel";
 import { useLayout } from "@/hooks/use-layout";
 import type { Match } from "@/models/match";
 import { SPACING } from "@/theme/tokens";
+
+/** In portrait, a card as tall as its column would lose the shape of a card. */
+const PORTRAIT_CARD_HEIGHT = 620;
 
 interface BoardLayoutProps extends ScreenHeaderProps {
 	match: Match;
@@ -73,7 +76,16 @@ export function BoardLayout({
 				</>
 			}
 		>
-			<ScrollBody>{children}</ScrollBody>
+			<ScrollBody contentContainerStyle={{ justifyContent: "center" }}>
+				<View
+					style={{
+						flexGrow: isLandscape ? 1 : 0,
+						minHeight: isLandscape ? 0 : PORTRAIT_CARD_HEIGHT,
+					}}
+				>
+					{children}
+				</View>
+			</ScrollBody>
 		</ScreenLayout>
 	);
 }

@@ -4,7 +4,8 @@ import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/Row";
 import { SPACING } from "@/theme/tokens";
 
-const LABEL_WIDTH = { plain: 72, withHint: 150 };
+const LABEL_CHARACTER_WIDTH = 8;
+const MIN_HINT_WIDTH = 120;
 const CONTROL_WIDTH = { regular: 208, compact: 160 };
 
 interface FieldLabelProps {
@@ -14,7 +15,9 @@ interface FieldLabelProps {
 
 export function FieldLabel({ label, hint }: FieldLabelProps): ReactNode {
 	const { fontScale } = useWindowDimensions();
-	const minWidth = (hint === undefined ? LABEL_WIDTH.plain : LABEL_WIDTH.withHint) * fontScale;
+	const longestWordWidth =
+		Math.max(...label.split(" ").map((word) => word.length)) * LABEL_CHARACTER_WIDTH;
+	const minWidth = Math.max(longestWordWidth, hint === undefined ? 0 : MIN_HINT_WIDTH) * fontScale;
 	return (
 		<View style={{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth }}>
 			<AppText variant="titleSmall">{label}</AppText>

@@ -8,6 +8,8 @@ import { Columns } from "@/components/ui/Columns";
 import { TitledGroup } from "@/components/ui/TitledGroup";
 import { type Message, translateMessage } from "@/i18n/message";
 
+const LIST_FIELD_HEIGHT = 220;
+
 interface ImportSourceStepProps {
 	text: string;
 	error?: Message;
@@ -51,6 +53,7 @@ export function ImportSourceStep({
 							onChangeText={onChangeText}
 							multiline
 							autoCorrect={false}
+							contentStyle={{ height: LIST_FIELD_HEIGHT }}
 						/>
 					</TitledGroup>
 				}

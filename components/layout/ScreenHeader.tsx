@@ -55,7 +55,7 @@ export function ScreenHeader({
 						{title}
 					</AppText>
 					{subtitle !== undefined && (
-						<AppText variant={isNarrow ? "bodySmall" : "bodyMedium"} isMuted numberOfLines={1}>
+						<AppText variant={isNarrow ? "bodySmall" : "bodyMedium"} isMuted numberOfLines={2}>
 							{subtitle}
 						</AppText>
 					)}

@@ -29,7 +29,7 @@ export function MatchLog({ match }: { match: Match }): ReactNode {
 						onPress={() => showCorrections(entry)}
 					/>
 				))}
-				{entries.length === 0 && (
+				{entries.length === 0 && period === match.currentPeriod && (
 					<AppText isMuted style={{ paddingVertical: SPACING.md }}>
 						{t("log.empty")}
 					</AppText>

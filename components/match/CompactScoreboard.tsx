@@ -2,7 +2,9 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
+import { DisplayText } from "@/components/ui/DisplayText";
 import { calculateScores } from "@/domain/match/scores";
+import { useLayout } from "@/hooks/use-layout";
 import type { Match } from "@/models/match";
 import { getTeamTextColour } from "@/theme/team-colours";
 import { CONTROL_HEIGHT, DISPLAY_SIZE, SPACING } from "@/theme/tokens";
@@ -11,6 +13,7 @@ import { ScoreHalf, type ScoreHalfProps } from "./ScoreHalf";
 
 function BarHalf({ score, side }: ScoreHalfProps): ReactNode {
 	const { t } = useTranslation();
+	const { isNarrow } = useLayout();
 	const textProps = { colour: getTeamTextColour(score.team.colour), style: { textAlign: side } };
 	return (
 		<ScoreHalf
@@ -20,14 +23,14 @@ function BarHalf({ score, side }: ScoreHalfProps): ReactNode {
 				flexDirection: side === "left" ? "row" : "row-reverse",
 				gap: SPACING.xs,
 				minHeight: CONTROL_HEIGHT.regular,
-				paddingHorizontal: SPACING.md,
+				paddingHorizontal: isNarrow ? SPACING.sm : SPACING.md,
 				paddingVertical: SPACING.xs,
 			}}
 		>
 			<View style={{ flex: 1 }}>
-				<AppText variant="labelMedium" {...textProps}>
+				<DisplayText fontSize={isNarrow ? DISPLAY_SIZE.xxs : DISPLAY_SIZE.xs} {...textProps}>
 					{score.team.name}
-				</AppText>
+				</DisplayText>
 				{score.foulTotal > 0 && (
 					<AppText variant="bodySmall" {...textProps}>
 						{t("match.foulCount", { count: score.foulTotal })}

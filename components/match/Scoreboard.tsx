@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { FittedBox } from "@/components/ui/FittedBox";
 import { FittedText } from "@/components/ui/FittedText";
+import { getOpponent } from "@/domain/match/queries";
 import { calculateResult, calculateScores } from "@/domain/match/scores";
 import { useLayout } from "@/hooks/use-layout";
 import type { Match } from "@/models/match";
@@ -33,6 +34,7 @@ function BoardHalf({ match, score, side }: ScoreHalfProps & { match: Match }): R
 			>
 				<FittedText
 					text={score.team.name}
+					siblingText={getOpponent(match, score.team.id).name}
 					maxFontSize={isTablet ? DISPLAY_SIZE.xxl : DISPLAY_SIZE.lg}
 					colour={colour}
 					isCentred

@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useRef } from "react";
 import { FlatList, View } from "react-native";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { AppText } from "@/components/ui/AppText";
@@ -11,6 +11,7 @@ import { CONTROL_HEIGHT, SPACING } from "@/theme/tokens";
 
 /** Enough rows to fill the tallest sheet, which would otherwise grow after it opens. */
 const INITIAL_ROW_COUNT = 20;
+const ROWS_ABOVE_SELECTION = 3;
 
 function MenuRow({ item, onClose }: { item: MenuItem; onClose: () => void }): ReactNode {
 	const palette = usePalette();
@@ -59,10 +60,26 @@ export function MenuContent({
 	menu: MenuRequest;
 	onClose: () => void;
 }): ReactNode {
+	const listRef = useRef<FlatList<MenuItem>>(null);
+	const items = menu.items.filter((item) => item !== false);
+	const firstVisibleIndex = Math.max(
+		0,
+		items.findIndex((item) => item.isSelected) - ROWS_ABOVE_SELECTION,
+	);
+
+	function scrollToSelection(): void {
+		listRef.current?.scrollToOffset({
+			offset: firstVisibleIndex * CONTROL_HEIGHT.main,
+			animated: false,
+		});
+	}
+
 	return (
 		<FlatList
-			data={menu.items.filter((item) => item !== false)}
-			initialNumToRender={INITIAL_ROW_COUNT}
+			ref={listRef}
+			data={items}
+			initialNumToRender={firstVisibleIndex + INITIAL_ROW_COUNT}
+			onLayout={scrollToSelection}
 			renderItem={({ item }) => <MenuRow item={item} onClose={onClose} />}
 		/>
 	);

@@ -10,10 +10,14 @@ import { DISPLAY_SIZE } from "@/theme/tokens";
 
 interface ImprovisationHeadingProps {
 	improvisation: Pick<Improvisation, "themeText" | "categoryName" | "players">;
+	isForAudience?: boolean;
 }
 
 /** The theme being played, with its category and number of players. */
-export function ImprovisationHeading({ improvisation }: ImprovisationHeadingProps): ReactNode {
+export function ImprovisationHeading({
+	improvisation,
+	isForAudience,
+}: ImprovisationHeadingProps): ReactNode {
 	const { t } = useTranslation();
 	const { isTablet } = useLayout();
 	const players =
@@ -23,7 +27,7 @@ export function ImprovisationHeading({ improvisation }: ImprovisationHeadingProp
 	return (
 		<FittedText
 			text={improvisation.themeText}
-			maxFontSize={isTablet ? DISPLAY_SIZE.xxl : DISPLAY_SIZE.lg}
+			maxFontSize={isTablet || isForAudience ? DISPLAY_SIZE.xxl : DISPLAY_SIZE.lg}
 			isCentred
 			caption={
 				<AppText variant={isTablet ? "titleLarge" : "bodyLarge"} isMuted isCentred>

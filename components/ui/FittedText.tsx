@@ -2,10 +2,13 @@ import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useMeasuredSize } from "@/hooks/use-measured-size";
 import { estimateTextHeight, fitFontSize, MIN_FITTED_SIZE } from "@/theme/fit-text";
+import { SPACING } from "@/theme/tokens";
 import { DisplayText } from "./DisplayText";
 
 interface FittedTextProps {
 	text: string;
+	/** A neighbouring text, in a box of the same size, that should have the same font size. */
+	siblingText?: string;
 	maxFontSize: number;
 	colour?: string;
 	isCentred?: boolean;
@@ -16,6 +19,7 @@ interface FittedTextProps {
 /** Fills the free space of its parent with `text`, at the largest size that shows it whole. */
 export function FittedText({
 	text,
+	siblingText = text,
 	maxFontSize,
 	colour,
 	isCentred,
@@ -26,7 +30,10 @@ export function FittedText({
 	const [captionBox, measureCaption] = useMeasuredSize();
 	const captionHeight = captionBox?.height ?? 0;
 	const textBox = box && { width: box.width, height: box.height - captionHeight };
-	const fontSize = Math.max(minFontSize, textBox ? fitFontSize(text, textBox, maxFontSize) : 0);
+	const fittedSize = textBox
+		? fitFontSize(text, textBox, fitFontSize(siblingText, textBox, maxFontSize))
+		: 0;
+	const fontSize = Math.max(minFontSize, fittedSize);
 	const minHeight = box ? estimateTextHeight(text, minFontSize, box.width) + captionHeight : 0;
 
 	return (
@@ -43,7 +50,11 @@ export function FittedText({
 				>
 					{text}
 				</DisplayText>
-				{caption && <View onLayout={measureCaption}>{caption}</View>}
+				{caption && (
+					<View onLayout={measureCaption} style={{ paddingTop: SPACING.xs }}>
+						{caption}
+					</View>
+				)}
 			</View>
 		</View>
 	);

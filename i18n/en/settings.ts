@@ -69,7 +69,7 @@ export const settings = {
 		defaultsHint: "A match takes these rules when it starts.",
 		thisMatch: "Rules of this match",
 		thisMatchHint:
-			"A change applies to the whole match, earlier votes and fouls included. The score above shows the result.",
+			"A change applies to the whole match, earlier votes and fouls included. The score here shows the result.",
 		pointsPerWin: "Points per win",
 		pointsPerDraw: "Points for a draw",
 		pointsPerDrawHint: "To each team",

@@ -79,6 +79,7 @@ export const transfer = {
 		create: "Back up",
 		restoreTitle: "Restore a backup",
 		restore: "Restore",
+		refusedTitle: "This file can’t be restored",
 		sourceTitle: "Bring your data over",
 		sourceBody:
 			"Choose a file made with “Back up”. You will see what it holds before anything changes.",

@@ -72,7 +72,7 @@ export const settings: typeof english = {
 		defaultsHint: "Un match adopte ces règles à son coup d’envoi.",
 		thisMatch: "Règles de ce match",
 		thisMatchHint:
-			"Une modification vaut pour tout le match, votes et fautes passés compris. Le score ci-dessus en montre l’effet.",
+			"Une modification vaut pour tout le match, votes et fautes passés compris. Le score affiché en montre l’effet.",
 		pointsPerWin: "Points par victoire",
 		pointsPerDraw: "Points en cas d’égalité",
 		pointsPerDrawHint: "Pour chaque équipe",

@@ -86,6 +86,7 @@ export const transfer: typeof english = {
 		create: "Sauvegarder",
 		restoreTitle: "Restaurer une sauvegarde",
 		restore: "Restaurer",
+		refusedTitle: "Restauration impossible",
 		sourceTitle: "Retrouvez vos données",
 		sourceBody:
 			"Choisissez un fichier créé avec «\u00a0Sauvegarder\u00a0». Vous verrez son contenu avant toute modification.",

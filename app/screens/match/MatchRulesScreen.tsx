@@ -1,9 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FormLayout } from "@/components/layout/FormLayout";
-import { CompactScoreboard } from "@/components/match/CompactScoreboard";
+import { ScoreOverview } from "@/components/match/ScoreOverview";
 import { MatchRulesFields } from "@/components/settings/MatchRulesFields";
 import { AppText } from "@/components/ui/AppText";
+import { Columns } from "@/components/ui/Columns";
 import { useAppStore } from "@/contexts/store-context";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useForm } from "@/hooks/use-form";
@@ -25,12 +26,18 @@ export function MatchRulesScreen({ match }: { match: Match }): ReactNode {
 	});
 
 	return (
-		<FormLayout title={t("rules.thisMatch")} subtitle={match.title} form={form} isSingleColumn>
-			<CompactScoreboard match={{ ...match, rules: form.values }} />
-			<AppText variant="bodyMedium" isMuted>
-				{t("rules.thisMatchHint")}
-			</AppText>
-			<MatchRulesFields rules={form.values} onChange={form.updateValues} />
+		<FormLayout title={t("rules.thisMatch")} subtitle={match.title} form={form}>
+			<Columns
+				first={<ScoreOverview match={{ ...match, rules: form.values }} />}
+				second={
+					<>
+						<AppText variant="bodyMedium" isMuted>
+							{t("rules.thisMatchHint")}
+						</AppText>
+						<MatchRulesFields rules={form.values} onChange={form.updateValues} />
+					</>
+				}
+			/>
 		</FormLayout>
 	);
 }

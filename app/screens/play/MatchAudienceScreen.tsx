@@ -25,7 +25,7 @@ export function MatchAudienceScreen({ match }: { match: Match }): ReactNode {
 			title={joinDetails([formatCurrentPeriod(match, t), activity])}
 			nextAction={nextAction}
 			scoreboard={<Scoreboard match={match} isFlexible />}
-			improvisation={card && <ImprovisationHeading improvisation={card} />}
+			improvisation={card && <ImprovisationHeading improvisation={card} isForAudience />}
 			clock={card && phase && <PhaseDial card={card} phase={phase} />}
 		/>
 	);

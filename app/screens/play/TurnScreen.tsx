@@ -21,7 +21,8 @@ interface TurnScreenProps {
 /** The caucus, either turn, and the pause between two turns. */
 export function TurnScreen({ match, card, phase }: TurnScreenProps): ReactNode {
 	const { t } = useTranslation();
-	const { isTablet } = useLayout();
+	const { isTablet, isShort } = useLayout();
+	const heading = <ImprovisationHeading improvisation={card} />;
 	return (
 		<StageLayout
 			title={formatPhaseTitle(match, t)}
@@ -31,9 +32,11 @@ export function TurnScreen({ match, card, phase }: TurnScreenProps): ReactNode {
 			above={
 				<>
 					{isTablet ? <Scoreboard match={match} /> : <CompactScoreboard match={match} />}
-					<ImprovisationHeading improvisation={card} />
+					{!isShort && heading}
 				</>
 			}
+			// On a short screen, a long theme above the clock would push it out of view.
+			below={isShort && heading}
 			// The key cancels a press that began in the previous phase.
 			footer={<TurnControls key={phase.kind} match={match} phase={phase} />}
 		>

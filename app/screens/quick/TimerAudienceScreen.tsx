@@ -21,7 +21,7 @@ export function TimerAudienceScreen(): ReactNode {
 		<AudienceLayout
 			title={t(`card.natureTitle.${improvisation.nature}`)}
 			nextAction={run && pauseAction}
-			improvisation={<ImprovisationHeading improvisation={improvisation} />}
+			improvisation={<ImprovisationHeading improvisation={improvisation} isForAudience />}
 			clock={
 				run ? (
 					<CountdownDial countdown={run.countdown} />

@@ -4,9 +4,9 @@ import { PendingTaskScreen } from "@/components/layout/PendingTaskScreen";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { BackupContents } from "@/components/settings/BackupContents";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { Callout } from "@/components/ui/Callout";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useAppStore } from "@/contexts/store-context";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import type { ScreenProps } from "@/hooks/use-app-navigation";
 import { usePressGuard } from "@/hooks/use-press-guard";
 import { type Message, translateMessage } from "@/i18n/message";
@@ -28,6 +28,7 @@ export function RestoreScreen({ navigation }: ScreenProps<"Restore">): ReactNode
 	const [step, setStep] = useState<RestoreStep>({ name: "source" });
 	const title = t("backup.restoreTitle");
 	usePressGuard(step.name);
+	useAnnouncement(step.name === "source" && step.error ? translateMessage(step.error, t) : null);
 
 	async function advanceTo(
 		name: "preview" | "result",
@@ -57,13 +58,19 @@ export function RestoreScreen({ navigation }: ScreenProps<"Restore">): ReactNode
 					/>
 				}
 			>
-				<EmptyState
-					icon="backup-restore"
-					title={t("backup.sourceTitle")}
-					body={t("backup.sourceBody")}
-				>
-					{step.error && <Callout severity="error" message={translateMessage(step.error, t)} />}
-				</EmptyState>
+				{step.error ? (
+					<EmptyState
+						icon="file-alert-outline"
+						title={t("backup.refusedTitle")}
+						body={translateMessage(step.error, t)}
+					/>
+				) : (
+					<EmptyState
+						icon="backup-restore"
+						title={t("backup.sourceTitle")}
+						body={t("backup.sourceBody")}
+					/>
+				)}
 			</ScreenLayout>
 		);
 	}
