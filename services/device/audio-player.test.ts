@@ -3,13 +3,13 @@ import { SOUND_EVENTS, type SoundEvent } from "@/models/sound";
 import type { AudioPlayer } from "../audio-player";
 import { createDeviceAudioPlayer } from "./audio-player";
 
-type StatusListener = (status: { error: string | null }) => void;
+type StatusListener = (status: { error: string | null; didJustFinish?: boolean }) => void;
 
 /** Like expo-audio's player on Android: `play` does not rewind, and a finished sound is not loaded. */
 class MockPlayer {
 	volume = 1;
 	isLoaded = true;
-	positionSec = 0;
+	currentTime = 0;
 	listener: StatusListener | undefined;
 	source: string;
 
@@ -28,12 +28,14 @@ class MockPlayer {
 
 	async seekTo(positionSec: number): Promise<void> {
 		await flushPromises();
-		this.positionSec = positionSec;
+		this.currentTime = positionSec;
 	}
 
+	pause = jest.fn();
+
 	play(): void {
-		if (this.positionSec === 0) playedSounds.push({ source: this.source, volume: this.volume });
-		this.positionSec = 1;
+		if (this.currentTime === 0) playedSounds.push({ source: this.source, volume: this.volume });
+		this.currentTime = 1;
 		this.isLoaded = false;
 	}
 }
@@ -118,6 +120,27 @@ describe("playSound", () => {
 		await audioPlayer.playSound("warn", 1);
 
 		expect(playedSounds).toHaveLength(2);
+	});
+
+	it("pauses and rewinds a sound as soon as it finishes", async () => {
+		const audioPlayer = await createLoadedAudioPlayer();
+		await audioPlayer.playSound("warn", 1);
+		const player = players.get("warn.wav");
+
+		player?.listener?.({ error: null, didJustFinish: true });
+		await flushPromises();
+
+		expect(player?.pause).toHaveBeenCalledTimes(1);
+		expect(player?.currentTime).toBe(0);
+	});
+
+	it("starts a rewound sound without waiting for a seek", async () => {
+		const audioPlayer = await createLoadedAudioPlayer();
+
+		void audioPlayer.playSound("end", 1);
+		await Promise.resolve();
+
+		expect(playedSounds).toEqual([{ source: "end.wav", volume: 1 }]);
 	});
 
 	it("reuses the players", async () => {

@@ -21,7 +21,15 @@ function loadSound(assetId: number): Sound {
 	// A failure is reported in one status update only; later updates have `error: null` again.
 	player.addListener("playbackStatusUpdate", (status) => {
 		errorMessage = status.error ?? errorMessage;
+		if (status.didJustFinish) rewindSound();
 	});
+
+	/** A rewound sound starts at once. Otherwise the next screen renders while `play` awaits the seek. */
+	function rewindSound(): void {
+		// On Android, seeking a finished sound that is not paused restarts it.
+		player.pause();
+		ignoreRejection(player.seekTo(0));
+	}
 
 	function reloadSource(): void {
 		errorMessage = null;
@@ -36,9 +44,8 @@ function loadSound(assetId: number): Sound {
 				reloadSource();
 				throw error;
 			}
-			// On Android, seeking a finished sound already restarts it, so the volume is set first.
 			player.volume = volume;
-			await player.seekTo(0);
+			if (player.currentTime > 0) await player.seekTo(0);
 			player.play();
 		},
 	};
