@@ -19,7 +19,7 @@ import { recoverMatch } from "./recover-match";
 
 function createListType<Row>(rowSchema: z.ZodType<Row>): DocumentType<Row[]> {
 	return {
-		schema: z.array(rowSchema),
+		schema: z.compile(z.array(rowSchema)),
 		recover(content) {
 			const validRows = recoverRows(content, rowSchema);
 			return validRows.length > 0 ? validRows : null;
@@ -73,7 +73,7 @@ export async function loadStoredData(store: KeyValueStore): Promise<LoadResult> 
 		readDocument("quickRun", createObjectType(quickRunSchema.nullable(), {})),
 		readDocument("cardBacks", createListType(cardBackSchema)),
 		readDocuments("sessionsByMonth", createListType(sessionRecordSchema)),
-		readDocuments("matchesById", { schema: matchSchema, recover: recoverMatch }),
+		readDocuments("matchesById", { schema: z.compile(matchSchema), recover: recoverMatch }),
 	]);
 	const data: StoredData = {
 		settings: settings ?? DEFAULT_SETTINGS,
