@@ -26,5 +26,7 @@ module.exports = {
 		createProject("ios", ["**/*.test.ts", "**/*.test.tsx"]),
 		createProject("android", ["**/*.test.tsx"]),
 	],
+	// Rendered tests accumulate memory, so a worker that grows past this is restarted.
+	workerIdleMemoryLimit: "2GB",
 	testTimeout: 120_000,
 };
