@@ -1,7 +1,7 @@
 import { defineConfig } from "@playwright/test";
 import { getChromiumLaunchOptions } from "./scripts/chromium";
 
-const PORT = 8391;
+const PORT = Number(process.env.PREVIEW_PORT ?? 8391);
 
 export default defineConfig({
 	testDir: "e2e",

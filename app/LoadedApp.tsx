@@ -1,7 +1,7 @@
 import { type ReactNode, useLayoutEffect, useState } from "react";
 import { useStore } from "zustand";
 import { PressGuardProvider } from "@/components/layout/PressGuardProvider";
-import { SheetProvider } from "@/components/sheets/SheetProvider";
+import { SheetProvider } from "@/components/layout/sheets/SheetProvider";
 import { useServices } from "@/contexts/services-context";
 import { StoreContext } from "@/contexts/store-context";
 import type { StoredData } from "@/models/stored-data";

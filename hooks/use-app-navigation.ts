@@ -1,44 +1,9 @@
-import { type NavigatorScreenParams, useNavigation } from "@react-navigation/native";
-import type {
-	NativeStackNavigationProp,
-	NativeStackScreenProps,
-} from "@react-navigation/native-stack";
+import { useNavigation } from "@react-navigation/native";
+import type { NativeStackNavigationProp } from "@react-navigation/native-stack";
 
-export type TabRoutes = {
-	Home: undefined;
-	Matches: undefined;
-	Themes: undefined;
-	History: undefined;
-};
+/** The routes declared in app/navigation/routes.ts. */
+type Routes = Pick<ReactNavigation.RootParamList, keyof ReactNavigation.RootParamList>;
 
-export type StackRoutes = {
-	Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-	QuickImprov: undefined;
-	Timer: undefined;
-	TimerAudience: undefined;
-	ThemeEditor: { themeId?: string; categoryId?: string | null };
-	CategoryEditor: { categoryId?: string };
-	ThemeImport: undefined;
-	Settings: undefined;
-	MatchSettings: undefined;
-	Restore: undefined;
-	MatchSetup: { matchId?: string };
-	/** The programme of a draft, the board of a match in progress, or the recap of a finished one. */
-	Match: { matchId: string };
-	Programme: { matchId: string };
-	CardEditor: { matchId: string; period: number; cardId?: string };
-	PuckToss: { matchId: string };
-	Foul: { matchId: string; foulId?: string };
-	MatchLog: { matchId: string };
-	MatchRules: { matchId: string };
-	MatchAudience: { matchId: string };
-};
-
-export type ScreenProps<RouteName extends keyof StackRoutes> = NativeStackScreenProps<
-	StackRoutes,
-	RouteName
->;
-
-export function useAppNavigation(): NativeStackNavigationProp<StackRoutes> {
-	return useNavigation<NativeStackNavigationProp<StackRoutes>>();
+export function useAppNavigation(): NativeStackNavigationProp<Routes> {
+	return useNavigation<NativeStackNavigationProp<Routes>>();
 }

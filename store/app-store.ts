@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
-import type { ThemeDraw } from "@/domain/themes/draw";
+import type { ThemeDraw } from "@/domain/quick-improv/draw";
 import type { Message } from "@/i18n/message";
 import type { Match } from "@/models/match";
 import type { QuickRun, SessionRecord } from "@/models/session";

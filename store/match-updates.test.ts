@@ -1,5 +1,19 @@
 import { startCountdown } from "@/domain/timer/countdown";
 import type { Match } from "@/models/match";
+import { deleteFoul, recordFoul } from "@/store/play/foul-actions";
+import { endPeriod, finishMatch, playOvertime, reopenMatch } from "@/store/play/lifecycle-actions";
+import {
+	changeVote,
+	controlMatchCountdown,
+	discardCard,
+	recordVote,
+	returnDiscardedCard,
+	revealCard,
+	swapStartingTeam,
+} from "@/store/play/play-actions";
+import { deleteMatch } from "@/store/programme/match-actions";
+import { deleteCard, moveCard } from "@/store/programme/programme-actions";
+import { finishElapsedCountdown } from "@/store/timer/active-countdown";
 import {
 	createTestCard,
 	createTestCards,
@@ -8,21 +22,8 @@ import {
 	TEST_NOW_MS,
 } from "@/test/factories";
 import { createMatchStore } from "@/test/launch-store";
-import { finishElapsedCountdown } from "./active-countdown";
 import type { AppStore } from "./app-store";
-import { deleteFoul, recordFoul } from "./foul-actions";
-import { deleteMatch, endPeriod, finishMatch, playOvertime, reopenMatch } from "./match-actions";
 import { undoMatchChange } from "./match-updates";
-import {
-	changeVote,
-	controlMatchClock,
-	discardCard,
-	recordVote,
-	returnDiscardedCard,
-	revealCard,
-	swapStartingTeam,
-} from "./play-actions";
-import { deleteCard, moveCard } from "./programme-actions";
 
 const BOARD_MATCH = createTestMatch({
 	cards: createTestCards([
@@ -164,7 +165,7 @@ describe("Undo of a foul called during a turn", () => {
 
 	it("does not resume a countdown paused since", () => {
 		const store = createStoreAfterFoul();
-		controlMatchClock(store, "match-1", "pause");
+		controlMatchCountdown(store, "match-1", "pause");
 
 		undoMatchChange(store);
 

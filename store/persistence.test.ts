@@ -1,11 +1,11 @@
-import { listSessions } from "@/domain/sessions/session-history";
+import { listSessions } from "@/domain/results/session-history";
+import { finishQuickRun, startQuickRun } from "@/store/quick-improv/quick-run-actions";
+import { updateSettings } from "@/store/settings/settings-actions";
+import { saveTheme } from "@/store/themes/theme-actions";
 import { createTestCard, createTestThemes } from "@/test/factories";
 import { createFakeKeyValueStore } from "@/test/fakes/fake-key-value-store";
 import { flushWrites, launchStore, restartStore } from "@/test/launch-store";
 import { showNotice } from "./notices";
-import { finishQuickRun, startQuickRun } from "./quick-run-actions";
-import { updateSettings } from "./settings-actions";
-import { saveTheme } from "./theme-actions";
 
 describe("startPersistence", () => {
 	it("writes only the document that changed", async () => {

@@ -1,6 +1,6 @@
-import { startAlertScheduler } from "./alert-scheduler";
+import { recoverPendingCardBack } from "@/store/programme/card-back-actions";
+import { startAlertScheduler } from "@/store/timer/alert-scheduler";
 import type { AppStore } from "./app-store";
-import { recoverPendingCardBack } from "./card-back-actions";
 import { startNoticeExpiry } from "./notices";
 import { startPersistence } from "./persistence";
 

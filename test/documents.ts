@@ -1,4 +1,4 @@
-import type { DocumentContext } from "@/domain/export/document-context";
+import type { DocumentContext } from "@/domain/import-export/documents/document-context";
 import { createI18n } from "@/i18n/create-i18n";
 import type { Language } from "@/i18n/language";
 import type { Category } from "@/models/theme";

@@ -1,15 +1,17 @@
-import { calculateScores } from "@/domain/match/scores";
+import { calculateScores } from "@/domain/results/scores";
 import type { FoulInput } from "@/models/foul";
 import { type Match, matchSetupSchema } from "@/models/match";
 import { DEFAULT_MATCH_RULES } from "@/models/match-rules";
-import { startAlertScheduler } from "@/store/alert-scheduler";
 import type { AppStore } from "@/store/app-store";
-import * as foulActions from "@/store/foul-actions";
-import * as matchActions from "@/store/match-actions";
 import { undoMatchChange } from "@/store/match-updates";
 import { saveChanges, startPersistence } from "@/store/persistence";
-import * as playActions from "@/store/play-actions";
-import * as programmeActions from "@/store/programme-actions";
+import * as foulActions from "@/store/play/foul-actions";
+import * as lifecycleActions from "@/store/play/lifecycle-actions";
+import * as playActions from "@/store/play/play-actions";
+import * as matchActions from "@/store/programme/match-actions";
+import * as programmeActions from "@/store/programme/programme-actions";
+import * as starActions from "@/store/results/star-actions";
+import { startAlertScheduler } from "@/store/timer/alert-scheduler";
 import { createTestMatch, createTestThemes, TEST_NOW_MS } from "./factories";
 import { createTestStore } from "./launch-store";
 import { loadAfterWrites } from "./load-after-writes";
@@ -70,7 +72,7 @@ function* runMatchActions(store: AppStore): Generator<void> {
 		{ ...CONTENT, nature: "mixed", themeText: "Encore" },
 		1,
 	);
-	yield matchActions.startMatch(store, matchId);
+	yield lifecycleActions.startMatch(store, matchId);
 
 	// Period 1 ends 1–1: a vote for red, and a point to blue for three fouls.
 	yield playActions.tossPuck(store, matchId);
@@ -79,9 +81,9 @@ function* runMatchActions(store: AppStore): Generator<void> {
 	yield playActions.startCaucus(store, matchId);
 	yield foulActions.recordFoul(store, matchId, redFoul);
 	yield jest.advanceTimersByTime(30_000);
-	yield playActions.controlMatchClock(store, matchId, "pause");
-	yield playActions.controlMatchClock(store, matchId, "extend");
-	yield playActions.controlMatchClock(store, matchId, "resume");
+	yield playActions.controlMatchCountdown(store, matchId, "pause");
+	yield playActions.controlMatchCountdown(store, matchId, "extend");
+	yield playActions.controlMatchCountdown(store, matchId, "resume");
 	yield jest.advanceTimersByTime(90_000);
 	yield playActions.startSecondTurn(store, matchId);
 	yield foulActions.recordFoul(store, matchId, redFoul);
@@ -97,7 +99,7 @@ function* runMatchActions(store: AppStore): Generator<void> {
 	yield playActions.discardCard(store, matchId);
 	yield playActions.returnDiscardedCard(store, matchId, getCard(1).id);
 	yield programmeActions.moveCard(store, matchId, getCard(1), { period: 2 });
-	yield matchActions.endPeriod(store, matchId, "carry_over");
+	yield lifecycleActions.endPeriod(store, matchId, "carry_over");
 
 	// Period 2 ends 1–1, after the correction of its first vote.
 	yield* voteWithoutTimer(redId);
@@ -105,17 +107,20 @@ function* runMatchActions(store: AppStore): Generator<void> {
 	yield foulActions.recordFoul(store, matchId, blueFoul);
 	yield foulActions.deleteFoul(store, matchId, getLastFoulId());
 	yield matchActions.editMatchSetup(store, matchId, { ...SETUP, venue: "The Attic" });
-	yield matchActions.editMatchRules(store, matchId, { ...DEFAULT_MATCH_RULES, majorFoulsOn: true });
-	yield matchActions.finishMatch(store, matchId);
-	yield matchActions.reopenMatch(store, matchId);
+	yield lifecycleActions.editMatchRules(store, matchId, {
+		...DEFAULT_MATCH_RULES,
+		majorFoulsOn: true,
+	});
+	yield lifecycleActions.finishMatch(store, matchId);
+	yield lifecycleActions.reopenMatch(store, matchId);
 	yield playActions.changeVote(store, matchId, getCard(1).id, blueId);
 
-	yield matchActions.playOvertime(store, matchId);
+	yield lifecycleActions.playOvertime(store, matchId);
 	yield* voteWithoutTimer("draw");
-	yield matchActions.playOvertime(store, matchId);
+	yield lifecycleActions.playOvertime(store, matchId);
 	yield* voteWithoutTimer(redId);
-	yield matchActions.finishMatch(store, matchId);
-	yield matchActions.awardStar(store, matchId, 0, { teamId: blueId, playerName: "Priya" });
+	yield lifecycleActions.finishMatch(store, matchId);
+	yield starActions.awardStar(store, matchId, 0, { teamId: blueId, playerName: "Priya" });
 }
 
 /** Runs every action with persistence on. The writes of the actions that `isRejected` selects fail. */

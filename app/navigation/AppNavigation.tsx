@@ -9,8 +9,8 @@ import { useTheme } from "react-native-paper";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { useKeepAwake } from "@/hooks/use-keep-awake";
 import { usePressGuard } from "@/hooks/use-press-guard";
-import { selectActiveCountdown, selectTimedMatch } from "@/store/active-countdown";
 import type { AppState } from "@/store/app-store";
+import { selectActiveCountdown, selectTimedMatch } from "@/store/timer/active-countdown";
 import { RootStack } from "./RootStack";
 
 /** An app that was killed during a countdown opens on that countdown. */

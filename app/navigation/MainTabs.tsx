@@ -1,11 +1,11 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
+import type { TabRoutes } from "@/app/navigation/routes";
+import { MatchListScreen } from "@/app/screens/programme/MatchListScreen";
+import { HistoryScreen } from "@/app/screens/results/HistoryScreen";
 import { NavigationBar } from "@/components/layout/NavigationBar";
-import type { TabRoutes } from "@/hooks/use-app-navigation";
 import { useLayout } from "@/hooks/use-layout";
-import { HistoryTabScreen } from "../screens/history/HistoryTabScreen";
 import { HomeScreen } from "../screens/home/HomeScreen";
-import { MatchListScreen } from "../screens/match/MatchListScreen";
 import { ThemesScreen } from "../screens/themes/ThemesScreen";
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -24,7 +24,7 @@ export function MainTabs(): ReactNode {
 			<Tabs.Screen name="Home" component={HomeScreen} />
 			<Tabs.Screen name="Matches" component={MatchListScreen} />
 			<Tabs.Screen name="Themes" component={ThemesScreen} />
-			<Tabs.Screen name="History" component={HistoryTabScreen} />
+			<Tabs.Screen name="History" component={HistoryScreen} />
 		</Tabs.Navigator>
 	);
 }

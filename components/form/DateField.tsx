@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Row } from "@/components/ui/Row";
 import { useLanguage } from "@/contexts/language-context";
-import { type DatePart, listDateOptions } from "@/domain/format/date-options";
+import { type DatePart, listDateOptions } from "@/domain/date-options";
 import { SelectButton } from "./SelectButton";
 
 const DATE_PARTS: DatePart[] = ["day", "month", "year"];

@@ -8,7 +8,7 @@ import { DisplayText } from "@/components/ui/DisplayText";
 import { Panel } from "@/components/ui/Panel";
 import { Row } from "@/components/ui/Row";
 import { Touchable } from "@/components/ui/Touchable";
-import { formatClock } from "@/domain/format/durations";
+import { formatMinutesSeconds } from "@/domain/durations";
 import { usePalette } from "@/hooks/use-palette";
 import type { NumberRange } from "@/models/limits";
 import { CORNER, DISPLAY_SIZE, ICON_SIZE, SPACING } from "@/theme/tokens";
@@ -53,7 +53,7 @@ export function DurationListField({
 				{sortedValuesSec.map((valueSec) => (
 					<Touchable
 						key={valueSec}
-						aria-label={t("actions.remove", { name: formatClock(valueSec) })}
+						aria-label={t("actions.remove", { name: formatMinutesSeconds(valueSec) })}
 						onPress={
 							canRemove
 								? () => onChange(valuesSec.filter((otherSec) => otherSec !== valueSec))
@@ -65,7 +65,7 @@ export function DurationListField({
 							paddingHorizontal: SPACING.md,
 						}}
 					>
-						<DisplayText fontSize={DISPLAY_SIZE.sm}>{formatClock(valueSec)}</DisplayText>
+						<DisplayText fontSize={DISPLAY_SIZE.sm}>{formatMinutesSeconds(valueSec)}</DisplayText>
 						{canRemove && <AppIcon name="close" colour={palette.mutedText} size={ICON_SIZE.sm} />}
 					</Touchable>
 				))}
@@ -89,7 +89,7 @@ export function DurationListField({
 						label={t("card.duration")}
 						value={draftSec}
 						range={range}
-						formatValue={formatClock}
+						formatValue={formatMinutesSeconds}
 						isCompact
 						onChange={setDraftSec}
 					/>

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { TextInput } from "react-native";
 import { useTheme } from "react-native-paper";
 import { AppIcon } from "@/components/ui/AppIcon";
-import { IconAction } from "@/components/ui/IconAction";
+import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
 import { usePalette } from "@/hooks/use-palette";
 import { CONTROL_HEIGHT, CORNER, SPACING } from "@/theme/tokens";
@@ -44,7 +44,7 @@ export function SearchField({ label, query, onChange }: SearchFieldProps): React
 				}}
 			/>
 			{query !== "" && (
-				<IconAction icon="close" label={t("themes.clearSearch")} onPress={() => onChange("")} />
+				<IconButton icon="close" label={t("themes.clearSearch")} onPress={() => onChange("")} />
 			)}
 		</Row>
 	);

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { DisplayText } from "@/components/ui/DisplayText";
-import { IconAction } from "@/components/ui/IconAction";
+import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
 import { useServices } from "@/contexts/services-context";
 import type { NumberRange } from "@/models/limits";
@@ -31,7 +31,7 @@ function StepButton(buttonProps: StepButtonProps): ReactNode {
 	}, [isHeld]);
 
 	return (
-		<IconAction
+		<IconButton
 			{...buttonProps}
 			isFilled
 			onLongPress={() => setIsHeld(true)}

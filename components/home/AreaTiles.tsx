@@ -10,7 +10,7 @@ import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useFocusedAppState } from "@/hooks/use-focused-app-state";
 import { useLayout } from "@/hooks/use-layout";
 import { usePalette } from "@/hooks/use-palette";
-import { selectSessionCount } from "@/store/session-actions";
+import { selectSessionCount } from "@/store/results/session-actions";
 import { CORNER, ICON_SIZE, SPACING } from "@/theme/tokens";
 
 const MIN_TILE_WIDTH = 88;

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { CARD_ASPECT_RATIO, CardBackView } from "@/components/card-back/CardBackView";
+import { CARD_ASPECT_RATIO, CardBackView } from "@/components/programme/card-backs/CardBackView";
 import { FittedBox } from "@/components/ui/FittedBox";
 import type { BuiltInCardBackId } from "@/models/card-back";
 

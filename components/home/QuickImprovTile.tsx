@@ -1,16 +1,16 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { CardSurface } from "@/components/card/CardSurface";
+import { CardSurface } from "@/components/programme/card/CardSurface";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { DisplayText } from "@/components/ui/DisplayText";
 import { useAppState } from "@/contexts/store-context";
-import { formatClock } from "@/domain/format/durations";
-import { joinDetails } from "@/domain/format/labels";
+import { formatMinutesSeconds } from "@/domain/durations";
+import { joinDetails } from "@/domain/labels";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useLayout } from "@/hooks/use-layout";
-import { selectQuickCategory } from "@/store/quick-draw-actions";
+import { selectQuickCategory } from "@/store/quick-improv/quick-draw-actions";
 import { CARD_COLOURS } from "@/theme/palettes";
 import { DISPLAY_SIZE, SPACING } from "@/theme/tokens";
 import { CardFan } from "./CardFan";
@@ -46,7 +46,7 @@ export function QuickImprovTile(): ReactNode {
 					{joinDetails([
 						category?.name ?? t("home.randomCategory"),
 						t(`card.nature.${nature}`),
-						formatClock(category?.defaultDurationSec ?? durationSec),
+						formatMinutesSeconds(category?.defaultDurationSec ?? durationSec),
 					])}
 				</AppText>
 			</View>

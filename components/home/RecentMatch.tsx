@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { CompactScoreboard } from "@/components/match/CompactScoreboard";
+import { CompactScoreboard } from "@/components/results/scores/CompactScoreboard";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
 import { TitledGroup } from "@/components/ui/TitledGroup";
 import { useLanguage } from "@/contexts/language-context";
-import { formatShortDate } from "@/domain/format/dates";
-import { formatCurrentPeriod } from "@/domain/format/labels";
+import { formatShortDate } from "@/domain/dates";
+import { formatCurrentPeriod } from "@/domain/labels";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import type { Match } from "@/models/match";
 

@@ -4,9 +4,9 @@ import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
 import { TitledGroup } from "@/components/ui/TitledGroup";
 import { useLanguage } from "@/contexts/language-context";
-import { formatShortDate } from "@/domain/format/dates";
-import { formatClock } from "@/domain/format/durations";
-import { joinDetails } from "@/domain/format/labels";
+import { formatShortDate } from "@/domain/dates";
+import { formatMinutesSeconds } from "@/domain/durations";
+import { joinDetails } from "@/domain/labels";
 import type { SessionRecord } from "@/models/session";
 import { SPACING } from "@/theme/tokens";
 
@@ -24,7 +24,7 @@ export function RecentSession({ session }: { session: SessionRecord }): ReactNod
 					{joinDetails([
 						session.categoryName,
 						t(`card.nature.${session.nature}`),
-						formatClock(session.actualSec),
+						formatMinutesSeconds(session.actualSec),
 					])}
 				</AppText>
 			</Panel>

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { DisplayText } from "@/components/ui/DisplayText";
-import { IconAction } from "@/components/ui/IconAction";
+import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
 import type { ButtonAction } from "@/hooks/button-action";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
@@ -45,7 +45,7 @@ export function AudienceLayout({
 					paddingVertical: isTablet ? SPACING.md : SPACING.xs,
 				}}
 			>
-				<IconAction
+				<IconButton
 					icon="fullscreen-exit"
 					label={t("audience.close")}
 					colour={palette.mutedText}
@@ -61,7 +61,7 @@ export function AudienceLayout({
 					{title}
 				</DisplayText>
 				<View style={{ minWidth: CONTROL_HEIGHT.regular }}>
-					{nextAction && <IconAction {...nextAction} colour={palette.mutedText} />}
+					{nextAction && <IconButton {...nextAction} colour={palette.mutedText} />}
 				</View>
 			</Row>
 			<SaveFailureCallout />

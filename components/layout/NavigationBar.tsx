@@ -6,13 +6,12 @@ import { AppIcon } from "@/components/ui/AppIcon";
 import { AppText } from "@/components/ui/AppText";
 import { TAB_ROLE } from "@/components/ui/control-roles";
 import { Touchable } from "@/components/ui/Touchable";
-import type { TabRoutes } from "@/hooks/use-app-navigation";
 import { useLayout } from "@/hooks/use-layout";
 import { usePalette } from "@/hooks/use-palette";
 import type { IconName } from "@/theme/font-assets";
 import { CORNER, SPACING } from "@/theme/tokens";
 
-const TABS: { name: keyof TabRoutes; icon: IconName }[] = [
+const TABS: { name: "Home" | "Matches" | "Themes" | "History"; icon: IconName }[] = [
 	{ name: "Home", icon: "home-variant" },
 	{ name: "Matches", icon: "whistle" },
 	{ name: "Themes", icon: "cards" },

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
-import { IconAction } from "@/components/ui/IconAction";
+import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useLayout } from "@/hooks/use-layout";
@@ -46,7 +46,7 @@ export function ScreenHeader({
 			}}
 		>
 			{!isTab && (
-				<IconAction icon="arrow-left" label={t("actions.back")} onPress={navigation.goBack} />
+				<IconButton icon="arrow-left" label={t("actions.back")} onPress={navigation.goBack} />
 			)}
 			<Row style={{ flex: 1, paddingLeft: isTab ? 0 : SPACING.xs }}>
 				{headerLeading}

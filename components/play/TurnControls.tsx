@@ -4,10 +4,10 @@ import { CountdownControls } from "@/components/timer/CountdownControls";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { TileRow } from "@/components/ui/TileRow";
 import { useAppStore } from "@/contexts/store-context";
-import { useFoulAction } from "@/hooks/use-foul-action";
-import { useSecondTurnAction } from "@/hooks/use-second-turn-action";
+import { useFoulAction } from "@/hooks/play/use-foul-action";
+import { useSecondTurnAction } from "@/hooks/play/use-second-turn-action";
 import type { Match, PlayPhase } from "@/models/match";
-import { controlMatchClock, endTimedPhase } from "@/store/play-actions";
+import { controlMatchCountdown, endTimedPhase } from "@/store/play/play-actions";
 
 export function TurnControls({ match, phase }: { match: Match; phase: PlayPhase }): ReactNode {
 	const { t } = useTranslation();
@@ -27,7 +27,7 @@ export function TurnControls({ match, phase }: { match: Match; phase: PlayPhase 
 	return (
 		<CountdownControls
 			countdown={phase.countdown}
-			onCommand={(command) => controlMatchClock(store, match.id, command)}
+			onCommand={(command) => controlMatchCountdown(store, match.id, command)}
 			endAction={{
 				label: t(isCaucus ? "play.skip" : "timer.stop"),
 				icon: isCaucus ? "skip-next" : "stop",

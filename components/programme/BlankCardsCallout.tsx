@@ -3,20 +3,20 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Callout } from "@/components/ui/Callout";
 import { useAppState, useAppStore } from "@/contexts/store-context";
-import { hasUnusedTheme } from "@/domain/match/generate";
-import { isBlank, isUnplayed } from "@/domain/match/queries";
+import { isBlankCard, isUnplayed } from "@/domain/match-queries";
+import { hasUnusedTheme } from "@/domain/programme/generate";
 import { usePageStyle } from "@/hooks/use-page-style";
 import { usePressGuard } from "@/hooks/use-press-guard";
 import type { Match } from "@/models/match";
-import { drawBlankCardThemes } from "@/store/programme-actions";
-import { addStarterThemes } from "@/store/theme-actions";
+import { drawBlankCardThemes } from "@/store/programme/programme-actions";
+import { addStarterThemes } from "@/store/themes/theme-actions";
 
 export function BlankCardsCallout({ match }: { match: Match }): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const themes = useAppState((state) => state.themes);
 	const pageStyle = usePageStyle();
-	const blankCount = match.cards.filter((card) => isBlank(card) && isUnplayed(card)).length;
+	const blankCount = match.cards.filter((card) => isBlankCard(card) && isUnplayed(card)).length;
 	usePressGuard(blankCount === 0);
 
 	if (blankCount === 0) return null;

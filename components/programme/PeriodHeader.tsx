@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { IconAction } from "@/components/ui/IconAction";
+import { IconButton } from "@/components/ui/IconButton";
 import { ListHeader } from "@/components/ui/ListHeader";
-import { formatCardTotals, formatPeriodName } from "@/domain/format/labels";
-import { listOpenPeriods } from "@/domain/match/programme";
-import { listPeriodCards } from "@/domain/match/queries";
-import { useCardEditor } from "@/hooks/use-card-editor";
+import { formatCardTotals, formatPeriodName } from "@/domain/labels";
+import { listPeriodCards } from "@/domain/match-queries";
+import { listOpenPeriods } from "@/domain/programme/programme";
+import { useCardEditor } from "@/hooks/programme/use-card-editor";
 import { usePalette } from "@/hooks/use-palette";
 import type { Match } from "@/models/match";
 
@@ -22,7 +22,7 @@ export function PeriodHeader({ match, period }: { match: Match; period: number }
 			details={formatCardTotals(cards, t)}
 			action={
 				listOpenPeriods(match).includes(period) && (
-					<IconAction
+					<IconButton
 						icon="plus"
 						label={t("programme.addTo", { period: title })}
 						colour={palette.primary}

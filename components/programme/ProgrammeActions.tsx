@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native-paper";
-import { IconAction } from "@/components/ui/IconAction";
-import { MenuAction } from "@/components/ui/MenuAction";
+import { IconButton } from "@/components/ui/IconButton";
+import { MenuButton } from "@/components/ui/MenuButton";
 import { useSheets } from "@/contexts/sheet-context";
 import { useAppState, useAppStore } from "@/contexts/store-context";
-import { useMatchExport } from "@/hooks/use-match-export";
-import { useMatchMenuItems } from "@/hooks/use-match-menu-items";
+import { useMatchExport } from "@/hooks/import-export/use-match-export";
+import { useMatchMenuItems } from "@/hooks/programme/use-match-menu-items";
 import type { Match } from "@/models/match";
-import { regenerateProgramme } from "@/store/programme-actions";
+import { regenerateProgramme } from "@/store/programme/programme-actions";
 
 export function ProgrammeActions({ match }: { match: Match }): ReactNode {
 	const { t } = useTranslation();
@@ -37,9 +37,9 @@ export function ProgrammeActions({ match }: { match: Match }): ReactNode {
 		<>
 			{isExporting && <ActivityIndicator aria-label={t("export.inProgress")} />}
 			{isDraft && (
-				<IconAction icon="refresh" label={t("programme.regenerate")} onPress={confirmRegenerate} />
+				<IconButton icon="refresh" label={t("programme.regenerate")} onPress={confirmRegenerate} />
 			)}
-			<MenuAction
+			<MenuButton
 				title={match.title}
 				items={[
 					{

@@ -12,9 +12,9 @@ import {
 	formatCardResult,
 	formatCardTheme,
 	joinDetails,
-} from "@/domain/format/labels";
-import { isBlank, isEditable, isInPlay } from "@/domain/match/queries";
-import { useCardMenus } from "@/hooks/use-card-menus";
+} from "@/domain/labels";
+import { isBlankCard, isEditable, isInPlay } from "@/domain/match-queries";
+import { useCardMenus } from "@/hooks/programme/use-card-menus";
 import { useLayout } from "@/hooks/use-layout";
 import { usePalette } from "@/hooks/use-palette";
 import type { Card } from "@/models/card";
@@ -63,7 +63,7 @@ export function ProgrammeCardRow({ match, card, cardNumber }: ProgrammeCardRowPr
 		<View style={{ backgroundColor: palette.background }}>
 			<ListRow
 				{...rowContent}
-				isMuted={isBlank(card)}
+				isMuted={isBlankCard(card)}
 				trailing={
 					!isNarrow && (
 						<DisplayText fontSize={DISPLAY_SIZE.sm}>{formatCardDuration(card)}</DisplayText>

@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from "react";
 import ReorderableList, { type ReorderableListReorderEvent } from "react-native-reorderable-list";
 import { useAppStore } from "@/contexts/store-context";
-import { getDropPosition, listProgrammeRows } from "@/domain/match/programme-rows";
+import { getDropPosition, listProgrammeRows } from "@/domain/programme/programme-rows";
 import { usePageStyle } from "@/hooks/use-page-style";
 import type { Match } from "@/models/match";
-import { moveCard } from "@/store/programme-actions";
+import { moveCard } from "@/store/programme/programme-actions";
 import { CONTROL_HEIGHT } from "@/theme/tokens";
 import { PeriodHeader } from "./PeriodHeader";
 import { ProgrammeCardRow } from "./ProgrammeCardRow";

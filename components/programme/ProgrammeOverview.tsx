@@ -1,15 +1,15 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { CARD_ASPECT_RATIO, CardBackView } from "@/components/card-back/CardBackView";
-import { TeamRosters } from "@/components/match/TeamRosters";
+import { CARD_ASPECT_RATIO, CardBackView } from "@/components/programme/card-backs/CardBackView";
 import { AppText } from "@/components/ui/AppText";
 import { FittedBox } from "@/components/ui/FittedBox";
 import { Panel } from "@/components/ui/Panel";
 import { useLanguage } from "@/contexts/language-context";
-import { formatLongDate } from "@/domain/format/dates";
-import { joinDetails } from "@/domain/format/labels";
+import { formatLongDate } from "@/domain/dates";
+import { joinDetails } from "@/domain/labels";
 import { useLayout } from "@/hooks/use-layout";
 import type { Match } from "@/models/match";
+import { TeamRosters } from "./TeamRosters";
 
 /** The match that a programme belongs to, for the side panel. */
 export function ProgrammeOverview({ match }: { match: Match }): ReactNode {

@@ -4,7 +4,7 @@ import { ButtonRow } from "@/components/ui/ButtonRow";
 import { TitledGroup } from "@/components/ui/TitledGroup";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
-import { exportBackup } from "@/store/export-actions";
+import { exportBackup } from "@/store/import-export/export-actions";
 
 export function DataSettings(): ReactNode {
 	const { t } = useTranslation();

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { SelectField } from "@/components/form/SelectField";
 import { SwitchField } from "@/components/form/SwitchField";
 import { TitledGroup } from "@/components/ui/TitledGroup";
-import { useSettings } from "@/hooks/use-settings";
+import { useSettings } from "@/hooks/settings/use-settings";
 import { settingsSchema } from "@/models/settings";
 
 export function DisplaySettings(): ReactNode {

@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { SwitchField } from "@/components/form/SwitchField";
 import { Callout } from "@/components/ui/Callout";
-import { IconAction } from "@/components/ui/IconAction";
+import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
 import { TitledGroup } from "@/components/ui/TitledGroup";
 import { useAppStore } from "@/contexts/store-context";
-import { useSettings } from "@/hooks/use-settings";
+import { useSettings } from "@/hooks/settings/use-settings";
 import { SOUND_EVENTS, type SoundEvent } from "@/models/sound";
 import { playSound } from "@/store/feedback";
 import { SPACING } from "@/theme/tokens";
@@ -33,7 +33,7 @@ export function MatchSoundSettings(): ReactNode {
 			)}
 			{SOUND_EVENTS.map((event) => (
 				<Row key={event} style={{ gap: SPACING.md }}>
-					<IconAction
+					<IconButton
 						icon="play"
 						label={t("matchSettings.listen", { name: t(`sounds.${event}`) })}
 						isFilled

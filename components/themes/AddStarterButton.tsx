@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { useBlockPresses } from "@/contexts/press-guard-context";
 import { useAppStore } from "@/contexts/store-context";
-import { addStarterThemes } from "@/store/theme-actions";
+import { addStarterThemes } from "@/store/themes/theme-actions";
 
 export function AddStarterButton(): ReactNode {
 	const { t } = useTranslation();

@@ -3,13 +3,13 @@ import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { IconAction } from "@/components/ui/IconAction";
+import { IconButton } from "@/components/ui/IconButton";
 import { ListHeader } from "@/components/ui/ListHeader";
 import { ListRow } from "@/components/ui/ListRow";
 import { VirtualList } from "@/components/ui/VirtualList";
 import { useAppState } from "@/contexts/store-context";
-import { formatClock } from "@/domain/format/durations";
-import { joinDetails } from "@/domain/format/labels";
+import { formatMinutesSeconds } from "@/domain/durations";
+import { joinDetails } from "@/domain/labels";
 import type { CategoryFilter } from "@/domain/themes/search-themes";
 import { countThemesByCategory } from "@/domain/themes/theme-bank";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
@@ -45,13 +45,13 @@ function CategoryRow({
 			title={category?.name ?? t("card.noCategory")}
 			details={joinDetails([
 				t("themes.count", { count: themeCounts.get(categoryId) ?? 0 }),
-				durationSec ? formatClock(durationSec) : null,
+				durationSec ? formatMinutesSeconds(durationSec) : null,
 			])}
 			trailing={categoryId === categoryFilter && <AppIcon name="filter" colour={palette.primary} />}
 			onPress={() => onFilter(categoryId)}
 			action={
 				category && (
-					<IconAction
+					<IconButton
 						icon="pencil-outline"
 						label={t("categories.editNamed", { name: category.name })}
 						colour={palette.mutedText}
@@ -92,7 +92,7 @@ export function CategoryList(filterProps: CategoryListProps): ReactNode {
 			{isTwoColumn && (
 				<ListHeader
 					title={t("themes.pane.categories")}
-					action={<IconAction icon="plus" colour={palette.primary} {...addAction} />}
+					action={<IconButton icon="plus" colour={palette.primary} {...addAction} />}
 				/>
 			)}
 			<VirtualList

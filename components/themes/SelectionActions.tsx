@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { useSheets } from "@/contexts/sheet-context";
 import { useAppState, useAppStore } from "@/contexts/store-context";
-import { deleteThemes, setThemesCategory } from "@/store/theme-actions";
+import { deleteThemes, setThemesCategory } from "@/store/themes/theme-actions";
 
 interface SelectionActionsProps {
 	selectedIds: ReadonlySet<string>;

@@ -3,17 +3,17 @@ import { useTranslation } from "react-i18next";
 import { SearchField } from "@/components/form/SearchField";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { IconAction } from "@/components/ui/IconAction";
+import { IconButton } from "@/components/ui/IconButton";
 import { ListHeader } from "@/components/ui/ListHeader";
 import { VirtualList } from "@/components/ui/VirtualList";
 import { useAppState } from "@/contexts/store-context";
-import type { ThemeBrowser } from "@/hooks/use-theme-browser";
+import type { ThemeListState } from "@/hooks/themes/use-theme-list-state";
 import { NoThemesState } from "./NoThemesState";
 import { ThemeRow } from "./ThemeRow";
 
-function ThemeListHeader({ browser }: { browser: ThemeBrowser }): ReactNode {
+function ThemeListHeader({ listState }: { listState: ThemeListState }): ReactNode {
 	const { t } = useTranslation();
-	const { categoryFilter, listedThemes } = browser;
+	const { categoryFilter, listedThemes } = listState;
 	const category = useAppState((state) => state.categories.find(({ id }) => id === categoryFilter));
 	const isFiltered = categoryFilter !== undefined;
 
@@ -22,18 +22,18 @@ function ThemeListHeader({ browser }: { browser: ThemeBrowser }): ReactNode {
 			title={category?.name ?? t(isFiltered ? "card.noCategory" : "themes.all")}
 			details={t("themes.count", { count: listedThemes.length })}
 			action={
-				browser.selectedIds ? (
+				listState.selectedIds ? (
 					<ActionButton
 						variant="text"
 						label={t("themes.selectAll")}
-						onPress={() => browser.setSelectedIds(new Set(listedThemes.map(({ id }) => id)))}
+						onPress={() => listState.setSelectedIds(new Set(listedThemes.map(({ id }) => id)))}
 					/>
 				) : (
 					isFiltered && (
-						<IconAction
+						<IconButton
 							icon="filter-remove-outline"
 							label={t("themes.clearFilter")}
-							onPress={() => browser.setCategoryFilter(undefined)}
+							onPress={() => listState.setCategoryFilter(undefined)}
 						/>
 					)
 				)
@@ -42,9 +42,9 @@ function ThemeListHeader({ browser }: { browser: ThemeBrowser }): ReactNode {
 	);
 }
 
-export function ThemeList({ browser }: { browser: ThemeBrowser }): ReactNode {
+export function ThemeList({ listState }: { listState: ThemeListState }): ReactNode {
 	const { t } = useTranslation();
-	const { query, listedThemes, selectedIds, setSelectedIds } = browser;
+	const { query, listedThemes, selectedIds, setSelectedIds } = listState;
 
 	function toggleTheme(themeId: string): void {
 		const nextIds = new Set(selectedIds);
@@ -52,11 +52,11 @@ export function ThemeList({ browser }: { browser: ThemeBrowser }): ReactNode {
 		setSelectedIds(nextIds);
 	}
 
-	if (!browser.hasThemes) return <NoThemesState />;
+	if (!listState.hasThemes) return <NoThemesState />;
 	return (
 		<>
-			<SearchField label={t("themes.search")} query={query} onChange={browser.setQuery} />
-			<ThemeListHeader browser={browser} />
+			<SearchField label={t("themes.search")} query={query} onChange={listState.setQuery} />
+			<ThemeListHeader listState={listState} />
 			{listedThemes.length === 0 ? (
 				<EmptyState
 					icon="text-search"
@@ -66,7 +66,7 @@ export function ThemeList({ browser }: { browser: ThemeBrowser }): ReactNode {
 			) : (
 				<VirtualList
 					// A new filter starts at the top of the list.
-					key={String(browser.categoryFilter)}
+					key={String(listState.categoryFilter)}
 					data={listedThemes}
 					renderItem={({ item }) => (
 						<ThemeRow theme={item} isSelected={selectedIds?.has(item.id)} onToggle={toggleTheme} />

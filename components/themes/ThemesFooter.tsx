@@ -1,24 +1,24 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/ui/ActionButton";
+import type { ThemeListState } from "@/hooks/themes/use-theme-list-state";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
-import type { ThemeBrowser } from "@/hooks/use-theme-browser";
 import { SelectionActions } from "./SelectionActions";
 
 interface ThemesFooterProps {
-	browser: ThemeBrowser;
+	listState: ThemeListState;
 	showsOnlyCategories: boolean;
 }
 
-export function ThemesFooter({ browser, showsOnlyCategories }: ThemesFooterProps): ReactNode {
+export function ThemesFooter({ listState, showsOnlyCategories }: ThemesFooterProps): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useAppNavigation();
 
-	if (browser.selectedIds)
+	if (listState.selectedIds)
 		return (
 			<SelectionActions
-				selectedIds={browser.selectedIds}
-				onDone={() => browser.setSelectedIds(null)}
+				selectedIds={listState.selectedIds}
+				onDone={() => listState.setSelectedIds(null)}
 			/>
 		);
 	if (showsOnlyCategories) {
@@ -36,7 +36,7 @@ export function ThemesFooter({ browser, showsOnlyCategories }: ThemesFooterProps
 			variant="filled"
 			icon="plus"
 			label={t("themes.add")}
-			onPress={() => navigation.navigate("ThemeEditor", { categoryId: browser.categoryFilter })}
+			onPress={() => navigation.navigate("ThemeEditor", { categoryId: listState.categoryFilter })}
 		/>
 	);
 }

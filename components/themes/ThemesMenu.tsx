@@ -1,11 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native-paper";
-import { MenuAction } from "@/components/ui/MenuAction";
+import { MenuButton } from "@/components/ui/MenuButton";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
-import { exportThemes } from "@/store/export-actions";
-import { addStarterThemes } from "@/store/theme-actions";
+import { exportThemes } from "@/store/import-export/export-actions";
+import { addStarterThemes } from "@/store/themes/theme-actions";
 
 export function ThemesMenu({ onSelect }: { onSelect: () => void }): ReactNode {
 	const { t } = useTranslation();
@@ -17,7 +17,7 @@ export function ThemesMenu({ onSelect }: { onSelect: () => void }): ReactNode {
 	return (
 		<>
 			{isExporting && <ActivityIndicator aria-label={t("export.inProgress")} />}
-			<MenuAction
+			<MenuButton
 				title={t("themes.title")}
 				items={[
 					hasThemes && {

@@ -4,15 +4,15 @@ import { useTranslation } from "react-i18next";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { AppText } from "@/components/ui/AppText";
 import { DisplayText } from "@/components/ui/DisplayText";
-import { IconAction } from "@/components/ui/IconAction";
+import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
 import { Touchable } from "@/components/ui/Touchable";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { usePageStyle } from "@/hooks/use-page-style";
 import { usePalette } from "@/hooks/use-palette";
-import { selectActiveCountdown, selectTimedMatch } from "@/store/active-countdown";
-import { dismissFinishedRun } from "@/store/quick-run-actions";
+import { dismissFinishedRun } from "@/store/quick-improv/quick-run-actions";
+import { selectActiveCountdown, selectTimedMatch } from "@/store/timer/active-countdown";
 import { CORNER, DISPLAY_SIZE, SPACING } from "@/theme/tokens";
 import { RemainingTime } from "./RemainingTime";
 
@@ -58,7 +58,7 @@ export function CountdownBanner(): ReactNode {
 				<AppIcon name="chevron-right" colour={colour} />
 			</Touchable>
 			{!countdown && (
-				<IconAction
+				<IconButton
 					icon="close"
 					label={t("actions.close")}
 					onPress={() => dismissFinishedRun(store)}

@@ -4,7 +4,7 @@ import { ButtonRow } from "@/components/ui/ButtonRow";
 import { TileRow } from "@/components/ui/TileRow";
 import type { CountdownCommand } from "@/domain/timer/countdown";
 import type { ButtonAction } from "@/hooks/button-action";
-import { usePauseAction } from "@/hooks/use-pause-action";
+import { usePauseAction } from "@/hooks/timer/use-pause-action";
 import type { Countdown } from "@/models/countdown";
 
 interface CountdownControlsProps {

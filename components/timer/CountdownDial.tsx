@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { isRunning } from "@/domain/timer/countdown";
-import { useCountdownStatus } from "@/hooks/use-countdown-status";
+import { useCountdownStatus } from "@/hooks/timer/use-countdown-status";
 import type { Countdown } from "@/models/countdown";
 import { DialFace } from "./DialFace";
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { DisplayText } from "@/components/ui/DisplayText";
-import { formatClock } from "@/domain/format/durations";
+import { formatMinutesSeconds } from "@/domain/durations";
 import { getRemainingSec } from "@/domain/timer/countdown";
-import { useCountdownReading } from "@/hooks/use-countdown-reading";
+import { useCountdownReading } from "@/hooks/timer/use-countdown-reading";
 import type { Countdown } from "@/models/countdown";
 
 interface CountdownDigitsProps {
@@ -16,7 +16,7 @@ export function CountdownDigits({ countdown, fontSize, colour }: CountdownDigits
 	const remainingSec = useCountdownReading(countdown, getRemainingSec);
 	return (
 		<DisplayText role="timer" fontSize={fontSize} colour={colour}>
-			{formatClock(remainingSec)}
+			{formatMinutesSeconds(remainingSec)}
 		</DisplayText>
 	);
 }

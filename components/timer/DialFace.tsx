@@ -3,10 +3,10 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { DisplayText } from "@/components/ui/DisplayText";
 import { FittedBox } from "@/components/ui/FittedBox";
-import { formatClock } from "@/domain/format/durations";
+import { formatMinutesSeconds } from "@/domain/durations";
 import { getTotalMs } from "@/domain/timer/countdown";
+import type { CountdownStatus } from "@/hooks/timer/use-countdown-status";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import type { CountdownStatus } from "@/hooks/use-countdown-status";
 import type { Countdown } from "@/models/countdown";
 import { DISPLAY_LINE_HEIGHT } from "@/theme/tokens";
 import { CountdownDigits } from "./CountdownDigits";
@@ -33,7 +33,7 @@ export function DialFace({
 	trackColour,
 	overline,
 }: DialFaceProps): ReactNode {
-	const characterCount = formatClock(getTotalMs(countdown) / 1000).length;
+	const characterCount = formatMinutesSeconds(getTotalMs(countdown) / 1000).length;
 	useAnnouncement(useIsFocused() ? caption : null);
 
 	return (

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { formatClock } from "@/domain/format/durations";
+import { formatMinutesSeconds } from "@/domain/durations";
 import { createPausedCountdown } from "@/domain/timer/countdown";
 import { usePalette } from "@/hooks/use-palette";
 import type { SessionRecord } from "@/models/session";
@@ -18,7 +18,7 @@ export function FinishedDial({ session }: { session: SessionRecord }): ReactNode
 				countdown={createPausedCountdown(plannedSec, 0)}
 				colour={palette.error}
 				trackColour={palette.error}
-				overline={t("summary.played", { duration: formatClock(actualSec) })}
+				overline={t("summary.played", { duration: formatMinutesSeconds(actualSec) })}
 				caption={t("summary.completed")}
 			/>
 		);
@@ -27,7 +27,7 @@ export function FinishedDial({ session }: { session: SessionRecord }): ReactNode
 		<DialFace
 			countdown={createPausedCountdown(Math.max(plannedSec, actualSec), actualSec)}
 			colour={palette.primary}
-			overline={t("summary.planned", { duration: formatClock(plannedSec) })}
+			overline={t("summary.planned", { duration: formatMinutesSeconds(plannedSec) })}
 			caption={t("summary.stopped")}
 		/>
 	);

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 
 import { AppText } from "@/components/ui/AppText";
 import { FittedText } from "@/components/ui/FittedText";
-import { formatPlayers, joinDetails } from "@/domain/format/labels";
+import { formatPlayers, joinDetails } from "@/domain/labels";
 import { useLayout } from "@/hooks/use-layout";
 import type { Improvisation } from "@/models/card";
 import { DISPLAY_SIZE } from "@/theme/tokens";

@@ -2,10 +2,10 @@ import type { ReactNode } from "react";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { useAppState } from "@/contexts/store-context";
 import { isRunning } from "@/domain/timer/countdown";
+import { useCountdownStatus } from "@/hooks/timer/use-countdown-status";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { useCountdownStatus } from "@/hooks/use-countdown-status";
 import type { Countdown } from "@/models/countdown";
-import { selectIsCaucus } from "@/store/active-countdown";
+import { selectIsCaucus } from "@/store/timer/active-countdown";
 import { DISPLAY_SIZE } from "@/theme/tokens";
 import { CountdownDigits } from "./CountdownDigits";
 

@@ -1,4 +1,4 @@
-import { toCalendarDate } from "@/domain/format/dates";
+import { toCalendarDate } from "@/domain/dates";
 import type { Language } from "@/i18n/language";
 import { DEFAULT_CARD_BACK_ID } from "@/models/card-back";
 import type { MatchSetup } from "@/models/match";

@@ -1,5 +1,5 @@
 import { pickRandom } from "@/domain/random";
-import { addSessions } from "@/domain/sessions/session-history";
+import { addSessions } from "@/domain/results/session-history";
 import type { RandomSource } from "@/models/random-source";
 import type { SessionRecord, SessionsByMonth } from "@/models/session";
 import { DEFAULT_SETTINGS } from "@/models/settings";

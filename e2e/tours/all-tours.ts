@@ -1,13 +1,21 @@
+import { BACKUP_TOURS } from "./backup-tours";
 import { FAULT_TOURS } from "./fault-tours";
-import { LIBRARY_TOURS } from "./library-tours";
-import { MATCH_TOURS } from "./match-tours";
+import { IMPORT_TOURS } from "./import-tours";
 import { PLAY_TOURS } from "./play-tours";
-import { QUICK_TOURS } from "./quick-tours";
+import { PROGRAMME_TOURS } from "./programme-tours";
+import { QUICK_IMPROV_TOURS } from "./quick-improv-tours";
+import { RESULTS_TOURS } from "./results-tours";
+import { SETTINGS_TOURS } from "./settings-tours";
+import { THEMES_TOURS } from "./themes-tours";
 
 export const ALL_TOURS = {
-	...QUICK_TOURS,
-	...LIBRARY_TOURS,
-	...MATCH_TOURS,
+	...QUICK_IMPROV_TOURS,
+	...THEMES_TOURS,
+	...IMPORT_TOURS,
+	...BACKUP_TOURS,
+	...SETTINGS_TOURS,
+	...PROGRAMME_TOURS,
 	...PLAY_TOURS,
+	...RESULTS_TOURS,
 	...FAULT_TOURS,
 };

@@ -1,21 +1,29 @@
 import { common } from "./common";
-import { documents } from "./documents";
-import { matches } from "./matches";
+import { home } from "./home";
+import { backup } from "./import-export/backup";
+import { documents } from "./import-export/documents";
+import { fileImport } from "./import-export/import";
+import { launch } from "./launch";
 import { play } from "./play";
-import { quick } from "./quick";
+import { programme } from "./programme";
+import { quickImprov } from "./quick-improv";
+import { results } from "./results";
 import { settings } from "./settings";
-import { shell } from "./shell";
 import { themes } from "./themes";
-import { transfer } from "./transfer";
+import { timer } from "./timer";
 
 export const en = {
 	...common,
-	...documents,
-	...matches,
-	...play,
-	...quick,
-	...settings,
-	...shell,
+	...timer,
+	...quickImprov,
 	...themes,
-	...transfer,
+	...programme,
+	...play,
+	...results,
+	...settings,
+	...home,
+	...launch,
+	...fileImport,
+	...backup,
+	...documents,
 };

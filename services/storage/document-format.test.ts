@@ -1,5 +1,5 @@
-import { listExpelledPlayers } from "@/domain/match/fouls";
-import { calculateScores } from "@/domain/match/scores";
+import { listExpelledPlayers } from "@/domain/play/fouls";
+import { calculateScores } from "@/domain/results/scores";
 import type { Match } from "@/models/match";
 import { createFakeKeyValueStore } from "@/test/fakes/fake-key-value-store";
 import documentsByKey from "@/test/fixtures/stored-data-v1.json";

@@ -1,4 +1,4 @@
-import { addSessions } from "@/domain/sessions/session-history";
+import { addSessions } from "@/domain/results/session-history";
 import { startCountdown } from "@/domain/timer/countdown";
 import type { Match } from "@/models/match";
 import { EMPTY_STORED_DATA, type StoredData } from "@/models/stored-data";

@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { replaceCards } from "@/domain/match/card-list";
+import { replaceCards } from "@/domain/card-list";
 import { DEFAULT_CARD_BACK_ID } from "@/models/card-back";
 import { type Match, matchSchema } from "@/models/match";
 import { DEFAULT_MATCH_RULES, matchRulesSchema } from "@/models/match-rules";

@@ -1,14 +1,14 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { BoardActions } from "@/components/board/BoardActions";
-import { BoardLayout } from "@/components/board/BoardLayout";
-import { Deck } from "@/components/board/Deck";
-import { DeckActions } from "@/components/board/DeckActions";
-import { MatchHeaderActions } from "@/components/board/MatchHeaderActions";
-import { RevealedCard } from "@/components/board/RevealedCard";
-import { RevealedCardActions } from "@/components/board/RevealedCardActions";
-import { formatCurrentPeriod } from "@/domain/format/labels";
-import { findRevealedCard } from "@/domain/match/queries";
+import { BoardActions } from "@/components/play/board/BoardActions";
+import { BoardLayout } from "@/components/play/board/BoardLayout";
+import { Deck } from "@/components/play/board/Deck";
+import { DeckActions } from "@/components/play/board/DeckActions";
+import { MatchHeaderActions } from "@/components/play/board/MatchHeaderActions";
+import { RevealedCard } from "@/components/play/board/RevealedCard";
+import { RevealedCardActions } from "@/components/play/board/RevealedCardActions";
+import { formatCurrentPeriod } from "@/domain/labels";
+import { findRevealedCard } from "@/domain/match-queries";
 import type { Match } from "@/models/match";
 
 export function BoardScreen({ match }: { match: Match }): ReactNode {

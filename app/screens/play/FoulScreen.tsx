@@ -1,20 +1,21 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import type { StackRoutes } from "@/app/navigation/routes";
 import { SwitchField } from "@/components/form/SwitchField";
 import { TextField } from "@/components/form/TextField";
-import { FoulTypePicker } from "@/components/foul/FoulTypePicker";
-import { HeaderClock } from "@/components/foul/HeaderClock";
-import { OffenderPicker } from "@/components/foul/OffenderPicker";
 import { FormLayout } from "@/components/layout/FormLayout";
+import { FoulTypePicker } from "@/components/play/fouls/FoulTypePicker";
+import { HeaderCountdown } from "@/components/play/fouls/HeaderCountdown";
+import { OffenderPicker } from "@/components/play/fouls/OffenderPicker";
 import { Columns } from "@/components/ui/Columns";
 import { useAppStore } from "@/contexts/store-context";
-import { formatPeriodName } from "@/domain/format/labels";
-import { findMatchCountdown } from "@/domain/match/play";
-import { type StackRoutes, useAppNavigation } from "@/hooks/use-app-navigation";
+import { formatPeriodName } from "@/domain/labels";
+import { findMatchCountdown } from "@/domain/play/play";
+import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useForm } from "@/hooks/use-form";
 import { type FoulInput, foulInputSchema, MAJOR_FOUL_TYPES } from "@/models/foul";
 import type { Match } from "@/models/match";
-import { editFoul, recordFoul } from "@/store/foul-actions";
+import { editFoul, recordFoul } from "@/store/play/foul-actions";
 
 /** The team and the type are unset until the referee chooses them. */
 type FoulValues = Partial<FoulInput> & Pick<FoulInput, "playerName" | "isMajor" | "note">;
@@ -45,7 +46,7 @@ export function FoulScreen({ match, foulId }: StackRoutes["Foul"] & { match: Mat
 		<FormLayout
 			title={t(foul ? "foul.edit" : "foul.title")}
 			subtitle={formatPeriodName(match, foul?.period ?? match.currentPeriod, t)}
-			headerActions={<HeaderClock countdown={findMatchCountdown(match)} />}
+			headerActions={<HeaderCountdown countdown={findMatchCountdown(match)} />}
 			hidesCountdownBanner
 			form={form}
 			submitLabel={t(foul ? "actions.save" : "foul.record")}

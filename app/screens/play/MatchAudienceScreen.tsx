@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AudienceLayout } from "@/components/layout/AudienceLayout";
-import { Scoreboard } from "@/components/match/Scoreboard";
 import { PhaseDial } from "@/components/play/PhaseDial";
+import { Scoreboard } from "@/components/results/scores/Scoreboard";
 import { ImprovisationHeading } from "@/components/timer/ImprovisationHeading";
-import { formatCurrentPeriod, joinDetails } from "@/domain/format/labels";
-import { formatPhaseTitle } from "@/domain/format/phase-labels";
-import { findRevealedCard } from "@/domain/match/queries";
-import { useAudienceAction } from "@/hooks/use-audience-action";
+import { formatCurrentPeriod, joinDetails } from "@/domain/labels";
+import { findRevealedCard } from "@/domain/match-queries";
+import { formatPhaseTitle } from "@/domain/play/phase-labels";
+import { useAudienceAction } from "@/hooks/play/use-audience-action";
 import type { Match } from "@/models/match";
 
 /** Shows the revealed card only: never the deck, and never a referee's note. */

@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { ScrollBody } from "@/components/layout/ScrollBody";
-import { MatchLog } from "@/components/log/MatchLog";
-import { ScoreOverview } from "@/components/match/ScoreOverview";
+import { MatchLog } from "@/components/play/log/MatchLog";
+import { ScoreOverview } from "@/components/results/scores/ScoreOverview";
 import { Columns } from "@/components/ui/Columns";
 import type { Match } from "@/models/match";
 

@@ -6,12 +6,12 @@ import { Puck, SPIN_DURATION_MS } from "@/components/play/Puck";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { FittedText } from "@/components/ui/FittedText";
 import { useAppStore } from "@/contexts/store-context";
-import { getOpponent, getStartingTeam } from "@/domain/match/queries";
+import { getOpponent, getStartingTeam } from "@/domain/match-queries";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import type { Match } from "@/models/match";
 import { signalEvent } from "@/store/feedback";
-import { tossPuck } from "@/store/play-actions";
+import { tossPuck } from "@/store/play/play-actions";
 import { DISPLAY_SIZE } from "@/theme/tokens";
 
 /** The result is stored when the puck is tossed; this screen only delays showing it. */

@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { MatchHeaderActions } from "@/components/board/MatchHeaderActions";
 import { StageLayout } from "@/components/layout/StageLayout";
-import { CompactScoreboard } from "@/components/match/CompactScoreboard";
-import { Scoreboard } from "@/components/match/Scoreboard";
+import { MatchHeaderActions } from "@/components/play/board/MatchHeaderActions";
 import { PhaseDial } from "@/components/play/PhaseDial";
 import { TurnControls } from "@/components/play/TurnControls";
+import { CompactScoreboard } from "@/components/results/scores/CompactScoreboard";
+import { Scoreboard } from "@/components/results/scores/Scoreboard";
 import { ImprovisationHeading } from "@/components/timer/ImprovisationHeading";
-import { formatPhaseSubtitle, formatPhaseTitle } from "@/domain/format/phase-labels";
+import { formatPhaseSubtitle, formatPhaseTitle } from "@/domain/play/phase-labels";
 import { useLayout } from "@/hooks/use-layout";
 import type { Card } from "@/models/card";
 import type { Match, PlayPhase } from "@/models/match";

@@ -5,16 +5,16 @@ import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { VoteTarget } from "@/components/play/VoteTarget";
 import { ButtonRow } from "@/components/ui/ButtonRow";
-import { MenuAction } from "@/components/ui/MenuAction";
+import { MenuButton } from "@/components/ui/MenuButton";
 import { useAppStore } from "@/contexts/store-context";
-import { calculateScores } from "@/domain/match/scores";
+import { calculateScores } from "@/domain/results/scores";
+import { useBoardMenuItems } from "@/hooks/play/use-board-menu-items";
+import { useFoulAction } from "@/hooks/play/use-foul-action";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { useBoardMenuItems } from "@/hooks/use-board-menu-items";
-import { useFoulAction } from "@/hooks/use-foul-action";
 import { useLayout } from "@/hooks/use-layout";
 import { type Card, DRAW_VOTE } from "@/models/card";
 import type { Match } from "@/models/match";
-import { recordVote } from "@/store/play-actions";
+import { recordVote } from "@/store/play/play-actions";
 import { SPACING } from "@/theme/tokens";
 
 export function VoteScreen({ match, card }: { match: Match; card: Card }): ReactNode {
@@ -29,7 +29,7 @@ export function VoteScreen({ match, card }: { match: Match; card: Card }): React
 		<ScreenLayout
 			title={t("vote.title")}
 			subtitle={card.themeText}
-			headerActions={<MenuAction title={match.title} items={menuItems} />}
+			headerActions={<MenuButton title={match.title} items={menuItems} />}
 			snackbarMode="inline"
 			isStage
 			footer={

@@ -1,16 +1,16 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { CardBackPicker } from "@/components/card-back/CardBackPicker";
 import { DurationListField } from "@/components/form/DurationListField";
 import { StepperField } from "@/components/form/StepperField";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { ScrollBody } from "@/components/layout/ScrollBody";
+import { CardBackPicker } from "@/components/programme/card-backs/CardBackPicker";
 import { MatchRulesFields } from "@/components/settings/MatchRulesFields";
 import { MatchSoundSettings } from "@/components/settings/MatchSoundSettings";
 import { Columns } from "@/components/ui/Columns";
 import { TitledGroup } from "@/components/ui/TitledGroup";
-import { formatClock } from "@/domain/format/durations";
-import { useSettings } from "@/hooks/use-settings";
+import { formatMinutesSeconds } from "@/domain/durations";
+import { useSettings } from "@/hooks/settings/use-settings";
 import { RANGES } from "@/models/limits";
 
 const SUGGESTED_DURATION_SEC = 240;
@@ -33,7 +33,7 @@ export function MatchSettingsScreen(): ReactNode {
 									label={t("matchSettings.caucusLength")}
 									value={settings.caucusSec}
 									range={RANGES.caucusSec}
-									formatValue={formatClock}
+									formatValue={formatMinutesSeconds}
 									isCompact
 									onChange={(caucusSec) => changeSettings({ caucusSec })}
 								/>

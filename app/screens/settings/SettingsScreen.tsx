@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import type { ScreenProps } from "@/app/navigation/routes";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { DataSettings } from "@/components/settings/DataSettings";
@@ -8,7 +9,6 @@ import { TimerSettings } from "@/components/settings/TimerSettings";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { Columns } from "@/components/ui/Columns";
 import { TitledGroup } from "@/components/ui/TitledGroup";
-import type { ScreenProps } from "@/hooks/use-app-navigation";
 
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNode {
 	const { t } = useTranslation();

@@ -1,20 +1,20 @@
 import { type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
+import type { ScreenProps } from "@/app/navigation/routes";
 import { StepperField } from "@/components/form/StepperField";
 import { SwitchField } from "@/components/form/SwitchField";
 import { TextField, type TextFieldRef } from "@/components/form/TextField";
 import { FormLayout } from "@/components/layout/FormLayout";
-import { IconAction } from "@/components/ui/IconAction";
+import { IconButton } from "@/components/ui/IconButton";
 import { useSheets } from "@/contexts/sheet-context";
 import { useAppState, useAppStore } from "@/contexts/store-context";
-import { formatClock } from "@/domain/format/durations";
+import { formatMinutesSeconds } from "@/domain/durations";
 import { findCategoryByName } from "@/domain/themes/theme-bank";
-import type { ScreenProps } from "@/hooks/use-app-navigation";
 import { useForm } from "@/hooks/use-form";
 import { RANGES } from "@/models/limits";
 import { DEFAULT_QUICK_OPTIONS } from "@/models/session";
 import { type Category, type CategoryInput, categoryInputSchema } from "@/models/theme";
-import { deleteCategory, saveCategory } from "@/store/theme-actions";
+import { deleteCategory, saveCategory } from "@/store/themes/theme-actions";
 
 export function CategoryEditorScreen({
 	route,
@@ -57,7 +57,7 @@ export function CategoryEditorScreen({
 			title={t(category ? "categories.edit" : "categories.new")}
 			headerActions={
 				category && (
-					<IconAction
+					<IconButton
 						icon="delete-outline"
 						label={t("actions.delete")}
 						onPress={() => confirmDelete(category)}
@@ -97,7 +97,7 @@ export function CategoryEditorScreen({
 					label={t("card.duration")}
 					value={defaultDurationSec}
 					range={RANGES.durationSec}
-					formatValue={formatClock}
+					formatValue={formatMinutesSeconds}
 					onChange={(durationSec) => form.updateValues({ defaultDurationSec: durationSec })}
 				/>
 			)}

@@ -1,17 +1,17 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import type { ScreenProps } from "@/app/navigation/routes";
 import { SwitchField } from "@/components/form/SwitchField";
 import { TextField } from "@/components/form/TextField";
 import { FormLayout } from "@/components/layout/FormLayout";
 import { CategoryField } from "@/components/themes/CategoryField";
-import { IconAction } from "@/components/ui/IconAction";
+import { IconButton } from "@/components/ui/IconButton";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { findThemeByText } from "@/domain/themes/theme-bank";
-import type { ScreenProps } from "@/hooks/use-app-navigation";
 import { useForm } from "@/hooks/use-form";
 import { type ThemeInput, themeInputSchema } from "@/models/theme";
 import { showNotice } from "@/store/notices";
-import { deleteThemes, saveTheme } from "@/store/theme-actions";
+import { deleteThemes, saveTheme } from "@/store/themes/theme-actions";
 
 export function ThemeEditorScreen({ route, navigation }: ScreenProps<"ThemeEditor">): ReactNode {
 	const { t } = useTranslation();
@@ -47,7 +47,7 @@ export function ThemeEditorScreen({ route, navigation }: ScreenProps<"ThemeEdito
 			title={t(theme ? "themes.edit" : "themes.new")}
 			headerActions={
 				theme && (
-					<IconAction
+					<IconButton
 						icon="delete-outline"
 						label={t("actions.delete")}
 						onPress={() => deleteTheme(theme.id)}

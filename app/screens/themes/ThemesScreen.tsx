@@ -6,24 +6,24 @@ import { CategoryList } from "@/components/themes/CategoryList";
 import { ThemeList } from "@/components/themes/ThemeList";
 import { ThemesFooter } from "@/components/themes/ThemesFooter";
 import { ThemesMenu } from "@/components/themes/ThemesMenu";
-import { IconAction } from "@/components/ui/IconAction";
+import { IconButton } from "@/components/ui/IconButton";
 import { useAppState } from "@/contexts/store-context";
 import type { CategoryFilter } from "@/domain/themes/search-themes";
+import { useThemeListState } from "@/hooks/themes/use-theme-list-state";
 import { useLayout } from "@/hooks/use-layout";
-import { useThemeBrowser } from "@/hooks/use-theme-browser";
 
 export function ThemesScreen(): ReactNode {
 	const { t } = useTranslation();
-	const browser = useThemeBrowser();
+	const listState = useThemeListState();
 	const [paneId, setPaneId] = useState<"themes" | "categories">("themes");
-	const { selectedIds } = browser;
+	const { selectedIds } = listState;
 	const showsOnlyCategories = !useLayout().isTwoColumn && paneId === "categories";
 	const hasCategories = useAppState((state) => state.categories.length > 0);
 	// An empty list offers its own Add button.
-	const hasFooter = showsOnlyCategories ? hasCategories : browser.hasThemes;
+	const hasFooter = showsOnlyCategories ? hasCategories : listState.hasThemes;
 
 	function showCategory(categoryFilter: CategoryFilter): void {
-		browser.setCategoryFilter(categoryFilter);
+		listState.setCategoryFilter(categoryFilter);
 		setPaneId("themes");
 	}
 
@@ -35,33 +35,35 @@ export function ThemesScreen(): ReactNode {
 			}
 			headerActions={
 				selectedIds ? (
-					<IconAction
+					<IconButton
 						icon="close"
 						label={t("themes.endSelection")}
-						onPress={() => browser.setSelectedIds(null)}
+						onPress={() => listState.setSelectedIds(null)}
 					/>
 				) : (
 					<ThemesMenu
 						onSelect={() => {
-							browser.setSelectedIds(new Set());
+							listState.setSelectedIds(new Set());
 							setPaneId("themes");
 						}}
 					/>
 				)
 			}
 			footer={
-				hasFooter && <ThemesFooter browser={browser} showsOnlyCategories={showsOnlyCategories} />
+				hasFooter && (
+					<ThemesFooter listState={listState} showsOnlyCategories={showsOnlyCategories} />
+				)
 			}
 		>
 			<SplitPanes
 				label={t("themes.title")}
 				panes={[
-					{ id: "themes", widthShare: 3, content: <ThemeList browser={browser} /> },
+					{ id: "themes", widthShare: 3, content: <ThemeList listState={listState} /> },
 					{
 						id: "categories",
 						widthShare: 2,
 						content: (
-							<CategoryList categoryFilter={browser.categoryFilter} onFilter={showCategory} />
+							<CategoryList categoryFilter={listState.categoryFilter} onFilter={showCategory} />
 						),
 					},
 				]}

@@ -1,0 +1,101 @@
+import { type ReactNode, useState } from "react";
+import { useTranslation } from "react-i18next";
+import type { ScreenProps } from "@/app/navigation/routes";
+import { BackupContents } from "@/components/import-export/backup/BackupContents";
+import { PendingTaskScreen } from "@/components/layout/PendingTaskScreen";
+import { ScreenLayout } from "@/components/layout/ScreenLayout";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { useAppStore } from "@/contexts/store-context";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { usePressGuard } from "@/hooks/use-press-guard";
+import { type Message, translateMessage } from "@/i18n/message";
+import {
+	pickBackup,
+	type RestoreResult,
+	type RestoreSummary,
+	restoreBackup,
+} from "@/store/import-export/restore-actions";
+
+type RestoreStep =
+	| { name: "source"; error?: Message }
+	| { name: "progress" }
+	| { name: "preview" | "result"; summary: RestoreSummary };
+
+export function RestoreScreen({ navigation }: ScreenProps<"Restore">): ReactNode {
+	const { t } = useTranslation();
+	const store = useAppStore();
+	const [step, setStep] = useState<RestoreStep>({ name: "source" });
+	const title = t("backup.restoreTitle");
+	usePressGuard(step.name);
+	useAnnouncement(step.name === "source" && step.error ? translateMessage(step.error, t) : null);
+
+	async function advanceTo(
+		name: "preview" | "result",
+		task: Promise<RestoreResult | null>,
+	): Promise<void> {
+		setStep({ name: "progress" });
+		const result = await task;
+		setStep(
+			result && "backup" in result
+				? { name, summary: result }
+				: { name: "source", error: result?.error },
+		);
+	}
+
+	if (step.name === "progress")
+		return <PendingTaskScreen title={title} message={t("backup.inProgress")} />;
+	if (step.name === "source") {
+		return (
+			<ScreenLayout
+				title={title}
+				footer={
+					<ActionButton
+						variant="filled"
+						icon="file-outline"
+						label={t("import.chooseFile")}
+						onPress={() => advanceTo("preview", pickBackup(store))}
+					/>
+				}
+			>
+				{step.error ? (
+					<EmptyState
+						icon="file-alert-outline"
+						title={t("backup.refusedTitle")}
+						body={translateMessage(step.error, t)}
+					/>
+				) : (
+					<EmptyState
+						icon="backup-restore"
+						title={t("backup.sourceTitle")}
+						body={t("backup.sourceBody")}
+					/>
+				)}
+			</ScreenLayout>
+		);
+	}
+	return (
+		<ScreenLayout
+			title={title}
+			footer={
+				step.name === "preview" ? (
+					<ActionButton
+						variant="filled"
+						icon="backup-restore"
+						label={t("backup.restore")}
+						onPress={() => advanceTo("result", restoreBackup(store, step.summary.backup))}
+					/>
+				) : (
+					<ActionButton
+						variant="filled"
+						icon="check"
+						label={t("actions.done")}
+						onPress={navigation.goBack}
+					/>
+				)
+			}
+		>
+			<BackupContents summary={step.summary} isRestored={step.name === "result"} />
+		</ScreenLayout>
+	);
+}

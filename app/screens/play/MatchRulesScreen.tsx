@@ -1,0 +1,43 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { FormLayout } from "@/components/layout/FormLayout";
+import { ScoreOverview } from "@/components/results/scores/ScoreOverview";
+import { MatchRulesFields } from "@/components/settings/MatchRulesFields";
+import { AppText } from "@/components/ui/AppText";
+import { Columns } from "@/components/ui/Columns";
+import { useAppStore } from "@/contexts/store-context";
+import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { useForm } from "@/hooks/use-form";
+import type { Match } from "@/models/match";
+import { matchRulesSchema } from "@/models/match-rules";
+import { editMatchRules } from "@/store/play/lifecycle-actions";
+
+export function MatchRulesScreen({ match }: { match: Match }): ReactNode {
+	const { t } = useTranslation();
+	const store = useAppStore();
+	const navigation = useAppNavigation();
+	const form = useForm({
+		schema: matchRulesSchema,
+		initialValues: match.rules,
+		onSubmit: (rules) => {
+			editMatchRules(store, match.id, rules);
+			navigation.goBack();
+		},
+	});
+
+	return (
+		<FormLayout title={t("rules.thisMatch")} subtitle={match.title} form={form}>
+			<Columns
+				first={<ScoreOverview match={{ ...match, rules: form.values }} />}
+				second={
+					<>
+						<AppText variant="bodyMedium" isMuted>
+							{t("rules.thisMatchHint")}
+						</AppText>
+						<MatchRulesFields rules={form.values} onChange={form.updateValues} />
+					</>
+				}
+			/>
+		</FormLayout>
+	);
+}

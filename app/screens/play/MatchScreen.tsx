@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ProgrammeScreen } from "@/app/screens/programme/ProgrammeScreen";
+import { RecapScreen } from "@/app/screens/results/RecapScreen";
+import { findRevealedCard } from "@/domain/match-queries";
+import { calculateScores } from "@/domain/results/scores";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { usePressGuard } from "@/hooks/use-press-guard";
+import type { Match } from "@/models/match";
+import { BoardScreen } from "./BoardScreen";
+import { TurnScreen } from "./TurnScreen";
+import { VoteScreen } from "./VoteScreen";
+
+/** What is on screen follows from the stored status and phase, so a restart needs no navigation history. */
+export function MatchScreen({ match }: { match: Match }): ReactNode {
+	const { t } = useTranslation();
+	const { status, phase } = match;
+	const card = findRevealedCard(match);
+	const scoreLines = calculateScores(match).map(
+		({ team, totalPoints }) => `${team.name}, ${t("match.pointCount", { count: totalPoints })}`,
+	);
+	usePressGuard([status, match.currentPeriod, card?.id, phase?.kind].join());
+	useAnnouncement(status === "in_progress" ? scoreLines.join(". ") : null);
+
+	if (status === "draft") return <ProgrammeScreen match={match} />;
+	if (status === "finished") return <RecapScreen match={match} />;
+	if (!card || !phase) return <BoardScreen match={match} />;
+	if (phase.kind === "vote") return <VoteScreen match={match} card={card} />;
+	return <TurnScreen match={match} card={card} phase={phase} />;
+}

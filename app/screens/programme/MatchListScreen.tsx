@@ -1,0 +1,44 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScreenLayout } from "@/components/layout/ScreenLayout";
+import { MatchList } from "@/components/programme/match-list/MatchList";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { IconButton } from "@/components/ui/IconButton";
+import { listMatches } from "@/domain/programme/match-list";
+import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { useFocusedAppState } from "@/hooks/use-focused-app-state";
+
+export function MatchListScreen(): ReactNode {
+	const { t } = useTranslation();
+	const navigation = useAppNavigation();
+	const matches = listMatches(useFocusedAppState((state) => state.matchesById));
+
+	return (
+		<ScreenLayout
+			isTab
+			title={t("tabs.Matches")}
+			headerActions={
+				<IconButton
+					icon="tune-variant"
+					label={t("matchSettings.title")}
+					onPress={() => navigation.navigate("MatchSettings")}
+				/>
+			}
+			footer={
+				<ActionButton
+					variant="filled"
+					icon="plus"
+					label={t("matches.new")}
+					onPress={() => navigation.navigate("MatchSetup", {})}
+				/>
+			}
+		>
+			{matches.length === 0 ? (
+				<EmptyState icon="whistle" title={t("matches.emptyTitle")} body={t("matches.emptyBody")} />
+			) : (
+				<MatchList matches={matches} />
+			)}
+		</ScreenLayout>
+	);
+}

@@ -1,0 +1,67 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { StageLayout } from "@/components/layout/StageLayout";
+import { FinishedDial } from "@/components/timer/FinishedDial";
+import { ImprovisationHeading } from "@/components/timer/ImprovisationHeading";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { ButtonRow } from "@/components/ui/ButtonRow";
+import { useAppStore } from "@/contexts/store-context";
+import { useAppNavigation } from "@/hooks/use-app-navigation";
+import type { FinishedRun } from "@/store/app-store";
+import { redrawAfterSession } from "@/store/quick-improv/quick-draw-actions";
+import { startQuickRun } from "@/store/quick-improv/quick-run-actions";
+
+export function SummaryScreen({
+	finishedRun: { session, turn },
+}: {
+	finishedRun: FinishedRun;
+}): ReactNode {
+	const { t } = useTranslation();
+	const store = useAppStore();
+	const navigation = useAppNavigation();
+
+	function drawAgain(): void {
+		redrawAfterSession(store, session);
+		navigation.popTo("QuickImprov");
+	}
+
+	return (
+		<StageLayout
+			title={t("summary.title")}
+			subtitle={t(`card.natureTitle.${session.nature}`)}
+			hidesCountdownBanner
+			above={<ImprovisationHeading improvisation={session} />}
+			footer={
+				<>
+					{session.nature === "compared" && turn === 1 && (
+						<ActionButton
+							variant="tonal"
+							icon="play"
+							label={t("summary.secondTeam")}
+							onPress={() =>
+								startQuickRun(store, { ...session, durationSec: session.plannedSec }, 2)
+							}
+						/>
+					)}
+					<ButtonRow
+						buttons={[
+							{
+								label: t("tabs.Home"),
+								icon: "home-variant",
+								onPress: () => navigation.popTo("Tabs", { screen: "Home" }),
+							},
+							{
+								label: t("summary.again"),
+								icon: "dice-multiple",
+								variant: "filled",
+								onPress: drawAgain,
+							},
+						]}
+					/>
+				</>
+			}
+		>
+			<FinishedDial session={session} />
+		</StageLayout>
+	);
+}

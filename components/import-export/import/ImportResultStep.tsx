@@ -1,0 +1,62 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScreenLayout } from "@/components/layout/ScreenLayout";
+import { ButtonRow } from "@/components/ui/ButtonRow";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { useAppState, useAppStore } from "@/contexts/store-context";
+import type { ThemeImportPlan } from "@/domain/import-export/import/plan-theme-import";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { showNotice } from "@/store/notices";
+import { undoBankChange } from "@/store/themes/bank-updates";
+
+export function ImportResultStep({
+	plan,
+	onUndone,
+}: {
+	plan: ThemeImportPlan;
+	onUndone: () => void;
+}): ReactNode {
+	const { t } = useTranslation();
+	const store = useAppStore();
+	const navigation = useAppNavigation();
+	const isLatestChange = useAppState((state) => state.themes === plan.bank.themes);
+	const title = t("import.imported", { count: plan.addedThemes.length });
+	useAnnouncement(title);
+
+	function undoImport(): void {
+		undoBankChange(store);
+		showNotice(store, { messages: [{ key: "import.undone" }] });
+		onUndone();
+	}
+
+	return (
+		<ScreenLayout
+			title={t("import.title")}
+			footer={
+				<ButtonRow
+					buttons={[
+						{
+							label: t("import.undo"),
+							icon: "undo",
+							isDisabled: !isLatestChange,
+							onPress: undoImport,
+						},
+						{
+							label: t("actions.done"),
+							icon: "check",
+							variant: "filled",
+							onPress: navigation.goBack,
+						},
+					]}
+				/>
+			}
+		>
+			<EmptyState
+				icon="check-bold"
+				title={title}
+				body={t("import.bankSize", { count: plan.bank.themes.length })}
+			/>
+		</ScreenLayout>
+	);
+}

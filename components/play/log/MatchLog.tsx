@@ -1,0 +1,40 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { listPeriods } from "@/domain/match-queries";
+import { listLogEntries } from "@/domain/play/log";
+import { useCorrectionMenu } from "@/hooks/play/use-correction-menu";
+import type { Match } from "@/models/match";
+import { SPACING } from "@/theme/tokens";
+import { LogEntryRow } from "./LogEntryRow";
+import { PeriodLogHeader } from "./PeriodLogHeader";
+
+/** What has happened so far, newest first. A tap on an entry corrects it. */
+export function MatchLog({ match }: { match: Match }): ReactNode {
+	const { t } = useTranslation();
+	const showCorrections = useCorrectionMenu(match);
+	const startedPeriods = listPeriods(match).filter((period) => period <= match.currentPeriod);
+
+	return startedPeriods.reverse().map((period) => {
+		const entries = listLogEntries(match, period).reverse();
+		return (
+			<View key={period}>
+				<PeriodLogHeader match={match} period={period} />
+				{entries.map((entry) => (
+					<LogEntryRow
+						key={entry.id}
+						match={match}
+						entry={entry}
+						onPress={() => showCorrections(entry)}
+					/>
+				))}
+				{entries.length === 0 && period === match.currentPeriod && (
+					<AppText isMuted style={{ paddingVertical: SPACING.md }}>
+						{t("log.empty")}
+					</AppText>
+				)}
+			</View>
+		);
+	});
+}

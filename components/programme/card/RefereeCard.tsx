@@ -1,0 +1,64 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppIcon } from "@/components/ui/AppIcon";
+import { AppText } from "@/components/ui/AppText";
+import { FittedText } from "@/components/ui/FittedText";
+import { Row } from "@/components/ui/Row";
+import { formatCardTheme } from "@/domain/labels";
+import { isBlankCard } from "@/domain/match-queries";
+import type { ButtonAction } from "@/hooks/button-action";
+import { useLayout } from "@/hooks/use-layout";
+import type { Improvisation } from "@/models/card";
+import { CARD_COLOURS } from "@/theme/palettes";
+import { CONTROL_HEIGHT, DISPLAY_SIZE, SPACING } from "@/theme/tokens";
+import { CardDetails } from "./CardDetails";
+import { CardSurface } from "./CardSurface";
+
+const MIN_THEME_HEIGHT = 72;
+
+interface RefereeCardProps {
+	card: Improvisation;
+	/** Controls in the top right corner. */
+	actions?: ReactNode;
+	/** Offered to a screen reader in place of a swipe. */
+	swipeAction?: Omit<ButtonAction, "icon">;
+}
+
+/** Reads in the order a referee announces: nature, theme, players, category, duration. */
+export function RefereeCard({ card, actions, swipeAction }: RefereeCardProps): ReactNode {
+	const { t } = useTranslation();
+	const { isTablet, isShort } = useLayout();
+	return (
+		<CardSurface>
+			<Row style={{ minHeight: CONTROL_HEIGHT.regular, marginRight: -SPACING.md }}>
+				<AppIcon
+					name={card.nature === "mixed" ? "account-group" : "compare-horizontal"}
+					colour={CARD_COLOURS.ink}
+				/>
+				<AppText
+					variant={isTablet ? "titleMedium" : "titleSmall"}
+					colour={CARD_COLOURS.ink}
+					style={{ flex: 1 }}
+				>
+					{t(isShort ? `card.nature.${card.nature}` : `card.natureTitle.${card.nature}`)}
+				</AppText>
+				<Row style={{ gap: 0 }}>{actions}</Row>
+			</Row>
+			<View
+				testID="card-theme"
+				accessible
+				accessibilityActions={swipeAction && [{ name: "swipe", label: swipeAction.label }]}
+				onAccessibilityAction={swipeAction?.onPress}
+				style={{ flexGrow: 1, minHeight: MIN_THEME_HEIGHT, paddingBottom: SPACING.sm }}
+			>
+				<FittedText
+					text={formatCardTheme(card, t)}
+					maxFontSize={isTablet ? DISPLAY_SIZE.xxl : DISPLAY_SIZE.xl}
+					colour={isBlankCard(card) ? CARD_COLOURS.mutedInk : CARD_COLOURS.ink}
+				/>
+			</View>
+			<CardDetails card={card} />
+		</CardSurface>
+	);
+}

@@ -1,0 +1,73 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View, type ViewStyle } from "react-native";
+import { ChoiceChip } from "@/components/form/ChoiceChip";
+import { ImprovisationFields } from "@/components/programme/card/ImprovisationFields";
+import { CategoryField } from "@/components/themes/CategoryField";
+import { AppText } from "@/components/ui/AppText";
+import { Row } from "@/components/ui/Row";
+import { useAppState, useAppStore } from "@/contexts/store-context";
+import { useLayout } from "@/hooks/use-layout";
+import type { QuickOptions } from "@/models/session";
+import { updateQuickOptions } from "@/store/quick-improv/quick-draw-actions";
+import { SPACING } from "@/theme/tokens";
+
+/** A tablet has room for this many categories as chips, which saves opening a menu. */
+const MAX_CHIP_COUNT = 18;
+
+export function QuickOptionFields({ options }: { options: QuickOptions }): ReactNode {
+	const { t } = useTranslation();
+	const store = useAppStore();
+	const { isTablet, isTwoColumn, isLandscape } = useLayout();
+	const categories = useAppState((state) => state.categories);
+	const selectCategory = (categoryId: string | null): void =>
+		updateQuickOptions(store, { categoryId });
+	const otherFields = (
+		<ImprovisationFields
+			options={options}
+			onChange={(changes) => updateQuickOptions(store, changes)}
+		/>
+	);
+
+	if (!(isTablet && isTwoColumn) || categories.length > MAX_CHIP_COUNT) {
+		return (
+			<View style={{ gap: SPACING.sm }}>
+				<CategoryField
+					categoryId={options.categoryId}
+					nullOption="random"
+					onChange={selectCategory}
+				/>
+				{otherFields}
+			</View>
+		);
+	}
+	const groupStyle: ViewStyle = {
+		gap: SPACING.sm,
+		flex: isLandscape ? undefined : 1,
+		justifyContent: "space-between",
+	};
+	return (
+		<View
+			style={[
+				{ gap: SPACING.xl },
+				isLandscape ? { flexGrow: 1, justifyContent: "space-between" } : { flexDirection: "row" },
+				{ paddingBottom: SPACING.sm },
+			]}
+		>
+			<View style={groupStyle}>
+				<AppText variant="titleSmall">{t("card.category")}</AppText>
+				<Row role="radiogroup" aria-label={t("card.category")} isWrapping>
+					{[{ id: null, name: t("quick.random") }, ...categories].map(({ id, name }) => (
+						<ChoiceChip
+							key={id}
+							label={name}
+							isSelected={id === options.categoryId}
+							onPress={() => selectCategory(id)}
+						/>
+					))}
+				</Row>
+			</View>
+			<View style={groupStyle}>{otherFields}</View>
+		</View>
+	);
+}

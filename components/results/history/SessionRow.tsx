@@ -1,0 +1,91 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeable";
+import { AppIcon } from "@/components/ui/AppIcon";
+import { AppText } from "@/components/ui/AppText";
+import { DisplayText } from "@/components/ui/DisplayText";
+import { IconButton } from "@/components/ui/IconButton";
+import { ListRow } from "@/components/ui/ListRow";
+import { useLanguage } from "@/contexts/language-context";
+import { useBlockPresses } from "@/contexts/press-guard-context";
+import { useAppStore } from "@/contexts/store-context";
+import { formatTimeOfDay } from "@/domain/dates";
+import { formatMinutesSeconds } from "@/domain/durations";
+import { joinDetails } from "@/domain/labels";
+import { usePalette } from "@/hooks/use-palette";
+import type { SessionRecord } from "@/models/session";
+import { deleteSession } from "@/store/results/session-actions";
+import { DISPLAY_SIZE } from "@/theme/tokens";
+
+const DELETE_PANEL_WIDTH = 160;
+
+function DeletePanel(): ReactNode {
+	const palette = usePalette();
+	return (
+		<View
+			style={{
+				width: DELETE_PANEL_WIDTH,
+				alignItems: "center",
+				justifyContent: "center",
+				backgroundColor: palette.error,
+			}}
+		>
+			<AppIcon name="delete-outline" colour={palette.onError} />
+		</View>
+	);
+}
+
+export function SessionRow({ session }: { session: SessionRecord }): ReactNode {
+	const { t } = useTranslation();
+	const store = useAppStore();
+	const language = useLanguage();
+	const palette = usePalette();
+	const blockPresses = useBlockPresses();
+
+	function deleteRow(): void {
+		deleteSession(store, session);
+		// The next row's delete button moves under the finger.
+		blockPresses();
+	}
+
+	return (
+		<ReanimatedSwipeable
+			renderRightActions={() => <DeletePanel />}
+			overshootRight={false}
+			onSwipeableWillOpen={deleteRow}
+			childrenContainerStyle={{ backgroundColor: palette.background }}
+		>
+			<ListRow
+				title={session.themeText}
+				details={joinDetails([
+					formatTimeOfDay(session.startedAt, language),
+					t(`card.nature.${session.nature}`),
+					session.categoryName,
+				])}
+				trailing={
+					<View style={{ alignItems: "flex-end" }}>
+						<DisplayText fontSize={DISPLAY_SIZE.sm} isMuted={!session.completed}>
+							{formatMinutesSeconds(session.actualSec)}
+						</DisplayText>
+						<AppText variant="bodySmall" isMuted>
+							{t("history.ofPlanned", { duration: formatMinutesSeconds(session.plannedSec) })}
+						</AppText>
+					</View>
+				}
+				action={
+					<IconButton
+						icon="delete-outline"
+						label={t("history.delete", { theme: session.themeText })}
+						colour={palette.outline}
+						onPress={deleteRow}
+					/>
+				}
+				accessibility={{
+					accessibilityActions: [{ name: "delete", label: t("actions.delete") }],
+					onAccessibilityAction: deleteRow,
+				}}
+			/>
+		</ReanimatedSwipeable>
+	);
+}

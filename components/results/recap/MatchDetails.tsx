@@ -1,0 +1,35 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { TeamRosters } from "@/components/programme/TeamRosters";
+import { ListHeader } from "@/components/ui/ListHeader";
+import { ListRow } from "@/components/ui/ListRow";
+import { getTeam } from "@/domain/match-queries";
+import { listExpelledPlayers } from "@/domain/play/fouls";
+import type { Match } from "@/models/match";
+
+/** The expulsions, the rosters, the venue and the referee. */
+export function MatchDetails({ match }: { match: Match }): ReactNode {
+	const { t } = useTranslation();
+	const expelledPlayers = listExpelledPlayers(match);
+	return (
+		<View>
+			{expelledPlayers.length > 0 && <ListHeader title={t("match.expulsions")} />}
+			{expelledPlayers.map(({ teamId, playerName }) => {
+				const team = getTeam(match, teamId);
+				return (
+					<ListRow
+						key={teamId + playerName}
+						title={playerName}
+						details={team.name}
+						stripeColour={team.colour}
+					/>
+				);
+			})}
+			<ListHeader title={t("setup.edit")} />
+			<TeamRosters match={match} />
+			{match.venue !== "" && <ListRow title={match.venue} details={t("match.venue")} />}
+			{match.referee !== "" && <ListRow title={match.referee} details={t("match.referee")} />}
+		</View>
+	);
+}

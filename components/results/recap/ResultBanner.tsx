@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppIcon } from "@/components/ui/AppIcon";
+import { AppText } from "@/components/ui/AppText";
+import { DisplayText } from "@/components/ui/DisplayText";
+import { formatMatchResult } from "@/domain/import-export/documents/recap-labels";
+import { calculateResult } from "@/domain/results/scores";
+import { usePalette } from "@/hooks/use-palette";
+import { useTeamFill } from "@/hooks/use-team-fill";
+import type { Match } from "@/models/match";
+import { getTeamTextColour } from "@/theme/team-colours";
+import { CORNER, DISPLAY_SIZE, ICON_SIZE, SPACING } from "@/theme/tokens";
+
+export function ResultBanner({ match }: { match: Match }): ReactNode {
+	const { t } = useTranslation();
+	const palette = usePalette();
+	const { isDraw, leading, trailing } = calculateResult(match);
+	const fillStyle = useTeamFill(isDraw ? palette.primaryContainer : leading.team.colour);
+	const colour = isDraw ? palette.onPrimaryContainer : getTeamTextColour(leading.team.colour);
+
+	return (
+		<View
+			accessible
+			style={[
+				fillStyle,
+				{
+					alignItems: "center",
+					paddingVertical: SPACING.lg,
+					paddingHorizontal: SPACING.sm,
+					borderRadius: CORNER.xl,
+				},
+			]}
+		>
+			<AppIcon name={isDraw ? "handshake" : "trophy"} colour={colour} size={ICON_SIZE.lg} />
+			<AppText variant="titleLarge" colour={colour} isCentred>
+				{formatMatchResult(match, t)}
+			</AppText>
+			<DisplayText fontSize={DISPLAY_SIZE.xxl} colour={colour} isCentred>
+				{leading.totalPoints} – {trailing.totalPoints}
+			</DisplayText>
+			<AppText colour={colour} isCentred>
+				{t(isDraw ? "recap.between" : "recap.against", {
+					team: leading.team.name,
+					opponent: trailing.team.name,
+				})}
+			</AppText>
+		</View>
+	);
+}

@@ -1,0 +1,54 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { DisplayText } from "@/components/ui/DisplayText";
+import { calculateScores } from "@/domain/results/scores";
+import { useLayout } from "@/hooks/use-layout";
+import type { Match } from "@/models/match";
+import { getTeamTextColour } from "@/theme/team-colours";
+import { CONTROL_HEIGHT, DISPLAY_SIZE, SPACING } from "@/theme/tokens";
+import { PulsingScore } from "./PulsingScore";
+import { ScoreHalf, type ScoreHalfProps } from "./ScoreHalf";
+
+function BarHalf({ score, side }: ScoreHalfProps): ReactNode {
+	const { t } = useTranslation();
+	const { isNarrow } = useLayout();
+	const textProps = { colour: getTeamTextColour(score.team.colour), style: { textAlign: side } };
+	return (
+		<ScoreHalf
+			score={score}
+			side={side}
+			style={{
+				flexDirection: side === "left" ? "row" : "row-reverse",
+				gap: SPACING.xs,
+				minHeight: CONTROL_HEIGHT.regular,
+				paddingHorizontal: isNarrow ? SPACING.sm : SPACING.md,
+				paddingVertical: SPACING.xs,
+			}}
+		>
+			<View style={{ flex: 1 }}>
+				<DisplayText fontSize={isNarrow ? DISPLAY_SIZE.xxs : DISPLAY_SIZE.xs} {...textProps}>
+					{score.team.name}
+				</DisplayText>
+				{score.foulTotal > 0 && (
+					<AppText variant="bodySmall" {...textProps}>
+						{t("match.foulCount", { count: score.foulTotal })}
+					</AppText>
+				)}
+			</View>
+			<PulsingScore score={score} fontSize={DISPLAY_SIZE.lg} />
+		</ScoreHalf>
+	);
+}
+
+/** The score on one line, for screens whose main subject is something else. */
+export function CompactScoreboard({ match }: { match: Match }): ReactNode {
+	const [firstScore, secondScore] = calculateScores(match);
+	return (
+		<View style={{ flexDirection: "row", gap: SPACING.hair }}>
+			<BarHalf score={firstScore} side="left" />
+			<BarHalf score={secondScore} side="right" />
+		</View>
+	);
+}

@@ -1,0 +1,30 @@
+import { listMatches } from "@/domain/programme/match-list";
+import { listSessions } from "@/domain/results/session-history";
+import type { StoredData } from "@/models/stored-data";
+import { BACKUP_FORMAT, BACKUP_FORMAT_VERSION, type Backup } from "./backup-format";
+
+/** `photos` maps an imageFileName to base64. A card back without a photo is left out. */
+export function formatBackup(
+	data: StoredData,
+	photos: Readonly<Record<string, string>>,
+	nowMs: number,
+): string {
+	const backup: Backup = {
+		// Written first, so that a truncated file keeps its signature.
+		format: BACKUP_FORMAT,
+		formatVersion: BACKUP_FORMAT_VERSION,
+		createdAt: new Date(nowMs).toISOString(),
+		settings: data.settings,
+		quickOptions: data.quickOptions,
+		recentThemeIds: data.recentThemeIds,
+		categories: data.categories,
+		themes: data.themes,
+		sessions: listSessions(data.sessionsByMonth),
+		matches: listMatches(data.matchesById),
+		cardBacks: data.cardBacks.flatMap((cardBack) => {
+			const jpegBase64 = photos[cardBack.imageFileName];
+			return jpegBase64 ? [{ ...cardBack, jpegBase64 }] : [];
+		}),
+	};
+	return JSON.stringify(backup);
+}

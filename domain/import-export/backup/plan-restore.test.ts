@@ -1,0 +1,264 @@
+import fc from "fast-check";
+import { createSeededRandomSource } from "@/dev/seeded-random-source";
+import { addSessions, listSessions } from "@/domain/results/session-history";
+import { collapseWhitespace, getDuplicateKey } from "@/domain/text";
+import { startCountdown } from "@/domain/timer/countdown";
+import { DEFAULT_QUICK_OPTIONS, type QuickRun } from "@/models/session";
+import { DEFAULT_SETTINGS } from "@/models/settings";
+import { EMPTY_STORED_DATA, type StoredData } from "@/models/stored-data";
+import {
+	createTestCards,
+	createTestCategory,
+	createTestFouls,
+	createTestMatch,
+	createTestSession,
+	createTestTheme,
+	createTestThemes,
+	TEST_NOW_MS,
+} from "@/test/factories";
+import { formatBackup } from "./format-backup";
+import { parseBackup } from "./parse-backup";
+import { planRestore, type RestorePlan } from "./plan-restore";
+
+const JPEG_BASE64 = "/9j/4AAQ";
+
+/** Backs up `source` to text, and plans the restore of that text onto `local`. */
+function planRoundTrip(source: Partial<StoredData>, local: Partial<StoredData> = {}): RestorePlan {
+	const sourceData = { ...EMPTY_STORED_DATA, ...source };
+	const photos = Object.fromEntries(
+		sourceData.cardBacks.map((cardBack) => [cardBack.imageFileName, JPEG_BASE64]),
+	);
+	const result = parseBackup(formatBackup(sourceData, photos, TEST_NOW_MS));
+	if ("error" in result) throw new Error(`parseBackup returned ${result.error}`);
+	return planRestore(
+		{ ...EMPTY_STORED_DATA, ...local },
+		result.backup,
+		createSeededRandomSource(1),
+	);
+}
+
+describe("planRestore", () => {
+	it("counts what it adds", () => {
+		const plan = planRoundTrip(
+			{
+				categories: [createTestCategory()],
+				themes: createTestThemes(3),
+				sessionsByMonth: { "2027-01": [createTestSession(), createTestSession({ id: "new" })] },
+				matchesById: { "match-1": createTestMatch() },
+				cardBacks: [{ id: "a", imageFileName: "a.jpg" }],
+			},
+			{ themes: createTestThemes(1), sessionsByMonth: { "2027-01": [createTestSession()] } },
+		);
+
+		expect(plan.addedCounts).toEqual({
+			themes: 2,
+			categories: 1,
+			sessions: 1,
+			matches: 1,
+			cardBacks: 1,
+		});
+	});
+
+	it("applies the backed-up settings", () => {
+		const plan = planRoundTrip(
+			{ settings: { ...DEFAULT_SETTINGS, caucusSec: 20 } },
+			{ settings: { ...DEFAULT_SETTINGS, volume: 0.5 } },
+		);
+
+		expect(plan.data.settings).toMatchObject({ caucusSec: 20, volume: 1 });
+	});
+
+	it("selects the local category that has the name of the backed-up quick option", () => {
+		const plan = planRoundTrip(
+			{
+				categories: [createTestCategory()],
+				quickOptions: { ...DEFAULT_QUICK_OPTIONS, categoryId: "sung" },
+			},
+			{ categories: [createTestCategory({ id: "local", name: "SUNG" })] },
+		);
+
+		expect(plan.data.quickOptions.categoryId).toBe("local");
+	});
+
+	it("maps recentThemeIds to the local themes with the same text", () => {
+		const plan = planRoundTrip(
+			{ themes: [createTestTheme()], recentThemeIds: ["theme-1"] },
+			{ themes: [createTestTheme({ id: "local" })] },
+		);
+
+		expect(plan.data.recentThemeIds).toEqual(["local"]);
+	});
+
+	it("keeps local recentThemeIds that are not empty", () => {
+		const plan = planRoundTrip({ recentThemeIds: ["theme-1"] }, { recentThemeIds: ["local"] });
+
+		expect(plan.data.recentThemeIds).toEqual(["local"]);
+	});
+
+	it("keeps the local quickRun", () => {
+		const quickRun: QuickRun = {
+			...createTestSession(),
+			turn: 1,
+			countdown: startCountdown(60, TEST_NOW_MS),
+		};
+
+		expect(planRoundTrip({}, { quickRun }).data.quickRun).toBe(quickRun);
+	});
+
+	it("keeps the reference of a month that gains no session", () => {
+		const january = [createTestSession()];
+		const february = [createTestSession({ id: "new", startedAt: "2027-02-01T19:00:00.000Z" })];
+
+		const plan = planRoundTrip(
+			{ sessionsByMonth: { "2027-01": january, "2027-02": february } },
+			{ sessionsByMonth: { "2027-01": january } },
+		);
+
+		expect(plan.data.sessionsByMonth["2027-01"]).toBe(january);
+	});
+
+	it("returns the photos of the added card backs only", () => {
+		const sharedCardBack = { id: "a", imageFileName: "a.jpg" };
+
+		const plan = planRoundTrip(
+			{ cardBacks: [sharedCardBack, { id: "b", imageFileName: "b.jpg" }] },
+			{ cardBacks: [sharedCardBack] },
+		);
+
+		expect(plan.photos).toEqual({ "b.jpg": JPEG_BASE64 });
+	});
+
+	it("renames a photo whose file name another card back uses", () => {
+		const plan = planRoundTrip(
+			{ cardBacks: [{ id: "b", imageFileName: "a.jpg" }] },
+			{ cardBacks: [{ id: "a", imageFileName: "a.jpg" }] },
+		);
+
+		const fileName = plan.data.cardBacks[1]?.imageFileName;
+		expect(fileName).not.toBe("a.jpg");
+		expect(Object.keys(plan.photos)).toEqual([fileName]);
+	});
+
+	it("reports the limit that the merged bank exceeds", () => {
+		const plan = planRoundTrip({ themes: [createTestTheme()] }, { themes: createTestThemes(7500) });
+
+		expect(plan.exceededLimit).toBe("themeCount");
+	});
+});
+
+describe("planRestore with arbitrary data", () => {
+	const PARAMETERS = { seed: 5, numRuns: 100 };
+	// The small sets make two generated installs share ids and texts.
+	const id = fc.constantFrom("a", "b", "c", "d", "constructor");
+	const text = fc
+		.oneof(fc.constantFrom("Fog", "FOG", "Low tide"), fc.string({ unit: "binary" }))
+		.map(collapseWhitespace)
+		.filter((value) => value !== "");
+	const timestamp = fc
+		.nat(100)
+		.map((dayCount) => new Date(TEST_NOW_MS + dayCount * 86_400_000).toISOString());
+
+	function createRowsArbitrary<Row extends { id: string }>(
+		row: fc.Arbitrary<Row>,
+		getText: (row: Row) => string = (row) => row.id,
+	): fc.Arbitrary<Row[]> {
+		return fc.uniqueArray(row, {
+			comparator: (first, second) =>
+				first.id === second.id ||
+				getDuplicateKey(getText(first)) === getDuplicateKey(getText(second)),
+		});
+	}
+
+	const matchArbitrary = fc
+		.record({
+			id,
+			title: text,
+			cards: fc
+				.array(fc.record({ winnerTeamId: fc.constantFrom("red", "draw", null) }))
+				.map(createTestCards),
+			fouls: fc.record({ foulCount: fc.nat(4) }).map(createTestFouls),
+		})
+		.map(createTestMatch);
+
+	const dataArbitrary: fc.Arbitrary<StoredData> = createRowsArbitrary(
+		fc.record({ id, name: text }).map(createTestCategory),
+		(category) => category.name,
+	).chain((categories) => {
+		const categoryId = fc.constantFrom(null, ...categories.map((category) => category.id));
+		return fc.record({
+			settings: fc.boolean().map((soundOn) => ({ ...DEFAULT_SETTINGS, soundOn })),
+			categories: fc.constant(categories),
+			themes: createRowsArbitrary(
+				fc.record({ id, text, categoryId }).map(createTestTheme),
+				(theme) => theme.text,
+			),
+			recentThemeIds: fc.uniqueArray(id),
+			quickOptions: fc
+				.record({ categoryId })
+				.map((fields) => ({ ...DEFAULT_QUICK_OPTIONS, ...fields })),
+			quickRun: fc.constant(null),
+			sessionsByMonth: createRowsArbitrary(
+				fc.record({ id, themeText: text, startedAt: timestamp }).map(createTestSession),
+			).map((sessions) => addSessions({}, sessions)),
+			matchesById: createRowsArbitrary(matchArbitrary).map((matches) =>
+				Object.fromEntries(matches.map((match) => [match.id, match])),
+			),
+			cardBacks: createRowsArbitrary(
+				id.map((value) => ({ id: value, imageFileName: `${value}.jpg` })),
+			),
+		});
+	});
+
+	function expectUnchanged(plan: RestorePlan, local: StoredData): void {
+		const localCollections = new Set(Object.values(local));
+		const replacedEntries = Object.entries(plan.data).filter(
+			([_name, collection]) => !localCollections.has(collection),
+		);
+		expect(replacedEntries).toEqual([]);
+		expect(plan.photos).toEqual({});
+		expect(Object.values(plan.addedCounts)).toEqual([0, 0, 0, 0, 0]);
+	}
+
+	it("returns equal data on an empty install", () => {
+		const property = fc.property(dataArbitrary, (source) => {
+			expect(planRoundTrip(source).data).toEqual(source);
+		});
+
+		fc.assert(property, PARAMETERS);
+	});
+
+	it("changes nothing on the install that made the backup", () => {
+		const property = fc.property(dataArbitrary, (source) => {
+			expectUnchanged(planRoundTrip(source, source), source);
+		});
+
+		fc.assert(property, PARAMETERS);
+	});
+
+	it("changes nothing when it is repeated", () => {
+		const property = fc.property(dataArbitrary, dataArbitrary, (source, local) => {
+			const restoredData = planRoundTrip(source, local).data;
+
+			expectUnchanged(planRoundTrip(source, restoredData), restoredData);
+		});
+
+		fc.assert(property, PARAMETERS);
+	});
+
+	it("keeps every local row, by reference", () => {
+		const listRows = (data: StoredData): object[] => [
+			...data.categories,
+			...data.themes,
+			...listSessions(data.sessionsByMonth),
+			...Object.values(data.matchesById),
+			...data.cardBacks,
+		];
+		const property = fc.property(dataArbitrary, dataArbitrary, (source, local) => {
+			const restoredRows = listRows(planRoundTrip(source, local).data);
+
+			expect(listRows(local).filter((row) => !restoredRows.includes(row))).toEqual([]);
+		});
+
+		fc.assert(property, PARAMETERS);
+	});
+});

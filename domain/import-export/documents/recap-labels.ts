@@ -1,0 +1,56 @@
+import type { TFunction } from "i18next";
+import { getOpponent } from "@/domain/match-queries";
+import type { FoulOutcome } from "@/domain/play/fouls";
+import { calculateResult } from "@/domain/results/scores";
+import { STAR_RANKS } from "@/domain/results/stars";
+import type { Match } from "@/models/match";
+import type { MatchRules } from "@/models/match-rules";
+import type { TeamPlayer } from "@/models/team";
+
+interface AwardedStar {
+	label: string;
+	player: TeamPlayer;
+}
+
+export function formatMatchResult(match: Match, t: TFunction): string {
+	if (match.status !== "finished") return t("documents.unfinished");
+	const { isDraw, leading } = calculateResult(match);
+	return isDraw ? t("match.drawnMatch") : t("match.winner", { team: leading.team.name });
+}
+
+export function listAwardedStars(match: Match, t: TFunction): AwardedStar[] {
+	return STAR_RANKS.flatMap((rank, starIndex) => {
+		const player = match.stars[starIndex];
+		return player ? [{ label: t(`match.star.${rank}`), player }] : [];
+	});
+}
+
+/** Returns "Cliché" or "Obstruction (major)". */
+export function formatFoulType({ foul, countsAsMajor }: FoulOutcome, t: TFunction): string {
+	const type = t(`foulTypes.${foul.type}`);
+	return countsAsMajor ? t("documents.majorFoul", { type }) : type;
+}
+
+/** Returns the points that a foul gave to the opponent and the expulsion that it caused, if any. */
+export function listFoulPenalties(match: Match, outcome: FoulOutcome, t: TFunction): string[] {
+	const penalties: string[] = [];
+	if (outcome.penaltyPoints > 0) {
+		const opponent = getOpponent(match, outcome.foul.teamId);
+		penalties.push(t("match.pointsTo", { points: outcome.penaltyPoints, team: opponent.name }));
+	}
+	if (outcome.causesExpulsion) penalties.push(t("documents.expulsion"));
+	return penalties;
+}
+
+export function listRuleLabels(rules: MatchRules, t: TFunction): string[] {
+	const labels = [
+		t("documents.rules.win", { count: rules.pointsPerWin }),
+		t("documents.rules.draw", { count: rules.pointsPerDraw }),
+		t("documents.rules.foulThreshold", { count: rules.foulThreshold }),
+	];
+	if (rules.majorFoulsOn) labels.push(t("documents.rules.majorFouls"));
+	if (rules.expulsionFoulCount > 0) {
+		labels.push(t("documents.rules.expulsion", { count: rules.expulsionFoulCount }));
+	}
+	return labels;
+}

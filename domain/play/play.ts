@@ -1,0 +1,129 @@
+import { updateCard } from "@/domain/card-list";
+import {
+	findCard,
+	findRevealedCard,
+	getOpponent,
+	getStartingTeam,
+	getTeam,
+	isBetweenCards,
+	isBlankCard,
+} from "@/domain/match-queries";
+import { pickRandom } from "@/domain/random";
+import {
+	applyCountdownCommand,
+	type CountdownCommand,
+	getDeadlineMs,
+	startCountdown,
+} from "@/domain/timer/countdown";
+import { DRAW_VOTE } from "@/models/card";
+import type { Countdown } from "@/models/countdown";
+import type { Match, PlayPhase } from "@/models/match";
+import type { RandomSource } from "@/models/random-source";
+import type { Team } from "@/models/team";
+
+// A transition that does not apply to the current phase returns the same match, so that a
+// repeated or late tap changes nothing.
+
+export function findMatchCountdown(match: Match): Countdown | null {
+	return match.phase && "countdown" in match.phase ? match.phase.countdown : null;
+}
+
+/** Returns the team that plays the current or next turn of a compared card; null otherwise. */
+export function findPlayingTeam(match: Match): Team | null {
+	if (findRevealedCard(match)?.nature !== "compared") return null;
+	const startingTeam = getStartingTeam(match);
+	const isSecondTurn = match.phase?.kind === "between_turns" || match.phase?.kind === "second_turn";
+	return isSecondTurn ? getOpponent(match, startingTeam.id) : startingTeam;
+}
+
+function playRevealedCard(match: Match, phase: PlayPhase): Match {
+	const card = findRevealedCard(match);
+	return card && !isBlankCard(card) && isBetweenCards(match) ? { ...match, phase } : match;
+}
+
+export function startCaucus(match: Match, caucusSec: number, nowMs: number): Match {
+	return playRevealedCard(match, { kind: "caucus", countdown: startCountdown(caucusSec, nowMs) });
+}
+
+export function skipToVote(match: Match): Match {
+	return playRevealedCard(match, { kind: "vote" });
+}
+
+/** Ends the caucus or the turn at `endMs` and enters the phase that follows it. */
+export function endTimedPhase(match: Match, endMs: number): Match {
+	const card = findRevealedCard(match);
+	if (!card || !findMatchCountdown(match)) return match;
+
+	if (match.phase?.kind === "caucus") {
+		return {
+			...match,
+			phase: { kind: "first_turn", countdown: startCountdown(card.durationSec, endMs) },
+		};
+	}
+	const hasSecondTurn = match.phase?.kind === "first_turn" && card.nature === "compared";
+	return { ...match, phase: { kind: hasSecondTurn ? "between_turns" : "vote" } };
+}
+
+/** Ends each phase whose deadline has passed, at that deadline. */
+export function endElapsedPhases(match: Match, nowMs: number): Match {
+	const countdown = findMatchCountdown(match);
+	const deadlineMs = countdown && getDeadlineMs(countdown);
+	if (deadlineMs === null || deadlineMs > nowMs) return match;
+	return endElapsedPhases(endTimedPhase(match, deadlineMs), nowMs);
+}
+
+export function startSecondTurn(match: Match, nowMs: number): Match {
+	const card = findRevealedCard(match);
+	if (!card || match.phase?.kind !== "between_turns") return match;
+	return {
+		...match,
+		phase: { kind: "second_turn", countdown: startCountdown(card.durationSec, nowMs) },
+	};
+}
+
+export function controlMatchCountdown(
+	match: Match,
+	command: CountdownCommand,
+	nowMs: number,
+): Match {
+	const { phase } = match;
+	if (!phase || !("countdown" in phase)) return match;
+	const countdown = applyCountdownCommand(phase.countdown, command, nowMs);
+	return countdown === phase.countdown ? match : { ...match, phase: { ...phase, countdown } };
+}
+
+/** Returns the card in play to the revealed state. */
+export function cancelPlay(match: Match): Match {
+	return match.phase ? { ...match, phase: null } : match;
+}
+
+function resolveVoteId(match: Match, winnerTeamId: string): string {
+	return winnerTeamId === DRAW_VOTE ? DRAW_VOTE : getTeam(match, winnerTeamId).id;
+}
+
+export function recordVote(match: Match, winnerTeamId: string, nowMs: number): Match {
+	const card = findRevealedCard(match);
+	if (!card || match.phase?.kind !== "vote") return match;
+	return updateCard({ ...match, phase: null }, card.id, {
+		state: "played",
+		winnerTeamId: resolveVoteId(match, winnerTeamId),
+		playedAt: new Date(nowMs).toISOString(),
+	});
+}
+
+export function changeVote(match: Match, cardId: string, winnerTeamId: string): Match {
+	const card = findCard(match, cardId);
+	if (card?.state !== "played" || match.status !== "in_progress") return match;
+	if (card.winnerTeamId === winnerTeamId) return match;
+	return updateCard(match, cardId, { winnerTeamId: resolveVoteId(match, winnerTeamId) });
+}
+
+export function tossPuck(match: Match, random: RandomSource): Match {
+	if (!isBetweenCards(match)) return match;
+	return { ...match, startingTeamId: pickRandom(match.teams, random)?.id ?? null };
+}
+
+export function swapStartingTeam(match: Match): Match {
+	if (!isBetweenCards(match)) return match;
+	return { ...match, startingTeamId: getOpponent(match, getStartingTeam(match).id).id };
+}

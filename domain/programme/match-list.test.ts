@@ -1,0 +1,77 @@
+import { startCaucus } from "@/domain/play/play";
+import { createTestCard, createTestMatch, TEST_NOW_MS } from "@/test/factories";
+import {
+	findFeaturedMatch,
+	listEarlierTeams,
+	listMatches,
+	listMatchesWithStatus,
+} from "./match-list";
+
+describe("listMatches", () => {
+	it("sorts by date, then by createdAt, newest first", () => {
+		const matinee = createTestMatch({ date: "2027-01-09", createdAt: "2027-01-09T10:00:00.000Z" });
+		const evening = createTestMatch({ date: "2027-01-09", createdAt: "2027-01-09T18:00:00.000Z" });
+		const final = createTestMatch({ date: "2027-06-01", createdAt: "2026-09-01T10:00:00.000Z" });
+
+		expect(listMatches({ matinee, final, evening })).toEqual([final, evening, matinee]);
+	});
+});
+
+describe("listMatchesWithStatus", () => {
+	it("returns only the matches with that status", () => {
+		const draft = createTestMatch({ status: "draft" });
+		const finished = createTestMatch({ status: "finished" });
+
+		expect(listMatchesWithStatus({ draft, finished }, "finished")).toEqual([finished]);
+	});
+});
+
+describe("findFeaturedMatch", () => {
+	const january = createTestMatch({
+		date: "2027-01-09",
+		cards: [createTestCard({ state: "revealed" })],
+	});
+
+	it("prefers the match on the clock to a later one in progress", () => {
+		const timed = startCaucus(january, 30, TEST_NOW_MS);
+		const february = createTestMatch({ date: "2027-02-06" });
+
+		expect(findFeaturedMatch({ february, timed })).toBe(timed);
+	});
+
+	it("prefers a match in progress to a later finished one", () => {
+		const february = createTestMatch({ date: "2027-02-06", status: "finished" });
+
+		expect(findFeaturedMatch({ february, january })).toBe(january);
+	});
+
+	it("prefers a finished match to its restored copy in progress", () => {
+		const finished = createTestMatch({ status: "finished" });
+		const copy = createTestMatch({ id: "match-1-copy-1a2b" });
+
+		expect(findFeaturedMatch({ copy, finished })).toBe(finished);
+	});
+
+	it("returns undefined when the only match is a draft", () => {
+		expect(findFeaturedMatch({ draft: createTestMatch({ status: "draft" }) })).toBeUndefined();
+	});
+});
+
+describe("listEarlierTeams", () => {
+	it("returns each name once, with its most recent colour and roster", () => {
+		const january = createTestMatch({ date: "2027-01-09" });
+		const february = createTestMatch({
+			date: "2027-02-06",
+			teams: [
+				{ id: "owls", name: "Owls", colour: "#1E7F3C", players: [] },
+				{ id: "moons", name: "BLUE MOONS", colour: "#7C3AC8", players: ["Sam"] },
+			],
+		});
+
+		expect(listEarlierTeams({ january, february })).toEqual([
+			{ name: "Owls", colour: "#1E7F3C", players: [] },
+			{ name: "BLUE MOONS", colour: "#7C3AC8", players: ["Sam"] },
+			{ name: "Red Herrings", colour: "#D32F3C", players: ["Camille", "Noor"] },
+		]);
+	});
+});

@@ -1,0 +1,31 @@
+import type { Tour } from "./tour";
+
+const visitHistory: Tour = async ({ preview, sample, inspectState }) => {
+	await preview.open({ sample });
+	await preview.openTab("History");
+	await inspectState("sessions");
+	await preview.press("history.clear");
+	await inspectState("clear-all");
+	await preview.closeSheet();
+	await preview.showPane("history.pane.matches");
+	await inspectState("matches");
+};
+
+const visitRecap: Tour = async ({ preview, sample, inspectState }) => {
+	await preview.open({ sample });
+	await preview.openTab("Matches");
+	await preview.getControl(/^(New Year friendly|Amical du Nouvel An)/).click();
+	await inspectState("result");
+	await preview.getControl(new RegExp(preview.t("match.star.first"))).click();
+	await inspectState("star-menu");
+	await preview.closeSheet();
+	await preview.getText(preview.t("match.period", { period: 2 })).scrollIntoViewIfNeeded();
+	await inspectState("periods");
+	await preview.getText(preview.t("match.referee")).scrollIntoViewIfNeeded();
+	await inspectState("details");
+	await preview.press("actions.more");
+	await preview.press("matches.delete");
+	await inspectState("delete-match");
+};
+
+export const RESULTS_TOURS = { history: visitHistory, recap: visitRecap };

@@ -1,0 +1,38 @@
+import type { Tour } from "./tour";
+
+const visitThemes: Tour = async ({ preview, sample, inspectState }) => {
+	const { page } = preview;
+	await preview.open({ sample });
+	await preview.openTab("Themes");
+	await inspectState("list");
+	await page.getByRole("searchbox").fill("zzz");
+	await inspectState("no-result");
+	await preview.press("themes.clearSearch");
+	await preview.press("themes.add");
+	await inspectState("editor");
+	await preview.fillField("card.theme", "Too long ".repeat(25));
+	await preview.press("actions.save");
+	await inspectState("invalid-field");
+	await preview.press("actions.back");
+	await inspectState("discard-changes");
+	await preview.press("form.discard");
+	await preview.press("actions.more");
+	await inspectState("menu");
+	await preview.press("themes.select");
+	await page.getByRole("checkbox").first().click();
+	await inspectState("selection");
+	await preview.press("actions.delete");
+	await inspectState("delete-themes");
+	await preview.press("actions.delete");
+	await preview.showPane("themes.pane.categories");
+	await inspectState("categories");
+	await preview
+		.getControl(new RegExp(`^${preview.t("categories.editNamed", { name: "" })}`))
+		.nth(1)
+		.click();
+	await inspectState("category-editor");
+	await preview.press("actions.delete");
+	await inspectState("delete-category");
+};
+
+export const THEMES_TOURS = { themes: visitThemes };

@@ -1,0 +1,71 @@
+import { useTranslation } from "react-i18next";
+import { type MenuItem, useSheets } from "@/contexts/sheet-context";
+import { useAppStore } from "@/contexts/store-context";
+import { formatCardTheme } from "@/domain/labels";
+import { isOvertime } from "@/domain/match-queries";
+import { getAdjacentPosition, listMoveTargets } from "@/domain/programme/programme";
+import type { Card } from "@/models/card";
+import type { Match } from "@/models/match";
+import { deleteCard, moveCard, redrawCard } from "@/store/programme/programme-actions";
+import { useCardEditor } from "./use-card-editor";
+
+interface CardMenus {
+	/** Move up and Move down, where the card can. */
+	stepItems: MenuItem[];
+	/** One item per period that the card can move to. */
+	periodItems: MenuItem[];
+	showCardMenu: () => void;
+}
+
+export function useCardMenus(match: Match, card: Card): CardMenus {
+	const { t } = useTranslation();
+	const store = useAppStore();
+	const { showMenu } = useSheets();
+	const { openCard } = useCardEditor(match);
+
+	const stepItems = (["up", "down"] as const).flatMap((direction): MenuItem[] => {
+		const position = getAdjacentPosition(match, card, direction);
+		if (!position) return [];
+		return [
+			{
+				label: t(`programme.move.${direction}`),
+				icon: `arrow-${direction}`,
+				onPress: () => moveCard(store, match.id, card, position),
+			},
+		];
+	});
+	const periodItems = listMoveTargets(match, card).map(
+		(period): MenuItem => ({
+			label: t(
+				isOvertime(match, period) ? "programme.move.toOvertime" : "programme.move.toPeriod",
+				{ period },
+			),
+			icon: "arrow-right-bottom",
+			onPress: () => moveCard(store, match.id, card, { period }),
+		}),
+	);
+
+	function showCardMenu(): void {
+		showMenu({
+			title: formatCardTheme(card, t),
+			items: [
+				{ label: t("programme.editCard"), icon: "pencil-outline", onPress: () => openCard(card) },
+				{
+					label: t("quick.redraw"),
+					icon: "dice-multiple",
+					onPress: () => redrawCard(store, match.id, card),
+				},
+				...stepItems,
+				...periodItems,
+				{
+					label: t("actions.delete"),
+					icon: "delete-outline",
+					isDestructive: true,
+					onPress: () => deleteCard(store, match.id, card.id),
+				},
+			],
+		});
+	}
+
+	return { stepItems, periodItems, showCardMenu };
+}

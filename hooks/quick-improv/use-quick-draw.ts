@@ -1,0 +1,49 @@
+import { useEffect, useLayoutEffect } from "react";
+import { useAppState, useAppStore } from "@/contexts/store-context";
+import { joinDetails } from "@/domain/labels";
+import { listDrawPool } from "@/domain/quick-improv/draw";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { usePressGuard } from "@/hooks/use-press-guard";
+import type { Improvisation } from "@/models/card";
+import type { QuickOptions } from "@/models/session";
+import {
+	drawQuickTheme,
+	endQuickImprovVisit,
+	selectQuickCategory,
+	selectQuickDurationSec,
+} from "@/store/quick-improv/quick-draw-actions";
+
+interface QuickDraw {
+	options: QuickOptions;
+	/** null while the chosen category has no theme to draw. */
+	improvisation: Improvisation | null;
+}
+
+/** Runs one visit to Quick Improv: draws on arrival, and again once an empty pool gains a theme. */
+export function useQuickDraw(): QuickDraw {
+	const store = useAppStore();
+	const draw = useAppState((state) => state.quickDraw);
+	const themes = useAppState((state) => state.themes);
+	const { nature, players } = useAppState((state) => state.quickOptions);
+	const categoryId = useAppState(selectQuickCategory)?.id ?? null;
+	const durationSec = useAppState(selectQuickDurationSec);
+	const needsDraw = draw === null && listDrawPool(themes, categoryId).length > 0;
+
+	useLayoutEffect(() => {
+		if (needsDraw) drawQuickTheme(store);
+	}, [needsDraw, store]);
+	useEffect(() => () => endQuickImprovVisit(store), [store]);
+	usePressGuard(draw === null);
+	useAnnouncement(draw && joinDetails([draw.theme.text, draw.category?.name]));
+
+	return {
+		options: { categoryId, nature, players, durationSec },
+		improvisation: draw && {
+			themeText: draw.theme.text,
+			categoryName: draw.category?.name ?? null,
+			nature,
+			players,
+			durationSec,
+		},
+	};
+}

@@ -1,0 +1,35 @@
+import { useTranslation } from "react-i18next";
+import { useSheets } from "@/contexts/sheet-context";
+import { useAppStore } from "@/contexts/store-context";
+import {
+	selectActiveCountdown,
+	selectTimedMatch,
+	stopActiveCountdown,
+} from "@/store/timer/active-countdown";
+
+/** Returns a function that runs `startCountdown`, after asking to stop the active countdown if there is one. */
+export function useExclusiveCountdown(): (startCountdown: () => void) => void {
+	const { t } = useTranslation();
+	const store = useAppStore();
+	const { showDialog } = useSheets();
+
+	return (startCountdown) => {
+		function replaceCountdown(): void {
+			stopActiveCountdown(store);
+			startCountdown();
+		}
+
+		const state = store.getState();
+		if (!selectActiveCountdown(state)) {
+			startCountdown();
+			return;
+		}
+		showDialog({
+			title: t("timer.replaceTitle"),
+			body: t("timer.replaceBody", {
+				name: selectTimedMatch(state)?.title ?? state.quickRun?.themeText,
+			}),
+			actions: [{ label: t("timer.replace"), variant: "filled", onPress: replaceCountdown }],
+		});
+	};
+}

@@ -1,0 +1,33 @@
+export const results = {
+	recap: {
+		title: "Recap",
+		against: "against {{opponent}}",
+		between: "{{team}} and {{opponent}}",
+		exportText: "Export text",
+		exportPdf: "Export PDF",
+		reopen: "Reopen match",
+		choosePlayer: "Choose a player",
+		clearStar: "Remove this star",
+		addPlayers: "Add players to the teams",
+	},
+	history: {
+		pane: {
+			sessions: "Sessions",
+			matches: "Matches",
+		},
+		sessionCount_one: "{{count}} session",
+		sessionCount_other: "{{count}} sessions",
+		ofPlanned: "of {{duration}}",
+		delete: "Delete {{theme}}",
+		deleted: "Session deleted",
+		clear: "Clear all",
+		clearTitle: "Clear all sessions?",
+		clearBody_one: "{{count}} session will be deleted for good. Matches are kept.",
+		clearBody_other: "{{count}} sessions will be deleted for good. Matches are kept.",
+		emptyTitle: "No sessions yet",
+		emptyBody: "Every quick improvisation you time is kept here, day by day.",
+		matchHistory: "Match history",
+		noMatchesTitle: "No finished matches yet",
+		noMatchesBody: "After the final horn, a match is kept here with its score and recap.",
+	},
+};

@@ -1,0 +1,56 @@
+import * as lifecycle from "@/domain/play/lifecycle";
+import { drawCardContent } from "@/domain/programme/generate";
+import { type MatchRules, matchRulesSchema } from "@/models/match-rules";
+import type { AppStore } from "@/store/app-store";
+import { signalEvent } from "@/store/feedback";
+import { updateMatch, updateMatchWithUndo } from "@/store/match-updates";
+import { getGenerationContext } from "@/store/programme/programme-actions";
+
+export function editMatchRules(store: AppStore, matchId: string, rules: MatchRules): void {
+	updateMatch(store, matchId, (match) => ({ ...match, rules }));
+}
+
+export function startMatch(store: AppStore, matchId: string): void {
+	const rules = matchRulesSchema.parse(store.getState().settings);
+	updateMatch(store, matchId, (match) => lifecycle.startMatch(match, rules));
+}
+
+export function endPeriod(
+	store: AppStore,
+	matchId: string,
+	policy: lifecycle.RemainingCardsPolicy,
+): void {
+	const changedMatch = updateMatchWithUndo(
+		store,
+		matchId,
+		(match) => lifecycle.endPeriod(match, policy),
+		(match) => [{ key: "board.periodEnded", values: { period: match.currentPeriod - 1 } }],
+	);
+	if (changedMatch) signalEvent(store, "period", "match");
+}
+
+export function finishMatch(store: AppStore, matchId: string): void {
+	const changedMatch = updateMatchWithUndo(
+		store,
+		matchId,
+		(match) => lifecycle.finishMatch(match, Date.now()),
+		() => [{ key: "board.matchEnded" }],
+	);
+	if (changedMatch) signalEvent(store, "period", "match");
+}
+
+export function playOvertime(store: AppStore, matchId: string): void {
+	updateMatchWithUndo(
+		store,
+		matchId,
+		(match) => {
+			const content = drawCardContent(match, "mixed", getGenerationContext(store));
+			return lifecycle.addOvertimeCard(match, content, store.services.randomSource.createId());
+		},
+		() => [{ key: "board.overtimeStarted" }],
+	);
+}
+
+export function reopenMatch(store: AppStore, matchId: string): void {
+	updateMatch(store, matchId, lifecycle.reopenMatch);
+}

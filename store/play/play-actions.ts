@@ -1,0 +1,108 @@
+import { findTeam } from "@/domain/match-queries";
+import * as deck from "@/domain/play/deck";
+import * as play from "@/domain/play/play";
+import type { CountdownCommand } from "@/domain/timer/countdown";
+import type { Message } from "@/i18n/message";
+import type { Match, PlayPhase } from "@/models/match";
+import type { AppStore } from "@/store/app-store";
+import { signalEvent } from "@/store/feedback";
+import { updateMatch, updateMatchWithUndo } from "@/store/match-updates";
+import { dismissFinishedRun } from "@/store/quick-improv/quick-run-actions";
+
+export function revealCard(store: AppStore, matchId: string): void {
+	if (!updateMatch(store, matchId, deck.revealTopCard)) return;
+	signalEvent(store, "reveal", "match");
+	// The "Time's up" banner of a warm-up would read as this card's clock.
+	if (store.getState().finishedRun) dismissFinishedRun(store);
+}
+
+export function discardCard(store: AppStore, matchId: string): void {
+	updateMatchWithUndo(
+		store,
+		matchId,
+		(match) => deck.discardRevealedCard(match, Date.now()),
+		() => [{ key: "board.discarded" }],
+	);
+}
+
+export function returnDiscardedCard(store: AppStore, matchId: string, cardId: string): void {
+	updateMatchWithUndo(
+		store,
+		matchId,
+		(match) => deck.returnDiscardedCard(match, cardId),
+		() => [{ key: "log.cardReturned" }],
+	);
+}
+
+export function startCaucus(store: AppStore, matchId: string): void {
+	const { caucusSec } = store.getState().settings;
+	updateMatch(store, matchId, (match) => play.startCaucus(match, caucusSec, Date.now()));
+}
+
+export function skipToVote(store: AppStore, matchId: string): void {
+	updateMatch(store, matchId, play.skipToVote);
+}
+
+/** Skips the caucus or stops the turn, unless the clock has already ended the phase `phaseKind`. */
+export function endTimedPhase(
+	store: AppStore,
+	matchId: string,
+	phaseKind: PlayPhase["kind"],
+): void {
+	updateMatch(store, matchId, (match) =>
+		match.phase?.kind === phaseKind ? play.endTimedPhase(match, Date.now()) : match,
+	);
+}
+
+export function startSecondTurn(store: AppStore, matchId: string): void {
+	updateMatch(store, matchId, (match) => play.startSecondTurn(match, Date.now()));
+}
+
+export function controlMatchCountdown(
+	store: AppStore,
+	matchId: string,
+	command: CountdownCommand,
+): void {
+	updateMatch(store, matchId, (match) => play.controlMatchCountdown(match, command, Date.now()));
+}
+
+export function cancelPlay(store: AppStore, matchId: string): void {
+	updateMatch(store, matchId, play.cancelPlay);
+}
+
+function describeVote(match: Match, winnerTeamId: string): Message[] {
+	const winner = findTeam(match, winnerTeamId);
+	return [winner ? { key: "vote.won", values: { team: winner.name } } : { key: "vote.drawn" }];
+}
+
+export function recordVote(store: AppStore, matchId: string, winnerTeamId: string): void {
+	const changedMatch = updateMatchWithUndo(
+		store,
+		matchId,
+		(match) => play.recordVote(match, winnerTeamId, Date.now()),
+		(match) => describeVote(match, winnerTeamId),
+	);
+	if (changedMatch) signalEvent(store, "point", "match");
+}
+
+export function changeVote(
+	store: AppStore,
+	matchId: string,
+	cardId: string,
+	winnerTeamId: string,
+): void {
+	updateMatchWithUndo(
+		store,
+		matchId,
+		(match) => play.changeVote(match, cardId, winnerTeamId),
+		(match) => describeVote(match, winnerTeamId),
+	);
+}
+
+export function tossPuck(store: AppStore, matchId: string): void {
+	updateMatch(store, matchId, (match) => play.tossPuck(match, store.services.randomSource));
+}
+
+export function swapStartingTeam(store: AppStore, matchId: string): void {
+	updateMatch(store, matchId, play.swapStartingTeam);
+}

@@ -1,0 +1,87 @@
+import { listSessions } from "@/domain/results/session-history";
+import { createTestCard } from "@/test/factories";
+import type { FakeDevice } from "@/test/fakes/fake-services";
+import { launchStore, restartStore } from "@/test/launch-store";
+import { controlQuickRun, finishQuickRun, startQuickRun } from "./quick-run-actions";
+
+async function startOneMinuteRun() {
+	const { store, device } = await launchStore();
+	const improvisation = createTestCard({
+		categoryName: "Sung",
+		nature: "compared",
+		players: 2,
+		durationSec: 60,
+	});
+	startQuickRun(store, improvisation, 1);
+	return { store, device };
+}
+
+async function readSessions(device: FakeDevice) {
+	return listSessions((await restartStore(device)).getState().sessionsByMonth);
+}
+
+describe("finishQuickRun", () => {
+	it("stores a stopped run as a record that is not completed", async () => {
+		const { store, device } = await startOneMinuteRun();
+		jest.advanceTimersByTime(12_000);
+
+		finishQuickRun(store);
+
+		expect(await readSessions(device)).toEqual([
+			{
+				id: expect.any(String),
+				themeText: "Low tide",
+				categoryName: "Sung",
+				nature: "compared",
+				players: 2,
+				plannedSec: 60,
+				actualSec: 12,
+				completed: false,
+				startedAt: "2027-01-09T19:00:00.000Z",
+			},
+		]);
+	});
+
+	it("stores one record when Stop follows the deadline", async () => {
+		const { store, device } = await startOneMinuteRun();
+		jest.advanceTimersByTime(60_000);
+
+		finishQuickRun(store);
+
+		expect(await readSessions(device)).toMatchObject([{ completed: true }]);
+	});
+});
+
+describe("controlQuickRun", () => {
+	it("excludes from actualSec a pause that spans a kill", async () => {
+		const { store, device } = await startOneMinuteRun();
+		jest.advanceTimersByTime(10_000);
+		controlQuickRun(store, "pause");
+		const restartedStore = await restartStore(device, 3_600_000);
+
+		controlQuickRun(restartedStore, "resume");
+		jest.advanceTimersByTime(5000);
+		finishQuickRun(restartedStore);
+
+		expect(await readSessions(device)).toMatchObject([{ actualSec: 15, completed: false }]);
+	});
+
+	it("keeps an extension across a kill, without changing plannedSec", async () => {
+		const { store, device } = await startOneMinuteRun();
+
+		controlQuickRun(store, "extend");
+		await restartStore(device, 3_600_000);
+
+		expect(await readSessions(device)).toMatchObject([{ plannedSec: 60, actualSec: 90 }]);
+	});
+
+	it("stores no record on reset", async () => {
+		const { store, device } = await startOneMinuteRun();
+		jest.advanceTimersByTime(10_000);
+
+		controlQuickRun(store, "reset");
+		jest.advanceTimersByTime(120_000);
+
+		expect(await readSessions(device)).toEqual([]);
+	});
+});

@@ -1,0 +1,26 @@
+import { addSessions, removeSession } from "@/domain/results/session-history";
+import type { SessionRecord } from "@/models/session";
+import type { AppState, AppStore } from "@/store/app-store";
+import { showNotice } from "@/store/notices";
+
+export function selectSessionCount(state: AppState): number {
+	return Object.values(state.sessionsByMonth).reduce(
+		(count, sessions) => count + sessions.length,
+		0,
+	);
+}
+
+export function deleteSession(store: AppStore, session: SessionRecord): void {
+	store.setState((state) => ({ sessionsByMonth: removeSession(state.sessionsByMonth, session) }));
+	showNotice(store, {
+		messages: [{ key: "history.deleted" }],
+		undo: () =>
+			store.setState((state) => ({
+				sessionsByMonth: addSessions(state.sessionsByMonth, [session]),
+			})),
+	});
+}
+
+export function clearSessions(store: AppStore): void {
+	store.setState({ sessionsByMonth: {} });
+}

@@ -1,0 +1,74 @@
+import { collapseWhitespace } from "@/domain/text";
+import { mergeThemeBanks } from "@/domain/themes/merge-theme-banks";
+import { createStarterBank } from "@/domain/themes/starter-bank";
+import {
+	assignCategory,
+	removeCategory,
+	removeThemes,
+	upsertCategory,
+	upsertTheme,
+} from "@/domain/themes/theme-bank";
+import type { Category, CategoryInput, Theme, ThemeInput } from "@/models/theme";
+import type { AppStore } from "@/store/app-store";
+import { showNotice } from "@/store/notices";
+import { getLanguage } from "@/store/settings/settings-actions";
+import { getThemeBank, replaceBank, replaceBankWithUndo } from "./bank-updates";
+
+function createRowIdentity(store: AppStore): { id: string; createdAt: string } {
+	return { id: store.services.randomSource.createId(), createdAt: new Date().toISOString() };
+}
+
+/** Returns false when the bank is full. */
+export function saveTheme(store: AppStore, input: ThemeInput, existingTheme?: Theme): boolean {
+	const { id, createdAt } = existingTheme ?? createRowIdentity(store);
+	const theme = { ...input, text: collapseWhitespace(input.text), id, createdAt };
+	return replaceBank(store, upsertTheme(getThemeBank(store), theme));
+}
+
+/** Returns false when the bank is full. */
+export function saveCategory(
+	store: AppStore,
+	input: CategoryInput,
+	existingCategory?: Category,
+): boolean {
+	const { id, createdAt } = existingCategory ?? createRowIdentity(store);
+	const category = { ...input, name: collapseWhitespace(input.name), id, createdAt };
+	return replaceBank(store, upsertCategory(getThemeBank(store), category));
+}
+
+export function deleteThemes(store: AppStore, themeIds: ReadonlySet<string>): void {
+	replaceBankWithUndo(store, removeThemes(getThemeBank(store), themeIds), {
+		key: "themes.deleted",
+		values: { count: themeIds.size },
+	});
+}
+
+export function setThemesCategory(
+	store: AppStore,
+	themeIds: ReadonlySet<string>,
+	categoryId: string | null,
+): void {
+	replaceBankWithUndo(store, assignCategory(getThemeBank(store), themeIds, categoryId), {
+		key: "themes.categorySet",
+		values: { count: themeIds.size },
+	});
+}
+
+export function deleteCategory(store: AppStore, categoryId: string): void {
+	replaceBankWithUndo(store, removeCategory(getThemeBank(store), categoryId), {
+		key: "categories.deleted",
+	});
+}
+
+/** Adds the starter themes, in the interface language, that the bank lacks. */
+export function addStarterThemes(store: AppStore): void {
+	const { randomSource } = store.services;
+	const starterBank = createStarterBank(getLanguage(store), randomSource, Date.now());
+	const { bank, addedThemes } = mergeThemeBanks(getThemeBank(store), starterBank, randomSource);
+	const count = addedThemes.length;
+
+	if (count === 0) showNotice(store, { messages: [{ key: "themes.starterPresent" }] });
+	// In an empty bank the result is plain to see, and there is nothing to go back to.
+	else if (count === bank.themes.length) replaceBank(store, bank);
+	else replaceBankWithUndo(store, bank, { key: "themes.starterAdded", values: { count } });
+}

@@ -1,0 +1,84 @@
+import { screen } from "@testing-library/react-native";
+import { DEFAULT_QUICK_OPTIONS } from "@/models/session";
+import {
+	createTestCard,
+	createTestCategory,
+	createTestMatch,
+	createTestSession,
+} from "@/test/factories";
+import { getTab, openTab, pressControls } from "@/test/interactions";
+import { startQuickTimer } from "@/test/open-screens";
+import { renderApp } from "@/test/render-app";
+
+describe("the tiles", () => {
+	it.each([
+		["Match", "Matches"],
+		["History", "History"],
+	])("lead from %s to the %s tab", async (tileName, tabName) => {
+		await renderApp();
+
+		await pressControls(tileName);
+
+		expect(getTab(tabName)).toBeSelected();
+	});
+
+	it("show the duration that Quick improv opens with for the chosen category", async () => {
+		await renderApp({
+			categories: [createTestCategory({ defaultDurationSec: 90 })],
+			quickOptions: { ...DEFAULT_QUICK_OPTIONS, categoryId: "sung", durationSec: 180 },
+		});
+
+		expect(screen.getByText(/\d:\d\d/)).toHaveTextContent(/1:30/);
+	});
+});
+
+describe("the recent activity", () => {
+	it("shows the session that just ended", async () => {
+		await startQuickTimer(120);
+
+		await pressControls("Stop", "Home");
+
+		expect(screen.getByText("Last session")).toBeOnTheScreen();
+		expect(screen.getByText("Theme 1")).toBeOnTheScreen();
+	});
+
+	it("shows the match on the clock rather than a later one in progress", async () => {
+		await renderApp({
+			matchesById: {
+				"match-1": createTestMatch({ cards: [createTestCard({ state: "revealed" })] }),
+				spring: createTestMatch({ id: "spring", title: "Spring gala", date: "2027-04-03" }),
+			},
+		});
+
+		await pressControls("Match", /^Winter cup/, "Play", "Back");
+		await openTab("Home");
+
+		expect(screen.getByText(/^(Winter cup|Spring gala)$/)).toHaveTextContent("Winter cup");
+	});
+
+	it("never shows a restored copy of a match", async () => {
+		const copy = createTestMatch({ id: "match-1-copy-1a2b" });
+
+		await renderApp({ matchesById: { [copy.id]: copy } });
+
+		expect(screen.queryByText("Winter cup")).not.toBeOnTheScreen();
+	});
+
+	it.each([
+		["Match in progress", "in_progress", null],
+		["Last match", "finished", "2027-01-08T22:00:00.000Z"],
+		["Last session", "finished", "2027-01-06T22:00:00.000Z"],
+	] as const)(
+		"is %s for a session of 7 January and a match with status %s and finishedAt %s",
+		async (expectedHeading, status, finishedAt) => {
+			await renderApp({
+				sessionsByMonth: {
+					"2027-01": [createTestSession({ startedAt: "2027-01-07T19:00:00.000Z" })],
+				},
+				matchesById: { "match-1": createTestMatch({ status, finishedAt }) },
+			});
+
+			expect(screen.getByRole("heading", { name: expectedHeading })).toBeOnTheScreen();
+		},
+	);
+});

@@ -1,0 +1,137 @@
+import { screen } from "@testing-library/react-native";
+import { DEFAULT_MATCH_RULES } from "@/models/match-rules";
+import { createTestCard, createTestFoul, createTestMatch } from "@/test/factories";
+import { fillField, getControl, pressControls } from "@/test/interactions";
+import { resumeMatch } from "@/test/open-screens";
+import { readStoredData, suspendApp } from "@/test/render-app";
+
+const MATCH = createTestMatch({ cards: [createTestCard({ state: "revealed" })] });
+
+describe("a foul", () => {
+	it("takes four taps and no typing", async () => {
+		await resumeMatch(MATCH);
+
+		await pressControls("Foul", "Priya", "Roughness", "Call the foul");
+
+		expect(screen.getByLabelText("Blue Moons, 0 points, 1 foul")).toBeOnTheScreen();
+	});
+
+	it("leaves the clock running, from the caucus into the turn", async () => {
+		const device = await resumeMatch(MATCH);
+		await pressControls("Play", "Foul");
+
+		await suspendApp(device, 45_000);
+
+		expect(getControl("Call the foul")).toBeOnTheScreen();
+		expect(screen.getByRole("timer")).toHaveTextContent("2:45");
+	});
+
+	it("is recorded whole when the turn ends while it is being entered", async () => {
+		const device = await resumeMatch(MATCH);
+		await pressControls("Play", "Skip", "Foul", "Noor", "Off theme");
+		await fillField("Note (optional)", "Never reached the sea");
+		await suspendApp(device, 180_000);
+
+		await pressControls("Call the foul");
+
+		expect(screen.getByRole("heading", { name: "Who won the vote?" })).toBeOnTheScreen();
+		expect((await readStoredData(device)).matchesById["match-1"]?.fouls).toMatchObject([
+			{ teamId: "red", playerName: "Noor", type: "off_theme", note: "Never reached the sea" },
+		]);
+	});
+
+	it("returns to the wait for the second turn when called between two turns", async () => {
+		await resumeMatch({ cards: [createTestCard({ nature: "compared", state: "revealed" })] });
+		await pressControls("Play", "Skip", "Stop");
+
+		await pressControls("Foul", "Red Herrings", "Delay of game", "Call the foul");
+
+		expect(screen.getByLabelText("Red Herrings, 0 points, 1 foul")).toBeOnTheScreen();
+		expect(getControl("Start Blue Moons")).toBeOnTheScreen();
+	});
+
+	it("drops the chosen player when the other team is chosen", async () => {
+		const device = await resumeMatch(MATCH);
+
+		await pressControls("Foul", "Noor", "Blue Moons", "Cliché", "Call the foul");
+
+		expect((await readStoredData(device)).matchesById["match-1"]?.fouls).toMatchObject([
+			{ teamId: "blue", playerName: null },
+		]);
+	});
+
+	it("needs a team and a type", async () => {
+		await resumeMatch(MATCH);
+
+		await pressControls("Foul", "Call the foul");
+
+		expect(screen.getByText("Choose a team")).toBeOnTheScreen();
+		expect(screen.getByText("Choose a foul type")).toBeOnTheScreen();
+	});
+
+	it("shows the point and the expulsion that it causes over a running turn", async () => {
+		await resumeMatch({
+			...MATCH,
+			fouls: [createTestFoul(), createTestFoul({ id: "foul-2", playerName: "Noor" })],
+		});
+		await pressControls("Play", "Skip");
+
+		await pressControls("Foul", "Noor", "Cliché", "Call the foul");
+
+		expect(screen.getByText(/1 point to Blue Moons/)).toBeOnTheScreen();
+		expect(screen.getByText(/Noor is expelled after 2 fouls/)).toBeOnTheScreen();
+	});
+});
+
+describe("the foul form", () => {
+	it("shows Time’s up when its clock ends", async () => {
+		const device = await resumeMatch(MATCH);
+		await pressControls("Play", "Skip", "Foul");
+
+		await suspendApp(device, 180_000);
+
+		expect(screen.getByText("Time’s up")).toBeOnTheScreen();
+	});
+
+	it("does not show Time’s up when opened without a clock", async () => {
+		await resumeMatch(MATCH);
+
+		await pressControls("Foul");
+
+		expect(screen.queryByText("Time’s up")).not.toBeOnTheScreen();
+	});
+});
+
+describe("a major foul", () => {
+	const rules = { ...DEFAULT_MATCH_RULES, majorFoulsOn: true };
+
+	it("is not offered by default", async () => {
+		await resumeMatch(MATCH);
+
+		await pressControls("Foul", "Obstruction");
+
+		expect(screen.queryByRole("switch", { name: "Major foul" })).not.toBeOnTheScreen();
+	});
+
+	it("is preselected for the three major types only", async () => {
+		await resumeMatch({ ...MATCH, rules });
+		await pressControls("Foul");
+
+		const preselectedTypes = [];
+		for (const type of ["Obstruction", "Cliché", "Misconduct", "Other", "Match penalty"]) {
+			await pressControls(type);
+			if (screen.queryByRole("switch", { name: "Major foul", checked: true }))
+				preselectedTypes.push(type);
+		}
+
+		expect(preselectedTypes).toEqual(["Obstruction", "Misconduct", "Match penalty"]);
+	});
+
+	it("counts twice when marked by the referee", async () => {
+		await resumeMatch({ ...MATCH, rules, fouls: [createTestFoul()] });
+
+		await pressControls("Foul", "Red Herrings", "Roughness", "Major foul", "Call the foul");
+
+		expect(screen.getByLabelText("Blue Moons, 1 point, 0 fouls")).toBeOnTheScreen();
+	});
+});

@@ -1,0 +1,183 @@
+import { fireEvent, screen } from "@testing-library/react-native";
+import type { Card } from "@/models/card";
+import { createTestCards, createTestMatch, createTestTheme } from "@/test/factories";
+import type { FakeDevice } from "@/test/fakes/fake-services";
+import {
+	fillField,
+	getControl,
+	performAccessibilityAction,
+	pressControls,
+} from "@/test/interactions";
+import { resumeMatch } from "@/test/open-screens";
+import { readStoredData, renderApp } from "@/test/render-app";
+
+/** The bank has one theme, "The spare key". */
+async function openDraft(cardEntries: Partial<Card>[]): Promise<FakeDevice> {
+	const draft = createTestMatch({
+		status: "draft",
+		periods: 2,
+		perPeriod: 1,
+		cards: createTestCards(cardEntries),
+	});
+	const device = await renderApp({
+		themes: [createTestTheme()],
+		matchesById: { "match-1": draft },
+	});
+	await pressControls("Match", /^Winter cup/);
+	return device;
+}
+
+/** Returns "<period>: <themeText>" for each stored card, in order. */
+async function readProgramme(device: FakeDevice): Promise<string[] | undefined> {
+	const { matchesById } = await readStoredData(device);
+	return matchesById["match-1"]?.cards.map((card) => `${card.period}: ${card.themeText}`);
+}
+
+describe("Programme of a draft", () => {
+	it("counts a compared card twice in the period's time and in the total", async () => {
+		await openDraft([{ nature: "compared" }, {}, { period: 2, durationSec: 60 }]);
+
+		expect(screen.getByText("2 cards · 9 min")).toBeOnTheScreen();
+		expect(screen.getByText("3 cards · 10 min of play")).toBeOnTheScreen();
+	});
+
+	it.each([
+		["Cancel", ["1: Card 1"]],
+		["Regenerate", ["1: The spare key", "2: "]],
+	])("is, after %s in the regenerate confirmation, %j", async (answer, expectedProgramme) => {
+		const device = await openDraft([{}]);
+
+		await pressControls("Regenerate", answer);
+
+		expect(await readProgramme(device)).toEqual(expectedProgramme);
+	});
+
+	it.each([
+		["Redraw", ["1: The spare key", "1: Card 2", "2: Card 3"]],
+		["Move down", ["1: Card 2", "1: Card 1", "2: Card 3"]],
+		["Move to period 2", ["1: Card 2", "2: Card 3", "2: Card 1"]],
+		["Delete", ["1: Card 2", "2: Card 3"]],
+	])("is, after %s on the first card, %j", async (label, expectedProgramme) => {
+		const device = await openDraft([{}, {}, { period: 2 }]);
+
+		await pressControls(/Card 1/, label);
+
+		expect(await readProgramme(device)).toEqual(expectedProgramme);
+	});
+
+	it("moves a card to an empty earlier period by accessibility action", async () => {
+		const device = await openDraft([{ period: 2 }]);
+
+		await performAccessibilityAction(getControl(/Card 1/), "Move up");
+
+		expect(await readProgramme(device)).toEqual(["1: Card 1"]);
+	});
+
+	it("adds a typed card to the chosen period", async () => {
+		const device = await openDraft([{}]);
+
+		await pressControls("Period 2: add a card");
+		await fillField("Theme", " Last\ntrain ");
+		await pressControls("Save");
+
+		expect(await readProgramme(device)).toEqual(["1: Card 1", "2: Last train"]);
+	});
+
+	it("names the limit instead of adding a card to 100", async () => {
+		await openDraft(Array.from({ length: 100 }, () => ({})));
+
+		await pressControls("Period 1: add a card");
+
+		expect(screen.getByText("A match can have at most 100 cards")).toBeOnTheScreen();
+	});
+
+	it("shares the cards as a PDF and the running order as text", async () => {
+		const device = await openDraft([{}]);
+
+		await pressControls("More actions", "Print the cards (PDF)");
+		await pressControls("More actions", "Share the running order");
+
+		expect(device.sharedFiles.map(({ fileName }) => fileName)).toEqual([
+			"2027-01-09_Red-Herrings_Blue-Moons_programme.pdf",
+			"2027-01-09_Red-Herrings_Blue-Moons_programme.txt",
+		]);
+	});
+});
+
+describe("Programme with too few themes", () => {
+	it("warns with the number of blank cards", async () => {
+		await openDraft([{}, { themeText: "" }, { themeText: "" }]);
+
+		expect(screen.getByText(/^Not enough themes: 2 cards are blank/)).toBeOnTheScreen();
+	});
+
+	it("fills only the blank cards with starter themes when the bank has no unused theme", async () => {
+		const device = await openDraft([{ themeText: "The spare key" }, { themeText: "" }]);
+
+		await pressControls("Add starter themes");
+
+		expect(await readProgramme(device)).toEqual([
+			"1: The spare key",
+			expect.stringMatching(/^1: .+/),
+		]);
+	});
+
+	it("draws from the bank alone while it has an unused theme", async () => {
+		const device = await openDraft([{}, { themeText: "" }, { themeText: "" }]);
+
+		await pressControls("Draw themes");
+
+		expect(await readProgramme(device)).toEqual(["1: Card 1", "1: The spare key", "1: "]);
+	});
+
+	it("says so when a redraw has no unused theme", async () => {
+		await openDraft([{ themeText: "The spare key" }]);
+
+		await pressControls(/The spare key/, "Redraw");
+
+		expect(screen.getByText("Your bank has no unused theme to draw")).toBeOnTheScreen();
+	});
+});
+
+describe("Programme during a match", () => {
+	async function openProgrammeDuringPlay(): Promise<void> {
+		const cards = createTestCards([{ winnerTeamId: "red" }, { state: "revealed" }, {}]);
+		await resumeMatch({ cards });
+		await pressControls("Play", "More actions", "Programme");
+	}
+
+	it("marks the card in play", async () => {
+		await openProgrammeDuringPlay();
+
+		expect(screen.getByText("In play")).toBeOnTheScreen();
+	});
+
+	it("offers to edit a card in the deck, but neither a played one nor the one in play", async () => {
+		await openProgrammeDuringPlay();
+
+		expect(screen.queryByRole("button", { name: /Card [12]/ })).not.toBeOnTheScreen();
+		expect(getControl(/Card 3/)).toBeOnTheScreen();
+	});
+});
+
+describe("a card dropped in a period that is over", () => {
+	async function dropCardInFirstPeriod(): Promise<FakeDevice> {
+		const device = await resumeMatch({ currentPeriod: 2, cards: createTestCards([{ period: 2 }]) });
+		await pressControls("More actions", "Programme");
+		// Rows 0 and 1 are the headers of periods 1 and 2.
+		await fireEvent(getControl(/Card 1/), "reorder", { from: 2, to: 1 });
+		return device;
+	}
+
+	it("is refused with a notice", async () => {
+		await dropCardInFirstPeriod();
+
+		expect(screen.getByText("That period is over")).toBeOnTheScreen();
+	});
+
+	it("stays in its period", async () => {
+		const device = await dropCardInFirstPeriod();
+
+		expect(await readProgramme(device)).toEqual(["2: Card 1"]);
+	});
+});

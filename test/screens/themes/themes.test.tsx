@@ -1,0 +1,126 @@
+import { screen } from "@testing-library/react-native";
+import { createTestCategory, createTestTheme } from "@/test/factories";
+import { fillField, pressControls } from "@/test/interactions";
+import { renderTab } from "@/test/open-screens";
+import { readStoredData } from "@/test/render-app";
+
+const BANK = {
+	categories: [createTestCategory()],
+	themes: [
+		createTestTheme({ id: "aria", text: "Last aria", categoryId: "sung" }),
+		createTestTheme({ id: "summer", text: "L’été indien" }),
+		createTestTheme({ id: "bus", text: "Last bus" }),
+	],
+};
+
+function listVisibleThemeTexts(): string[] {
+	return BANK.themes.map(({ text }) => text).filter((text) => screen.queryByText(text));
+}
+
+describe("search and filter", () => {
+	it("ignore letter case, accents, spaces and the kind of apostrophe", async () => {
+		await renderTab("Themes", BANK);
+
+		await fillField("Search themes", " L'ETE ");
+
+		expect(listVisibleThemeTexts()).toEqual(["L’été indien"]);
+	});
+
+	it("say when no theme matches", async () => {
+		await renderTab("Themes", BANK);
+
+		await fillField("Search themes", "volcano");
+
+		expect(screen.getByText("No themes found")).toBeOnTheScreen();
+	});
+
+	it("list only the themes of the pressed category", async () => {
+		await renderTab("Themes", BANK);
+
+		await pressControls("Categories", /^Sung/);
+
+		expect(listVisibleThemeTexts()).toEqual(["Last aria"]);
+	});
+});
+
+describe("a selection", () => {
+	async function startSelection() {
+		const device = await renderTab("Themes", BANK);
+		await pressControls("More actions", "Select themes");
+		return device;
+	}
+
+	it("deletes only the search results after Select all", async () => {
+		const device = await startSelection();
+		await fillField("Search themes", "last");
+
+		await pressControls("Select all", "Delete", "Delete");
+
+		expect((await readStoredData(device)).themes).toMatchObject([{ text: "L’été indien" }]);
+	});
+
+	it("sets the category of the checked themes", async () => {
+		const device = await startSelection();
+
+		await pressControls(/Last bus/, "Set category", "Sung");
+
+		const { themes } = await readStoredData(device);
+		expect(themes.map(({ categoryId }) => categoryId)).toEqual(["sung", null, "sung"]);
+	});
+
+	it.each([
+		["Delete", "Delete"],
+		["Set category", "No category"],
+	])("is restored by Undo after %s", async (actionName, choiceName) => {
+		const device = await startSelection();
+		await pressControls("Select all", actionName, choiceName);
+
+		await pressControls("Undo");
+
+		expect(await readStoredData(device)).toMatchObject(BANK);
+	});
+});
+
+describe("starter themes added to a bank that has themes", () => {
+	it("are counted in a notice", async () => {
+		await renderTab("Themes", BANK);
+
+		await pressControls("More actions", "Add starter themes");
+
+		expect(screen.getByText(/^\d+ starter themes added$/)).toBeOnTheScreen();
+	});
+
+	it("are removed by Undo", async () => {
+		const device = await renderTab("Themes", BANK);
+		await pressControls("More actions", "Add starter themes");
+
+		await pressControls("Undo");
+
+		expect(await readStoredData(device)).toMatchObject(BANK);
+	});
+});
+
+describe("Export themes", () => {
+	it("shares the whole bank as a dated CSV file, whatever the search", async () => {
+		const device = await renderTab("Themes", BANK);
+		await fillField("Search themes", "aria");
+
+		await pressControls("More actions", "Export themes");
+
+		expect(device.sharedFiles).toEqual([
+			{
+				fileName: "kazoo-themes-2027-01-09.csv",
+				content: '\ufeffTheme,Category\r\n"Last aria","Sung"\r\n"L’été indien",\r\n"Last bus",\r\n',
+			},
+		]);
+	});
+
+	it("says when sharing fails", async () => {
+		const device = await renderTab("Themes", BANK);
+		device.shouldRejectShares = true;
+
+		await pressControls("More actions", "Export themes");
+
+		expect(screen.getByText("Export failed, try again")).toBeOnTheScreen();
+	});
+});
