@@ -4,10 +4,12 @@ import { I18nextProvider } from "react-i18next";
 import { useColorScheme, View } from "react-native";
 import { PaperProvider } from "react-native-paper";
 import { LanguageContext } from "@/contexts/language-context";
+import { PaletteContext } from "@/contexts/palette-context";
 import { useServices } from "@/contexts/services-context";
 import { createI18n } from "@/i18n/create-i18n";
 import { resolveLanguage } from "@/i18n/language";
 import type { Settings } from "@/models/settings";
+import { DARK_PALETTE, LIGHT_PALETTE } from "@/theme/palettes";
 import { DARK_PAPER_THEME, LIGHT_PAPER_THEME } from "@/theme/paper-themes";
 
 interface AppearanceProviderProps {
@@ -40,7 +42,9 @@ export function AppearanceProvider({ settings, children }: AppearanceProviderPro
 			<I18nextProvider i18n={i18n}>
 				<PaperProvider theme={paperTheme}>
 					<StatusBar style={paperTheme.dark ? "light" : "dark"} />
-					<View style={{ flex: 1, backgroundColor }}>{children}</View>
+					<PaletteContext value={paperTheme.dark ? DARK_PALETTE : LIGHT_PALETTE}>
+						<View style={{ flex: 1, backgroundColor }}>{children}</View>
+					</PaletteContext>
 				</PaperProvider>
 			</I18nextProvider>
 		</LanguageContext>

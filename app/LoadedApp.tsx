@@ -1,6 +1,5 @@
 import { type ReactNode, useLayoutEffect, useState } from "react";
 import { useStore } from "zustand";
-import { PressGuardProvider } from "@/components/layout/PressGuardProvider";
 import { SheetProvider } from "@/components/layout/sheets/SheetProvider";
 import { useServices } from "@/contexts/services-context";
 import { StoreContext } from "@/contexts/store-context";
@@ -20,11 +19,9 @@ export function LoadedApp({ data }: { data: StoredData }): ReactNode {
 	return (
 		<StoreContext value={store}>
 			<AppearanceProvider settings={settings}>
-				<PressGuardProvider>
-					<SheetProvider>
-						<AppNavigation />
-					</SheetProvider>
-				</PressGuardProvider>
+				<SheetProvider>
+					<AppNavigation />
+				</SheetProvider>
 			</AppearanceProvider>
 		</StoreContext>
 	);

@@ -1,6 +1,7 @@
-import { useTheme } from "react-native-paper";
-import { DARK_PALETTE, LIGHT_PALETTE, type Palette } from "@/theme/palettes";
+import { useContext } from "react";
+import { PaletteContext } from "@/contexts/palette-context";
+import type { Palette } from "@/theme/palettes";
 
 export function usePalette(): Palette {
-	return useTheme().dark ? DARK_PALETTE : LIGHT_PALETTE;
+	return useContext(PaletteContext);
 }

@@ -27,16 +27,25 @@ export function getTab(name: string): TestInstance {
 	return getOnlyElement(screen.getAllByRole(TAB_ROLE, { name }).filter(isTab), name);
 }
 
+/** Activates `element` as a screen reader does, which a PressGuard does not block. No time passes. */
+export async function pressElement(element: TestInstance): Promise<void> {
+	await fireEvent(element, "click");
+	await advanceTime(0);
+}
+
 /** Presses each named control in turn. */
 export async function pressControls(...names: (string | RegExp)[]): Promise<void> {
-	for (const name of names) {
-		await fireEvent.press(getControl(name));
-		await advanceTime(0);
-	}
+	for (const name of names) await pressElement(getControl(name));
+}
+
+/** Touches the named control, which does nothing while a PressGuard blocks it. */
+export async function touchControl(name: string | RegExp): Promise<void> {
+	await fireEvent.press(getControl(name));
+	await advanceTime(0);
 }
 
 export async function openTab(name: string): Promise<void> {
-	await fireEvent.press(getTab(name));
+	await pressElement(getTab(name));
 }
 
 export async function fillField(label: string, text: string): Promise<void> {

@@ -8,7 +8,6 @@ import { type ReactNode, useState } from "react";
 import { useTheme } from "react-native-paper";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { useKeepAwake } from "@/hooks/use-keep-awake";
-import { usePressGuard } from "@/hooks/use-press-guard";
 import type { AppState } from "@/store/app-store";
 import { selectActiveCountdown, selectTimedMatch } from "@/store/timer/active-countdown";
 import { RootStack } from "./RootStack";
@@ -21,15 +20,9 @@ function getInitialState(state: AppState): InitialState | undefined {
 	return state.quickRun ? { routes: [{ name: "Tabs" }, { name: "Timer" }] } : undefined;
 }
 
-function getTopScreenName(state: InitialState | undefined): string {
-	return state?.routes.at(-1)?.name ?? "Tabs";
-}
-
 export function AppNavigation(): ReactNode {
 	const store = useAppStore();
 	const [initialState] = useState(() => getInitialState(store.getState()));
-	const [topScreenName, setTopScreenName] = useState(() => getTopScreenName(initialState));
-	usePressGuard(topScreenName);
 	useKeepAwake(useAppState((state) => selectActiveCountdown(state) !== null));
 
 	const paperTheme = useTheme();
@@ -40,11 +33,7 @@ export function AppNavigation(): ReactNode {
 	};
 
 	return (
-		<NavigationContainer
-			theme={navigationTheme}
-			initialState={initialState}
-			onStateChange={(state) => setTopScreenName(getTopScreenName(state))}
-		>
+		<NavigationContainer theme={navigationTheme} initialState={initialState}>
 			<RootStack />
 		</NavigationContainer>
 	);

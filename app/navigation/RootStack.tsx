@@ -1,3 +1,4 @@
+import { useIsFocused } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import type { StackRoutes } from "@/app/navigation/routes";
@@ -11,6 +12,7 @@ import { ProgrammeScreen } from "@/app/screens/programme/ProgrammeScreen";
 import { QuickImprovScreen } from "@/app/screens/quick-improv/QuickImprovScreen";
 import { TimerAudienceScreen } from "@/app/screens/quick-improv/TimerAudienceScreen";
 import { TimerScreen } from "@/app/screens/quick-improv/TimerScreen";
+import { PressGuard } from "@/components/ui/PressGuard";
 import { FoulScreen } from "../screens/play/FoulScreen";
 import { MatchAudienceScreen } from "../screens/play/MatchAudienceScreen";
 import { MatchLogScreen } from "../screens/play/MatchLogScreen";
@@ -33,10 +35,20 @@ const MatchLogRoute = withMatch(MatchLogScreen);
 const MatchRulesRoute = withMatch(MatchRulesScreen);
 const MatchAudienceRoute = withMatch(MatchAudienceScreen);
 
+/** A route replaces another when it opens, and again when the route above it closes. */
+function GuardedRoute({ children }: { children: ReactNode }): ReactNode {
+	return (
+		<PressGuard contentId={useIsFocused()} style={{ flex: 1 }}>
+			{children}
+		</PressGuard>
+	);
+}
+
 export function RootStack(): ReactNode {
 	return (
 		// iOS 26 goes back on a swipe from anywhere, which would compete with card swipes.
 		<Stack.Navigator
+			screenLayout={({ children }) => <GuardedRoute>{children}</GuardedRoute>}
 			screenOptions={{ title: "Kazoo", headerShown: false, fullScreenGestureEnabled: false }}
 		>
 			<Stack.Screen name="Tabs" component={MainTabs} />

@@ -5,6 +5,7 @@ import { ScrollView, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { DisplayText } from "@/components/ui/DisplayText";
 import { IconButton } from "@/components/ui/IconButton";
+import { PressGuard } from "@/components/ui/PressGuard";
 import { Row } from "@/components/ui/Row";
 import type { ButtonAction } from "@/hooks/button-action";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
@@ -60,9 +61,9 @@ export function AudienceLayout({
 				>
 					{title}
 				</DisplayText>
-				<View style={{ minWidth: CONTROL_HEIGHT.regular }}>
+				<PressGuard contentId={nextAction?.label} style={{ minWidth: CONTROL_HEIGHT.regular }}>
 					{nextAction && <IconButton {...nextAction} colour={palette.mutedText} />}
-				</View>
+				</PressGuard>
 			</Row>
 			<SaveFailureCallout />
 			<ScrollView

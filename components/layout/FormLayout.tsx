@@ -1,50 +1,51 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView } from "react-native";
+import { KeyboardAvoidingView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { ButtonRow, type RowButton } from "@/components/ui/ButtonRow";
 import { Callout } from "@/components/ui/Callout";
 import { useFocusedFieldScroll } from "@/hooks/use-focused-field-scroll";
 import { useLayout } from "@/hooks/use-layout";
-import type { IconName } from "@/theme/font-assets";
 import { SPACING } from "@/theme/tokens";
-import { ScreenLayout, type ScreenLayoutProps } from "./ScreenLayout";
+import { ScreenBody } from "./ScreenBody";
+import { DividedFooter } from "./ScreenFooter";
+import { ScreenFrame, type ScreenFrameProps } from "./ScreenFrame";
 import { ScrollBody } from "./ScrollBody";
 
-interface FormLayoutProps extends Omit<ScreenLayoutProps, "footer"> {
+interface FormLayoutProps extends ScreenFrameProps {
 	form: { hasErrors: boolean; submit: () => void };
-	submitLabel?: string;
-	submitIcon?: IconName;
+	/** The default is one Save button that submits `form`. */
+	buttons?: RowButton[];
+	/** Pinned with the buttons, such as a line that states what submitting does. */
+	aboveButtons?: ReactNode;
 	isSingleColumn?: boolean;
 }
 
-/** A screen of fields whose submit button stays above the keyboard. */
+/** A screen of fields whose buttons stay above the keyboard. */
 export function FormLayout({
 	form,
-	submitLabel,
-	submitIcon = "check",
+	buttons,
+	aboveButtons,
 	isSingleColumn,
 	headerActions,
 	children,
-	...screenProps
+	...frameProps
 }: FormLayoutProps): ReactNode {
 	const { t } = useTranslation();
 	const insets = useSafeAreaInsets();
 	const scrollRefs = useFocusedFieldScroll();
 	const { isShort, isLandscape } = useLayout();
 	// Above a landscape phone's keyboard there is no room for both a field and a footer.
-	const submitsFromHeader = isShort && isLandscape;
+	const hasButtonsInHeader = isShort && isLandscape;
+	const hasFooter = !hasButtonsInHeader || form.hasErrors || Boolean(aboveButtons);
 
-	const errorCallout = form.hasErrors && <Callout severity="error" message={t("form.invalid")} />;
-	const submitButton = (
-		<ActionButton
-			variant="filled"
-			icon={submitIcon}
-			label={submitLabel ?? t("actions.save")}
-			onPress={form.submit}
-			style={submitsFromHeader && { marginVertical: SPACING.xs, marginHorizontal: SPACING.md }}
-		/>
-	);
+	const saveButton: RowButton = {
+		label: t("actions.save"),
+		icon: "check",
+		variant: "filled",
+		onPress: form.submit,
+	};
+	const buttonRow = <ButtonRow buttons={buttons ?? [saveButton]} />;
 
 	return (
 		// Android is edge-to-edge and does not resize for the keyboard, so both platforms pad.
@@ -54,34 +55,36 @@ export function FormLayout({
 			keyboardVerticalOffset={-insets.bottom}
 			style={{ flex: 1 }}
 		>
-			<ScreenLayout
-				snackbarMode="withoutUndo"
-				{...screenProps}
+			<ScreenFrame
+				{...frameProps}
 				headerActions={
 					<>
 						{headerActions}
-						{submitsFromHeader && submitButton}
+						{hasButtonsInHeader && (
+							<View style={{ marginVertical: SPACING.xs, marginHorizontal: SPACING.md }}>
+								{buttonRow}
+							</View>
+						)}
 					</>
 				}
-				footer={
-					submitsFromHeader ? (
-						errorCallout
-					) : (
-						<>
-							{errorCallout}
-							{submitButton}
-						</>
-					)
-				}
 			>
-				<ScrollBody
-					{...scrollRefs}
-					isSingleColumn={isSingleColumn}
-					contentContainerStyle={{ paddingTop: SPACING.sm }}
-				>
-					{children}
-				</ScrollBody>
-			</ScreenLayout>
+				<ScreenBody noticeMode="withoutUndo">
+					<ScrollBody
+						{...scrollRefs}
+						isSingleColumn={isSingleColumn}
+						contentContainerStyle={{ paddingTop: SPACING.sm }}
+					>
+						{children}
+					</ScrollBody>
+				</ScreenBody>
+				{hasFooter && (
+					<DividedFooter>
+						{form.hasErrors && <Callout severity="error" message={t("form.invalid")} />}
+						{aboveButtons}
+						{!hasButtonsInHeader && buttonRow}
+					</DividedFooter>
+				)}
+			</ScreenFrame>
 		</KeyboardAvoidingView>
 	);
 }

@@ -1,31 +1,30 @@
 import type { ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { ScrollView, View, type ViewStyle } from "react-native";
 import { useLayout } from "@/hooks/use-layout";
 import { MAX_WIDTH, SPACING } from "@/theme/tokens";
+import { ScreenFooter } from "./ScreenFooter";
 
 interface SidePanelProps {
-	isWide?: boolean;
+	maxWidth?: ViewStyle["maxWidth"];
 	footer: ReactNode;
 	children: ReactNode;
 }
 
 /** The right-hand column of a screen. Its footer scrolls too, when enlarged text makes it too tall. */
-export function SidePanel({ isWide, footer, children }: SidePanelProps): ReactNode {
+export function SidePanel({
+	maxWidth = MAX_WIDTH.sidePanel,
+	footer,
+	children,
+}: SidePanelProps): ReactNode {
 	const { gutter } = useLayout();
 	return (
-		<View
-			style={{
-				width: "48%",
-				maxWidth: isWide ? undefined : MAX_WIDTH.sidePanel,
-				paddingRight: gutter,
-			}}
-		>
+		<View style={{ width: "48%", maxWidth, paddingRight: gutter }}>
 			<ScrollView contentContainerStyle={{ flexGrow: 1, gap: SPACING.md }}>{children}</ScrollView>
 			<ScrollView
 				alwaysBounceVertical={false}
 				style={{ flexGrow: 0, flexShrink: 0, maxHeight: "70%" }}
 			>
-				{footer}
+				<ScreenFooter style={{ paddingHorizontal: 0 }}>{footer}</ScreenFooter>
 			</ScrollView>
 		</View>
 	);

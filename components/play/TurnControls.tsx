@@ -2,12 +2,14 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { CountdownControls } from "@/components/timer/CountdownControls";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { PressGuard } from "@/components/ui/PressGuard";
 import { TileRow } from "@/components/ui/TileRow";
 import { useAppStore } from "@/contexts/store-context";
 import { useFoulAction } from "@/hooks/play/use-foul-action";
 import { useSecondTurnAction } from "@/hooks/play/use-second-turn-action";
 import type { Match, PlayPhase } from "@/models/match";
 import { controlMatchCountdown, endTimedPhase } from "@/store/play/play-actions";
+import { SPACING } from "@/theme/tokens";
 
 export function TurnControls({ match, phase }: { match: Match; phase: PlayPhase }): ReactNode {
 	const { t } = useTranslation();
@@ -17,10 +19,10 @@ export function TurnControls({ match, phase }: { match: Match; phase: PlayPhase 
 
 	if (!("countdown" in phase)) {
 		return (
-			<>
+			<PressGuard style={{ gap: SPACING.sm }}>
 				<ActionButton variant="filled" {...secondTurnAction} />
 				<TileRow actions={[foulAction]} />
-			</>
+			</PressGuard>
 		);
 	}
 	const isCaucus = phase.kind === "caucus";

@@ -6,7 +6,6 @@ import { useAppState, useAppStore } from "@/contexts/store-context";
 import { isBlankCard, isUnplayed } from "@/domain/match-queries";
 import { hasUnusedTheme } from "@/domain/programme/generate";
 import { usePageStyle } from "@/hooks/use-page-style";
-import { usePressGuard } from "@/hooks/use-press-guard";
 import type { Match } from "@/models/match";
 import { drawBlankCardThemes } from "@/store/programme/programme-actions";
 import { addStarterThemes } from "@/store/themes/theme-actions";
@@ -17,7 +16,6 @@ export function BlankCardsCallout({ match }: { match: Match }): ReactNode {
 	const themes = useAppState((state) => state.themes);
 	const pageStyle = usePageStyle();
 	const blankCount = match.cards.filter((card) => isBlankCard(card) && isUnplayed(card)).length;
-	usePressGuard(blankCount === 0);
 
 	if (blankCount === 0) return null;
 	const canDraw = hasUnusedTheme(match, themes);

@@ -25,7 +25,12 @@ export function CountdownControls({
 	const pauseAction = usePauseAction(countdown, onCommand);
 	return (
 		<>
-			<ButtonRow buttons={[endAction, { ...pauseAction, variant: "filled" }]} />
+			<ButtonRow
+				buttons={[
+					{ ...endAction, isGuarded: true },
+					{ ...pauseAction, variant: "filled", isGuarded: true },
+				]}
+			/>
 			<TileRow
 				actions={[
 					...extraActions,

@@ -1,27 +1,36 @@
 import type { ComponentProps, ReactNode } from "react";
 import { useLayout } from "@/hooks/use-layout";
 import { ActionButton } from "./ActionButton";
+import { PressGuard } from "./PressGuard";
 import { Row } from "./Row";
-
-interface ButtonRowProps {
-	buttons: ComponentProps<typeof ActionButton>[];
-}
 
 const FILLED_BUTTON_GROWTH = 8;
 
+export interface RowButton extends Omit<ComponentProps<typeof ActionButton>, "style"> {
+	/** Puts the button in a PressGuard, for one that replaces another, as Resume does Pause. */
+	isGuarded?: boolean;
+}
+
 /** Buttons side by side, wrapping when they do not fit. The filled one takes most of the free width. */
-export function ButtonRow({ buttons }: ButtonRowProps): ReactNode {
+export function ButtonRow({ buttons }: { buttons: RowButton[] }): ReactNode {
 	const { isNarrow } = useLayout();
+	const showsIcons = !isNarrow || buttons.length === 1;
 	return (
 		<Row isWrapping>
-			{buttons.map((button) => (
-				<ActionButton
-					key={button.variant === "filled" ? button.variant : button.label}
-					{...button}
-					icon={isNarrow ? undefined : button.icon}
-					style={{ flexGrow: button.variant === "filled" ? FILLED_BUTTON_GROWTH : 1 }}
-				/>
-			))}
+			{buttons.map(({ isGuarded, icon, ...button }) => {
+				const isFilled = button.variant === "filled";
+				// A constant key keeps the screen reader's focus on the filled button when its label changes.
+				const key = isFilled ? "filled" : button.label;
+				const style = { flexGrow: isFilled ? FILLED_BUTTON_GROWTH : 1, maxWidth: "100%" } as const;
+				const buttonProps = { ...button, icon: showsIcons ? icon : undefined };
+				return isGuarded ? (
+					<PressGuard key={key} contentId={button.label} style={style}>
+						<ActionButton {...buttonProps} />
+					</PressGuard>
+				) : (
+					<ActionButton key={key} {...buttonProps} style={style} />
+				);
+			})}
 		</Row>
 	);
 }

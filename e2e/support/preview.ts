@@ -73,7 +73,7 @@ export class Preview {
 	}
 
 	async waitForPressGuard(): Promise<void> {
-		await this.page.getByTestId("press-guard").waitFor({ state: "detached" });
+		await expect(this.page.getByTestId("press-guard")).toHaveCount(0);
 	}
 }
 

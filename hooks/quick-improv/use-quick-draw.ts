@@ -3,7 +3,6 @@ import { useAppState, useAppStore } from "@/contexts/store-context";
 import { joinDetails } from "@/domain/labels";
 import { listDrawPool } from "@/domain/quick-improv/draw";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { usePressGuard } from "@/hooks/use-press-guard";
 import type { Improvisation } from "@/models/card";
 import type { QuickOptions } from "@/models/session";
 import {
@@ -33,7 +32,6 @@ export function useQuickDraw(): QuickDraw {
 		if (needsDraw) drawQuickTheme(store);
 	}, [needsDraw, store]);
 	useEffect(() => () => endQuickImprovVisit(store), [store]);
-	usePressGuard(draw === null);
 	useAnnouncement(draw && joinDetails([draw.theme.text, draw.category?.name]));
 
 	return {

@@ -1,7 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { type CountdownCommand, isRunning } from "@/domain/timer/countdown";
 import type { ButtonAction } from "@/hooks/button-action";
-import { usePressGuard } from "@/hooks/use-press-guard";
 import type { Countdown } from "@/models/countdown";
 
 /** Returns Resume for a paused countdown, and Pause otherwise. */
@@ -11,7 +10,6 @@ export function usePauseAction(
 ): ButtonAction {
 	const { t } = useTranslation();
 	const isPaused = countdown ? !isRunning(countdown) : false;
-	usePressGuard(isPaused);
 
 	return isPaused
 		? { label: t("timer.resume"), icon: "play", onPress: () => onCommand("resume") }

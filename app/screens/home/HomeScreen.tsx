@@ -2,13 +2,13 @@ import type { ReactNode } from "react";
 import { AreaTiles } from "@/components/home/AreaTiles";
 import { QuickImprovTile } from "@/components/home/QuickImprovTile";
 import { RecentActivity } from "@/components/home/RecentActivity";
-import { StageLayout } from "@/components/layout/StageLayout";
+import { MainPaneLayout } from "@/components/layout/MainPaneLayout";
 import { Logo } from "@/components/ui/Logo";
 import { DISPLAY_SIZE } from "@/theme/tokens";
 
 export function HomeScreen(): ReactNode {
 	return (
-		<StageLayout
+		<MainPaneLayout
 			isTab
 			title="Kazoo"
 			headerLeading={<Logo size={DISPLAY_SIZE.lg} />}
@@ -20,6 +20,6 @@ export function HomeScreen(): ReactNode {
 			}
 		>
 			<QuickImprovTile />
-		</StageLayout>
+		</MainPaneLayout>
 	);
 }

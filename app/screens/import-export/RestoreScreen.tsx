@@ -8,7 +8,6 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useAppStore } from "@/contexts/store-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { usePressGuard } from "@/hooks/use-press-guard";
 import { type Message, translateMessage } from "@/i18n/message";
 import {
 	pickBackup,
@@ -27,7 +26,6 @@ export function RestoreScreen({ navigation }: ScreenProps<"Restore">): ReactNode
 	const store = useAppStore();
 	const [step, setStep] = useState<RestoreStep>({ name: "source" });
 	const title = t("backup.restoreTitle");
-	usePressGuard(step.name);
 	useAnnouncement(step.name === "source" && step.error ? translateMessage(step.error, t) : null);
 
 	async function advanceTo(

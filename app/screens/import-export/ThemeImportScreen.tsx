@@ -6,14 +6,12 @@ import { ImportSourceStep } from "@/components/import-export/import/ImportSource
 import { PendingTaskScreen } from "@/components/layout/PendingTaskScreen";
 import { useThemeImport } from "@/hooks/import-export/use-theme-import";
 import { useDiscardConfirmation } from "@/hooks/use-discard-confirmation";
-import { usePressGuard } from "@/hooks/use-press-guard";
 
 export function ThemeImportScreen(): ReactNode {
 	const { t } = useTranslation();
 	const [pastedText, setPastedText] = useState("");
 	const { step, previewText, previewFile, confirmImport, returnToSource } = useThemeImport();
 	useDiscardConfirmation(pastedText !== "" && step.name !== "result");
-	usePressGuard(step.name);
 
 	switch (step.name) {
 		case "source":

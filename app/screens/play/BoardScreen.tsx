@@ -7,9 +7,11 @@ import { DeckActions } from "@/components/play/board/DeckActions";
 import { MatchHeaderActions } from "@/components/play/board/MatchHeaderActions";
 import { RevealedCard } from "@/components/play/board/RevealedCard";
 import { RevealedCardActions } from "@/components/play/board/RevealedCardActions";
+import { PressGuard } from "@/components/ui/PressGuard";
 import { formatCurrentPeriod } from "@/domain/labels";
 import { findRevealedCard } from "@/domain/match-queries";
 import type { Match } from "@/models/match";
+import { SPACING } from "@/theme/tokens";
 
 export function BoardScreen({ match }: { match: Match }): ReactNode {
 	const { t } = useTranslation();
@@ -21,11 +23,15 @@ export function BoardScreen({ match }: { match: Match }): ReactNode {
 			subtitle={match.title}
 			headerActions={<MatchHeaderActions match={match} />}
 			cardActions={
-				card ? <RevealedCardActions match={match} card={card} /> : <DeckActions match={match} />
+				<PressGuard contentId={card?.id} style={{ gap: SPACING.sm }}>
+					{card ? <RevealedCardActions match={match} card={card} /> : <DeckActions match={match} />}
+				</PressGuard>
 			}
 			boardActions={<BoardActions match={match} />}
 		>
-			{card ? <RevealedCard key={card.id} match={match} card={card} /> : <Deck match={match} />}
+			<PressGuard contentId={card?.id} style={{ flexGrow: 1 }}>
+				{card ? <RevealedCard key={card.id} match={match} card={card} /> : <Deck match={match} />}
+			</PressGuard>
 		</BoardLayout>
 	);
 }

@@ -47,10 +47,16 @@ export function FoulScreen({ match, foulId }: StackRoutes["Foul"] & { match: Mat
 			title={t(foul ? "foul.edit" : "foul.title")}
 			subtitle={formatPeriodName(match, foul?.period ?? match.currentPeriod, t)}
 			headerActions={<HeaderCountdown countdown={findMatchCountdown(match)} />}
-			hidesCountdownBanner
+			showsCountdown
 			form={form}
-			submitLabel={t(foul ? "actions.save" : "foul.record")}
-			submitIcon="bullhorn"
+			buttons={[
+				{
+					label: t(foul ? "actions.save" : "foul.record"),
+					icon: "bullhorn",
+					variant: "filled",
+					onPress: form.submit,
+				},
+			]}
 		>
 			<Columns
 				first={

@@ -5,7 +5,6 @@ import { RecapScreen } from "@/app/screens/results/RecapScreen";
 import { findRevealedCard } from "@/domain/match-queries";
 import { calculateScores } from "@/domain/results/scores";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { usePressGuard } from "@/hooks/use-press-guard";
 import type { Match } from "@/models/match";
 import { BoardScreen } from "./BoardScreen";
 import { TurnScreen } from "./TurnScreen";
@@ -19,7 +18,6 @@ export function MatchScreen({ match }: { match: Match }): ReactNode {
 	const scoreLines = calculateScores(match).map(
 		({ team, totalPoints }) => `${team.name}, ${t("match.pointCount", { count: totalPoints })}`,
 	);
-	usePressGuard([status, match.currentPeriod, card?.id, phase?.kind].join());
 	useAnnouncement(status === "in_progress" ? scoreLines.join(". ") : null);
 
 	if (status === "draft") return <ProgrammeScreen match={match} />;

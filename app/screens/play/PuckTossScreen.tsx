@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { useReducedMotion } from "react-native-reanimated";
-import { StageLayout } from "@/components/layout/StageLayout";
+import { MainPaneLayout } from "@/components/layout/MainPaneLayout";
 import { Puck, SPIN_DURATION_MS } from "@/components/play/Puck";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { FittedText } from "@/components/ui/FittedText";
@@ -40,7 +40,7 @@ export function PuckTossScreen({ match }: { match: Match }): ReactNode {
 	}
 
 	return (
-		<StageLayout
+		<MainPaneLayout
 			title={t("puck.title")}
 			subtitle={match.title}
 			below={
@@ -61,6 +61,6 @@ export function PuckTossScreen({ match }: { match: Match }): ReactNode {
 			}
 		>
 			<Puck tossNumber={toss.tossNumber} winner={winner} loser={getOpponent(match, winner.id)} />
-		</StageLayout>
+		</MainPaneLayout>
 	);
 }

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StageLayout } from "@/components/layout/StageLayout";
+import { MainPaneLayout } from "@/components/layout/MainPaneLayout";
 import { MatchHeaderActions } from "@/components/play/board/MatchHeaderActions";
 import { PhaseDial } from "@/components/play/PhaseDial";
 import { TurnControls } from "@/components/play/TurnControls";
@@ -24,11 +24,11 @@ export function TurnScreen({ match, card, phase }: TurnScreenProps): ReactNode {
 	const { isTablet, isShort } = useLayout();
 	const heading = <ImprovisationHeading improvisation={card} />;
 	return (
-		<StageLayout
+		<MainPaneLayout
 			title={formatPhaseTitle(match, t)}
 			subtitle={formatPhaseSubtitle(match, t)}
 			headerActions={<MatchHeaderActions match={match} />}
-			hidesCountdownBanner={"countdown" in phase}
+			showsCountdown={"countdown" in phase}
 			above={
 				<>
 					{isTablet ? <Scoreboard match={match} /> : <CompactScoreboard match={match} />}
@@ -41,6 +41,6 @@ export function TurnScreen({ match, card, phase }: TurnScreenProps): ReactNode {
 			footer={<TurnControls key={phase.kind} match={match} phase={phase} />}
 		>
 			<PhaseDial card={card} phase={phase} />
-		</StageLayout>
+		</MainPaneLayout>
 	);
 }

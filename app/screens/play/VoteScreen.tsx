@@ -1,7 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ScreenLayout } from "@/components/layout/ScreenLayout";
+import { ScreenBody } from "@/components/layout/ScreenBody";
+import { ScreenFooter } from "@/components/layout/ScreenFooter";
+import { ScreenFrame } from "@/components/layout/ScreenFrame";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { VoteTarget } from "@/components/play/VoteTarget";
 import { ButtonRow } from "@/components/ui/ButtonRow";
@@ -26,13 +28,28 @@ export function VoteScreen({ match, card }: { match: Match; card: Card }): React
 	useAnnouncement(t("vote.title"));
 
 	return (
-		<ScreenLayout
+		<ScreenFrame
 			title={t("vote.title")}
 			subtitle={card.themeText}
 			headerActions={<MenuButton title={match.title} items={menuItems} />}
-			snackbarMode="inline"
-			isStage
-			footer={
+		>
+			<ScreenBody noticeMode="inline">
+				<ScrollBody>
+					<View
+						style={{ flexGrow: 1, flexDirection: isTwoColumn ? "row" : "column", gap: SPACING.sm }}
+					>
+						{calculateScores(match).map((score) => (
+							<VoteTarget
+								key={score.team.id}
+								score={score}
+								pointsPerWin={match.rules.pointsPerWin}
+								onPress={() => recordVote(store, match.id, score.team.id)}
+							/>
+						))}
+					</View>
+				</ScrollBody>
+			</ScreenBody>
+			<ScreenFooter>
 				<ButtonRow
 					buttons={[
 						foulAction,
@@ -43,22 +60,7 @@ export function VoteScreen({ match, card }: { match: Match; card: Card }): React
 						},
 					]}
 				/>
-			}
-		>
-			<ScrollBody>
-				<View
-					style={{ flexGrow: 1, flexDirection: isTwoColumn ? "row" : "column", gap: SPACING.sm }}
-				>
-					{calculateScores(match).map((score) => (
-						<VoteTarget
-							key={score.team.id}
-							score={score}
-							pointsPerWin={match.rules.pointsPerWin}
-							onPress={() => recordVote(store, match.id, score.team.id)}
-						/>
-					))}
-				</View>
-			</ScrollBody>
-		</ScreenLayout>
+			</ScreenFooter>
+		</ScreenFrame>
 	);
 }

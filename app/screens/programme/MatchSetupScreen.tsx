@@ -47,8 +47,14 @@ export function MatchSetupScreen({ route, navigation }: ScreenProps<"MatchSetup"
 		<FormLayout
 			title={t(match ? "setup.edit" : "matches.new")}
 			form={form}
-			submitLabel={match ? undefined : t("setup.generate")}
-			submitIcon={match ? undefined : "cards"}
+			buttons={[
+				{
+					label: t(match ? "actions.save" : "setup.generate"),
+					icon: match ? "check" : "cards",
+					variant: "filled",
+					onPress: form.submit,
+				},
+			]}
 		>
 			<Columns
 				first={

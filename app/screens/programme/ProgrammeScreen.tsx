@@ -6,9 +6,11 @@ import { ProgrammeActions } from "@/components/programme/ProgrammeActions";
 import { ProgrammeList } from "@/components/programme/ProgrammeList";
 import { ProgrammeOverview } from "@/components/programme/ProgrammeOverview";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { PressGuard } from "@/components/ui/PressGuard";
 import { useAppStore } from "@/contexts/store-context";
 import { formatRoundedDuration } from "@/domain/durations";
 import { joinDetails } from "@/domain/labels";
+import { isBlankCard } from "@/domain/match-queries";
 import { calculatePlayingSec } from "@/domain/programme/programme";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useLayout } from "@/hooks/use-layout";
@@ -50,7 +52,10 @@ export function ProgrammeScreen({ match }: { match: Match }): ReactNode {
 			}
 		>
 			<BlankCardsCallout match={match} />
-			<ProgrammeList match={match} />
+			{/* The list moves up into the space of the callout once no card is blank. */}
+			<PressGuard contentId={match.cards.some(isBlankCard)} style={{ flex: 1 }}>
+				<ProgrammeList match={match} />
+			</PressGuard>
 		</ScreenLayout>
 	);
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { MainPaneLayout } from "@/components/layout/MainPaneLayout";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
-import { StageLayout } from "@/components/layout/StageLayout";
 import { RefereeCard } from "@/components/programme/card/RefereeCard";
 import { EmptyBankPrompt } from "@/components/quick-improv/EmptyBankPrompt";
 import { EmptyCategoryCard } from "@/components/quick-improv/EmptyCategoryCard";
@@ -36,7 +36,7 @@ export function QuickImprovScreen(): ReactNode {
 		);
 	}
 	return (
-		<StageLayout
+		<MainPaneLayout
 			title={t("quick.title")}
 			below={<QuickOptionFields options={options} />}
 			footer={
@@ -64,6 +64,6 @@ export function QuickImprovScreen(): ReactNode {
 			) : (
 				<EmptyCategoryCard categoryId={options.categoryId} />
 			)}
-		</StageLayout>
+		</MainPaneLayout>
 	);
 }

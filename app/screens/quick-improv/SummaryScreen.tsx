@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { StageLayout } from "@/components/layout/StageLayout";
+import { MainPaneLayout } from "@/components/layout/MainPaneLayout";
 import { FinishedDial } from "@/components/timer/FinishedDial";
 import { ImprovisationHeading } from "@/components/timer/ImprovisationHeading";
 import { ActionButton } from "@/components/ui/ActionButton";
@@ -26,10 +26,10 @@ export function SummaryScreen({
 	}
 
 	return (
-		<StageLayout
+		<MainPaneLayout
 			title={t("summary.title")}
 			subtitle={t(`card.natureTitle.${session.nature}`)}
-			hidesCountdownBanner
+			showsCountdown
 			above={<ImprovisationHeading improvisation={session} />}
 			footer={
 				<>
@@ -62,6 +62,6 @@ export function SummaryScreen({
 			}
 		>
 			<FinishedDial session={session} />
-		</StageLayout>
+		</MainPaneLayout>
 	);
 }

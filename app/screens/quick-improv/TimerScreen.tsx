@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { StageLayout } from "@/components/layout/StageLayout";
+import { MainPaneLayout } from "@/components/layout/MainPaneLayout";
 import { CountdownControls } from "@/components/timer/CountdownControls";
 import { CountdownDial } from "@/components/timer/CountdownDial";
 import { ImprovisationHeading } from "@/components/timer/ImprovisationHeading";
@@ -8,7 +8,6 @@ import { MuteButton } from "@/components/timer/MuteButton";
 import { IconButton } from "@/components/ui/IconButton";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
-import { usePressGuard } from "@/hooks/use-press-guard";
 import {
 	controlQuickRun,
 	dismissFinishedRun,
@@ -22,12 +21,11 @@ export function TimerScreen(): ReactNode {
 	const navigation = useAppNavigation();
 	const run = useAppState((state) => state.quickRun);
 	const finishedRun = useAppState((state) => state.finishedRun);
-	usePressGuard(run?.id);
 	useEffect(() => () => dismissFinishedRun(store), [store]);
 
 	if (!run) return finishedRun && <SummaryScreen finishedRun={finishedRun} />;
 	return (
-		<StageLayout
+		<MainPaneLayout
 			title={t("timer.title")}
 			subtitle={
 				run.nature === "compared"
@@ -44,7 +42,7 @@ export function TimerScreen(): ReactNode {
 					<MuteButton />
 				</>
 			}
-			hidesCountdownBanner
+			showsCountdown
 			above={<ImprovisationHeading improvisation={run} />}
 			footer={
 				<CountdownControls
@@ -55,6 +53,6 @@ export function TimerScreen(): ReactNode {
 			}
 		>
 			<CountdownDial countdown={run.countdown} />
-		</StageLayout>
+		</MainPaneLayout>
 	);
 }

@@ -7,6 +7,7 @@ import { ThemeList } from "@/components/themes/ThemeList";
 import { ThemesFooter } from "@/components/themes/ThemesFooter";
 import { ThemesMenu } from "@/components/themes/ThemesMenu";
 import { IconButton } from "@/components/ui/IconButton";
+import { PressGuard } from "@/components/ui/PressGuard";
 import { useAppState } from "@/contexts/store-context";
 import type { CategoryFilter } from "@/domain/themes/search-themes";
 import { useThemeListState } from "@/hooks/themes/use-theme-list-state";
@@ -28,49 +29,52 @@ export function ThemesScreen(): ReactNode {
 	}
 
 	return (
-		<ScreenLayout
-			isTab
-			title={
-				selectedIds ? t("themes.selectedCount", { count: selectedIds.size }) : t("tabs.Themes")
-			}
-			headerActions={
-				selectedIds ? (
-					<IconButton
-						icon="close"
-						label={t("themes.endSelection")}
-						onPress={() => listState.setSelectedIds(null)}
-					/>
-				) : (
-					<ThemesMenu
-						onSelect={() => {
-							listState.setSelectedIds(new Set());
-							setPaneId("themes");
-						}}
-					/>
-				)
-			}
-			footer={
-				hasFooter && (
-					<ThemesFooter listState={listState} showsOnlyCategories={showsOnlyCategories} />
-				)
-			}
-		>
-			<SplitPanes
-				label={t("themes.title")}
-				panes={[
-					{ id: "themes", widthShare: 3, content: <ThemeList listState={listState} /> },
-					{
-						id: "categories",
-						widthShare: 2,
-						content: (
-							<CategoryList categoryFilter={listState.categoryFilter} onFilter={showCategory} />
-						),
-					},
-				]}
-				activePaneId={paneId}
-				formatPaneId={(id) => t(`themes.pane.${id}`)}
-				onChange={setPaneId}
-			/>
-		</ScreenLayout>
+		// The list and its footer replace the buttons of the empty state.
+		<PressGuard contentId={listState.hasThemes} style={{ flex: 1 }}>
+			<ScreenLayout
+				isTab
+				title={
+					selectedIds ? t("themes.selectedCount", { count: selectedIds.size }) : t("tabs.Themes")
+				}
+				headerActions={
+					selectedIds ? (
+						<IconButton
+							icon="close"
+							label={t("themes.endSelection")}
+							onPress={() => listState.setSelectedIds(null)}
+						/>
+					) : (
+						<ThemesMenu
+							onSelect={() => {
+								listState.setSelectedIds(new Set());
+								setPaneId("themes");
+							}}
+						/>
+					)
+				}
+				footer={
+					hasFooter && (
+						<ThemesFooter listState={listState} showsOnlyCategories={showsOnlyCategories} />
+					)
+				}
+			>
+				<SplitPanes
+					label={t("themes.title")}
+					panes={[
+						{ id: "themes", widthShare: 3, content: <ThemeList listState={listState} /> },
+						{
+							id: "categories",
+							widthShare: 2,
+							content: (
+								<CategoryList categoryFilter={listState.categoryFilter} onFilter={showCategory} />
+							),
+						},
+					]}
+					activePaneId={paneId}
+					formatPaneId={(id) => t(`themes.pane.${id}`)}
+					onChange={setPaneId}
+				/>
+			</ScreenLayout>
+		</PressGuard>
 	);
 }

@@ -30,8 +30,9 @@ export function ImportSourceStep({
 		<FormLayout
 			title={t("import.title")}
 			form={{ hasErrors: false, submit: onSubmit }}
-			submitLabel={t("import.preview")}
-			submitIcon="eye-outline"
+			buttons={[
+				{ label: t("import.preview"), icon: "eye-outline", variant: "filled", onPress: onSubmit },
+			]}
 		>
 			{error && <Callout severity="error" message={translateMessage(error, t)} />}
 			<Columns

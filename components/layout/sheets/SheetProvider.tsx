@@ -1,12 +1,12 @@
 import { type ReactNode, useMemo, useState } from "react";
-import { Keyboard, View } from "react-native";
+import { Keyboard } from "react-native";
+import { PressGuard } from "@/components/ui/PressGuard";
 import {
 	type DialogRequest,
 	type MenuRequest,
 	SheetContext,
 	type SheetControls,
 } from "@/contexts/sheet-context";
-import { usePressGuard } from "@/hooks/use-press-guard";
 import { DialogContent } from "./DialogContent";
 import { MenuContent } from "./MenuContent";
 import { Sheet } from "./Sheet";
@@ -14,8 +14,8 @@ import { Sheet } from "./Sheet";
 /** Shows one dialog or menu at a time above `children`. */
 export function SheetProvider({ children }: { children: ReactNode }): ReactNode {
 	const [request, setRequest] = useState<DialogRequest | MenuRequest | null>(null);
+	const isSheetOpen = request !== null;
 	const closeSheet = (): void => setRequest(null);
-	usePressGuard(request);
 
 	const controls = useMemo((): SheetControls => {
 		function showSheet(nextRequest: DialogRequest | MenuRequest): void {
@@ -27,17 +27,19 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactNode 
 
 	return (
 		<SheetContext value={controls}>
-			<View aria-hidden={request !== null} collapsable={false} style={{ flex: 1 }}>
+			<PressGuard contentId={isSheetOpen} aria-hidden={isSheetOpen} style={{ flex: 1 }}>
 				{children}
-			</View>
+			</PressGuard>
 			{request && (
-				<Sheet key={request.title} title={request.title} onClose={closeSheet}>
-					{"items" in request ? (
-						<MenuContent menu={request} onClose={closeSheet} />
-					) : (
-						<DialogContent dialog={request} onClose={closeSheet} />
-					)}
-				</Sheet>
+				<PressGuard key={request.title} style={{ position: "absolute", inset: 0 }}>
+					<Sheet title={request.title} onClose={closeSheet}>
+						{"items" in request ? (
+							<MenuContent menu={request} onClose={closeSheet} />
+						) : (
+							<DialogContent dialog={request} onClose={closeSheet} />
+						)}
+					</Sheet>
+				</PressGuard>
 			)}
 		</SheetContext>
 	);

@@ -1,9 +1,12 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
+import { MainPaneLayout } from "@/components/layout/MainPaneLayout";
+import { ScreenBody } from "@/components/layout/ScreenBody";
+import { ScreenFooter } from "@/components/layout/ScreenFooter";
+import { ScreenFrame } from "@/components/layout/ScreenFrame";
 import type { ScreenHeaderProps } from "@/components/layout/ScreenHeader";
-import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { ScrollBody } from "@/components/layout/ScrollBody";
-import { StageLayout } from "@/components/layout/StageLayout";
+import { SidePanel } from "@/components/layout/SidePanel";
 import { MatchLog } from "@/components/play/log/MatchLog";
 import { CompactScoreboard } from "@/components/results/scores/CompactScoreboard";
 import { Scoreboard } from "@/components/results/scores/Scoreboard";
@@ -35,7 +38,7 @@ export function BoardLayout({
 
 	if (!(isTablet && isTwoColumn)) {
 		return (
-			<StageLayout
+			<MainPaneLayout
 				{...headerProps}
 				above={
 					isShort && !isTwoColumn ? (
@@ -52,17 +55,28 @@ export function BoardLayout({
 				}
 			>
 				{children}
-			</StageLayout>
+			</MainPaneLayout>
 		);
 	}
 	return (
-		<ScreenLayout
-			{...headerProps}
-			bodyFooter={cardActions}
-			footer={boardActions}
-			hasWideSidePanel
-			sidePanel={
-				<>
+		<ScreenFrame {...headerProps}>
+			<View style={{ flex: 1, flexDirection: "row" }}>
+				<View style={{ flex: 1 }}>
+					<ScreenBody>
+						<ScrollBody contentContainerStyle={{ justifyContent: "center" }}>
+							<View
+								style={{
+									flexGrow: isLandscape ? 1 : 0,
+									minHeight: isLandscape ? 0 : PORTRAIT_CARD_HEIGHT,
+								}}
+							>
+								{children}
+							</View>
+						</ScrollBody>
+					</ScreenBody>
+					<ScreenFooter>{cardActions}</ScreenFooter>
+				</View>
+				<SidePanel maxWidth="100%" footer={boardActions}>
 					<Scoreboard match={match} isFlexible />
 					<Panel style={{ flex: isLandscape ? 2 : 5, paddingVertical: 0 }}>
 						<ScrollView
@@ -73,19 +87,8 @@ export function BoardLayout({
 							<MatchLog match={match} />
 						</ScrollView>
 					</Panel>
-				</>
-			}
-		>
-			<ScrollBody contentContainerStyle={{ justifyContent: "center" }}>
-				<View
-					style={{
-						flexGrow: isLandscape ? 1 : 0,
-						minHeight: isLandscape ? 0 : PORTRAIT_CARD_HEIGHT,
-					}}
-				>
-					{children}
-				</View>
-			</ScrollBody>
-		</ScreenLayout>
+				</SidePanel>
+			</View>
+		</ScreenFrame>
 	);
 }

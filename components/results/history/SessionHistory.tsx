@@ -2,6 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { PressGuard } from "@/components/ui/PressGuard";
 import { VirtualList } from "@/components/ui/VirtualList";
 import { groupSessionsByDay, listSessions } from "@/domain/results/session-history";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
@@ -36,12 +37,15 @@ export function SessionHistory(): ReactNode {
 		);
 	}
 	return (
-		<VirtualList
-			data={rows}
-			renderItem={({ item }) =>
-				"day" in item ? <DayHeader day={item.day} /> : <SessionRow session={item} />
-			}
-			onEndReached={() => hasNextPage && setPageCount(pageCount + 1)}
-		/>
+		// After a deletion, the next row moves under the finger.
+		<PressGuard contentId={sessions.length} style={{ flex: 1 }}>
+			<VirtualList
+				data={rows}
+				renderItem={({ item }) =>
+					"day" in item ? <DayHeader day={item.day} /> : <SessionRow session={item} />
+				}
+				onEndReached={() => hasNextPage && setPageCount(pageCount + 1)}
+			/>
+		</PressGuard>
 	);
 }

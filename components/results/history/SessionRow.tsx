@@ -8,7 +8,6 @@ import { DisplayText } from "@/components/ui/DisplayText";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListRow } from "@/components/ui/ListRow";
 import { useLanguage } from "@/contexts/language-context";
-import { useBlockPresses } from "@/contexts/press-guard-context";
 import { useAppStore } from "@/contexts/store-context";
 import { formatTimeOfDay } from "@/domain/dates";
 import { formatMinutesSeconds } from "@/domain/durations";
@@ -41,12 +40,9 @@ export function SessionRow({ session }: { session: SessionRecord }): ReactNode {
 	const store = useAppStore();
 	const language = useLanguage();
 	const palette = usePalette();
-	const blockPresses = useBlockPresses();
 
 	function deleteRow(): void {
 		deleteSession(store, session);
-		// The next row's delete button moves under the finger.
-		blockPresses();
 	}
 
 	return (

@@ -1,7 +1,7 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
 import { createTestCards, createTestMatch } from "@/test/factories";
 import type { FakeDevice } from "@/test/fakes/fake-services";
-import { fillField, getControl, openTab, pressControls } from "@/test/interactions";
+import { fillField, getControl, openTab, pressControls, pressElement } from "@/test/interactions";
 import { resumeMatch } from "@/test/open-screens";
 import { readStoredMatches, renderApp, suspendApp } from "@/test/render-app";
 
@@ -98,7 +98,7 @@ describe("Match Setup of a new match", () => {
 		await pressControls("New match");
 
 		const [firstTeamButton] = screen.getAllByRole("button", { name: /earlier teams/i });
-		if (firstTeamButton) await fireEvent.press(firstTeamButton);
+		if (firstTeamButton) await pressElement(firstTeamButton);
 		await pressControls("Blue Moons");
 
 		expect(screen.getByLabelText("Team 1 name")).toHaveDisplayValue("Blue Moons");

@@ -1,0 +1,60 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { useLayout } from "@/hooks/use-layout";
+import { SPACING } from "@/theme/tokens";
+import { ScreenBody } from "./ScreenBody";
+import { ScreenFooter } from "./ScreenFooter";
+import { ScreenFrame, type ScreenFrameProps } from "./ScreenFrame";
+import { ScrollBody } from "./ScrollBody";
+import { SidePanel } from "./SidePanel";
+
+/** The main pane's `flexGrow`. A flexible view in `above` or `below` has 1. */
+const MAIN_PANE_GROWTH = 3;
+
+interface MainPaneLayoutProps extends ScreenFrameProps {
+	above?: ReactNode;
+	below?: ReactNode;
+	footer?: ReactNode;
+}
+
+/**
+ * A screen with one large pane, such as a card or a countdown. A notice never covers a countdown.
+ * In landscape, `above`, `below` and `footer` move to a column beside it.
+ */
+export function MainPaneLayout({
+	above,
+	below,
+	footer,
+	children,
+	...frameProps
+}: MainPaneLayoutProps): ReactNode {
+	const { isTwoColumn, isLandscape, isTablet } = useLayout();
+	const hasSidePanel = isTwoColumn && isLandscape;
+	return (
+		<ScreenFrame {...frameProps}>
+			<View style={{ flex: 1, flexDirection: "row" }}>
+				<ScreenBody noticeMode={frameProps.showsCountdown ? "inline" : "overlay"}>
+					<ScrollBody>
+						{!hasSidePanel && above}
+						<View
+							style={{
+								flexGrow: MAIN_PANE_GROWTH,
+								marginBottom: hasSidePanel && isTablet ? SPACING.lg : 0,
+							}}
+						>
+							{children}
+						</View>
+						{!hasSidePanel && below}
+					</ScrollBody>
+				</ScreenBody>
+				{hasSidePanel && (
+					<SidePanel footer={footer}>
+						{above}
+						{below}
+					</SidePanel>
+				)}
+			</View>
+			{footer && !hasSidePanel && <ScreenFooter>{footer}</ScreenFooter>}
+		</ScreenFrame>
+	);
+}
