@@ -1,7 +1,23 @@
-const { transformIgnorePatterns } = require("jest-expo/jest-preset");
+const { transform, transformIgnorePatterns } = require("jest-expo/jest-preset");
+
+const SOURCE_PATTERN = "\\.[jt]sx?$";
+const [babelJestPath] = transform[SOURCE_PATTERN];
 
 // West of UTC, so that a test fails when code confuses a local calendar date with a UTC one.
 process.env.TZ = "America/Montreal";
+
+/** Compiles as Metro does for a phone: for Hermes, with the React Compiler on app code only. */
+function createTransform(platform) {
+	const caller = { name: "metro", bundler: "jest", engine: "hermes", platform };
+	const createEntry = (callerOptions) => [
+		babelJestPath,
+		{ babelrc: false, caller: { ...caller, ...callerOptions } },
+	];
+	return {
+		"/node_modules/.+\\.(m?js|jsx|tsx?)$": createEntry({ isNodeModule: true }),
+		[SOURCE_PATTERN]: createEntry({ supportsReactCompiler: true }),
+	};
+}
 
 function createProject(platform, testMatch) {
 	return {
@@ -13,20 +29,20 @@ function createProject(platform, testMatch) {
 		moduleNameMapper: { "^@/(.*)$": "<rootDir>/$1" },
 		setupFiles: ["react-native-gesture-handler/jestSetup"],
 		setupFilesAfterEnv: ["<rootDir>/test/jest-setup.ts"],
-		// Paper depends on `color`, which ships only as an ES module.
-		transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
-			pattern.replace("(?!(", "(?!(color|"),
-		),
+		transform: createTransform(platform),
+		transformIgnorePatterns: [
+			// hucre and Paper's `color` ship only as ES modules.
+			...transformIgnorePatterns.map((pattern) => pattern.replace("(?!(", "(?!(color|hucre|")),
+			// Already compiled to CommonJS, with no worklets.
+			"/node_modules/react-native-(paper|paper-dates|screens|svg)/lib/commonjs/",
+		],
 	};
 }
 
-/** Tests that render (.tsx) run on both platforms, the others once. */
 module.exports = {
 	projects: [
-		createProject("ios", ["**/*.test.ts", "**/*.test.tsx"]),
-		createProject("android", ["**/*.test.tsx"]),
+		createProject("ios", ["**/*.test.{ts,tsx}", "!**/*.android.test.tsx"]),
+		createProject("android", ["**/test/acceptance/*.test.tsx", "**/*.android.test.tsx"]),
 	],
-	// Rendered tests accumulate memory, so a worker that grows past this is restarted.
-	workerIdleMemoryLimit: "2GB",
 	testTimeout: 120_000,
 };

@@ -3,3 +3,8 @@ jest.mock(
 	"react-native-safe-area-context",
 	() => require("react-native-safe-area-context/jest/mock").default,
 );
+
+// React Native's preset installs a `jest.fn` here, which retains every call that React makes while
+// it renders. A constant also stops React from renewing its quota of owner stack traces each second.
+// Fake timers replace the global `performance`, so tests still see it advance.
+performance.now = () => 0;

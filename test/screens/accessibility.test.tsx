@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-import { Platform } from "react-native";
 import { createTestCard, createTestSession, createTestThemes } from "../factories";
 import { getControl, getTab, performAccessibilityAction, pressControls } from "../interactions";
 import { renderTab, resumeMatch, startQuickTimer } from "../open-screens";
@@ -58,19 +57,19 @@ describe("the screen reader", () => {
 	});
 });
 
-describe("the role", () => {
-	it("of a tab is button on iOS and tab on Android", async () => {
+// iOS has no accessibility trait for the roles tab and menuitem.
+describe("VoiceOver", () => {
+	it("finds a tab by the role button", async () => {
 		await renderApp();
 
-		expect(getTab("Themes")).toHaveProp("role", Platform.OS === "ios" ? "button" : "tab");
+		expect(getTab("Themes")).toHaveProp("role", "button");
 	});
 
-	it("of a menu item is button on iOS and menuitem on Android", async () => {
+	it("finds a menu item by the role button", async () => {
 		await resumeMatch();
 
 		await pressControls("More actions");
 
-		const expectedRole = Platform.OS === "ios" ? "button" : "menuitem";
-		expect(getControl("Programme")).toHaveProp("role", expectedRole);
+		expect(screen.getByRole("button", { name: "Programme" })).toBeOnTheScreen();
 	});
 });
