@@ -1,7 +1,7 @@
 import { resolveLanguage } from "./language";
 
 describe("resolveLanguage", () => {
-	it("returns an explicit setting whatever the device languages are", () => {
+	it("returns an explicit setting regardless of the device languages", () => {
 		expect(resolveLanguage("en", ["fr"])).toBe("en");
 	});
 

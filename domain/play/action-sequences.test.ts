@@ -26,14 +26,15 @@ import * as fouls from "./fouls";
 import * as lifecycle from "./lifecycle";
 import * as play from "./play";
 
-/** What the referee entered, recorded apart from the match. A null value is a deletion. */
+/** The inputs of the actions, recorded independently of the match. A null value is a deletion. */
 interface Inputs {
 	cards: Record<string, true | null>;
 	votes: Record<string, string>;
 	fouls: Record<string, FoulInput | null>;
 }
 
-type Sequence = [seed: number, actionNames: string[]];
+/** Each action has its own seed, so that it keeps its arguments when shrinking removes another. */
+type Sequence = [setupSeed: number, actions: [actionName: string, seed: number][]];
 
 interface Step {
 	actionName: string;
@@ -268,22 +269,25 @@ const actionNameArbitrary = fc.oneof(
 		arbitrary: fc.constant(name),
 	})),
 );
+const seedArbitrary = fc.noShrink(fc.nat());
 const sequenceArbitrary = fc.tuple(
-	fc.nat(),
-	fc.array(actionNameArbitrary, { maxLength: 400, size: "max" }),
+	seedArbitrary,
+	fc.array(fc.tuple(actionNameArbitrary, seedArbitrary), { maxLength: 400, size: "max" }),
 );
 // The default bias favours short sequences, which end before a later period.
-const SAMPLE_OPTIONS = { seed: 20270109, numRuns: 40, unbiased: true };
+const RUN_OPTIONS = { seed: 20270109, numRuns: 40, unbiased: true };
 
 /** Returns one step per action that changed the match. */
-async function runSequence([seed, actionNames]: Sequence): Promise<Step[]> {
-	const random = createSeededRandomSource(seed);
+async function runSequence([setupSeed, actions]: Sequence): Promise<Step[]> {
+	const random = createSeededRandomSource(setupSeed);
 	const match = createMatch(drawSetup(random), random, TEST_NOW_MS);
 	let step: Step = { actionName: "create", match, inputs: { cards: {}, votes: {}, fouls: {} } };
 	const steps = [step];
 
-	for (const [actionIndex, actionName] of ["generate", ...actionNames].entries()) {
-		const args = drawArguments(step.match, TEST_NOW_MS + actionIndex * 5000, random);
+	const allActions: Sequence[1] = [["generate", setupSeed], ...actions];
+	for (const [actionIndex, [actionName, seed]] of allActions.entries()) {
+		const nowMs = TEST_NOW_MS + actionIndex * 5000;
+		const args = drawArguments(step.match, nowMs, createSeededRandomSource(seed));
 		const action = ACTIONS[actionName];
 		// "undo" has no Action: it restores the previous step.
 		const nextStep = action ? await applyAction(action, args, step) : (steps.at(-2) ?? step);
@@ -305,23 +309,23 @@ async function applyAction(action: Action, args: Arguments, step: Step): Promise
 	return { ...step, match, inputs };
 }
 
-/** The steps of each sampled sequence. */
-let runs: readonly (readonly Step[])[];
+const stepsBySequence = new Map<string, Step[]>();
 
-beforeAll(async () => {
-	runs = await Promise.all(fc.sample(sequenceArbitrary, SAMPLE_OPTIONS).map(runSequence));
-});
+/** Runs each sequence once: RUN_OPTIONS has a fixed seed, so every test generates the same ones. */
+async function getSteps(sequence: Sequence): Promise<Step[]> {
+	const key = JSON.stringify(sequence);
+	const steps = stepsBySequence.get(key) ?? (await runSequence(sequence));
+	stepsBySequence.set(key, steps);
+	return steps;
+}
 
-function assertEveryStep(assertStep: (step: Step, previousStep?: Step) => void): void {
-	for (const [runIndex, steps] of runs.entries()) {
-		for (const [stepIndex, step] of steps.entries()) {
-			try {
-				assertStep(step, steps[stepIndex - 1]);
-			} catch (cause) {
-				throw new Error(`runs[${runIndex}][${stepIndex}] (${step.actionName}) failed`, { cause });
-			}
-		}
-	}
+/** On a failure, fast-check reports the shortest failing sequence that it finds. */
+function assertEveryStep(assertStep: (step: Step, previousStep?: Step) => void): Promise<void> {
+	const property = fc.asyncProperty(sequenceArbitrary, async (sequence) => {
+		const steps = await getSteps(sequence);
+		for (const [stepIndex, step] of steps.entries()) assertStep(step, steps[stepIndex - 1]);
+	});
+	return fc.assert(property, RUN_OPTIONS);
 }
 
 function countPoints({ inputs, match: { rules } }: Step, teamId: string): number {
@@ -390,9 +394,8 @@ describe("random sequences of match actions", () => {
 		}));
 
 	it("open the match as of the last saved action when interrupted after any write", async () => {
-		// The cost of a run is quadratic in its step count.
-		for (const steps of runs.slice(0, 5)) {
-			const matches = steps.map((step) => step.match);
+		const property = fc.asyncProperty(sequenceArbitrary, async (sequence) => {
+			const matches = (await getSteps(sequence)).map((step) => step.match);
 			const writes = await saveMatches(matches);
 
 			const loadedMatches = await Promise.all(
@@ -400,11 +403,20 @@ describe("random sequences of match actions", () => {
 			);
 
 			expect(loadedMatches).toEqual(matches);
-		}
+		});
+
+		// The cost of a run is quadratic in its step count.
+		await fc.assert(property, { ...RUN_OPTIONS, numRuns: 5 });
 	});
 });
 
 describe("the generated sequences", () => {
+	let runs: Step[][];
+
+	beforeAll(async () => {
+		runs = await Promise.all(fc.sample(sequenceArbitrary, RUN_OPTIONS).map(getSteps));
+	});
+
 	it("change a match with every action", () => {
 		const actionNames = new Set(runs.flat().map((step) => step.actionName));
 

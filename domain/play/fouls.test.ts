@@ -113,7 +113,7 @@ describe("addFoul", () => {
 		});
 	});
 
-	it("leaves a running clock unchanged", () => {
+	it("leaves a running countdown unchanged", () => {
 		const phase: PlayPhase = { kind: "first_turn", countdown: startCountdown(180, TEST_NOW_MS) };
 		const match = createTestMatch({ cards: createTestCards([{ state: "revealed" }]), phase });
 

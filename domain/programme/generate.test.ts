@@ -129,7 +129,7 @@ describe("generateProgramme: themes", () => {
 		expect(themeTexts).not.toContain("");
 	});
 
-	it("leaves the last cards blank when the themes run out", () => {
+	it("leaves the last cards blank when no unused theme remains", () => {
 		const context = createContext({ categories: [sung], themes: createTestThemes(11) });
 
 		const { cards } = generateProgramme(draft, context);
@@ -139,7 +139,7 @@ describe("generateProgramme: themes", () => {
 		]);
 	});
 
-	it("never shuffles a blank card in among the drawn ones", () => {
+	it("puts every blank card after the drawn ones", () => {
 		const programmes = sampleProgrammes(4, { themes: createTestThemes(2) });
 
 		const lastCards = programmes.flatMap((cards) => cards.slice(2));
@@ -335,7 +335,7 @@ describe("fillBlankCards", () => {
 		return cards.map((card) => card.themeText);
 	}
 
-	it("fills only blank cards, until the themes run out", () => {
+	it("fills only blank cards, until no unused theme remains", () => {
 		const themeTexts = fillWithOneTheme([
 			{ themeText: "Typed" },
 			{ themeText: "" },

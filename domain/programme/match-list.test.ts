@@ -32,7 +32,7 @@ describe("findFeaturedMatch", () => {
 		cards: [createTestCard({ state: "revealed" })],
 	});
 
-	it("prefers the match on the clock to a later one in progress", () => {
+	it("prefers the match with the active countdown to a later one in progress", () => {
 		const timed = startCaucus(january, 30, TEST_NOW_MS);
 		const february = createTestMatch({ date: "2027-02-06" });
 

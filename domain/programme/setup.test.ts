@@ -48,7 +48,7 @@ describe("createMatch", () => {
 });
 
 describe("applySetup", () => {
-	it("carries a respelled name into the player's fouls and star", () => {
+	it("applies a corrected name to the player's fouls and star", () => {
 		const player = { teamId: "red", playerName: "Camille" };
 		const match = createTestMatch({ fouls: [createTestFoul(player)], stars: [player, null, null] });
 		const [red, blue] = match.teams;

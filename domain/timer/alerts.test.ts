@@ -80,7 +80,7 @@ describe("getCrossedWarningSec", () => {
 		expect(getCrossedWarningSec(startCountdown(plannedSec, 0), WARN_SEC, 5000)).toBeNull();
 	});
 
-	it("returns null when an extension lifts the time above the threshold", () => {
+	it("returns null when an extension raises the remaining time above the threshold", () => {
 		const extended = applyCountdownCommand(startCountdown(120, 0), "extend", 75_000);
 
 		expect(getCrossedWarningSec(extended, WARN_SEC, 75_000)).toBeNull();

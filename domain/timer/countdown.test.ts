@@ -52,7 +52,7 @@ describe("getDeadlineMs", () => {
 });
 
 describe("applyCountdownCommand", () => {
-	it("holds the remaining time on pause", () => {
+	it("keeps the remaining time on pause", () => {
 		expect(getRemainingSec(paused, 900_000)).toBe(100);
 	});
 

@@ -32,13 +32,12 @@ describe("triggerHaptic", () => {
 		expect(notificationAsync).toHaveBeenCalledWith(kind);
 	});
 
-	it("handles the rejection of a device without haptics", () => {
-		const rejection = Promise.reject(new Error("no vibrator"));
-		const catchSpy = jest.spyOn(rejection, "catch");
-		jest.mocked(impactAsync).mockReturnValueOnce(rejection);
+	it("leaves no unhandled rejection on a device without haptics", async () => {
+		jest.mocked(impactAsync).mockRejectedValueOnce(new Error("no vibrator"));
 
-		createDeviceHaptics().triggerHaptic("impact");
+		expect(() => createDeviceHaptics().triggerHaptic("impact")).not.toThrow();
 
-		expect(catchSpy).toHaveBeenCalledTimes(1);
+		// Jest fails the running test on an unhandled rejection, which Node reports before the next task.
+		await new Promise((resolve) => setTimeout(resolve));
 	});
 });

@@ -20,7 +20,7 @@ async function loadFixtureMatch(matchId: string): Promise<Match> {
 	return match;
 }
 
-// The fixture stands for data on users' devices: a failure here needs a migration, not a new fixture.
+// The fixture represents data on users' devices: a failure here needs a migration, not a new fixture.
 describe("stored data of format version 1", () => {
 	it("opens without a problem", async () => {
 		expect((await loadFixture()).problems).toEqual([]);

@@ -83,7 +83,7 @@ describe("the notice of editFoul", () => {
 		expect(listNoticeLines(store)).toEqual(["Foul corrected"]);
 	});
 
-	it("names the point taken back when the foul goes to the other team", () => {
+	it("names the removed point when the foul moves to the other team", () => {
 		const { store } = createMatchStore({ fouls: createTestFouls({ foulCount: 3 }) });
 
 		editFoul(store, "match-1", "foul-3", createTestFoul({ id: "foul-3", teamId: "blue" }));
@@ -108,7 +108,7 @@ describe("the notice of deleteFoul", () => {
 	});
 });
 
-describe("the notice of a foul that gave away a point", () => {
+describe("the notice of a foul that awarded a penalty point", () => {
 	function recordThirdFoul(): AppStore {
 		const { store } = createMatchStore({ fouls: createTestFouls({ foulCount: 2 }) });
 		recordFoul(store, "match-1", createTestFoul());

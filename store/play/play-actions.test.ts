@@ -38,7 +38,7 @@ function getPhase(store: AppStore) {
 	return store.getState().matchesById["match-1"]?.phase;
 }
 
-describe("a mixed card left to its clock", () => {
+describe("a mixed card without user input", () => {
 	it.each([
 		[29_999, "caucus"],
 		[30_000, "first_turn"],
@@ -131,7 +131,7 @@ describe("the caucus", () => {
 });
 
 describe("a compared card", () => {
-	it("never starts the second turn by itself", () => {
+	it("does not start the second turn automatically", () => {
 		const { store } = startOneCardMatch("compared");
 
 		playCard(store, HOUR_MS);

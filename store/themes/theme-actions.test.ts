@@ -19,7 +19,7 @@ describe("addStarterThemes", () => {
 		expect(listNoticeKeys(store)).toEqual([]);
 	});
 
-	it("adds nothing the second time, and says so", async () => {
+	it("shows a notice instead of adding themes the second time", async () => {
 		const { store } = await launchStore();
 		addStarterThemes(store);
 		const { themes, categories } = store.getState();

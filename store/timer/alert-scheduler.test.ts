@@ -77,7 +77,7 @@ describe("in the foreground", () => {
 		]);
 	});
 
-	it("re-arms only the threshold that +30 s lifts the time above", async () => {
+	it("repeats only the warning whose threshold +30 s crosses", async () => {
 		const { store, soundLog } = await startRun(90);
 
 		jest.advanceTimersByTime(85_000);

@@ -25,7 +25,7 @@ describe("rotation", () => {
 		expect(screen.getByLabelText("Theme")).toHaveDisplayValue("Low ti");
 	});
 
-	it("keeps the clock running", async () => {
+	it("keeps the countdown running", async () => {
 		await startQuickTimer(120);
 		await advanceTime(1500);
 

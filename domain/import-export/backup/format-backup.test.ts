@@ -9,13 +9,13 @@ describe("formatBackup", () => {
 		);
 	});
 
-	it("leaves out quickRun", () => {
+	it("omits quickRun", () => {
 		expect(JSON.parse(formatBackup(EMPTY_STORED_DATA, {}, TEST_NOW_MS))).not.toHaveProperty(
 			"quickRun",
 		);
 	});
 
-	it("leaves out a card back whose photo is missing", () => {
+	it("omits a card back whose photo is missing", () => {
 		const cardBacks = [
 			{ id: "a", imageFileName: "a.jpg" },
 			{ id: "b", imageFileName: "b.jpg" },

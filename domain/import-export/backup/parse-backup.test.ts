@@ -67,7 +67,7 @@ describe("parseBackup", () => {
 		},
 	);
 
-	it("returns newer_format for a later version, whatever its content", () => {
+	it("returns newer_format for a later version, regardless of its content", () => {
 		expect(parseBackup(overrideFields({ formatVersion: 2, themes: {} }))).toEqual({
 			error: "newer_format",
 		});

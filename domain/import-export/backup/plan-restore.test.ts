@@ -38,7 +38,7 @@ function planRoundTrip(source: Partial<StoredData>, local: Partial<StoredData> =
 }
 
 describe("planRestore", () => {
-	it("counts what it adds", () => {
+	it("counts the added rows", () => {
 		const plan = planRoundTrip(
 			{
 				categories: [createTestCategory()],

@@ -23,7 +23,7 @@ describe("listMissingMatches", () => {
 		expect(listMissingMatches(indexMatches({ ...otherFields, title }), [MATCH])).toEqual([]);
 	});
 
-	it("skips a match whose clock has advanced since the backup", () => {
+	it("skips a match whose countdown has advanced since the backup", () => {
 		const localMatch = endElapsedPhases(CAUCUS_MATCH, TEST_NOW_MS + 600_000);
 
 		expect(listMissingMatches(indexMatches(localMatch), [CAUCUS_MATCH])).toEqual([]);

@@ -72,7 +72,7 @@ describe("buildRecapText", () => {
 		expect(buildParagraphs({ cards }).join()).not.toContain("Private");
 	});
 
-	it("lists a major foul with the point that it gave away", () => {
+	it("lists a major foul with its penalty point", () => {
 		const rules = { ...DEFAULT_MATCH_RULES, majorFoulsOn: true, foulThreshold: 2 };
 		const fouls = [createTestFoul({ type: "obstruction", isMajor: true, playerName: "Noor" })];
 

@@ -42,7 +42,7 @@ describe("the recent activity", () => {
 		expect(screen.getByText("Theme 1")).toBeOnTheScreen();
 	});
 
-	it("shows the match on the clock rather than a later one in progress", async () => {
+	it("shows the match with the active countdown rather than a later one in progress", async () => {
 		await renderApp({
 			matchesById: {
 				"match-1": createTestMatch({ cards: [createTestCard({ state: "revealed" })] }),

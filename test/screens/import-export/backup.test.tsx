@@ -35,7 +35,7 @@ describe("Back up", () => {
 });
 
 describe("Restore a backup", () => {
-	it("shows what the file holds and adds", async () => {
+	it("shows the date of the file and its total and new row counts", async () => {
 		await pickBackupFile(BACKUP_TEXT);
 
 		expect(screen.getByText("Backup from 9 Jan 2027")).toBeOnTheScreen();
@@ -59,7 +59,7 @@ describe("Restore a backup", () => {
 		expect(screen.getAllByRole("button", { name: /^Theme \d/ })).toHaveLength(3);
 	});
 
-	it("names the cause of a refusal and writes nothing", async () => {
+	it("shows the cause of a refusal and writes nothing", async () => {
 		const device = await pickBackupFile(BACKUP_TEXT.slice(0, -20));
 
 		expect(screen.getByText(/^This backup is damaged or incomplete/)).toBeOnTheScreen();

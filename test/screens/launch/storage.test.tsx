@@ -51,7 +51,7 @@ describe("a rejected read", () => {
 		return device;
 	}
 
-	it("names the collection", async () => {
+	it("reports the collection", async () => {
 		await rejectThemesRead();
 
 		expect(screen.getByText("Themes: could not be read")).toBeOnTheScreen();
@@ -110,7 +110,7 @@ describe("a rejected read", () => {
 });
 
 describe("truncated JSON", () => {
-	it("names the collection and says that a copy was kept", async () => {
+	it("reports the collection and its backup", async () => {
 		await launchApp(createDeviceWithThemes(THEMES_DOCUMENT.slice(0, -20)));
 
 		expect(screen.getByText("Themes: damaged")).toBeOnTheScreen();
@@ -129,7 +129,7 @@ describe("one invalid row", () => {
 });
 
 describe("a newer format version", () => {
-	it("names the collection and asks for an update", async () => {
+	it("reports the collection as needing an update", async () => {
 		await launchApp(createDeviceWithThemes('{"formatVersion":2,"data":[]}'));
 
 		expect(screen.getByText(/^Themes: saved by a newer Kazoo\. Update the app/)).toBeOnTheScreen();

@@ -63,7 +63,7 @@ describe("the audience view of a match", () => {
 		}
 	});
 
-	it("shows the clock and the team that is playing", async () => {
+	it("shows the countdown and the team that is playing", async () => {
 		const device = await openAudienceView();
 		await pressControls("Reveal card", "Play");
 

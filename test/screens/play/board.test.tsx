@@ -19,7 +19,7 @@ describe("the deck", () => {
 		expect(screen.queryByText("Card 2")).not.toBeOnTheScreen();
 	});
 
-	it("takes an added card when empty", async () => {
+	it("accepts an added card when empty", async () => {
 		await resumeMatch({ currentPeriod: 2 }, BANK);
 
 		await pressControls("Add card", "Draw a theme", "Save");
@@ -27,7 +27,7 @@ describe("the deck", () => {
 		expect(screen.getByText("1 card left in this period")).toBeOnTheScreen();
 	});
 
-	it("shows the default back, and says why, when its photo is missing", async () => {
+	it("shows the default back and a notice when its photo is missing", async () => {
 		await resumeMatch(
 			{ cards: createTestCards([{}]), cardBackId: "missing-photo" },
 			{ cardBacks: [{ id: "missing-photo", imageFileName: "missing-photo.jpg" }] },
@@ -69,7 +69,7 @@ describe("a revealed card", () => {
 		expect(screen.getByText("The spare key")).toBeOnTheScreen();
 	});
 
-	it("reads Free when it has no category", async () => {
+	it("shows Free when it has no category", async () => {
 		await resumeMatch({ cards: createTestCards([{ state: "revealed", categoryName: null }]) });
 
 		expect(screen.getByText("Free")).toBeOnTheScreen();
@@ -150,7 +150,7 @@ describe("End period", () => {
 describe("End period in the last period, when a team leads", () => {
 	const cards = createTestCards([{ winnerTeamId: "blue" }, {}]);
 
-	it("asks to end the match", async () => {
+	it("shows the confirmation of End match", async () => {
 		await resumeMatch({ cards, periods: 1 });
 
 		await pressControls("End period");
@@ -178,7 +178,7 @@ describe("End match with equal scores", () => {
 		expect(screen.getByText("1 – 1")).toBeOnTheScreen();
 	});
 
-	it("deals another deciding card after a drawn one", async () => {
+	it("adds another deciding card after a drawn one", async () => {
 		const cards = createTestCards([{ period: 2, winnerTeamId: "draw" }]);
 		await resumeMatch({ cards, periods: 1, currentPeriod: 2 }, BANK);
 

@@ -16,7 +16,7 @@ describe("a foul", () => {
 		expect(screen.getByLabelText("Blue Moons, 0 points, 1 foul")).toBeOnTheScreen();
 	});
 
-	it("leaves the clock running, from the caucus into the turn", async () => {
+	it("leaves the countdown running, from the caucus into the turn", async () => {
 		const device = await resumeMatch(MATCH);
 		await pressControls("Play", "Foul");
 
@@ -26,7 +26,7 @@ describe("a foul", () => {
 		expect(screen.getByRole("timer")).toHaveTextContent("2:45");
 	});
 
-	it("is recorded whole when the turn ends while it is being entered", async () => {
+	it("keeps every field when the turn ends while it is being entered", async () => {
 		const device = await resumeMatch(MATCH);
 		await pressControls("Play", "Skip", "Foul", "Noor", "Off theme");
 		await fillField("Note (optional)", "Never reached the sea");
@@ -40,7 +40,7 @@ describe("a foul", () => {
 		]);
 	});
 
-	it("returns to the wait for the second turn when called between two turns", async () => {
+	it("keeps the phase when called between two turns", async () => {
 		await resumeMatch({ cards: [createTestCard({ nature: "compared", state: "revealed" })] });
 		await pressControls("Play", "Skip", "Stop");
 
@@ -50,7 +50,7 @@ describe("a foul", () => {
 		expect(getControl("Start Blue Moons")).toBeOnTheScreen();
 	});
 
-	it("drops the chosen player when the other team is chosen", async () => {
+	it("clears the chosen player when the other team is chosen", async () => {
 		const device = await resumeMatch(MATCH);
 
 		await pressControls("Foul", "Noor", "Blue Moons", "Cliché", "Call the foul");
@@ -60,7 +60,7 @@ describe("a foul", () => {
 		]);
 	});
 
-	it("needs a team and a type", async () => {
+	it("requires a team and a type", async () => {
 		await resumeMatch(MATCH);
 
 		await pressControls("Foul", "Call the foul");
@@ -84,7 +84,7 @@ describe("a foul", () => {
 });
 
 describe("the foul form", () => {
-	it("shows Time’s up when its clock ends", async () => {
+	it("shows Time’s up when the countdown ends", async () => {
 		const device = await resumeMatch(MATCH);
 		await pressControls("Play", "Skip", "Foul");
 
@@ -93,7 +93,7 @@ describe("the foul form", () => {
 		expect(screen.getByText("Time’s up")).toBeOnTheScreen();
 	});
 
-	it("does not show Time’s up when opened without a clock", async () => {
+	it("does not show Time’s up when opened without a countdown", async () => {
 		await resumeMatch(MATCH);
 
 		await pressControls("Foul");

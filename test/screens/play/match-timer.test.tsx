@@ -60,7 +60,7 @@ describe("a compared card", () => {
 		expect(screen.getByRole("heading", { name: "Blue Moons playing" })).toBeOnTheScreen();
 	});
 
-	it("starts the second turn at the full duration, whatever the first one lasted", async () => {
+	it("starts the second turn at the full duration, after an extended first turn", async () => {
 		const device = await openRevealedCard("compared");
 		await pressControls("Play", "Skip", /^\+30/);
 		await suspendApp(device, 50_000);
@@ -78,7 +78,7 @@ describe("Cancel this improvisation", () => {
 		await pressControls("Play", "Skip", "More actions", "Cancel this improvisation");
 	}
 
-	it("returns to the revealed card at once during the caucus", async () => {
+	it("returns to the revealed card without a confirmation during the caucus", async () => {
 		await openRevealedCard("mixed");
 		await pressControls("Play");
 
@@ -88,7 +88,7 @@ describe("Cancel this improvisation", () => {
 		expect(screen.queryByRole("timer")).not.toBeOnTheScreen();
 	});
 
-	it("asks first after the caucus", async () => {
+	it("requires a confirmation after the caucus", async () => {
 		await requestCancelDuringTurn();
 
 		expect(screen.getByRole("heading", { name: "Cancel this improvisation?" })).toBeOnTheScreen();
@@ -103,7 +103,7 @@ describe("Cancel this improvisation", () => {
 		expect(screen.queryByRole("timer")).not.toBeOnTheScreen();
 	});
 
-	it("leaves the clock running on Keep playing", async () => {
+	it("leaves the countdown running on Keep playing", async () => {
 		await requestCancelDuringTurn();
 
 		await pressControls("Keep playing");
@@ -114,7 +114,7 @@ describe("Cancel this improvisation", () => {
 });
 
 describe("the active countdown", () => {
-	it("keeps running after Back, and its banner leads back to it", async () => {
+	it("reopens from its banner with the time that elapsed since Back", async () => {
 		const device = await openRevealedCard("mixed");
 		await pressControls("Play", "Back");
 		await suspendApp(device, 10_000);
@@ -129,7 +129,7 @@ describe("the active countdown", () => {
 		["Cancel", { themeText: "The spare key" }, null],
 		["Stop it and start", null, { kind: "caucus" }],
 	])(
-		"stays single after Play during a quick improvisation, then %j",
+		"is the only one after Play during a quick improvisation, then %j",
 		async (answer, expectedRun, expectedPhase) => {
 			const device = await openRevealedCard("mixed");
 			await pressControls("Back", "Draw a theme", "Start", "Back", "Back", "Resume match");
@@ -145,16 +145,24 @@ describe("the active countdown", () => {
 });
 
 describe("the keep-awake lock", () => {
-	it("is held without a countdown until the match's screens are left", async () => {
+	it.each([
+		["the board", []],
+		["the vote", ["More actions", "Vote without the timer"]],
+		["the foul form", ["Foul"]],
+	])("is held on %s without a countdown", async (_screenName, labels) => {
 		const device = await openRevealedCard("mixed");
 
-		const heldStates = [device.keepAwakeLockCount > 0];
-		for (const labels of [["More actions", "Vote without the timer"], ["Foul"], ["Back", "Back"]]) {
-			await pressControls(...labels);
-			heldStates.push(device.keepAwakeLockCount > 0);
-		}
+		await pressControls(...labels);
 
-		expect(heldStates).toEqual([true, true, true, false]);
+		expect(device.keepAwakeLockCount).toBeGreaterThan(0);
+	});
+
+	it("is released on Back from the board", async () => {
+		const device = await openRevealedCard("mixed");
+
+		await pressControls("Back");
+
+		expect(device.keepAwakeLockCount).toBe(0);
 	});
 
 	it("is not held when keepAwake is false", async () => {

@@ -12,8 +12,7 @@ async function openNewMatch(): Promise<FakeDevice> {
 }
 
 describe("Match Setup of a new match", () => {
-	it("opens valid, with the local calendar date when UTC is a day ahead", async () => {
-		jest.setSystemTime(Date.parse("2027-01-10T02:00:00.000Z"));
+	it("is valid with its default title and teams", async () => {
 		const device = await openNewMatch();
 
 		await pressControls("Generate programme");
@@ -21,13 +20,21 @@ describe("Match Setup of a new match", () => {
 		expect(await readStoredMatches(device)).toMatchObject([
 			{
 				title: "Improv match",
-				date: "2027-01-09",
 				teams: [
 					{ name: "Reds", colour: "#D32F3C", players: [] },
 					{ name: "Blues", colour: "#2563D9", players: [] },
 				],
 			},
 		]);
+	});
+
+	it("defaults to the local calendar date when UTC is a day ahead", async () => {
+		jest.setSystemTime(Date.parse("2027-01-10T02:00:00.000Z"));
+		const device = await openNewMatch();
+
+		await pressControls("Generate programme");
+
+		expect(await readStoredMatches(device)).toMatchObject([{ date: "2027-01-09" }]);
 	});
 
 	it("leads from a fresh install to a started match of 12 themes in four taps", async () => {
@@ -65,7 +72,7 @@ describe("Match Setup of a new match", () => {
 			"A team can have at most 30 players",
 			Array.from({ length: 31 }, (_value, index) => `Player ${index}`).join(),
 		],
-	])("names the limit of %s at once: %j", async (label, expectedError, text) => {
+	])("shows the limit of %s before submit: %j", async (label, expectedError, text) => {
 		await openNewMatch();
 
 		await fillField(label, text);
@@ -128,16 +135,24 @@ describe("Match Setup of an existing match", () => {
 		]);
 	});
 
-	it("keeps the votes, and the phase that the clock reached while the form was open", async () => {
-		const cards = createTestCards([{ winnerTeamId: "red" }, { state: "revealed" }]);
-		const device = await resumeMatch({ cards });
+	it("keeps the points of a renamed team", async () => {
+		await resumeMatch({ cards: createTestCards([{ winnerTeamId: "red" }]) });
+		await pressControls("More actions", "Teams and details");
+		await fillField("Team 1 name", "Crimson Tide");
+
+		await pressControls("Save");
+
+		expect(screen.getByLabelText("Crimson Tide, 1 point, 0 fouls")).toBeOnTheScreen();
+	});
+
+	it("keeps the phase that the countdown reached while the form was open", async () => {
+		const device = await resumeMatch({ cards: createTestCards([{ state: "revealed" }]) });
 		await pressControls("Play", "More actions", "Teams and details");
 		await fillField("Team 1 name", "Crimson Tide");
 		await suspendApp(device, 40_000);
 
 		await pressControls("Save");
 
-		expect(screen.getByLabelText("Crimson Tide, 1 point, 0 fouls")).toBeOnTheScreen();
 		expect(screen.getByRole("timer")).toHaveTextContent("2:50");
 	});
 });

@@ -33,7 +33,7 @@ describe("the draw", () => {
 });
 
 describe("the options", () => {
-	it("are remembered after a restart", async () => {
+	it("are restored after a restart", async () => {
 		const device = await renderApp({ ...TWO_THEMES, categories: [createTestCategory()] });
 		await pressControls(
 			"Draw a theme",
@@ -84,10 +84,15 @@ describe("a category without a theme to draw", () => {
 		await pressControls("Draw a theme", "Category: Random", "Silent");
 	}
 
-	it("says so and disables Start", async () => {
+	it("shows an empty state", async () => {
 		await selectEmptyCategory();
 
 		expect(screen.getByText("No themes in this category")).toBeOnTheScreen();
+	});
+
+	it("disables Start", async () => {
+		await selectEmptyCategory();
+
 		expect(getControl("Start")).toBeDisabled();
 	});
 

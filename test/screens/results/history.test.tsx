@@ -73,7 +73,7 @@ describe("deleting a session", () => {
 });
 
 describe("Clear all", () => {
-	it("asks first, with the number of sessions", async () => {
+	it("shows a confirmation with the session count", async () => {
 		const device = await renderTab("History", { sessionsByMonth });
 
 		await pressControls("Clear all");

@@ -43,7 +43,7 @@ describe("Recap", () => {
 		expect(blueRow).toHaveTextContent(["Blue Moons", 1, 1, 2].join(""));
 	});
 
-	it("gives overtime a heading of its own", async () => {
+	it("shows a separate heading for overtime", async () => {
 		await openRecap();
 
 		expect(screen.getByRole("heading", { name: "Overtime" })).toBeOnTheScreen();

@@ -28,7 +28,7 @@ async function startDraft(): Promise<void> {
 }
 
 describe("Match Settings", () => {
-	it("gives its league rules to a match that starts afterwards", async () => {
+	it("applies its league rules to a match that starts afterwards", async () => {
 		const device = await openMatchSettings();
 
 		await pressControls("Points per win: increase", "Points for a draw: increase", "Major fouls");
@@ -95,7 +95,7 @@ describe("card backs", () => {
 		expect(getControl("Ice rink")).toBeChecked();
 	});
 
-	it("gain, with a notice at launch, a photo whose pick was interrupted", async () => {
+	it("include, with a notice at launch, a photo whose pick was interrupted", async () => {
 		const device = await renderApp(
 			{},
 			{ pendingPhoto: { status: "picked", jpegBase64: "anBlZw==" } },
@@ -121,7 +121,7 @@ describe("a denied photo permission", () => {
 		expect(getControl("Curtain")).toBeChecked();
 	});
 
-	it("stays explained, with a link to the device settings, after a built-in is chosen", async () => {
+	it("keeps its message and its link to the device settings after a built-in is chosen", async () => {
 		await denyPhotoPermission();
 
 		await pressControls("Curtain");

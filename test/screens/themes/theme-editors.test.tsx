@@ -52,7 +52,7 @@ describe("the theme editor", () => {
 		expect(await readStoredData(device)).toMatchObject(BANK);
 	});
 
-	it("names the limit and keeps the typed text when the bank is full", async () => {
+	it("shows the limit and keeps the typed text when the bank is full", async () => {
 		await renderTab("Themes", { themes: createTestThemes(7500) });
 		await pressControls("Add a theme");
 
@@ -62,7 +62,7 @@ describe("the theme editor", () => {
 		expect(screen.getByLabelText("Theme")).toHaveDisplayValue("Low tide");
 	});
 
-	it("deletes a changed theme without asking to discard the change", async () => {
+	it("deletes a changed theme without the discard confirmation", async () => {
 		await renderTab("Themes", BANK);
 		await pressControls(/^Who’s there/);
 		await fillField("Theme", "Who");

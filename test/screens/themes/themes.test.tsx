@@ -26,7 +26,7 @@ describe("search and filter", () => {
 		expect(listVisibleThemeTexts()).toEqual(["L’été indien"]);
 	});
 
-	it("say when no theme matches", async () => {
+	it("show an empty state when no theme matches", async () => {
 		await renderTab("Themes", BANK);
 
 		await fillField("Search themes", "volcano");
@@ -101,7 +101,7 @@ describe("starter themes added to a bank that has themes", () => {
 });
 
 describe("Export themes", () => {
-	it("shares the whole bank as a dated CSV file, whatever the search", async () => {
+	it("shares the whole bank as a dated CSV file, regardless of the search query", async () => {
 		const device = await renderTab("Themes", BANK);
 		await fillField("Search themes", "aria");
 
@@ -115,7 +115,7 @@ describe("Export themes", () => {
 		]);
 	});
 
-	it("says when sharing fails", async () => {
+	it("shows an error when sharing fails", async () => {
 		const device = await renderTab("Themes", BANK);
 		device.shouldRejectShares = true;
 
