@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next";
 
-/** Formats seconds as a clock reading: 185 is "3:05". */
+/** Formats seconds as m:ss: 185 is "3:05". */
 export function formatMinutesSeconds(totalSec: number): string {
 	const seconds = String(totalSec % 60).padStart(2, "0");
 	return `${Math.floor(totalSec / 60)}:${seconds}`;

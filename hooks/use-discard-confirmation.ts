@@ -5,8 +5,8 @@ import { useSheets } from "@/contexts/sheet-context";
 import { useAppNavigation } from "./use-app-navigation";
 
 /**
- * Asks before the screen closes while `hasChanges` is true.
- * Returns a function that runs `navigate` without that question, for use after a save.
+ * Shows a confirmation before the screen closes while `hasChanges` is true.
+ * Returns a function that runs `navigate` without that confirmation, for use after a save.
  */
 export function useDiscardConfirmation(hasChanges: boolean): (navigate: () => void) => void {
 	const { t } = useTranslation();

@@ -7,7 +7,7 @@ import { useDiscardConfirmation } from "./use-discard-confirmation";
 interface FormOptions<Values, Output> {
 	schema: z.ZodType<Output>;
 	initialValues: Values;
-	/** Decides whether leaving the screen asks first. The default is any difference from `initialValues`. */
+	/** Whether leaving the screen requires a confirmation. The default is any difference from `initialValues`. */
 	hasChanges?: (values: Values) => boolean;
 	onSubmit: (output: Output, updateValues: (changes: Partial<Values>) => void) => void;
 }
@@ -19,7 +19,7 @@ export interface Form<Values> {
 	getError: (path: string) => string | undefined;
 	hasErrors: boolean;
 	submit: () => void;
-	/** Runs a navigation that discards the form without asking. */
+	/** Runs a navigation that discards the form without a confirmation. */
 	runWithoutConfirmation: (navigate: () => void) => void;
 }
 
@@ -34,7 +34,7 @@ function isLimitIssue(issue: z.core.$ZodIssue): boolean {
 	return issue.code === "too_big" || (issue.code === "custom" && issue.params?.isLimit === true);
 }
 
-/** Holds a form's values, validates them with `schema`, and asks before they are discarded. */
+/** Holds a form's values, validates them with `schema`, and confirms before they are discarded. */
 export function useForm<Values, Output>(options: FormOptions<Values, Output>): Form<Values> {
 	const { t } = useTranslation();
 	const [initialValues] = useState(options.initialValues);

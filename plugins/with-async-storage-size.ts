@@ -1,6 +1,6 @@
 import { AndroidConfig, type ConfigPlugin, withGradleProperties } from "expo/config-plugins";
 
-/** A ceiling, not an allocation: room for ten seasons and for backup copies of their documents. */
+/** An upper limit, not an allocation. It fits ten seasons of documents and their backup copies. */
 const MAX_DATABASE_SIZE_MB = 200;
 
 /** Raises AsyncStorage's Android database limit from its default of 6 MB. */

@@ -9,7 +9,7 @@ const RELEASE_MANIFEST = `<manifest xmlns:android="http://schemas.android.com/ap
 
 /**
  * Removes Android's INTERNET permission in the release source set, which overrides the main and
- * library manifests. `blockedPermissions` would also cut development builds off from Metro.
+ * library manifests. `blockedPermissions` would also disconnect development builds from Metro.
  */
 const withOfflineRelease: ConfigPlugin = (config) =>
 	withDangerousMod(config, [

@@ -1,6 +1,6 @@
 export type HapticKind = "selection" | "impact" | "success" | "warning" | "error";
 
 export interface Haptics {
-	/** Fire and forget: a device without haptics is not a failure. */
+	/** Never throws, even on a device without haptics. */
 	triggerHaptic(kind: HapticKind): void;
 }

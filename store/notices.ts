@@ -3,12 +3,12 @@ import type { AppStore, Notice } from "./app-store";
 
 const NOTICE_DURATION_MS = 6000;
 
-/** Replaces the notice on screen: on stage, only the latest action matters. */
+/** Replaces the visible notice, so that it always describes the latest action. */
 export function showNotice(store: AppStore, notice: Omit<Notice, "id">): void {
 	store.setState({ notices: [{ ...notice, id: store.services.randomSource.createId() }] });
 }
 
-/** Shows `message` after the notice on screen, so that it does not take the place of an Undo. */
+/** Shows `message` after the notice on screen, so that it does not replace an Undo. */
 export function enqueueNotice(store: AppStore, message: Message): void {
 	const { notices } = store.getState();
 	if (notices.some((notice) => notice.id === message.key)) return;

@@ -4,7 +4,7 @@ import type { AppStore } from "./app-store";
 import { startNoticeExpiry } from "./notices";
 import { startPersistence } from "./persistence";
 
-/** Starts the work that no screen owns. Returns the function that stops it. */
+/** Starts the subscriptions and timers that are independent of screens. Returns the function that stops it. */
 export function startStore(store: AppStore): () => void {
 	// Persistence comes first: the scheduler finishes a countdown that elapsed while the app was closed.
 	const stopFunctions = [

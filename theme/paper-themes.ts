@@ -46,7 +46,7 @@ function createPaperTheme(baseTheme: MD3Theme, palette: Palette): MD3Theme {
 			onSurfaceDisabled: palette.outline,
 			outline: palette.outline,
 			outlineVariant: palette.divider,
-			// The snackbar is dark in both schemes: a light one would dazzle on a dark stage.
+			// The snackbar is dark in both schemes: a light one is too bright in a dark venue.
 			inverseSurface: DARK_PALETTE.divider,
 			inverseOnSurface: DARK_PALETTE.text,
 			inversePrimary: DARK_PALETTE.primary,

@@ -24,7 +24,7 @@ interface AudienceLayoutProps {
 	clock?: ReactNode;
 }
 
-/** Fills the display with what the room needs to see. */
+/** The full-screen layout of the audience views. */
 export function AudienceLayout({
 	title,
 	nextAction,

@@ -6,7 +6,7 @@ import { useAppState } from "@/contexts/store-context";
 
 interface CategoryFieldProps {
 	categoryId: string | null;
-	/** What null stands for. */
+	/** The label of the null value. */
 	nullOption: "random" | "none";
 	onChange: (categoryId: string | null) => void;
 }

@@ -16,7 +16,7 @@ import { selectActiveCountdown, selectTimedMatch } from "@/store/timer/active-co
 import { CORNER, DISPLAY_SIZE, SPACING } from "@/theme/tokens";
 import { RemainingTime } from "./RemainingTime";
 
-/** Leads back to the active countdown, or to the summary of a run that ended on another screen. */
+/** Opens the active countdown, or the summary of a run that ended on another screen. */
 export function CountdownBanner(): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();

@@ -9,7 +9,7 @@ import { selectIsCaucus } from "@/store/timer/active-countdown";
 import { DISPLAY_SIZE } from "@/theme/tokens";
 import { CountdownDigits } from "./CountdownDigits";
 
-/** The active countdown on one line. Its icon and colour stand in for the dial's caption. */
+/** The active countdown on one line. Its icon and colour replace the dial's caption. */
 export function RemainingTime({ countdown }: { countdown: Countdown }): ReactNode {
 	const isCaucus = useAppState(selectIsCaucus);
 	const { colour, caption } = useCountdownStatus(countdown, !isCaucus);

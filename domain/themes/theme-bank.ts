@@ -23,7 +23,7 @@ export function findCategoryByName(
 	return categories.find((category) => getDuplicateKey(category.name) === key);
 }
 
-/** Replaces the theme with the same id, or adds `theme` first so that it heads the list. */
+/** Replaces the theme with the same id, or adds `theme` first so that it starts the list. */
 export function upsertTheme(bank: ThemeBank, theme: Theme): ThemeBank {
 	const exists = bank.themes.some(({ id }) => id === theme.id);
 	const themes = exists

@@ -11,7 +11,7 @@ export function listSidewaysScrollers(): string[] {
 		.map((element) => `sideways scroll: ${element.textContent.slice(0, 40)}`);
 }
 
-/** Returns the texts that a line limit cuts short. Only a text containing `userTextMarker` may be. */
+/** Returns the texts that a line limit truncates. Only a text containing `userTextMarker` may be. */
 export function listTruncatedTexts(userTextMarker: string): string[] {
 	return [...document.querySelectorAll("[dir=auto]:not(input, textarea)")]
 		.filter(
@@ -50,7 +50,7 @@ export function listOverflowingTexts(): string[] {
 		.map((text) => `overflowing text: ${text.textContent.slice(0, 40)}`);
 }
 
-/** Returns the controls that are under `minSide` wide or high, or that no scrolling brings under a finger. */
+/** Returns the controls that are under `minSide` wide or high, or that are covered at every scroll position. */
 export function listControlProblems(minSide: number): string[] {
 	const roles = ["button", "checkbox", "menuitem", "radio", "slider", "switch", "tab"];
 	const selector = ["button", "input", "textarea", ...roles.map((role) => `[role=${role}]`)].join();

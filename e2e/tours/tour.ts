@@ -8,5 +8,5 @@ interface TourContext {
 	inspectState: (stateName: string) => Promise<void>;
 }
 
-/** A walk through related screens and states. The layout checks and the screenshots share the tours. */
+/** A sequence of related screens and states. The layout checks and the screenshots share the tours. */
 export type Tour = (context: TourContext) => Promise<void>;

@@ -8,7 +8,7 @@ import { showNotice } from "@/store/notices";
 
 interface CardEditor {
 	openCard: (card: Card) => void;
-	/** Names the limit instead when the match is full. */
+	/** Shows a notice instead when the match has the maximum card count. */
 	openNewCard: (period: number) => void;
 }
 

@@ -10,7 +10,7 @@ import { deleteCard, moveCard, redrawCard } from "@/store/programme/programme-ac
 import { useCardEditor } from "./use-card-editor";
 
 interface CardMenus {
-	/** Move up and Move down, where the card can. */
+	/** Returns Move up and Move down, each only when it has a target position. */
 	stepItems: MenuItem[];
 	/** One item per period that the card can move to. */
 	periodItems: MenuItem[];

@@ -12,7 +12,7 @@ export function createDeviceKeepAwake(): KeepAwake {
 			const tag = `kazoo-lock-${lockCount}`;
 			const activation = activateKeepAwakeAsync(tag);
 			ignoreRejection(activation);
-			// A deactivation that overtook its activation would leave the screen on.
+			// A deactivation that completes before its activation would leave the screen on.
 			return () => ignoreRejection(activation.then(() => deactivateKeepAwake(tag)));
 		},
 	};

@@ -120,7 +120,7 @@ export function exportBackup(store: AppStore, t: TFunction): Promise<void> {
 			if (jpegBase64 !== null) photos[imageFileName] = jpegBase64;
 		}
 		const text = formatBackup(store.getState(), photos, Date.now());
-		// A larger file would look like a safe copy, and then be refused by restore.
+		// Restore refuses a larger file, so it is not exported.
 		if (getByteLength(text) > MAX_BYTES.backupFile) {
 			const values = { megabytes: MAX_BYTES.backupFile / 1e6 };
 			showNotice(store, { messages: [{ key: "export.backupTooLarge", values }] });

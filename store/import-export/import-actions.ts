@@ -22,7 +22,7 @@ function planImport(store: AppStore, list: ThemeList): ThemeImportPlan {
 	return planThemeImport(getThemeBank(store), list.themes, store.services.randomSource, Date.now());
 }
 
-/** Works out what importing `text` would do, and stores nothing. */
+/** Plans the import of `text` without storing anything. */
 export async function previewThemeImport(
 	store: AppStore,
 	text: string,

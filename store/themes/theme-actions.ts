@@ -68,7 +68,7 @@ export function addStarterThemes(store: AppStore): void {
 	const count = addedThemes.length;
 
 	if (count === 0) showNotice(store, { messages: [{ key: "themes.starterPresent" }] });
-	// In an empty bank the result is plain to see, and there is nothing to go back to.
+	// An empty bank gets no notice: the list shows the result, and Undo has nothing to restore.
 	else if (count === bank.themes.length) replaceBank(store, bank);
 	else replaceBankWithUndo(store, bank, { key: "themes.starterAdded", values: { count } });
 }

@@ -12,7 +12,7 @@ import { updateMatch } from "@/store/match-updates";
 import { controlMatchCountdown } from "@/store/play/play-actions";
 import { controlQuickRun, finishQuickRun } from "@/store/quick-improv/quick-run-actions";
 
-/** Returns the match whose caucus or turn is on the clock. */
+/** Returns the match whose caucus or turn has the active countdown. */
 export function selectTimedMatch(state: AppState): Match | undefined {
 	return Object.values(state.matchesById).find((match) => findMatchCountdown(match) !== null);
 }

@@ -35,7 +35,7 @@ export function TurnScreen({ match, card, phase }: TurnScreenProps): ReactNode {
 					{!isShort && heading}
 				</>
 			}
-			// On a short screen, a long theme above the clock would push it out of view.
+			// On a short screen, a long theme above the dial would move it out of the viewport.
 			below={isShort && heading}
 			// The key cancels a press that began in the previous phase.
 			footer={<TurnControls key={phase.kind} match={match} phase={phase} />}

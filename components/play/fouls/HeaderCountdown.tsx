@@ -7,7 +7,7 @@ import { usePalette } from "@/hooks/use-palette";
 import type { Countdown } from "@/models/countdown";
 import { DISPLAY_SIZE, SPACING } from "@/theme/tokens";
 
-/** The clock that runs behind the foul form, and "Time's up" once it has ended there. */
+/** The active countdown in the header of the foul form, or "Time's up" once it ends. */
 export function HeaderCountdown({ countdown }: { countdown: Countdown | null }): ReactNode {
 	const { t } = useTranslation();
 	const palette = usePalette();

@@ -10,7 +10,7 @@ import { SPACING } from "@/theme/tokens";
 import { LogEntryRow } from "./LogEntryRow";
 import { PeriodLogHeader } from "./PeriodLogHeader";
 
-/** What has happened so far, newest first. A tap on an entry corrects it. */
+/** The log entries of the match, newest first. A press on an entry opens its corrections. */
 export function MatchLog({ match }: { match: Match }): ReactNode {
 	const { t } = useTranslation();
 	const showCorrections = useCorrectionMenu(match);

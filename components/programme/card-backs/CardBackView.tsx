@@ -18,7 +18,7 @@ const CORNER_SIZE = 0.1;
 
 interface DesignProps {
 	cardBackId: string;
-	/** Leaves out the logo, which another card hides. */
+	/** Omits the logo, for a card that another one covers. */
 	isCovered?: boolean;
 }
 

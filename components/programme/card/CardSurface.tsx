@@ -16,7 +16,7 @@ interface CardSurfaceProps {
 	children: ReactNode;
 }
 
-/** The paper of the referee's card: cream, under a band of referee stripes. */
+/** The background of the referee's card: cream, with a striped band at the top. */
 export function CardSurface({ style, children }: CardSurfaceProps): ReactNode {
 	const palette = usePalette();
 	const { isShort, gutter } = useLayout();

@@ -25,7 +25,7 @@ interface RefereeCardProps {
 	swipeAction?: Omit<ButtonAction, "icon">;
 }
 
-/** Reads in the order a referee announces: nature, theme, players, category, duration. */
+/** Lists the fields in announcement order: nature, theme, players, category, duration. */
 export function RefereeCard({ card, actions, swipeAction }: RefereeCardProps): ReactNode {
 	const { t } = useTranslation();
 	const { isTablet, isShort } = useLayout();

@@ -10,7 +10,7 @@ import { useFocusedAppState } from "@/hooks/use-focused-app-state";
 import { DayHeader } from "./DayHeader";
 import { SessionRow } from "./SessionRow";
 
-/** Sessions are grouped a page at a time, so that opening the list does not read ten seasons of dates. */
+/** Sessions are grouped a page at a time, so that opening the list does not parse every date. */
 const PAGE_SIZE = 200;
 
 export function SessionHistory(): ReactNode {
@@ -37,7 +37,7 @@ export function SessionHistory(): ReactNode {
 		);
 	}
 	return (
-		// After a deletion, the next row moves under the finger.
+		// After a deletion, the next row moves to the touched position.
 		<PressGuard contentId={sessions.length} style={{ flex: 1 }}>
 			<VirtualList
 				data={rows}

@@ -42,7 +42,7 @@ function BarHalf({ score, side }: ScoreHalfProps): ReactNode {
 	);
 }
 
-/** The score on one line, for screens whose main subject is something else. */
+/** The score on one line, as secondary content of a screen. */
 export function CompactScoreboard({ match }: { match: Match }): ReactNode {
 	const [firstScore, secondScore] = calculateScores(match);
 	return (
