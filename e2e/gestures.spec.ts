@@ -41,6 +41,15 @@ test("a card is dragged by its handle into an empty period", async ({ preview, p
 	await expect(preview.getText("Card moved to period 2")).toBeVisible();
 });
 
+test("a tap on a handle leaves no card lifted", async ({ preview, page }) => {
+	await openProgrammeWithOneCardPerPeriod(preview);
+	await page.getByTestId("drag-handle").first().click();
+
+	await dragVertically(page.getByTestId("drag-handle").last(), preview.getControl(/^1 /));
+
+	await expect(preview.getText("Card moved to period 1")).toBeVisible();
+});
+
 test("a card is dragged after a long press", async ({ preview }) => {
 	await openProgrammeWithOneCardPerPeriod(preview);
 

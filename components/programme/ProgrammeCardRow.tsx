@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
-import { useReorderableDrag } from "react-native-reorderable-list";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { DisplayText } from "@/components/ui/DisplayText";
 import { ListRow } from "@/components/ui/ListRow";
-import { useServices } from "@/contexts/services-context";
+import { useStartDrag } from "@/components/ui/SortableList";
 import {
 	formatCardDetails,
 	formatCardDuration,
@@ -31,8 +30,7 @@ export function ProgrammeCardRow({ match, card, cardNumber }: ProgrammeCardRowPr
 	const { t } = useTranslation();
 	const palette = usePalette();
 	const { isNarrow } = useLayout();
-	const { haptics } = useServices();
-	const beginDrag = useReorderableDrag();
+	const startDrag = useStartDrag();
 	const { stepItems, showCardMenu } = useCardMenus(match, card);
 	const rowContent = {
 		title: formatCardTheme(card, t),
@@ -44,11 +42,6 @@ export function ProgrammeCardRow({ match, card, cardNumber }: ProgrammeCardRowPr
 			</DisplayText>
 		),
 	};
-
-	function startDrag(): void {
-		haptics.triggerHaptic("selection");
-		beginDrag();
-	}
 
 	if (!isEditable(match, card)) {
 		return (

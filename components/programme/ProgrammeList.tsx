@@ -1,5 +1,6 @@
-import { type ReactNode, useState } from "react";
-import ReorderableList, { type ReorderableListReorderEvent } from "react-native-reorderable-list";
+import type { ReactNode } from "react";
+import type { ReorderableListReorderEvent } from "react-native-reorderable-list";
+import { SortableList } from "@/components/ui/SortableList";
 import { useAppStore } from "@/contexts/store-context";
 import { getDropPosition, listProgrammeRows } from "@/domain/programme/programme-rows";
 import { usePageStyle } from "@/hooks/use-page-style";
@@ -12,21 +13,16 @@ import { ProgrammeCardRow } from "./ProgrammeCardRow";
 export function ProgrammeList({ match }: { match: Match }): ReactNode {
 	const store = useAppStore();
 	const pageStyle = usePageStyle();
-	// The list resets a dropped row only when it renders, and a refused drop changes no data.
-	const [dropCount, setDropCount] = useState(0);
 	const rows = listProgrammeRows(match);
 
 	function dropCard({ from, to }: ReorderableListReorderEvent): void {
-		setDropCount(dropCount + 1);
 		const row = rows[from];
 		if (row?.kind === "card") moveCard(store, match.id, row.card, getDropPosition(rows, from, to));
 	}
 
 	return (
-		<ReorderableList
+		<SortableList
 			data={rows}
-			extraData={dropCount}
-			keyExtractor={(row) => row.id}
 			onReorder={dropCard}
 			contentContainerStyle={[pageStyle, { paddingBottom: CONTROL_HEIGHT.row }]}
 			renderItem={({ item }) =>
