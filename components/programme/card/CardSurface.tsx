@@ -4,10 +4,9 @@ import Svg, { Line } from "react-native-svg";
 import { useLayout } from "@/hooks/use-layout";
 import { usePalette } from "@/hooks/use-palette";
 import { CARD_COLOURS } from "@/theme/palettes";
-import { CORNER, SPACING } from "@/theme/tokens";
+import { CORNER, SPACING, STROKE } from "@/theme/tokens";
 
 const STRIPE_WIDTH = 18;
-const BAND_HEIGHT = 20;
 /** Wider than any screen: a percentage would not be resolved again after a rotation. */
 const BAND_LENGTH = 4096;
 
@@ -20,6 +19,8 @@ interface CardSurfaceProps {
 export function CardSurface({ style, children }: CardSurfaceProps): ReactNode {
 	const palette = usePalette();
 	const { isShort, gutter } = useLayout();
+	const bandInset = isShort ? SPACING.sm : SPACING.sm + SPACING.hair;
+	const stripeHeight = isShort ? SPACING.md : STRIPE_WIDTH;
 	return (
 		<View
 			style={[
@@ -34,25 +35,25 @@ export function CardSurface({ style, children }: CardSurfaceProps): ReactNode {
 		>
 			<View
 				style={{
-					height: CORNER.xl,
-					borderTopLeftRadius: CORNER.xl,
-					borderTopRightRadius: CORNER.xl,
+					marginTop: bandInset,
+					marginHorizontal: bandInset,
+					borderWidth: STROKE.selection,
+					borderColor: CARD_COLOURS.ink,
+					borderRadius: SPACING.xs,
+					borderTopLeftRadius: CORNER.xl - bandInset,
+					borderTopRightRadius: CORNER.xl - bandInset,
+					backgroundColor: CARD_COLOURS.ink,
 					overflow: "hidden",
 				}}
 			>
-				<Svg
-					aria-hidden
-					width="100%"
-					height={BAND_HEIGHT}
-					style={{ backgroundColor: CARD_COLOURS.ink }}
-				>
+				<Svg aria-hidden width="100%" height={stripeHeight}>
 					<Line
 						x1={STRIPE_WIDTH}
 						x2={BAND_LENGTH}
 						y1={0}
 						y2={0}
 						stroke={palette.card}
-						strokeWidth={2 * (BAND_HEIGHT - 3)}
+						strokeWidth={2 * stripeHeight}
 						strokeDasharray={[STRIPE_WIDTH, STRIPE_WIDTH]}
 					/>
 				</Svg>
