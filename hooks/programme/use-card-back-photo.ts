@@ -10,6 +10,10 @@ interface CardBackPhoto {
 export function useCardBackPhoto(cardBackId: string): CardBackPhoto {
 	const { photoStore } = useServices();
 	const cardBack = useAppState((state) => state.cardBacks.find(({ id }) => id === cardBackId));
-	const photoUri = cardBack ? photoStore.getPhotoUri(cardBack.imageFileName) : null;
+	// A selector runs again after each store change, such as a restore that wrote the file.
+	// The React Compiler would cache the same call in the render body.
+	const photoUri = useAppState(() =>
+		cardBack ? photoStore.getPhotoUri(cardBack.imageFileName) : null,
+	);
 	return { photoUri, isMissing: cardBack !== undefined && photoUri === null };
 }

@@ -62,10 +62,8 @@ export function MenuContent({
 }): ReactNode {
 	const listRef = useRef<FlatList<MenuItem>>(null);
 	const items = menu.items.filter((item) => item !== false);
-	const firstVisibleIndex = Math.max(
-		0,
-		items.findIndex((item) => item.isSelected) - ROWS_ABOVE_SELECTION,
-	);
+	const selectedIndex = items.findIndex((item) => item.isSelected);
+	const firstVisibleIndex = Math.max(0, selectedIndex - ROWS_ABOVE_SELECTION);
 
 	function scrollToSelection(): void {
 		listRef.current?.scrollToOffset({
