@@ -1,6 +1,10 @@
 import { useState } from "react";
 import type { LayoutChangeEvent } from "react-native";
-import type { Size } from "@/theme/fit-text";
+
+export interface Size {
+	width: number;
+	height: number;
+}
 
 /** Returns a view's size, null before its first layout, and the `onLayout` handler that measures it. */
 export function useMeasuredSize(): [Size | null, (event: LayoutChangeEvent) => void] {

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { useMeasuredSize } from "@/hooks/use-measured-size";
-import { estimateTextHeight, fitFontSize, MIN_FITTED_SIZE } from "@/theme/fit-text";
 import { SPACING } from "@/theme/tokens";
 import { DisplayText } from "./DisplayText";
+import { estimateTextHeight, fitFontSize, MIN_FITTED_SIZE } from "./fit-text";
 
 interface FittedTextProps {
 	text: string;

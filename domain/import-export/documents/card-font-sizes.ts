@@ -1,3 +1,5 @@
+import { estimateTextWidth } from "@/domain/text-width";
+
 /** The widths are in average lowercase letters. */
 interface FontSizeStep {
 	sizePt: number;
@@ -41,25 +43,19 @@ const FONT_SIZE_SCALES = {
 	},
 } satisfies Record<string, FontSizeScale>;
 
-const WIDE_CHARACTERS = [
-	{ pattern: /\p{Lu}/gu, extraWidth: 0.35 },
-	{ pattern: /[mw]/gi, extraWidth: 0.6 },
-	// Symbols and East Asian scripts. Most emoji already have a length of 2.
-	{ pattern: /[\u2190-\ud7ff]/g, extraWidth: 1 },
-];
+const AVERAGE_LETTER_WIDTH_EM = 0.4;
+/** The printed card uses a system font, whose capitals are wider than the display font's. */
+const CAPITAL_SCALE = 1.25;
 
-function estimateTextWidth(text: string): number {
-	return WIDE_CHARACTERS.reduce(
-		(width, { pattern, extraWidth }) => width + (text.match(pattern)?.length ?? 0) * extraWidth,
-		text.length,
-	);
+function estimateWidthInLetters(text: string): number {
+	return estimateTextWidth(text, CAPITAL_SCALE) / AVERAGE_LETTER_WIDTH_EM;
 }
 
 /** Returns the largest font size at which `text` fits its area of a printed card. */
 export function getCardFontSizePt(area: keyof typeof FONT_SIZE_SCALES, text: string): number {
 	const { steps, minSizePt }: FontSizeScale = FONT_SIZE_SCALES[area];
-	const textWidth = estimateTextWidth(text);
-	const wordWidth = Math.max(...text.split(/[\s-]/).map(estimateTextWidth));
+	const textWidth = estimateWidthInLetters(text);
+	const wordWidth = Math.max(...text.split(/[\s-]/).map(estimateWidthInLetters));
 	const step = steps.find(
 		({ maxTextWidth, maxWordWidth = maxTextWidth }) =>
 			textWidth <= maxTextWidth && wordWidth <= maxWordWidth,
