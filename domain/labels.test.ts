@@ -27,7 +27,9 @@ describe("formatCardDuration", () => {
 		["mixed", "3:00"],
 		["compared", "2\u00a0×\u00a03:00"],
 	] as const)("formats a %s card as %s", (nature, expectedText) => {
-		expect(formatCardDuration(createTestCard({ nature, durationSec: 180 }))).toBe(expectedText);
+		expect(formatCardDuration(createTestCard({ nature, durationsSec: [180] }), t)).toBe(
+			expectedText,
+		);
 	});
 });
 

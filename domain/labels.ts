@@ -1,6 +1,7 @@
 import type { TFunction } from "i18next";
 import type { FoulOutcome } from "@/domain/play/fouls";
 import { calculatePlayingSec } from "@/domain/programme/programme";
+import { hasEqualDurations } from "@/domain/timer/turns";
 import { type Card, DRAW_VOTE, type Improvisation } from "@/models/card";
 import type { Match } from "@/models/match";
 import { formatMinutesSeconds, formatRoundedDuration } from "./durations";
@@ -11,14 +12,31 @@ export function joinDetails(parts: readonly (string | null | undefined | false)[
 	return parts.filter(Boolean).join(" · ");
 }
 
-export function formatPlayers(players: number, t: TFunction): string {
-	return players === 0 ? t("card.unlimited") : t("card.perTeam", { players });
+export function formatPlayers(
+	{ players, playersLabel }: Pick<Improvisation, "players" | "playersLabel">,
+	t: TFunction,
+): string {
+	return playersLabel || (players === 0 ? t("card.unlimited") : t("card.perTeam", { players }));
 }
 
-/** A compared improvisation is played twice: "2 × 3:00". */
-export function formatCardDuration(card: Improvisation): string {
-	const clock = formatMinutesSeconds(card.durationSec);
-	return card.nature === "compared" ? `2\u00a0×\u00a0${clock}` : clock;
+function formatRepetition(count: number, text: string): string {
+	return count === 1 ? text : `${count}\u00a0×\u00a0${text}`;
+}
+
+/** Returns "3:00", "6 × 0:30" or "1:00 + 0:30", with `teamCount` teams playing each duration. */
+export function formatDurations(durationsSec: readonly number[], teamCount = 1): string {
+	const texts = durationsSec.map(formatMinutesSeconds);
+	if (hasEqualDurations(durationsSec)) {
+		return formatRepetition(teamCount * texts.length, texts[0] ?? "");
+	}
+	const sequence = texts.join("\u00a0+ ");
+	return teamCount === 1 ? sequence : formatRepetition(teamCount, `(${sequence})`);
+}
+
+/** Both teams play a compared card, so its 3:00 reads "2 × 3:00". */
+export function formatCardDuration(card: Improvisation, t: TFunction): string {
+	if (card.durationsSec.length === 0) return t("card.untimed");
+	return formatDurations(card.durationsSec, card.nature === "compared" ? 2 : 1);
 }
 
 export function formatCardTheme(card: Improvisation, t: TFunction): string {
@@ -27,11 +45,7 @@ export function formatCardTheme(card: Improvisation, t: TFunction): string {
 
 /** Returns "Mixed · 2 per team · Western". */
 export function formatCardDetails(card: Improvisation, t: TFunction): string {
-	return joinDetails([
-		t(`card.nature.${card.nature}`),
-		formatPlayers(card.players, t),
-		card.categoryName,
-	]);
+	return joinDetails([t(`card.nature.${card.nature}`), formatPlayers(card, t), card.categoryName]);
 }
 
 /** Returns the winner's name, "Draw", "Discarded" or "Not played". */

@@ -2,7 +2,7 @@ import * as z from "zod";
 import {
 	categoryNameSchema,
 	createOptionalTextSchema,
-	durationSecSchema,
+	durationsSecSchema,
 	idSchema,
 	natureSchema,
 	playersSchema,
@@ -13,19 +13,40 @@ import { MAX_TEXT_LENGTH } from "./limits";
 /** The `winnerTeamId` of a card whose vote was a draw. */
 export const DRAW_VOTE = "draw";
 
-export const cardContentSchema = z.object({
+/** The duration of an improvisation for which neither the user nor its category gives one. */
+export const DEFAULT_DURATION_SEC = 180;
+
+/** What the referee announces, in a match or in a quick improvisation. */
+export const improvisationSchema = z.object({
 	nature: natureSchema,
 	/** Empty on a blank card. */
 	themeText: createOptionalTextSchema(MAX_TEXT_LENGTH.theme),
 	categoryName: categoryNameSchema.nullable(),
 	players: playersSchema,
-	durationSec: durationSecSchema,
+	/** Words that replace the number of players ("Captains"); empty when the number applies. */
+	playersLabel: createOptionalTextSchema(MAX_TEXT_LENGTH.playersLabel),
+	/** Empty on an untimed card. On a compared card, each team plays every duration. */
+	durationsSec: durationsSecSchema,
+	/** On a compared card, false lets the starting team play all of its durations first. */
+	alternatesTeams: z.boolean(),
+});
+export type Improvisation = z.infer<typeof improvisationSchema>;
+
+export const cardContentSchema = improvisationSchema.extend({
 	note: createOptionalTextSchema(MAX_TEXT_LENGTH.note),
 });
 export type CardContent = z.infer<typeof cardContentSchema>;
 
-/** What the referee announces, in a match or in a quick improvisation. */
-export type Improvisation = Omit<CardContent, "note">;
+export const BLANK_CARD_CONTENT: CardContent = {
+	nature: "mixed",
+	themeText: "",
+	categoryName: null,
+	players: 0,
+	playersLabel: "",
+	durationsSec: [DEFAULT_DURATION_SEC],
+	alternatesTeams: true,
+	note: "",
+};
 
 export const cardSchema = cardContentSchema.extend({
 	id: idSchema,

@@ -1,7 +1,8 @@
 import * as z from "zod";
 
 export const countdownSchema = z.object({
-	plannedSec: z.int().positive(),
+	/** null when untimed: the countdown has no deadline, and its elapsed time is displayed. */
+	plannedSec: z.int().positive().nullable(),
 	/** Time added with "+30 s". */
 	addedSec: z.int().nonnegative(),
 	/** Running time before `resumedAtMs`. */

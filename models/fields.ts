@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { MAX_TEXT_LENGTH, type NumberRange, RANGES } from "./limits";
+import { MAX_COUNT, MAX_TEXT_LENGTH, type NumberRange, RANGES } from "./limits";
 
 export function createIntegerSchema(range: NumberRange): z.ZodInt {
 	return z.int().min(range.min).max(range.max);
@@ -18,6 +18,10 @@ export function createOptionalTextSchema(maxLength: number): z.ZodString {
 export const idSchema = z.string().regex(/^[a-zA-Z0-9-]{1,64}$/);
 export const timestampSchema = z.iso.datetime();
 export const durationSecSchema = createIntegerSchema(RANGES.durationSec);
+export const turnSecSchema = createIntegerSchema(RANGES.turnSec);
+export const durationsSecSchema = z.array(turnSecSchema).max(MAX_COUNT.durationsPerCard);
+/** An index into `listTurns(improvisation)`. */
+export const turnIndexSchema = z.int().nonnegative();
 export const playersSchema = createIntegerSchema(RANGES.players);
 export const themeTextSchema = createRequiredTextSchema(MAX_TEXT_LENGTH.theme);
 export const categoryNameSchema = createRequiredTextSchema(MAX_TEXT_LENGTH.categoryName);

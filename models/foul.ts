@@ -30,6 +30,7 @@ export const foulInputSchema = z.object({
 	teamId: idSchema,
 	playerName: playerNameSchema.nullable(),
 	type: z.enum(FOUL_TYPES),
+	/** Stored whatever the rules, so that turning major fouls on recounts earlier calls. */
 	isMajor: z.boolean(),
 	note: createOptionalTextSchema(MAX_TEXT_LENGTH.note),
 });
@@ -38,6 +39,8 @@ export type FoulInput = z.infer<typeof foulInputSchema>;
 export const foulSchema = foulInputSchema.extend({
 	id: idSchema,
 	period: z.int().positive(),
+	/** The card that was revealed when the foul was called. */
+	cardId: idSchema.nullable(),
 	at: timestampSchema,
 });
 export type Foul = z.infer<typeof foulSchema>;

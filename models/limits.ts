@@ -7,11 +7,13 @@ export interface NumberRange {
 export const MAX_TEXT_LENGTH = {
 	theme: 200,
 	categoryName: 40,
-	categoryRule: 200,
+	categoryRule: 1500,
 	matchTitle: 60,
 	venue: 60,
 	teamName: 30,
 	personName: 40,
+	playersLabel: 40,
+	suggestion: 60,
 	note: 300,
 } as const;
 
@@ -20,6 +22,7 @@ export const MAX_COUNT = {
 	categories: 300,
 	playersPerTeam: 30,
 	cardsPerMatch: 100,
+	durationsPerCard: 12,
 	warnings: 5,
 	recentThemes: 20,
 } as const;
@@ -33,7 +36,13 @@ export const MAX_BYTES = {
 } as const;
 
 export const RANGES = {
+	/** The duration picker of a quick improvisation. */
 	durationSec: { min: 30, max: 1800, step: 15 },
+	/** One of the durations of a card or a category. */
+	turnSec: { min: 5, max: 1800, step: 5 },
+	periodDurationSec: { min: 300, max: 7200, step: 300 },
+	/** Per team. */
+	minPlayerCount: { min: 1, max: 4, step: 1 },
 	/** 0 means unlimited. */
 	players: { min: 0, max: 30, step: 1 },
 	periods: { min: 1, max: 4, step: 1 },

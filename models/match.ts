@@ -7,6 +7,7 @@ import {
 	createRequiredTextSchema,
 	idSchema,
 	timestampSchema,
+	turnIndexSchema,
 } from "./fields";
 import { foulSchema } from "./foul";
 import { MAX_COUNT, MAX_TEXT_LENGTH, RANGES } from "./limits";
@@ -14,11 +15,11 @@ import { matchRulesSchema } from "./match-rules";
 import { teamInputSchema, teamPlayerSchema, teamSchema } from "./team";
 
 const playPhaseSchema = z.discriminatedUnion("kind", [
-	z.object({
-		kind: z.enum(["caucus", "first_turn", "second_turn"]),
-		countdown: countdownSchema,
-	}),
-	z.object({ kind: z.enum(["between_turns", "vote"]) }),
+	z.object({ kind: z.literal("caucus"), countdown: countdownSchema }),
+	z.object({ kind: z.literal("turn"), turnIndex: turnIndexSchema, countdown: countdownSchema }),
+	// `turnIndex` is the turn that starts next.
+	z.object({ kind: z.literal("between_turns"), turnIndex: turnIndexSchema }),
+	z.object({ kind: z.literal("vote") }),
 ]);
 export type PlayPhase = z.infer<typeof playPhaseSchema>;
 
@@ -31,6 +32,8 @@ export const matchSetupSchema = z.object({
 	teams: z.tuple([teamInputSchema, teamInputSchema]),
 	periods: createIntegerSchema(RANGES.periods),
 	perPeriod: createIntegerSchema(RANGES.perPeriod),
+	/** null when periods have no fixed length. */
+	periodDurationSec: createIntegerSchema(RANGES.periodDurationSec).nullable(),
 	cardBackId: idSchema,
 });
 export type MatchSetup = z.infer<typeof matchSetupSchema>;
@@ -49,10 +52,17 @@ const matchFieldsSchema = matchSetupSchema.extend({
 	fouls: z.array(foulSchema),
 	/** Set from Play until the vote; it belongs to the revealed card. */
 	phase: playPhaseSchema.nullable(),
+	/** The time of the current period; null until it starts. */
+	periodCountdown: countdownSchema.nullable(),
 	/** The first, second and third star. */
 	stars: z.array(teamPlayerSchema.nullable()).length(3),
 	createdAt: timestampSchema,
+	updatedAt: timestampSchema,
 	finishedAt: timestampSchema.nullable(),
+	/** On a restored copy, the id of the match that it differed from. */
+	copiedFromId: idSchema.nullable(),
+	/** On a restored copy, the hash of the content that was restored. */
+	sourceContentHash: z.string().nullable(),
 });
 export type Match = z.infer<typeof matchFieldsSchema>;
 

@@ -1,26 +1,30 @@
 import * as z from "zod";
+import { improvisationSchema } from "./card";
 import { countdownSchema } from "./countdown";
 import {
-	categoryNameSchema,
 	durationSecSchema,
+	durationsSecSchema,
 	idSchema,
 	natureSchema,
 	playersSchema,
-	themeTextSchema,
 	timestampSchema,
+	turnIndexSchema,
+	turnSecSchema,
 } from "./fields";
+import { suggestionsSchema } from "./suggestion";
+import { playerNameSchema } from "./team";
 
-const sessionBaseSchema = z.object({
-	id: idSchema,
-	themeText: themeTextSchema,
-	categoryName: categoryNameSchema.nullable(),
-	nature: natureSchema,
-	players: playersSchema,
-	startedAt: timestampSchema,
-});
+const sessionBaseSchema = improvisationSchema
+	.pick({ themeText: true, categoryName: true, nature: true, players: true })
+	.extend({
+		id: idSchema,
+		startedAt: timestampSchema,
+		playerNames: z.array(playerNameSchema).optional(),
+		suggestions: suggestionsSchema.optional(),
+	});
 
 export const sessionRecordSchema = sessionBaseSchema.extend({
-	plannedSec: durationSecSchema,
+	plannedSec: turnSecSchema,
 	actualSec: z.int().nonnegative(),
 	completed: z.boolean(),
 });
@@ -29,10 +33,12 @@ export type SessionRecord = z.infer<typeof sessionRecordSchema>;
 /** Records keyed by the UTC month of `startedAt` ("2027-01"), newest first within a month. */
 export type SessionsByMonth = Record<string, SessionRecord[]>;
 
-/** A quick improvisation on the clock. Its SessionRecord takes the same id. */
+/** One running or paused turn of a quick improvisation. Its SessionRecord takes the same id. */
 export const quickRunSchema = sessionBaseSchema.extend({
-	turn: z.literal([1, 2]),
-	countdown: countdownSchema,
+	...improvisationSchema.shape,
+	durationsSec: durationsSecSchema.min(1),
+	turnIndex: turnIndexSchema,
+	countdown: countdownSchema.extend({ plannedSec: turnSecSchema }),
 });
 export type QuickRun = z.infer<typeof quickRunSchema>;
 
@@ -41,7 +47,8 @@ export const quickOptionsSchema = z.object({
 	categoryId: idSchema.nullable(),
 	nature: natureSchema,
 	players: playersSchema,
-	durationSec: durationSecSchema,
+	/** null selects "Auto": the category's default, else DEFAULT_DURATION_SEC. */
+	durationSec: durationSecSchema.nullable(),
 });
 export type QuickOptions = z.infer<typeof quickOptionsSchema>;
 
@@ -49,5 +56,5 @@ export const DEFAULT_QUICK_OPTIONS: QuickOptions = {
 	categoryId: null,
 	nature: "mixed",
 	players: 0,
-	durationSec: 180,
+	durationSec: null,
 };

@@ -9,6 +9,9 @@ import {
 import { DEFAULT_SETTINGS, type Settings } from "./settings";
 import type { ThemeBank } from "./theme";
 
+/** The version of stored documents and of backups. */
+export const FORMAT_VERSION = 2;
+
 /** Everything that survives a restart. Each field is one collection. */
 export interface StoredData extends ThemeBank {
 	settings: Settings;

@@ -1,20 +1,30 @@
 import * as z from "zod";
 import {
 	categoryNameSchema,
+	createIntegerSchema,
 	createOptionalTextSchema,
-	durationSecSchema,
+	durationsSecSchema,
 	idSchema,
 	themeTextSchema,
 	timestampSchema,
 } from "./fields";
-import { MAX_TEXT_LENGTH } from "./limits";
+import { MAX_TEXT_LENGTH, RANGES } from "./limits";
 
 export const categoryInputSchema = z.object({
 	name: categoryNameSchema,
 	rule: createOptionalTextSchema(MAX_TEXT_LENGTH.categoryRule),
-	defaultDurationSec: durationSecSchema.nullable(),
+	/** Empty when the category has no default. */
+	defaultDurationsSec: durationsSecSchema,
+	minPlayerCount: createIntegerSchema(RANGES.minPlayerCount),
 });
 export type CategoryInput = z.infer<typeof categoryInputSchema>;
+
+export const BLANK_CATEGORY_INPUT: CategoryInput = {
+	name: "",
+	rule: "",
+	defaultDurationsSec: [],
+	minPlayerCount: RANGES.minPlayerCount.min,
+};
 
 export const categorySchema = categoryInputSchema.extend({
 	id: idSchema,
@@ -31,6 +41,8 @@ export type ThemeInput = z.infer<typeof themeInputSchema>;
 export const themeSchema = themeInputSchema.extend({
 	id: idSchema,
 	createdAt: timestampSchema,
+	/** Excludes the theme from draws. Absent until set, to keep the bank small. */
+	isHidden: z.boolean().optional(),
 });
 export type Theme = z.infer<typeof themeSchema>;
 

@@ -20,7 +20,7 @@ export interface Notice {
 
 export interface FinishedRun {
 	session: SessionRecord;
-	turn: QuickRun["turn"];
+	run: QuickRun;
 }
 
 export type ExportKind =
@@ -33,8 +33,6 @@ interface TransientState {
 	hasSaveFailed: boolean;
 	activeExport: ExportKind | null;
 	quickDraw: ThemeDraw | null;
-	/** True once the user has set a duration on this visit to Quick Improv. */
-	hasCustomDuration: boolean;
 	finishedRun: FinishedRun | null;
 	/** The values that Undo restores. */
 	previousMatch: Match | null;
@@ -55,7 +53,6 @@ export function createAppStore(data: StoredData, services: Services): AppStore {
 		hasSaveFailed: false,
 		activeExport: null,
 		quickDraw: null,
-		hasCustomDuration: false,
 		finishedRun: null,
 		previousMatch: null,
 		previousBank: null,

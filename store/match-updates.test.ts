@@ -37,7 +37,7 @@ const BOARD_MATCH = createTestMatch({
 const VOTE_MATCH: Match = { ...BOARD_MATCH, phase: { kind: "vote" } };
 const TURN_MATCH: Match = {
 	...BOARD_MATCH,
-	phase: { kind: "first_turn", countdown: startCountdown(180, TEST_NOW_MS) },
+	phase: { kind: "turn", turnIndex: 0, countdown: startCountdown(180, TEST_NOW_MS) },
 };
 const SECOND_MATCH_DATA = { matchesById: { "match-2": createTestMatch({ id: "match-2" }) } };
 

@@ -24,8 +24,9 @@ export function updateMatch(store: AppStore, matchId: string, change: MatchChang
 	const match = store.getState().matchesById[matchId];
 	const changedMatch = match && change(match);
 	if (!changedMatch || changedMatch === match) return null;
-	setMatch(store, matchId, changedMatch);
-	return changedMatch;
+	const updatedMatch = { ...changedMatch, updatedAt: new Date().toISOString() };
+	setMatch(store, matchId, updatedMatch);
+	return updatedMatch;
 }
 
 /** Like `updateMatch`, and offers to restore the previous value until the match's next change. */

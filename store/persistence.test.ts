@@ -83,7 +83,7 @@ describe("a rejected write", () => {
 describe("a kill between the write of a session and the removal of its run", () => {
 	async function interruptFinish(elapsedMs: number) {
 		const { store, device } = await launchStore();
-		startQuickRun(store, createTestCard({ durationSec: 60 }), 1);
+		startQuickRun(store, createTestCard({ durationsSec: [60] }), 0);
 		await flushWrites();
 		device.storage.shouldRejectWrite = (key) => key === "kazoo/quick-run";
 		jest.advanceTimersByTime(elapsedMs);

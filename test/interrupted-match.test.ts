@@ -1,4 +1,5 @@
 import { calculateScores } from "@/domain/results/scores";
+import { BLANK_CARD_CONTENT } from "@/models/card";
 import type { FoulInput } from "@/models/foul";
 import { type Match, matchSetupSchema } from "@/models/match";
 import { DEFAULT_MATCH_RULES } from "@/models/match-rules";
@@ -24,7 +25,7 @@ const FOUL: FoulInput = {
 	isMajor: false,
 	note: "Œillade 🎭",
 };
-const CONTENT = { categoryName: null, players: 2, durationSec: 60, note: "Dim the lights" };
+const CONTENT = { ...BLANK_CARD_CONTENT, players: 2, durationsSec: [60], note: "Dim the lights" };
 
 /** The state after one action. */
 interface Checkpoint {
@@ -85,9 +86,9 @@ function* runMatchActions(store: AppStore): Generator<void> {
 	yield playActions.controlMatchCountdown(store, matchId, "extend");
 	yield playActions.controlMatchCountdown(store, matchId, "resume");
 	yield jest.advanceTimersByTime(90_000);
-	yield playActions.startSecondTurn(store, matchId);
+	yield playActions.startNextTurn(store, matchId);
 	yield foulActions.recordFoul(store, matchId, redFoul);
-	yield playActions.endTimedPhase(store, matchId, "second_turn");
+	yield playActions.endTimedPhase(store, matchId, "turn");
 	yield playActions.recordVote(store, matchId, blueId);
 	yield undoMatchChange(store);
 	yield playActions.recordVote(store, matchId, redId);

@@ -6,7 +6,7 @@ import { PressGuard } from "@/components/ui/PressGuard";
 import { TileRow } from "@/components/ui/TileRow";
 import { useAppStore } from "@/contexts/store-context";
 import { useFoulAction } from "@/hooks/play/use-foul-action";
-import { useSecondTurnAction } from "@/hooks/play/use-second-turn-action";
+import { useNextTurnAction } from "@/hooks/play/use-next-turn-action";
 import type { Match, PlayPhase } from "@/models/match";
 import { controlMatchCountdown, endTimedPhase } from "@/store/play/play-actions";
 import { SPACING } from "@/theme/tokens";
@@ -15,12 +15,12 @@ export function TurnControls({ match, phase }: { match: Match; phase: PlayPhase 
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const foulAction = useFoulAction(match.id);
-	const secondTurnAction = useSecondTurnAction(match);
+	const nextTurnAction = useNextTurnAction(match);
 
 	if (!("countdown" in phase)) {
 		return (
 			<PressGuard style={{ gap: SPACING.sm }}>
-				<ActionButton variant="filled" {...secondTurnAction} />
+				<ActionButton variant="filled" {...nextTurnAction} />
 				<TileRow actions={[foulAction]} />
 			</PressGuard>
 		);

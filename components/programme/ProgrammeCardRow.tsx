@@ -34,7 +34,7 @@ export function ProgrammeCardRow({ match, card, cardNumber }: ProgrammeCardRowPr
 	const { stepItems, showCardMenu } = useCardMenus(match, card);
 	const rowContent = {
 		title: formatCardTheme(card, t),
-		details: joinDetails([formatCardDetails(card, t), isNarrow && formatCardDuration(card)]),
+		details: joinDetails([formatCardDetails(card, t), isNarrow && formatCardDuration(card, t)]),
 		note: card.note,
 		leading: (
 			<DisplayText fontSize={DISPLAY_SIZE.sm} isMuted style={{ minWidth: ICON_SIZE.sm }}>
@@ -59,7 +59,7 @@ export function ProgrammeCardRow({ match, card, cardNumber }: ProgrammeCardRowPr
 				isMuted={isBlankCard(card)}
 				trailing={
 					!isNarrow && (
-						<DisplayText fontSize={DISPLAY_SIZE.sm}>{formatCardDuration(card)}</DisplayText>
+						<DisplayText fontSize={DISPLAY_SIZE.sm}>{formatCardDuration(card, t)}</DisplayText>
 					)
 				}
 				onPress={showCardMenu}

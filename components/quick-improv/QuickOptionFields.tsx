@@ -7,7 +7,9 @@ import { CategoryField } from "@/components/themes/CategoryField";
 import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/Row";
 import { useAppState, useAppStore } from "@/contexts/store-context";
+import { resolveQuickDurationsSec } from "@/domain/quick-improv/quick-durations";
 import { useLayout } from "@/hooks/use-layout";
+import { DEFAULT_DURATION_SEC } from "@/models/card";
 import type { QuickOptions } from "@/models/session";
 import { updateQuickOptions } from "@/store/quick-improv/quick-draw-actions";
 import { SPACING } from "@/theme/tokens";
@@ -22,9 +24,14 @@ export function QuickOptionFields({ options }: { options: QuickOptions }): React
 	const categories = useAppState((state) => state.categories);
 	const selectCategory = (categoryId: string | null): void =>
 		updateQuickOptions(store, { categoryId });
+	const drawnCategory = useAppState((state) => state.quickDraw?.category);
+	const [durationSec = DEFAULT_DURATION_SEC] = resolveQuickDurationsSec(
+		options.durationSec,
+		drawnCategory,
+	);
 	const otherFields = (
 		<ImprovisationFields
-			options={options}
+			options={{ ...options, durationSec }}
 			onChange={(changes) => updateQuickOptions(store, changes)}
 		/>
 	);

@@ -8,8 +8,7 @@ import { ListHeader } from "@/components/ui/ListHeader";
 import { ListRow } from "@/components/ui/ListRow";
 import { VirtualList } from "@/components/ui/VirtualList";
 import { useAppState } from "@/contexts/store-context";
-import { formatMinutesSeconds } from "@/domain/durations";
-import { joinDetails } from "@/domain/labels";
+import { formatDurations, joinDetails } from "@/domain/labels";
 import type { CategoryFilter } from "@/domain/themes/search-themes";
 import { countThemesByCategory } from "@/domain/themes/theme-bank";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
@@ -39,13 +38,12 @@ function CategoryRow({
 	const navigation = useAppNavigation();
 	const palette = usePalette();
 	const categoryId = category?.id ?? null;
-	const durationSec = category?.defaultDurationSec;
 	return (
 		<ListRow
 			title={category?.name ?? t("card.noCategory")}
 			details={joinDetails([
 				t("themes.count", { count: themeCounts.get(categoryId) ?? 0 }),
-				durationSec ? formatMinutesSeconds(durationSec) : null,
+				category?.defaultDurationsSec.length ? formatDurations(category.defaultDurationsSec) : null,
 			])}
 			trailing={categoryId === categoryFilter && <AppIcon name="filter" colour={palette.primary} />}
 			onPress={() => onFilter(categoryId)}

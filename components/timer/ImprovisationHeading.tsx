@@ -9,7 +9,8 @@ import type { Improvisation } from "@/models/card";
 import { DISPLAY_SIZE } from "@/theme/tokens";
 
 interface ImprovisationHeadingProps {
-	improvisation: Pick<Improvisation, "themeText" | "categoryName" | "players">;
+	improvisation: Pick<Improvisation, "themeText" | "categoryName" | "players"> &
+		Partial<Pick<Improvisation, "playersLabel">>;
 	isForAudience?: boolean;
 }
 
@@ -20,10 +21,11 @@ export function ImprovisationHeading({
 }: ImprovisationHeadingProps): ReactNode {
 	const { t } = useTranslation();
 	const { isTablet } = useLayout();
+	const { players: playerCount, playersLabel = "" } = improvisation;
 	const players =
-		improvisation.players === 0
+		playerCount === 0 && playersLabel === ""
 			? t("card.unlimitedPlayers")
-			: formatPlayers(improvisation.players, t);
+			: formatPlayers({ players: playerCount, playersLabel }, t);
 	return (
 		<FittedText
 			text={improvisation.themeText}

@@ -65,6 +65,7 @@ function simulateFinish(match: Match, random: RandomSource, nowMs: number): Matc
  */
 export function simulateMatch(draft: Match, script: string, random: RandomSource): Match {
 	const [firstTeam, secondTeam] = draft.teams;
+	const lastEventMs = Date.parse(draft.createdAt) + (script.length - 1) * EVENT_INTERVAL_MS;
 	return [...script].reduce(
 		(match, event, eventIndex) => {
 			const nowMs = Date.parse(draft.createdAt) + eventIndex * EVENT_INTERVAL_MS;
@@ -73,6 +74,6 @@ export function simulateMatch(draft: Match, script: string, random: RandomSource
 			if (event === "a" || event === "b") return simulateFoul(match, team, random, nowMs);
 			return simulateVote(match, event === "=" ? DRAW_VOTE : team.id, nowMs);
 		},
-		startMatch(draft, draft.rules),
+		startMatch({ ...draft, updatedAt: new Date(lastEventMs).toISOString() }, draft.rules),
 	);
 }

@@ -248,7 +248,7 @@ const ACTIONS: Record<string, Action> = {
 	},
 	elapse: { weight: 8, apply: ({ match, nowMs }) => play.endElapsedPhases(match, nowMs) },
 	stop: { weight: 12, apply: ({ match, nowMs }) => play.endTimedPhase(match, nowMs) },
-	secondTurn: { weight: 10, apply: ({ match, nowMs }) => play.startSecondTurn(match, nowMs) },
+	nextTurn: { weight: 10, apply: ({ match, nowMs }) => play.startNextTurn(match, nowMs) },
 	cancelPlay: { weight: 1, apply: ({ match }) => play.cancelPlay(match) },
 	carryOver: { weight: 2, apply: ({ match }) => lifecycle.endPeriod(match, "carry_over") },
 	leaveUnplayed: { weight: 1, apply: ({ match }) => lifecycle.endPeriod(match, "leave_unplayed") },
@@ -427,16 +427,7 @@ describe("the generated sequences", () => {
 		const restarts = runs.flat().filter((step) => step.actionName === "restart");
 
 		expect(new Set(restarts.map(({ match }) => match.phase?.kind ?? match.status))).toEqual(
-			new Set([
-				"draft",
-				"in_progress",
-				"caucus",
-				"first_turn",
-				"between_turns",
-				"second_turn",
-				"vote",
-				"finished",
-			]),
+			new Set(["draft", "in_progress", "caucus", "turn", "between_turns", "vote", "finished"]),
 		);
 	});
 

@@ -109,12 +109,17 @@ describe("addFoul", () => {
 			...input,
 			id: "foul-4",
 			period: 2,
+			cardId: null,
 			at: "2027-01-09T19:00:00.000Z",
 		});
 	});
 
 	it("leaves a running countdown unchanged", () => {
-		const phase: PlayPhase = { kind: "first_turn", countdown: startCountdown(180, TEST_NOW_MS) };
+		const phase: PlayPhase = {
+			kind: "turn",
+			turnIndex: 0,
+			countdown: startCountdown(180, TEST_NOW_MS),
+		};
 		const match = createTestMatch({ cards: createTestCards([{ state: "revealed" }]), phase });
 
 		expect(addFoul(match, input, "foul-1", TEST_NOW_MS + 5000)).toMatchObject({
@@ -134,6 +139,7 @@ describe("editFoul", () => {
 			...input,
 			id: "foul-2",
 			period: 1,
+			cardId: null,
 			at: "2027-01-09T19:00:00.000Z",
 		});
 	});

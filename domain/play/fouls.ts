@@ -1,3 +1,4 @@
+import { findRevealedCard } from "@/domain/match-queries";
 import { getDuplicateKey } from "@/domain/text";
 import type { Foul, FoulInput } from "@/models/foul";
 import type { Match } from "@/models/match";
@@ -58,6 +59,7 @@ export function addFoul(match: Match, input: FoulInput, foulId: string, nowMs: n
 		...input,
 		id: foulId,
 		period: match.currentPeriod,
+		cardId: findRevealedCard(match)?.id ?? null,
 		at: new Date(nowMs).toISOString(),
 	};
 	return { ...match, fouls: [...match.fouls, foul] };

@@ -1,6 +1,6 @@
 import type { TFunction } from "i18next";
 import type { Match } from "@/models/match";
-import { findPlayingTeam } from "./play";
+import { findPlayingTeam, getTurnIndex } from "./play";
 
 /** Names the phase of the card in play: "Caucus", "Blue Moons playing". */
 export function formatPhaseTitle(match: Match, t: TFunction): string {
@@ -18,5 +18,5 @@ export function formatPhaseSubtitle(match: Match, t: TFunction): string {
 	const team = findPlayingTeam(match);
 	if (!team) return t("card.natureTitle.mixed");
 	if (match.phase?.kind === "caucus") return t("board.starts", { team: team.name });
-	return t("timer.turn", { turn: match.phase?.kind === "first_turn" ? 1 : 2 });
+	return t("timer.turn", { turn: getTurnIndex(match) + 1 });
 }

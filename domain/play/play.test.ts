@@ -14,14 +14,14 @@ import {
 	recordVote,
 	skipToVote,
 	startCaucus,
-	startSecondTurn,
+	startNextTurn,
 	swapStartingTeam,
 	tossPuck,
 } from "./play";
 
 function createRevealedMatch(card: Partial<Card> = {}): Match {
 	return createTestMatch({
-		cards: createTestCards([{ state: "revealed", durationSec: 180, ...card }]),
+		cards: createTestCards([{ state: "revealed", durationsSec: [180], ...card }]),
 	});
 }
 
@@ -29,17 +29,17 @@ const revealed = createRevealedMatch();
 const caucus: Match = { ...revealed, phase: { kind: "caucus", countdown: startCountdown(30, 0) } };
 const mixedTurn: Match = {
 	...revealed,
-	phase: { kind: "first_turn", countdown: startCountdown(180, 0) },
+	phase: { kind: "turn", turnIndex: 0, countdown: startCountdown(180, 0) },
 };
 const vote: Match = { ...revealed, phase: { kind: "vote" } };
 
 const compared = createRevealedMatch({ nature: "compared" });
 const comparedCaucus: Match = { ...compared, phase: caucus.phase };
 const firstTurn: Match = { ...compared, phase: mixedTurn.phase };
-const betweenTurns: Match = { ...compared, phase: { kind: "between_turns" } };
+const betweenTurns: Match = { ...compared, phase: { kind: "between_turns", turnIndex: 1 } };
 const secondTurn: Match = {
 	...compared,
-	phase: { kind: "second_turn", countdown: startCountdown(180, 0) },
+	phase: { kind: "turn", turnIndex: 1, countdown: startCountdown(180, 0) },
 };
 
 const ONE_DAY_MS = 86_400_000;
@@ -75,17 +75,18 @@ describe("skipToVote", () => {
 describe("endTimedPhase", () => {
 	it("starts the first turn at endMs when the caucus is skipped", () => {
 		expect(endTimedPhase(caucus, 12_000).phase).toMatchObject({
-			kind: "first_turn",
+			kind: "turn",
+			turnIndex: 0,
 			countdown: { plannedSec: 180, resumedAtMs: 12_000 },
 		});
 	});
 
 	it.each([
-		["vote", "the turn of a mixed card", mixedTurn],
-		["between_turns", "the first turn of a compared card", firstTurn],
-		["vote", "the second turn of a compared card", secondTurn],
-	])("enters %s after %s", (expectedKind, _phase, match) => {
-		expect(endTimedPhase(match, 12_000)).toEqual({ ...match, phase: { kind: expectedKind } });
+		[{ kind: "vote" }, "the turn of a mixed card", mixedTurn],
+		[{ kind: "between_turns", turnIndex: 1 }, "the first turn of a compared card", firstTurn],
+		[{ kind: "vote" }, "the second turn of a compared card", secondTurn],
+	])("enters %j after %s", (expectedPhase, _phase, match) => {
+		expect(endTimedPhase(match, 12_000)).toEqual({ ...match, phase: expectedPhase });
 	});
 
 	it.each([
@@ -106,7 +107,8 @@ describe("endElapsedPhases", () => {
 		"starts the first turn at the caucus deadline when nowMs is %i",
 		(nowMs) => {
 			expect(endElapsedPhases(caucus, nowMs).phase).toMatchObject({
-				kind: "first_turn",
+				kind: "turn",
+				turnIndex: 0,
 				countdown: { resumedAtMs: 30_000 },
 			});
 		},
@@ -127,25 +129,27 @@ describe("endElapsedPhases", () => {
 	});
 });
 
-describe("startSecondTurn", () => {
+describe("startNextTurn", () => {
 	it("runs for the card's duration after a first turn that was extended and stopped", () => {
 		const match = endTimedPhase(controlMatchCountdown(firstTurn, "extend", 5000), 50_000);
 
-		expect(startSecondTurn(match, 60_000).phase).toEqual({
-			kind: "second_turn",
+		expect(startNextTurn(match, 60_000).phase).toEqual({
+			kind: "turn",
+			turnIndex: 1,
 			countdown: { plannedSec: 180, addedSec: 0, accumulatedMs: 0, resumedAtMs: 60_000 },
 		});
 	});
 
 	it("does not restart a running second turn", () => {
-		expect(startSecondTurn(secondTurn, 60_000)).toBe(secondTurn);
+		expect(startNextTurn(secondTurn, 60_000)).toBe(secondTurn);
 	});
 });
 
 describe("controlMatchCountdown", () => {
 	it("applies the command to the countdown of the phase", () => {
 		expect(controlMatchCountdown(secondTurn, "pause", 10_000).phase).toMatchObject({
-			kind: "second_turn",
+			kind: "turn",
+			turnIndex: 1,
 			countdown: { accumulatedMs: 10_000, resumedAtMs: null },
 		});
 	});

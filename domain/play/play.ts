@@ -15,6 +15,7 @@ import {
 	getDeadlineMs,
 	startCountdown,
 } from "@/domain/timer/countdown";
+import { listTurns, type Turn } from "@/domain/timer/turns";
 import { DRAW_VOTE } from "@/models/card";
 import type { Countdown } from "@/models/countdown";
 import type { Match, PlayPhase } from "@/models/match";
@@ -28,12 +29,22 @@ export function findMatchCountdown(match: Match): Countdown | null {
 	return match.phase && "countdown" in match.phase ? match.phase.countdown : null;
 }
 
-/** Returns the team that plays the current or next turn of a compared card; null otherwise. */
+/** Returns the index of the running or next turn. */
+export function getTurnIndex({ phase }: Match): number {
+	return phase && "turnIndex" in phase ? phase.turnIndex : 0;
+}
+
+function findTurn(match: Match, turnIndex: number): Turn | undefined {
+	const card = findRevealedCard(match);
+	return card && listTurns(card)[turnIndex];
+}
+
+/** Returns the team that plays the running or next turn of a compared card; null otherwise. */
 export function findPlayingTeam(match: Match): Team | null {
-	if (findRevealedCard(match)?.nature !== "compared") return null;
+	const turn = findTurn(match, getTurnIndex(match));
+	if (!turn || turn.side === "both") return null;
 	const startingTeam = getStartingTeam(match);
-	const isSecondTurn = match.phase?.kind === "between_turns" || match.phase?.kind === "second_turn";
-	return isSecondTurn ? getOpponent(match, startingTeam.id) : startingTeam;
+	return turn.side === "starting" ? startingTeam : getOpponent(match, startingTeam.id);
 }
 
 function playRevealedCard(match: Match, phase: PlayPhase): Match {
@@ -49,19 +60,18 @@ export function skipToVote(match: Match): Match {
 	return playRevealedCard(match, { kind: "vote" });
 }
 
+function startTurn(match: Match, turnIndex: number, startMs: number): Match {
+	const countdown = startCountdown(findTurn(match, turnIndex)?.durationSec ?? null, startMs);
+	return { ...match, phase: { kind: "turn", turnIndex, countdown } };
+}
+
 /** Ends the caucus or the turn at `endMs` and enters the phase that follows it. */
 export function endTimedPhase(match: Match, endMs: number): Match {
-	const card = findRevealedCard(match);
-	if (!card || !findMatchCountdown(match)) return match;
-
-	if (match.phase?.kind === "caucus") {
-		return {
-			...match,
-			phase: { kind: "first_turn", countdown: startCountdown(card.durationSec, endMs) },
-		};
-	}
-	const hasSecondTurn = match.phase?.kind === "first_turn" && card.nature === "compared";
-	return { ...match, phase: { kind: hasSecondTurn ? "between_turns" : "vote" } };
+	if (match.phase?.kind === "caucus") return startTurn(match, 0, endMs);
+	if (match.phase?.kind !== "turn") return match;
+	const turnIndex = match.phase.turnIndex + 1;
+	const hasNextTurn = findTurn(match, turnIndex) !== undefined;
+	return { ...match, phase: hasNextTurn ? { kind: "between_turns", turnIndex } : { kind: "vote" } };
 }
 
 /** Ends each phase whose deadline has passed, at that deadline. */
@@ -72,13 +82,9 @@ export function endElapsedPhases(match: Match, nowMs: number): Match {
 	return endElapsedPhases(endTimedPhase(match, deadlineMs), nowMs);
 }
 
-export function startSecondTurn(match: Match, nowMs: number): Match {
-	const card = findRevealedCard(match);
-	if (!card || match.phase?.kind !== "between_turns") return match;
-	return {
-		...match,
-		phase: { kind: "second_turn", countdown: startCountdown(card.durationSec, nowMs) },
-	};
+export function startNextTurn(match: Match, nowMs: number): Match {
+	if (match.phase?.kind !== "between_turns") return match;
+	return startTurn(match, match.phase.turnIndex, nowMs);
 }
 
 export function controlMatchCountdown(

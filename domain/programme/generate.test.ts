@@ -240,11 +240,13 @@ describe("generateProgramme: durations", () => {
 	it.each<[string, ContextOptions, number[]]>([
 		["1, 2, 3, 5 or 8 minutes by default", { categories: [sung] }, [60, 120, 180, 300, 480]],
 		["the values of defaultDurationsSec", { defaultDurationsSec: [45, 90] }, [45, 90]],
-		["the category's default", { categories: [{ ...sung, defaultDurationSec: 150 }] }, [150]],
+		["the category's default", { categories: [{ ...sung, defaultDurationsSec: [150] }] }, [150]],
 	])("uses %s", (_source, options, expectedDurationsSec) => {
 		const cards = sampleProgrammes(4, options).flat();
 
-		expect(collectValues(cards, "durationSec")).toEqual(new Set(expectedDurationsSec));
+		expect(new Set(cards.flatMap((card) => card.durationsSec))).toEqual(
+			new Set(expectedDurationsSec),
+		);
 	});
 });
 
@@ -356,14 +358,14 @@ describe("fillBlankCards: the other fields of a card", () => {
 	/** By default, the drawn category is Sung, which lasts 150 s. */
 	function fillBlankCard(
 		overrides: Partial<Card>,
-		categories = [{ ...sung, defaultDurationSec: 150 }],
+		categories = [{ ...sung, defaultDurationsSec: [150] }],
 	): Card {
 		const match = createTestMatch({ cards: createTestCards([{ themeText: "", ...overrides }]) });
 		return fillBlankCards(match, createContext({ categories })).cards[0];
 	}
 
 	it("gives an unedited card the drawn category and its default duration", () => {
-		expect(fillBlankCard({})).toMatchObject({ categoryName: "Sung", durationSec: 150 });
+		expect(fillBlankCard({})).toMatchObject({ categoryName: "Sung", durationsSec: [150] });
 	});
 
 	it("keeps the players", () => {
@@ -371,19 +373,21 @@ describe("fillBlankCards: the other fields of a card", () => {
 	});
 
 	it("keeps a category that the referee set, with the card's duration", () => {
-		const card = fillBlankCard({ categoryName: "Western", durationSec: 180 });
+		const card = fillBlankCard({ categoryName: "Western", durationsSec: [180] });
 
-		expect(card).toMatchObject({ categoryName: "Western", durationSec: 180 });
+		expect(card).toMatchObject({ categoryName: "Western", durationsSec: [180] });
 	});
 
 	it("keeps a duration that is not in defaultDurationsSec", () => {
-		expect(fillBlankCard({ durationSec: 45 }).durationSec).toBe(45);
+		expect(fillBlankCard({ durationsSec: [45] }).durationsSec).toEqual([45]);
 	});
 
 	it("keeps a duration in defaultDurationsSec when no drawn category has a default", () => {
-		const cards = [60, 300].map((durationSec) => fillBlankCard({ durationSec }, []));
+		const cards = [60, 300].map((durationSec) =>
+			fillBlankCard({ durationsSec: [durationSec] }, []),
+		);
 
-		expect(cards.map((card) => card.durationSec)).toEqual([60, 300]);
+		expect(cards.flatMap((card) => card.durationsSec)).toEqual([60, 300]);
 	});
 });
 

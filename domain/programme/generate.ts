@@ -3,11 +3,16 @@ import { isBlankCard, isEditable } from "@/domain/match-queries";
 import { memoizeByReference } from "@/domain/memoize";
 import { pickRandom, shuffleItems } from "@/domain/random";
 import { getDuplicateKey } from "@/domain/text";
-import type { Card, CardContent } from "@/models/card";
+import { createTiming } from "@/domain/timer/turns";
+import {
+	BLANK_CARD_CONTENT,
+	type Card,
+	type CardContent,
+	DEFAULT_DURATION_SEC,
+} from "@/models/card";
 import { type Nature, natureSchema } from "@/models/fields";
 import type { Match } from "@/models/match";
 import type { RandomSource } from "@/models/random-source";
-import { DEFAULT_QUICK_OPTIONS } from "@/models/session";
 import type { Category, Theme, ThemeBank } from "@/models/theme";
 import { editCard } from "./programme";
 
@@ -77,15 +82,16 @@ function createCardGenerator(
 		if (theme) usedKeys.add(getDuplicateKey(theme.text));
 		if (category) usedCategoryNames.add(category.name);
 		return {
+			...BLANK_CARD_CONTENT,
 			nature,
 			themeText: theme?.text ?? "",
 			categoryName: category?.name ?? null,
 			players: random.drawIndex(MAX_GENERATED_PLAYERS + 1),
-			durationSec:
-				category?.defaultDurationSec ??
-				pickRandom(context.defaultDurationsSec, random) ??
-				DEFAULT_QUICK_OPTIONS.durationSec,
-			note: "",
+			...createTiming(
+				category?.defaultDurationsSec.length
+					? category.defaultDurationsSec
+					: [pickRandom(context.defaultDurationsSec, random) ?? DEFAULT_DURATION_SEC],
+			),
 		};
 	};
 }
@@ -152,12 +158,15 @@ export function fillBlankCards(match: Match, context: GenerationContext): Match 
 		if (isBlankCard(content)) return filledMatch;
 
 		const isEdited =
-			card.categoryName !== null || !context.defaultDurationsSec.includes(card.durationSec);
+			card.categoryName !== null ||
+			!context.defaultDurationsSec.includes(card.durationsSec[0] ?? 0);
 		const category = context.bank.categories.find(({ name }) => name === content.categoryName);
 		return editCard(filledMatch, card.id, {
 			themeText: content.themeText,
 			categoryName: card.categoryName ?? content.categoryName,
-			durationSec: isEdited ? card.durationSec : (category?.defaultDurationSec ?? card.durationSec),
+			...(!isEdited && category?.defaultDurationsSec.length
+				? createTiming(category.defaultDurationsSec)
+				: {}),
 		});
 	}, match);
 }

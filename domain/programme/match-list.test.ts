@@ -47,7 +47,7 @@ describe("findFeaturedMatch", () => {
 
 	it("prefers a finished match to its restored copy in progress", () => {
 		const finished = createTestMatch({ status: "finished" });
-		const copy = createTestMatch({ id: "match-1-copy-1a2b" });
+		const copy = createTestMatch({ id: "copy", copiedFromId: "match-1" });
 
 		expect(findFeaturedMatch({ copy, finished })).toBe(finished);
 	});

@@ -1,5 +1,4 @@
 import { compareIsoDates } from "@/domain/compare-iso-dates";
-import { isRestoredCopy } from "@/domain/import-export/backup/restore-matches";
 import { findMatchCountdown } from "@/domain/play/play";
 import { getDuplicateKey } from "@/domain/text";
 import type { Match, MatchesById } from "@/models/match";
@@ -21,7 +20,7 @@ export function listMatchesWithStatus(matchesById: MatchesById, status: Match["s
 /** Returns the match on the clock, else the latest in progress, else the latest finished one. */
 export function findFeaturedMatch(matchesById: MatchesById): Match | undefined {
 	// A copy from an older backup would pass its stale score off as the current one.
-	const matches = listMatches(matchesById).filter((match) => !isRestoredCopy(match));
+	const matches = listMatches(matchesById).filter((match) => match.copiedFromId === null);
 	return (
 		matches.find(findMatchCountdown) ??
 		matches.find((match) => match.status === "in_progress") ??

@@ -189,8 +189,8 @@ describe("getAdjacentPosition", () => {
 describe("calculatePlayingSec", () => {
 	it("counts a compared card twice", () => {
 		const cards = createTestCards([
-			{ nature: "mixed", durationSec: 180 },
-			{ nature: "compared", durationSec: 120 },
+			{ nature: "mixed", durationsSec: [180] },
+			{ nature: "compared", durationsSec: [120] },
 		]);
 
 		expect(calculatePlayingSec(cards)).toBe(420);

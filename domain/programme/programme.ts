@@ -1,5 +1,6 @@
 import { createCard, insertCard, replaceCards, updateCard } from "@/domain/card-list";
 import { findCard, isEditable, listPeriodCards, listPeriods } from "@/domain/match-queries";
+import { listTurns } from "@/domain/timer/turns";
 import type { Card, CardContent, Improvisation } from "@/models/card";
 import { MAX_COUNT } from "@/models/limits";
 import type { Match } from "@/models/match";
@@ -72,10 +73,7 @@ export function getAdjacentPosition(
 	return direction === "up" ? { period } : { period, order: 0 };
 }
 
-/** Returns the playing time of `cards`; a compared card counts twice. */
+/** Returns the total duration of the timed turns of `cards`. */
 export function calculatePlayingSec(cards: readonly Improvisation[]): number {
-	return cards.reduce(
-		(totalSec, card) => totalSec + card.durationSec * (card.nature === "compared" ? 2 : 1),
-		0,
-	);
+	return cards.flatMap(listTurns).reduce((totalSec, turn) => totalSec + (turn.durationSec ?? 0), 0);
 }

@@ -22,6 +22,7 @@ const setup: MatchSetup = {
 	],
 	periods: 2,
 	perPeriod: 5,
+	periodDurationSec: null,
 	cardBackId: "curtain",
 };
 

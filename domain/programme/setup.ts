@@ -6,6 +6,7 @@ import type { RandomSource } from "@/models/random-source";
 import { resolvePlayerName } from "./roster";
 
 export function createMatch(setup: MatchSetup, random: RandomSource, nowMs: number): Match {
+	const createdAt = new Date(nowMs).toISOString();
 	return {
 		...setup,
 		id: random.createId(),
@@ -20,9 +21,13 @@ export function createMatch(setup: MatchSetup, random: RandomSource, nowMs: numb
 		cards: [],
 		fouls: [],
 		phase: null,
+		periodCountdown: null,
 		stars: [null, null, null],
-		createdAt: new Date(nowMs).toISOString(),
+		createdAt,
+		updatedAt: createdAt,
 		finishedAt: null,
+		copiedFromId: null,
+		sourceContentHash: null,
 	};
 }
 

@@ -1,11 +1,10 @@
 import { applyCountdownCommand, startCountdown } from "@/domain/timer/countdown";
-import type { Countdown } from "@/models/countdown";
 import type { QuickRun } from "@/models/session";
 import { createSessionRecord } from "./quick-run";
 
 const running = startCountdown(30, 0);
 
-function createTestRun(countdown: Countdown): QuickRun {
+function createTestRun(countdown: QuickRun["countdown"]): QuickRun {
 	return {
 		id: "run-1",
 		themeText: "Low tide",
@@ -13,7 +12,10 @@ function createTestRun(countdown: Countdown): QuickRun {
 		nature: "compared",
 		players: 2,
 		startedAt: "2027-01-09T19:00:00.000Z",
-		turn: 1,
+		turnIndex: 0,
+		playersLabel: "",
+		durationsSec: [180],
+		alternatesTeams: true,
 		countdown,
 	};
 }

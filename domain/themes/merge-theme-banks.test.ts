@@ -26,7 +26,7 @@ describe("mergeThemeBanks", () => {
 
 	it("keeps the local row when texts differ only in case, space or apostrophe", () => {
 		const { bank } = mergeIntoLocalBank({
-			categories: [createTestCategory({ id: "other", name: "SUNG", defaultDurationSec: 60 })],
+			categories: [createTestCategory({ id: "other", name: "SUNG", defaultDurationsSec: [60] })],
 			themes: [createTestTheme({ text: " grandad's  shed", categoryId: "other" })],
 		});
 

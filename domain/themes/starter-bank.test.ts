@@ -41,9 +41,11 @@ describe.each([
 	});
 
 	it("has default durations in steps of 15 s", () => {
-		expect(categories.filter((category) => (category.defaultDurationSec ?? 0) % 15 !== 0)).toEqual(
-			[],
-		);
+		expect(
+			categories.filter((category) =>
+				category.defaultDurationsSec.some((durationSec) => durationSec % 15 !== 0),
+			),
+		).toEqual([]);
 	});
 
 	it("has rows that the schemas accept unchanged", () => {

@@ -4,7 +4,10 @@ const EXTENSION_SEC = 30;
 
 export type CountdownCommand = "pause" | "resume" | "extend" | "reset";
 
-export function startCountdown(plannedSec: number, nowMs: number): Countdown {
+export function startCountdown<Planned extends number | null>(
+	plannedSec: Planned,
+	nowMs: number,
+): Countdown & { plannedSec: Planned } {
 	return { plannedSec, addedSec: 0, accumulatedMs: 0, resumedAtMs: nowMs };
 }
 
@@ -17,7 +20,9 @@ export function isStalled(countdown: Countdown, nowMs: number): boolean {
 	return countdown.resumedAtMs !== null && countdown.resumedAtMs > nowMs;
 }
 
+/** Returns Infinity for an untimed countdown. */
 export function getTotalMs(countdown: Countdown): number {
+	if (countdown.plannedSec === null) return Number.POSITIVE_INFINITY;
 	return (countdown.plannedSec + countdown.addedSec) * 1000;
 }
 
@@ -37,17 +42,17 @@ export function getRemainingSec(countdown: Countdown, nowMs: number): number {
 	return Math.ceil(getRemainingMs(countdown, nowMs) / 1000);
 }
 
-/** Returns the wall-clock time at which the countdown reaches zero, or null while it is paused. */
+/** Returns the wall-clock time at which the countdown reaches zero, or null when paused or untimed. */
 export function getDeadlineMs(countdown: Countdown): number | null {
-	if (countdown.resumedAtMs === null) return null;
+	if (countdown.resumedAtMs === null || countdown.plannedSec === null) return null;
 	return countdown.resumedAtMs + getTotalMs(countdown) - countdown.accumulatedMs;
 }
 
-export function applyCountdownCommand(
-	countdown: Countdown,
+export function applyCountdownCommand<Value extends Countdown>(
+	countdown: Value,
 	command: CountdownCommand,
 	nowMs: number,
-): Countdown {
+): Value {
 	// An elapsed countdown keeps its deadline, so that the scheduler still finishes it.
 	if (isRunning(countdown) && getRemainingMs(countdown, nowMs) === 0) return countdown;
 

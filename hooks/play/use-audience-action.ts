@@ -7,8 +7,8 @@ import { usePauseAction } from "@/hooks/timer/use-pause-action";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import type { Match } from "@/models/match";
 import { controlMatchCountdown, revealCard } from "@/store/play/play-actions";
+import { useNextTurnAction } from "./use-next-turn-action";
 import { usePlayCard } from "./use-play-card";
-import { useSecondTurnAction } from "./use-second-turn-action";
 
 /** Returns the referee's next step in the audience view, or null when it needs the board. */
 export function useAudienceAction(match: Match): ButtonAction | null {
@@ -19,12 +19,12 @@ export function useAudienceAction(match: Match): ButtonAction | null {
 	const pauseAction = usePauseAction(countdown, (command) =>
 		controlMatchCountdown(store, match.id, command),
 	);
-	const secondTurnAction = useSecondTurnAction(match);
+	const nextTurnAction = useNextTurnAction(match);
 	const playCard = usePlayCard(match);
 	const card = findRevealedCard(match);
 
 	if (countdown) return pauseAction;
-	if (match.phase?.kind === "between_turns") return secondTurnAction;
+	if (match.phase?.kind === "between_turns") return nextTurnAction;
 	if (match.phase)
 		return { label: t("play.vote"), icon: "vote-outline", onPress: navigation.goBack };
 	if (card)

@@ -2,6 +2,8 @@ import { useEffect, useLayoutEffect } from "react";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { joinDetails } from "@/domain/labels";
 import { listDrawPool } from "@/domain/quick-improv/draw";
+import { resolveQuickDurationsSec } from "@/domain/quick-improv/quick-durations";
+import { createTiming } from "@/domain/timer/turns";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import type { Improvisation } from "@/models/card";
 import type { QuickOptions } from "@/models/session";
@@ -9,7 +11,6 @@ import {
 	drawQuickTheme,
 	endQuickImprovVisit,
 	selectQuickCategory,
-	selectQuickDurationSec,
 } from "@/store/quick-improv/quick-draw-actions";
 
 interface QuickDraw {
@@ -23,9 +24,8 @@ export function useQuickDraw(): QuickDraw {
 	const store = useAppStore();
 	const draw = useAppState((state) => state.quickDraw);
 	const themes = useAppState((state) => state.themes);
-	const { nature, players } = useAppState((state) => state.quickOptions);
+	const { nature, players, durationSec } = useAppState((state) => state.quickOptions);
 	const categoryId = useAppState(selectQuickCategory)?.id ?? null;
-	const durationSec = useAppState(selectQuickDurationSec);
 	const needsDraw = draw === null && listDrawPool(themes, categoryId).length > 0;
 
 	useLayoutEffect(() => {
@@ -41,7 +41,8 @@ export function useQuickDraw(): QuickDraw {
 			categoryName: draw.category?.name ?? null,
 			nature,
 			players,
-			durationSec,
+			playersLabel: "",
+			...createTiming(resolveQuickDurationsSec(durationSec, draw.category)),
 		},
 	};
 }

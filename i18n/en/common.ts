@@ -49,6 +49,7 @@ export const common = {
 		duration: "Duration",
 		unlimited: "Unlimited",
 		unlimitedPlayers: "Unlimited players",
+		untimed: "Open",
 		none: "None",
 		free: "Free",
 		perTeam: "{{players}}\u00a0per\u00a0team",

@@ -51,6 +51,7 @@ export const common: typeof english = {
 		duration: "Durée",
 		unlimited: "Illimité",
 		unlimitedPlayers: "Joueurs\u00a0: illimité",
+		untimed: "À discrétion",
 		none: "Aucune",
 		free: "Libre",
 		perTeam: "{{players}}\u00a0par\u00a0équipe",

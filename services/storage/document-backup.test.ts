@@ -7,11 +7,11 @@ import { loadStoredData } from "./load-stored-data";
 const KEY = "kazoo/recent-themes";
 const BACKUP_KEY = "kazoo-backup/kazoo/recent-themes/1";
 
-const VALID_TEXT = '{"formatVersion":1,"data":["theme-1"]}';
-const INVALID_ROW_TEXT = '{"formatVersion":1,"data":["theme-1",7]}';
-const TRUNCATED_TEXT = '{"formatVersion":1,"data":["the';
-const NEWER_TEXT = '{"formatVersion":2,"data":["theme-1"]}';
-const CHANGED_TEXT = '{"formatVersion":1,"data":["changed"]}';
+const VALID_TEXT = '{"formatVersion":2,"data":["theme-1"]}';
+const INVALID_ROW_TEXT = '{"formatVersion":2,"data":["theme-1",7]}';
+const TRUNCATED_TEXT = '{"formatVersion":2,"data":["the';
+const NEWER_TEXT = '{"formatVersion":3,"data":["theme-1"]}';
+const CHANGED_TEXT = '{"formatVersion":2,"data":["changed"]}';
 
 /** Loads `store` and returns a function that saves CHANGED_TEXT under KEY. */
 async function prepareSave(store: FakeKeyValueStore): Promise<() => Promise<void>> {

@@ -53,8 +53,8 @@ describe("stored data of format version 1", () => {
 	it("keeps its theme bank", async () => {
 		expect((await loadFixture()).data).toMatchObject({
 			categories: [
-				{ id: "sung", name: "Chantée", rule: "Tout est chanté.", defaultDurationSec: 120 },
-				{ id: "free", name: "Free", rule: "", defaultDurationSec: null },
+				{ id: "sung", name: "Chantée", rule: "Tout est chanté.", defaultDurationsSec: [120] },
+				{ id: "free", name: "Free", rule: "", defaultDurationsSec: [] },
 			],
 			themes: [
 				{ id: "theme-1", text: "L’œuf de Noël 🎭", categoryId: "sung" },
@@ -69,7 +69,7 @@ describe("stored data of format version 1", () => {
 			quickOptions: { categoryId: "sung", nature: "compared", players: 2, durationSec: 90 },
 			quickRun: {
 				themeText: "Low tide",
-				turn: 2,
+				turnIndex: 1,
 				countdown: { plannedSec: 90, accumulatedMs: 12_500, resumedAtMs: null },
 			},
 		});
@@ -106,7 +106,8 @@ describe("stored data of format version 1", () => {
 			cardBackId: "photo-1",
 			cards: [{ state: "played" }, { state: "revealed", nature: "compared" }],
 			phase: {
-				kind: "second_turn",
+				kind: "turn",
+				turnIndex: 1,
 				countdown: {
 					plannedSec: 120,
 					addedSec: 30,

@@ -1,6 +1,6 @@
 import * as z from "zod";
-
-const FORMAT_VERSION = 1;
+import { migrateVersion1Document } from "@/domain/migrate-version-1";
+import { type CollectionName, FORMAT_VERSION } from "@/models/stored-data";
 
 /** `data` is optional, so that a newer format is recognised whatever its other fields are. */
 const envelopeSchema = z.object({ formatVersion: z.int(), data: z.unknown().optional() });
@@ -25,13 +25,18 @@ function parseEnvelope(text: string): z.infer<typeof envelopeSchema> | null {
 
 export function decodeDocument<Value>(
 	text: string,
+	collection: CollectionName,
 	schema: z.ZodType<Value>,
 ): DecodedDocument<Value> {
 	const envelope = parseEnvelope(text);
 	if (!envelope) return { status: "corrupt", content: undefined };
-	if (envelope.formatVersion !== FORMAT_VERSION) return { status: "newer_format" };
+	if (envelope.formatVersion > FORMAT_VERSION) return { status: "newer_format" };
 
-	const result = schema.safeParse(envelope.data);
-	if (!result.success) return { status: "corrupt", content: envelope.data };
+	const content =
+		envelope.formatVersion === 1
+			? migrateVersion1Document(collection, envelope.data)
+			: envelope.data;
+	const result = schema.safeParse(content);
+	if (!result.success) return { status: "corrupt", content };
 	return { status: "valid", value: result.data };
 }

@@ -38,7 +38,7 @@ export async function createDocumentReader(store: KeyValueStore): Promise<Docume
 			// One read per key: on Android a single oversized row fails a whole multiGet.
 			const text = await store.getItem(key);
 			if (text === null) return null;
-			const decoded = decodeDocument(text, type.schema);
+			const decoded = decodeDocument(text, collection, type.schema);
 			if (decoded.status === "valid") return decoded.value;
 
 			if (decoded.status === "corrupt") recoveredValue = type.recover(decoded.content);

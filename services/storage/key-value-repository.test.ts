@@ -97,7 +97,7 @@ describe("changed documents", () => {
 		await saveCollections({ matchesById, themes, recentThemeIds: ["theme-1"] });
 
 		expect(store.writes).toEqual([
-			{ key: "kazoo/recent-themes", value: '{"formatVersion":1,"data":["theme-1"]}' },
+			{ key: "kazoo/recent-themes", value: '{"formatVersion":2,"data":["theme-1"]}' },
 		]);
 	});
 
@@ -121,8 +121,8 @@ describe("concurrent calls", () => {
 		await Promise.all([firstSave, ...laterSaves]);
 
 		expect(store.writes.map((write) => write.value)).toEqual([
-			'{"formatVersion":1,"data":["first"]}',
-			'{"formatVersion":1,"data":["third"]}',
+			'{"formatVersion":2,"data":["first"]}',
+			'{"formatVersion":2,"data":["third"]}',
 		]);
 	});
 
@@ -140,7 +140,10 @@ describe("concurrent calls", () => {
 describe("write order", () => {
 	const quickRun: StoredData["quickRun"] = {
 		...createTestSession(),
-		turn: 1,
+		turnIndex: 0,
+		playersLabel: "",
+		durationsSec: [180],
+		alternatesTeams: true,
 		countdown: startCountdown(180, TEST_NOW_MS),
 	};
 

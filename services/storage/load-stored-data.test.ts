@@ -100,11 +100,11 @@ describe("a rejected read", () => {
 });
 
 describe.each([
-	["truncated JSON", '{"formatVersion":1,"data":[{"id":"a', "corrupt"],
+	["truncated JSON", '{"formatVersion":2,"data":[{"id":"a', "corrupt"],
 	["JSON without a formatVersion", "[]", "corrupt"],
-	["data of the wrong type", '{"formatVersion":1,"data":7}', "corrupt"],
-	["a newer formatVersion", '{"formatVersion":2,"data":[]}', "newer_format"],
-	["a newer formatVersion without a data field", '{"formatVersion":2,"rows":[]}', "newer_format"],
+	["data of the wrong type", '{"formatVersion":2,"data":7}', "corrupt"],
+	["a newer formatVersion", '{"formatVersion":3,"data":[]}', "newer_format"],
+	["a newer formatVersion without a data field", '{"formatVersion":3,"rows":[]}', "newer_format"],
 ])("%s", (_content, text, kind) => {
 	it("loads every collection as empty and reports each document", async () => {
 		const store = createFakeKeyValueStore(
@@ -202,7 +202,7 @@ describe("an unknown categoryId", () => {
 		],
 		[
 			"in a newer format",
-			(store) => store.entries.set("kazoo/categories", '{"formatVersion":2,"data":[]}'),
+			(store) => store.entries.set("kazoo/categories", '{"formatVersion":3,"data":[]}'),
 		],
 	])(
 		"survives a save of the themes while the categories are %s",

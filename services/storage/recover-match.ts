@@ -16,6 +16,10 @@ const MATCH_RECOVERY_DEFAULTS: Partial<Match> = {
 	cards: [],
 	fouls: [],
 	phase: null,
+	periodDurationSec: null,
+	periodCountdown: null,
+	copiedFromId: null,
+	sourceContentHash: null,
 	stars: [null, null, null],
 	finishedAt: null,
 };

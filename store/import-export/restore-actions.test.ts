@@ -103,7 +103,7 @@ describe("restoreBackup", () => {
 
 	it("keeps the session of a run that ends while the photos are written", async () => {
 		const { store } = await launchWithBackupFile();
-		startQuickRun(store, createTestCard(), 1);
+		startQuickRun(store, createTestCard(), 0);
 		store.services.photoStore.writePhoto = async () => finishQuickRun(store);
 
 		await restorePickedFile(store);
@@ -138,7 +138,7 @@ describe("pickBackup", () => {
 		[
 			"a newer backup",
 			"backup.error.newer_format",
-			createPickedFile('{"format":"kazoo-backup","formatVersion":2}'),
+			createPickedFile('{"format":"kazoo-backup","formatVersion":3}'),
 		],
 		["other JSON", "backup.error.foreign", createPickedFile('["Low tide"]')],
 		["a PDF", "backup.error.foreign", createPickedFile("%PDF-1.7")],

@@ -15,7 +15,7 @@ import {
 	recordVote,
 	revealCard,
 	startCaucus,
-	startSecondTurn,
+	startNextTurn,
 } from "./play-actions";
 
 const HOUR_MS = 3_600_000;
@@ -41,8 +41,8 @@ function getPhase(store: AppStore) {
 describe("a mixed card without user input", () => {
 	it.each([
 		[29_999, "caucus"],
-		[30_000, "first_turn"],
-		[209_999, "first_turn"],
+		[30_000, "turn"],
+		[209_999, "turn"],
 		[210_000, "vote"],
 		[HOUR_MS, "vote"],
 	])("is, after %i ms, in phase %s", (elapsedMs, expectedKind) => {
@@ -85,7 +85,8 @@ describe("the caucus", () => {
 		returnToForeground(device, 50_000);
 
 		expect(getPhase(store)).toMatchObject({
-			kind: "first_turn",
+			kind: "turn",
+			turnIndex: 0,
 			countdown: { resumedAtMs: TEST_NOW_MS + 30_000 },
 		});
 	});
@@ -97,7 +98,7 @@ describe("the caucus", () => {
 		returnToForeground(device, -HOUR_MS);
 		jest.advanceTimersByTime(30_000);
 
-		expect(getPhase(store)?.kind).toBe("first_turn");
+		expect(getPhase(store)?.kind).toBe("turn");
 	});
 
 	it("plays no stale sound after it and the turn elapsed in the background", () => {
@@ -126,7 +127,7 @@ describe("the caucus", () => {
 
 		endTimedPhase(store, "match-1", "caucus");
 
-		expect(getPhase(store)?.kind).toBe("first_turn");
+		expect(getPhase(store)?.kind).toBe("turn");
 	});
 });
 
@@ -136,14 +137,14 @@ describe("a compared card", () => {
 
 		playCard(store, HOUR_MS);
 
-		expect(getPhase(store)).toEqual({ kind: "between_turns" });
+		expect(getPhase(store)).toEqual({ kind: "between_turns", turnIndex: 1 });
 	});
 
 	it("leads to the vote when the second turn elapses", () => {
 		const { store } = startOneCardMatch("compared");
 		playCard(store, HOUR_MS);
 
-		startSecondTurn(store, "match-1");
+		startNextTurn(store, "match-1");
 		jest.advanceTimersByTime(180_000);
 
 		expect(getPhase(store)).toEqual({ kind: "vote" });
@@ -151,7 +152,7 @@ describe("a compared card", () => {
 
 	it.each([
 		["caucus", 0, null],
-		["first turn", 30_000, { kind: "between_turns" }],
+		["first turn", 30_000, { kind: "between_turns", turnIndex: 1 }],
 	])("has no countdown after stopActiveCountdown in its %s", (_name, elapsedMs, expectedPhase) => {
 		const { store } = startOneCardMatch("compared");
 		playCard(store, elapsedMs);

@@ -54,8 +54,8 @@ export function endTimedPhase(
 	);
 }
 
-export function startSecondTurn(store: AppStore, matchId: string): void {
-	updateMatch(store, matchId, (match) => play.startSecondTurn(match, Date.now()));
+export function startNextTurn(store: AppStore, matchId: string): void {
+	updateMatch(store, matchId, (match) => play.startNextTurn(match, Date.now()));
 }
 
 export function controlMatchCountdown(

@@ -39,7 +39,7 @@ describe("createMatch", () => {
 
 		const draft = createDraft(store, 3);
 
-		expect(draft.cards.map((card) => card.durationSec)).toEqual([45, 45, 45]);
+		expect(draft.cards.flatMap((card) => card.durationsSec)).toEqual([45, 45, 45]);
 	});
 
 	it("prefers the theme that no earlier match played, even when recently drawn", () => {

@@ -1,19 +1,11 @@
 import { addRecentThemeId, drawTheme } from "@/domain/quick-improv/draw";
-import type { QuickOptions, SessionRecord } from "@/models/session";
+import type { QuickOptions } from "@/models/session";
 import type { Category } from "@/models/theme";
 import type { AppState, AppStore } from "@/store/app-store";
 
 /** Returns the chosen category; undefined for "Random" or when that category was deleted. */
 export function selectQuickCategory(state: AppState): Category | undefined {
 	return state.categories.find(({ id }) => id === state.quickOptions.categoryId);
-}
-
-/** The drawn category's default duration applies until the user sets a duration on this visit. */
-export function selectQuickDurationSec(state: AppState): number {
-	const defaultDurationSec = state.hasCustomDuration
-		? null
-		: state.quickDraw?.category?.defaultDurationSec;
-	return defaultDurationSec ?? state.quickOptions.durationSec;
 }
 
 export function drawQuickTheme(store: AppStore): void {
@@ -35,20 +27,10 @@ export function drawQuickTheme(store: AppStore): void {
 export function updateQuickOptions(store: AppStore, changes: Partial<QuickOptions>): void {
 	store.setState((state) => ({
 		quickOptions: { ...state.quickOptions, ...changes },
-		hasCustomDuration: state.hasCustomDuration || changes.durationSec !== undefined,
 	}));
 	if (changes.categoryId !== undefined) drawQuickTheme(store);
 }
 
-/** Draws the next theme after `session`, with the same options. */
-export function redrawAfterSession(store: AppStore, session: SessionRecord): void {
-	const { quickDraw, quickOptions } = store.getState();
-	// After a restart, only the session still tells that the user's duration applied.
-	if (!quickDraw)
-		store.setState({ hasCustomDuration: session.plannedSec === quickOptions.durationSec });
-	drawQuickTheme(store);
-}
-
 export function endQuickImprovVisit(store: AppStore): void {
-	store.setState({ quickDraw: null, hasCustomDuration: false });
+	store.setState({ quickDraw: null });
 }

@@ -10,9 +10,9 @@ async function startOneMinuteRun() {
 		categoryName: "Sung",
 		nature: "compared",
 		players: 2,
-		durationSec: 60,
+		durationsSec: [60],
 	});
-	startQuickRun(store, improvisation, 1);
+	startQuickRun(store, improvisation, 0);
 	return { store, device };
 }
 

@@ -5,6 +5,7 @@ import {
 	type CountdownCommand,
 	startCountdown,
 } from "@/domain/timer/countdown";
+import { listTurns } from "@/domain/timer/turns";
 import type { Improvisation } from "@/models/card";
 import type { QuickRun } from "@/models/session";
 import type { AppStore } from "@/store/app-store";
@@ -12,17 +13,15 @@ import type { AppStore } from "@/store/app-store";
 export function startQuickRun(
 	store: AppStore,
 	improvisation: Improvisation,
-	turn: QuickRun["turn"],
+	turnIndex: number,
 ): void {
-	const { themeText, categoryName, nature, players, durationSec } = improvisation;
+	const durationSec = listTurns(improvisation)[turnIndex]?.durationSec;
+	if (!durationSec) throw new RangeError(`turnIndex ${turnIndex} is not a timed turn`);
 	const nowMs = Date.now();
 	const quickRun: QuickRun = {
+		...improvisation,
 		id: store.services.randomSource.createId(),
-		themeText,
-		categoryName,
-		nature,
-		players,
-		turn,
+		turnIndex,
 		startedAt: new Date(nowMs).toISOString(),
 		countdown: startCountdown(durationSec, nowMs),
 	};
@@ -44,7 +43,7 @@ export function finishQuickRun(store: AppStore): void {
 	store.setState({
 		sessionsByMonth: addSessions(sessionsByMonth, [session]),
 		quickRun: null,
-		finishedRun: { session, turn: quickRun.turn },
+		finishedRun: { session, run: quickRun },
 	});
 }
 
@@ -52,7 +51,7 @@ export function finishQuickRun(store: AppStore): void {
 export function finishSavedQuickRun(store: AppStore): void {
 	const { quickRun, sessionsByMonth } = store.getState();
 	const session = quickRun && listSessions(sessionsByMonth).find(({ id }) => id === quickRun.id);
-	if (session) store.setState({ quickRun: null, finishedRun: { session, turn: quickRun.turn } });
+	if (session) store.setState({ quickRun: null, finishedRun: { session, run: quickRun } });
 }
 
 export function dismissFinishedRun(store: AppStore): void {

@@ -17,7 +17,7 @@ async function startRun(durationSec: number, settings: Partial<Settings> = {}) {
 	store.services.audioPlayer.playSound = async (event) => {
 		soundLog.push([event, Date.now() - TEST_NOW_MS]);
 	};
-	startQuickRun(store, createTestCard({ durationSec }), 1);
+	startQuickRun(store, createTestCard({ durationsSec: [durationSec] }), 0);
 	return { store, device, soundLog };
 }
 
@@ -122,7 +122,7 @@ describe("in the foreground", () => {
 	it("plays nothing after the scheduler is stopped", () => {
 		const { store, device } = createTestStore();
 		const stopScheduler = startAlertScheduler(store);
-		startQuickRun(store, createTestCard({ durationSec: 30 }), 1);
+		startQuickRun(store, createTestCard({ durationsSec: [30] }), 0);
 
 		stopScheduler();
 		returnToForeground(device, 0);

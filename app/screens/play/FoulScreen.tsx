@@ -72,9 +72,7 @@ export function FoulScreen({ match, foulId }: StackRoutes["Foul"] & { match: Mat
 						<FoulTypePicker
 							type={values.type}
 							error={form.getError("type") && t("foul.typeRequired")}
-							onChange={(type) =>
-								updateValues({ type, isMajor: majorFoulsOn && MAJOR_FOUL_TYPES.includes(type) })
-							}
+							onChange={(type) => updateValues({ type, isMajor: MAJOR_FOUL_TYPES.includes(type) })}
 						/>
 						{majorFoulsOn && (
 							<SwitchField

@@ -12,21 +12,12 @@ import { collapseWhitespace } from "@/domain/text";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useForm } from "@/hooks/use-form";
 import { useLayout } from "@/hooks/use-layout";
-import { type CardContent, cardContentSchema } from "@/models/card";
+import { BLANK_CARD_CONTENT, type CardContent, cardContentSchema } from "@/models/card";
 import type { Match } from "@/models/match";
 import { addCard, editCard } from "@/store/programme/programme-actions";
 import { SPACING } from "@/theme/tokens";
 
 const MAX_PREVIEW_HEIGHT = 580;
-
-const BLANK_CONTENT: CardContent = {
-	nature: "mixed",
-	themeText: "",
-	categoryName: null,
-	players: 0,
-	durationSec: 180,
-	note: "",
-};
 
 export function CardEditorScreen({
 	match,
@@ -49,7 +40,7 @@ export function CardEditorScreen({
 
 	const form = useForm<CardContent, CardContent>({
 		schema: cardContentSchema,
-		initialValues: card ?? BLANK_CONTENT,
+		initialValues: card ?? BLANK_CARD_CONTENT,
 		onSubmit: saveCard,
 	});
 

@@ -24,7 +24,7 @@ export function QuickImprovScreen(): ReactNode {
 
 	function startTimer(): void {
 		if (!improvisation) return;
-		startQuickRun(store, improvisation, 1);
+		startQuickRun(store, improvisation, 0);
 		navigation.navigate("Timer");
 	}
 

@@ -6,13 +6,14 @@ import { ImprovisationHeading } from "@/components/timer/ImprovisationHeading";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { useAppStore } from "@/contexts/store-context";
+import { listTurns } from "@/domain/timer/turns";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import type { FinishedRun } from "@/store/app-store";
-import { redrawAfterSession } from "@/store/quick-improv/quick-draw-actions";
+import { drawQuickTheme } from "@/store/quick-improv/quick-draw-actions";
 import { startQuickRun } from "@/store/quick-improv/quick-run-actions";
 
 export function SummaryScreen({
-	finishedRun: { session, turn },
+	finishedRun: { session, run },
 }: {
 	finishedRun: FinishedRun;
 }): ReactNode {
@@ -21,7 +22,7 @@ export function SummaryScreen({
 	const navigation = useAppNavigation();
 
 	function drawAgain(): void {
-		redrawAfterSession(store, session);
+		drawQuickTheme(store);
 		navigation.popTo("QuickImprov");
 	}
 
@@ -33,14 +34,12 @@ export function SummaryScreen({
 			above={<ImprovisationHeading improvisation={session} />}
 			footer={
 				<>
-					{session.nature === "compared" && turn === 1 && (
+					{run.turnIndex + 1 < listTurns(run).length && (
 						<ActionButton
 							variant="tonal"
 							icon="play"
 							label={t("summary.secondTeam")}
-							onPress={() =>
-								startQuickRun(store, { ...session, durationSec: session.plannedSec }, 2)
-							}
+							onPress={() => startQuickRun(store, run, run.turnIndex + 1)}
 						/>
 					)}
 					<ButtonRow

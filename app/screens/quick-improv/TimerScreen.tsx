@@ -29,7 +29,7 @@ export function TimerScreen(): ReactNode {
 			title={t("timer.title")}
 			subtitle={
 				run.nature === "compared"
-					? t("timer.turn", { turn: run.turn })
+					? t("timer.turn", { turn: run.turnIndex + 1 })
 					: t("card.natureTitle.mixed")
 			}
 			headerActions={

@@ -11,9 +11,14 @@ import { useAppState, useAppStore } from "@/contexts/store-context";
 import { formatMinutesSeconds } from "@/domain/durations";
 import { findCategoryByName } from "@/domain/themes/theme-bank";
 import { useForm } from "@/hooks/use-form";
+import { DEFAULT_DURATION_SEC } from "@/models/card";
 import { RANGES } from "@/models/limits";
-import { DEFAULT_QUICK_OPTIONS } from "@/models/session";
-import { type Category, type CategoryInput, categoryInputSchema } from "@/models/theme";
+import {
+	BLANK_CATEGORY_INPUT,
+	type Category,
+	type CategoryInput,
+	categoryInputSchema,
+} from "@/models/theme";
 import { deleteCategory, saveCategory } from "@/store/themes/theme-actions";
 
 export function CategoryEditorScreen({
@@ -33,12 +38,13 @@ export function CategoryEditorScreen({
 			path: ["name"],
 			message: t("categories.duplicate"),
 		}),
-		initialValues: category ?? { name: "", rule: "", defaultDurationSec: null },
+		initialValues: category ?? BLANK_CATEGORY_INPUT,
 		onSubmit: (input) => {
 			if (saveCategory(store, input, category)) navigation.goBack();
 		},
 	});
-	const { name, rule, defaultDurationSec } = form.values;
+	const { name, rule, defaultDurationsSec } = form.values;
+	const defaultDurationSec = defaultDurationsSec[0] ?? null;
 
 	function confirmDelete(storedCategory: Category): void {
 		function deleteAndClose(): void {
@@ -89,7 +95,7 @@ export function CategoryEditorScreen({
 				hint={t("categories.defaultDurationHint")}
 				value={defaultDurationSec !== null}
 				onChange={(isOn) =>
-					form.updateValues({ defaultDurationSec: isOn ? DEFAULT_QUICK_OPTIONS.durationSec : null })
+					form.updateValues({ defaultDurationsSec: isOn ? [DEFAULT_DURATION_SEC] : [] })
 				}
 			/>
 			{defaultDurationSec !== null && (
@@ -98,7 +104,7 @@ export function CategoryEditorScreen({
 					value={defaultDurationSec}
 					range={RANGES.durationSec}
 					formatValue={formatMinutesSeconds}
-					onChange={(durationSec) => form.updateValues({ defaultDurationSec: durationSec })}
+					onChange={(durationSec) => form.updateValues({ defaultDurationsSec: [durationSec] })}
 				/>
 			)}
 		</FormLayout>

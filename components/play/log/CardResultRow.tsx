@@ -27,7 +27,7 @@ export function CardResultRow({ match, card, onPress }: CardResultRowProps): Rea
 			details={joinDetails([
 				t(`card.nature.${card.nature}`),
 				card.categoryName,
-				formatCardDuration(card),
+				formatCardDuration(card, t),
 			])}
 			status={formatCardResult(match, card, t)}
 			stripeColour={findTeam(match, card.winnerTeamId)?.colour ?? palette.divider}

@@ -80,13 +80,13 @@ export function CardDetails({ card }: { card: Improvisation }): ReactNode {
 			}}
 		>
 			<View style={{ maxWidth: "38%" }}>
-				<CardDetail label={t("card.players")} value={formatPlayers(card.players, t)} />
+				<CardDetail label={t("card.players")} value={formatPlayers(card, t)} />
 			</View>
 			<View style={{ flexShrink: 1 }}>
 				<CategoryDetail categoryName={card.categoryName} />
 			</View>
 			<View style={{ maxWidth: "30%" }}>
-				<CardDetail label={t("card.duration")} value={formatCardDuration(card)} />
+				<CardDetail label={t("card.duration")} value={formatCardDuration(card, t)} />
 			</View>
 		</Row>
 	);

@@ -4,8 +4,10 @@ import { SelectField } from "@/components/form/SelectField";
 import { TextField } from "@/components/form/TextField";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { useAppState, useAppStore } from "@/contexts/store-context";
+import { createTiming } from "@/domain/timer/turns";
 import type { Form } from "@/hooks/use-form";
 import type { CardContent } from "@/models/card";
+import { DEFAULT_DURATION_SEC } from "@/models/card";
 import type { Match } from "@/models/match";
 import { drawCardDraft } from "@/store/programme/programme-actions";
 import { ImprovisationFields } from "./ImprovisationFields";
@@ -42,7 +44,12 @@ export function CardFields({ match, form }: { match: Match; form: Form<CardConte
 				value={values.categoryName}
 				onChange={(categoryName) => updateValues({ categoryName })}
 			/>
-			<ImprovisationFields options={values} onChange={updateValues} />
+			<ImprovisationFields
+				options={{ ...values, durationSec: values.durationsSec[0] ?? DEFAULT_DURATION_SEC }}
+				onChange={({ durationSec, ...changes }) =>
+					updateValues(durationSec ? createTiming([durationSec]) : changes)
+				}
+			/>
 			<TextField
 				label={t("card.note")}
 				hint={t("programme.noteHint")}

@@ -11,7 +11,7 @@ import { natureSchema } from "@/models/fields";
 import { RANGES } from "@/models/limits";
 import { DEFAULT_SETTINGS } from "@/models/settings";
 
-type ImprovisationOptions = Pick<Improvisation, "nature" | "players" | "durationSec">;
+type ImprovisationOptions = Pick<Improvisation, "nature" | "players"> & { durationSec: number };
 
 interface ImprovisationFieldsProps {
 	options: ImprovisationOptions;

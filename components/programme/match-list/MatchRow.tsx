@@ -10,7 +10,6 @@ import { Row } from "@/components/ui/Row";
 import { useLanguage } from "@/contexts/language-context";
 import { useSheets } from "@/contexts/sheet-context";
 import { formatShortDate } from "@/domain/dates";
-import { isRestoredCopy } from "@/domain/import-export/backup/restore-matches";
 import { formatCurrentPeriod, joinDetails } from "@/domain/labels";
 import { calculateScores } from "@/domain/results/scores";
 import { useMatchMenuItems } from "@/hooks/programme/use-match-menu-items";
@@ -51,7 +50,7 @@ export function MatchRow({ match }: { match: Match }): ReactNode {
 		<ListRow
 			title={match.title}
 			details={joinDetails([
-				isRestoredCopy(match) && t("matches.restoredCopy"),
+				match.copiedFromId !== null && t("matches.restoredCopy"),
 				formatShortDate(match.date, language),
 				match.status === "in_progress" && formatCurrentPeriod(match, t),
 				match.status === "draft" && t("card.count", { count: match.cards.length }),

@@ -34,6 +34,7 @@ export function createDefaultSetup(cardBackId: string, t: TFunction): MatchSetup
 		],
 		periods: 3,
 		perPeriod: 4,
+		periodDurationSec: null,
 		cardBackId,
 	};
 }

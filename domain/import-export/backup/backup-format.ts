@@ -4,10 +4,10 @@ import { idSchema, timestampSchema } from "@/models/fields";
 import { matchSchema } from "@/models/match";
 import { quickOptionsSchema, sessionRecordSchema } from "@/models/session";
 import { settingsSchema } from "@/models/settings";
+import { FORMAT_VERSION } from "@/models/stored-data";
 import { categorySchema, themeSchema } from "@/models/theme";
 
 export const BACKUP_FORMAT = "kazoo-backup";
-export const BACKUP_FORMAT_VERSION = 1;
 
 const BACKUP_SIGNATURE = new RegExp(`"format"\\s*:\\s*"${BACKUP_FORMAT}"`);
 
@@ -24,7 +24,7 @@ function createCollectionSchema<Row extends { id: string }>(
 
 export const backupSchema = z.object({
 	format: z.literal(BACKUP_FORMAT),
-	formatVersion: z.literal(BACKUP_FORMAT_VERSION),
+	formatVersion: z.literal(FORMAT_VERSION),
 	createdAt: timestampSchema,
 	settings: settingsSchema,
 	quickOptions: quickOptionsSchema,

@@ -5,7 +5,7 @@ import { formatBackup } from "./format-backup";
 describe("formatBackup", () => {
 	it("starts with the format, its version and the creation time", () => {
 		expect(formatBackup(EMPTY_STORED_DATA, {}, TEST_NOW_MS)).toMatch(
-			/^{"format":"kazoo-backup","formatVersion":1,"createdAt":"2027-01-09T19:00:00.000Z",/,
+			/^{"format":"kazoo-backup","formatVersion":2,"createdAt":"2027-01-09T19:00:00.000Z",/,
 		);
 	});
 

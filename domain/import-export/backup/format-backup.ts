@@ -1,7 +1,7 @@
 import { listMatches } from "@/domain/programme/match-list";
 import { listSessions } from "@/domain/results/session-history";
-import type { StoredData } from "@/models/stored-data";
-import { BACKUP_FORMAT, BACKUP_FORMAT_VERSION, type Backup } from "./backup-format";
+import { FORMAT_VERSION, type StoredData } from "@/models/stored-data";
+import { BACKUP_FORMAT, type Backup } from "./backup-format";
 
 /** `photos` maps an imageFileName to base64. A card back without a photo is left out. */
 export function formatBackup(
@@ -12,7 +12,7 @@ export function formatBackup(
 	const backup: Backup = {
 		// Written first, so that a truncated file keeps its signature.
 		format: BACKUP_FORMAT,
-		formatVersion: BACKUP_FORMAT_VERSION,
+		formatVersion: FORMAT_VERSION,
 		createdAt: new Date(nowMs).toISOString(),
 		settings: data.settings,
 		quickOptions: data.quickOptions,

@@ -17,7 +17,7 @@ describe("parseBackup", () => {
 				settings: { language: "fr", caucusSec: 20, defaultCardBackId: "photo-1" },
 				quickOptions: { categoryId: "sung", nature: "compared", players: 2, durationSec: 120 },
 				recentThemeIds: ["theme-2"],
-				categories: [{ name: "Chantée", rule: "Tout est chanté.", defaultDurationSec: 120 }],
+				categories: [{ name: "Chantée", rule: "Tout est chanté.", defaultDurationsSec: [120] }],
 				themes: [{ text: "The spare key" }, { text: "Marée basse", categoryId: "sung" }],
 				sessions: [{ actualSec: 95 }, { actualSec: 180 }],
 				matches: [
@@ -68,7 +68,7 @@ describe("parseBackup", () => {
 	);
 
 	it("returns newer_format for a later version, regardless of its content", () => {
-		expect(parseBackup(overrideFields({ formatVersion: 2, themes: {} }))).toEqual({
+		expect(parseBackup(overrideFields({ formatVersion: 3, themes: {} }))).toEqual({
 			error: "newer_format",
 		});
 	});

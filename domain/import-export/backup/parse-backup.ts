@@ -1,18 +1,15 @@
 import * as z from "zod";
+import { migrateVersion1Backup } from "@/domain/migrate-version-1";
 import { parseJson } from "@/domain/parse-json";
-import {
-	BACKUP_FORMAT,
-	BACKUP_FORMAT_VERSION,
-	type Backup,
-	backupSchema,
-	hasBackupSignature,
-} from "./backup-format";
+import { FORMAT_VERSION } from "@/models/stored-data";
+import { BACKUP_FORMAT, type Backup, backupSchema, hasBackupSignature } from "./backup-format";
 
 type BackupError = "damaged" | "foreign" | "newer_format";
 
 const BACKUP_PREFIX = `{"format":"${BACKUP_FORMAT}"`;
 
-const newerFormatSchema = z.object({ formatVersion: z.int().gt(BACKUP_FORMAT_VERSION) });
+const newerFormatSchema = z.object({ formatVersion: z.int().gt(FORMAT_VERSION) });
+const version1Schema = z.looseObject({ formatVersion: z.literal(1) });
 
 export function parseBackup(text: string): { backup: Backup } | { error: BackupError } {
 	if (!hasBackupSignature(text)) {
@@ -23,6 +20,9 @@ export function parseBackup(text: string): { backup: Backup } | { error: BackupE
 	const content = parseJson(text);
 	if (newerFormatSchema.safeParse(content).success) return { error: "newer_format" };
 
-	const backup = backupSchema.safeParse(content).data;
+	const version1Backup = version1Schema.safeParse(content).data;
+	const backup = backupSchema.safeParse(
+		version1Backup ? migrateVersion1Backup(version1Backup) : content,
+	).data;
 	return backup ? { backup } : { error: "damaged" };
 }

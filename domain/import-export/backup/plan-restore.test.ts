@@ -98,7 +98,10 @@ describe("planRestore", () => {
 	it("keeps the local quickRun", () => {
 		const quickRun: QuickRun = {
 			...createTestSession(),
-			turn: 1,
+			turnIndex: 0,
+			playersLabel: "",
+			durationsSec: [180],
+			alternatesTeams: true,
 			countdown: startCountdown(60, TEST_NOW_MS),
 		};
 

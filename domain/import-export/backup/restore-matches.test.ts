@@ -31,7 +31,12 @@ describe("listMissingMatches", () => {
 
 	it("returns a differing match as a copy", () => {
 		expect(listMissingMatches(indexMatches(EDITED_MATCH), [MATCH])).toEqual([
-			{ ...MATCH, id: expect.stringMatching(/^match-1-copy-[0-9a-f]+$/) },
+			{
+				...MATCH,
+				id: expect.stringMatching(/^match-1-copy-[0-9a-f]+$/),
+				copiedFromId: "match-1",
+				sourceContentHash: expect.any(String),
+			},
 		]);
 	});
 

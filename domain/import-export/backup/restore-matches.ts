@@ -5,11 +5,6 @@ const FNV_OFFSET_BASIS = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
 /** The length of a UUID. It keeps the id of a copy of a copy within the limit of idSchema. */
 const ID_PREFIX_LENGTH = 36;
-const COPY_ID_INFIX = "-copy-";
-
-export function isRestoredCopy(match: Match): boolean {
-	return match.id.includes(COPY_ID_INFIX);
-}
 
 /** Returns the 32-bit FNV-1a hash of `text`, in hexadecimal. */
 function calculateHash(text: string): string {
@@ -20,18 +15,23 @@ function calculateHash(text: string): string {
 	return (hash >>> 0).toString(16);
 }
 
-/** Leaves out the phase, which the clock advances by itself. The schema fixes the key order. */
+/** Omits the phase and `updatedAt`, which a deadline changes. The schema fixes the key order. */
 function serializeContent(match: Match): string {
-	const content = cancelPlay(match);
+	const content = { ...cancelPlay(match), updatedAt: match.createdAt };
 	return JSON.stringify(matchSchema.safeParse(content).data ?? content);
 }
 
 /** A copy's id depends only on the backed-up content, so a repeated restore finds the same copy. */
-function getRestoredId(match: Match, localMatch: Match | undefined): string {
-	if (!localMatch) return match.id;
+function copyIfDifferent(match: Match, localMatch: Match | undefined): Match {
 	const content = serializeContent(match);
-	if (content === serializeContent(localMatch)) return match.id;
-	return `${match.id.slice(0, ID_PREFIX_LENGTH)}${COPY_ID_INFIX}${calculateHash(content)}`;
+	if (!localMatch || content === serializeContent(localMatch)) return match;
+	const sourceContentHash = calculateHash(content);
+	return {
+		...match,
+		id: `${match.id.slice(0, ID_PREFIX_LENGTH)}-copy-${sourceContentHash}`,
+		copiedFromId: match.copiedFromId ?? match.id,
+		sourceContentHash,
+	};
 }
 
 /** Only one countdown may be active, so a restored card in a timed phase returns to revealed. */
@@ -46,7 +46,7 @@ export function listMissingMatches(
 ): Match[] {
 	const localMatches = new Map(Object.entries(localMatchesById));
 	return backupMatches
-		.map((match) => ({ ...match, id: getRestoredId(match, localMatches.get(match.id)) }))
+		.map((match) => copyIfDifferent(match, localMatches.get(match.id)))
 		.filter((match) => !localMatches.has(match.id))
 		.map(removeCountdown);
 }

@@ -29,9 +29,9 @@ function renderCategory(card: Card, t: TFunction): Html {
 
 function renderFields(card: Card, t: TFunction): Html {
 	return html`<table class="fields"><tr>
-		<td><p class="label">${t("card.players")}</p>${formatPlayers(card.players, t)}</td>
+		<td><p class="label">${t("card.players")}</p>${formatPlayers(card, t)}</td>
 		<td class="category"><p class="label">${t("card.category")}</p>${renderCategory(card, t)}</td>
-		<td><p class="label">${t("card.duration")}</p>${formatCardDuration(card)}</td>
+		<td><p class="label">${t("card.duration")}</p>${formatCardDuration(card, t)}</td>
 	</tr></table>`;
 }
 

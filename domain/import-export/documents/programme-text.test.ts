@@ -18,9 +18,9 @@ describe("buildProgrammeText", () => {
 	});
 
 	it("lists a period's time and cards, numbered from the start of the match", () => {
-		expect(buildParagraphs([{}, { period: 2, durationSec: 120, categoryName: "Sung" }])).toContain(
-			"Period 2: 1 card · 2\u00a0min\n2 · Card 2\nMixed · Unlimited · Sung · 2:00",
-		);
+		expect(
+			buildParagraphs([{}, { period: 2, durationsSec: [120], categoryName: "Sung" }]),
+		).toContain("Period 2: 1 card · 2\u00a0min\n2 · Card 2\nMixed · Unlimited · Sung · 2:00");
 	});
 
 	it("counts a compared card twice in the total", () => {

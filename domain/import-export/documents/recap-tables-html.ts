@@ -28,9 +28,9 @@ function renderCardRow(match: Match, card: Card, t: TFunction): Html {
 		<td class="number muted">${getCardNumber(match, card)}</td>
 		<td class="theme">${formatCardTheme(card, t)}</td>
 		<td class="nature">${t(`card.nature.${card.nature}`)}</td>
-		<td class="players">${formatPlayers(card.players, t)}</td>
+		<td class="players">${formatPlayers(card, t)}</td>
 		<td class="category">${card.categoryName ?? EMPTY_CELL}</td>
-		<td class="duration">${formatCardDuration(card)}</td>
+		<td class="duration">${formatCardDuration(card, t)}</td>
 		<td class="result">${winner ? renderTeamLabel(winner) : formatCardResult(match, card, t)}</td>
 	</tr>`;
 }

@@ -26,6 +26,6 @@ export function buildTextDocument(paragraphs: string[][]): string {
 export function listCardLines(match: Match, card: Card, t: TFunction): string[] {
 	return [
 		joinDetails([String(getCardNumber(match, card)), formatCardTheme(card, t)]),
-		joinDetails([formatCardDetails(card, t), formatCardDuration(card)]),
+		joinDetails([formatCardDetails(card, t), formatCardDuration(card, t)]),
 	];
 }

@@ -48,7 +48,7 @@ describe("planThemeImport", () => {
 		]);
 
 		const categoryId = addedCategories[0]?.id;
-		expect(addedCategories).toMatchObject([{ name: "Western", defaultDurationSec: null }]);
+		expect(addedCategories).toMatchObject([{ name: "Western", defaultDurationsSec: [] }]);
 		expect(addedThemes).toMatchObject([{ categoryId }, { categoryId }]);
 	});
 

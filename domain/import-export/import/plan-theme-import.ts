@@ -2,7 +2,7 @@ import { getDuplicateKey } from "@/domain/text";
 import { type BankMerge, mergeThemeBanks } from "@/domain/themes/merge-theme-banks";
 import { type BankLimit, findExceededLimit } from "@/domain/themes/theme-bank";
 import type { RandomSource } from "@/models/random-source";
-import type { Category, ThemeBank } from "@/models/theme";
+import { BLANK_CATEGORY_INPUT, type Category, type ThemeBank } from "@/models/theme";
 import type { ImportedTheme } from "./parse-theme-list";
 
 export interface ThemeImportPlan extends BankMerge {
@@ -22,10 +22,9 @@ function createBank(
 
 	function getOrCreateCategory(name: string): Category {
 		const category = categoriesByName.get(name) ?? {
+			...BLANK_CATEGORY_INPUT,
 			id: random.createId(),
 			name,
-			rule: "",
-			defaultDurationSec: null,
 			createdAt,
 		};
 		categoriesByName.set(name, category);

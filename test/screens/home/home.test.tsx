@@ -24,8 +24,8 @@ describe("the tiles", () => {
 
 	it("show the duration that Quick improv opens with for the chosen category", async () => {
 		await renderApp({
-			categories: [createTestCategory({ defaultDurationSec: 90 })],
-			quickOptions: { ...DEFAULT_QUICK_OPTIONS, categoryId: "sung", durationSec: 180 },
+			categories: [createTestCategory({ defaultDurationsSec: [90] })],
+			quickOptions: { ...DEFAULT_QUICK_OPTIONS, categoryId: "sung" },
 		});
 
 		expect(screen.getByText(/\d:\d\d/)).toHaveTextContent(/1:30/);
@@ -57,7 +57,7 @@ describe("the recent activity", () => {
 	});
 
 	it("never shows a restored copy of a match", async () => {
-		const copy = createTestMatch({ id: "match-1-copy-1a2b" });
+		const copy = createTestMatch({ id: "copy", copiedFromId: "match-1" });
 
 		await renderApp({ matchesById: { [copy.id]: copy } });
 

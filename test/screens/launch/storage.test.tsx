@@ -130,7 +130,7 @@ describe("one invalid row", () => {
 
 describe("a newer format version", () => {
 	it("reports the collection as needing an update", async () => {
-		await launchApp(createDeviceWithThemes('{"formatVersion":2,"data":[]}'));
+		await launchApp(createDeviceWithThemes('{"formatVersion":3,"data":[]}'));
 
 		expect(screen.getByText(/^Themes: saved by a newer Kazoo\. Update the app/)).toBeOnTheScreen();
 	});

@@ -56,7 +56,7 @@ describe("Match List", () => {
 	});
 
 	it("labels only the restored copy of a match", async () => {
-		const copy = createTestMatch({ id: "autumn-copy-1a2b" });
+		const copy = createTestMatch({ id: "copy", copiedFromId: "autumn" });
 
 		await renderTab("Matches", { matchesById: { autumn: FINISHED_MATCH, [copy.id]: copy } });
 

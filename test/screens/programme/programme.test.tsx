@@ -35,7 +35,7 @@ async function readProgramme(device: FakeDevice): Promise<string[] | undefined> 
 
 describe("Programme of a draft", () => {
 	it("counts a compared card twice in the period's time and in the total", async () => {
-		await openDraft([{ nature: "compared" }, {}, { period: 2, durationSec: 60 }]);
+		await openDraft([{ nature: "compared" }, {}, { period: 2, durationsSec: [60] }]);
 
 		expect(screen.getByText("2 cards · 9 min")).toBeOnTheScreen();
 		expect(screen.getByText("3 cards · 10 min of play")).toBeOnTheScreen();

@@ -56,7 +56,7 @@ describe("the options", () => {
 	it("step from the category's default duration", async () => {
 		await renderApp({
 			...TWO_THEMES,
-			categories: [createTestCategory({ defaultDurationSec: 90 })],
+			categories: [createTestCategory({ defaultDurationsSec: [90] })],
 		});
 
 		await pressControls("Draw a theme", "Duration: increase", "Start");

@@ -22,7 +22,7 @@ describe("Again", () => {
 	/** Starts "Theme 1" at 5:00, in a category whose default duration is 1:00. */
 	async function startWithCustomDuration() {
 		const device = await renderApp({
-			categories: [createTestCategory({ defaultDurationSec: 60 })],
+			categories: [createTestCategory({ defaultDurationsSec: [60] })],
 			themes: createTestThemes(2, { categoryId: "sung" }),
 			recentThemeIds: ["theme-2"],
 		});

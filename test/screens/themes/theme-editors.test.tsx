@@ -83,7 +83,7 @@ describe("the category editor", () => {
 		await pressControls("Default duration", "Duration: decrease", "Save");
 
 		expect((await readStoredData(device)).categories).toMatchObject([
-			{ name: "Silent", rule: "No words.", defaultDurationSec: 165 },
+			{ name: "Silent", rule: "No words.", defaultDurationsSec: [165] },
 		]);
 	});
 
