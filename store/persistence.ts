@@ -1,12 +1,16 @@
 import type { AppStore } from "./app-store";
 
-/** Saves the documents that changed. A failure keeps the state in memory and sets `hasSaveFailed`. */
-export async function saveChanges(store: AppStore): Promise<void> {
+/**
+ * Saves the documents that changed, and resolves to whether that succeeded.
+ * A failure keeps the state in memory and sets `hasSaveFailed`.
+ */
+export async function saveChanges(store: AppStore): Promise<boolean> {
 	const hasSaveFailed = await store.services.repository.saveData(store.getState()).then(
 		() => false,
 		() => true,
 	);
 	if (hasSaveFailed !== store.getState().hasSaveFailed) store.setState({ hasSaveFailed });
+	return !hasSaveFailed;
 }
 
 /** Saves after every change. Returns the function that stops it. */
