@@ -1,16 +1,18 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, View } from "react-native";
+import { View } from "react-native";
+import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ButtonRow, type RowButton } from "@/components/ui/ButtonRow";
 import { Callout } from "@/components/ui/Callout";
-import { useFocusedFieldScroll } from "@/hooks/use-focused-field-scroll";
 import { useLayout } from "@/hooks/use-layout";
+import { useMeasuredSize } from "@/hooks/use-measured-size";
+import { usePageStyle } from "@/hooks/use-page-style";
+import { usePalette } from "@/hooks/use-palette";
 import { SPACING } from "@/theme/tokens";
-import { ScreenBody } from "./ScreenBody";
+import { NoticeSnackbar } from "./NoticeSnackbar";
 import { DividedFooter } from "./ScreenFooter";
 import { ScreenFrame, type ScreenFrameProps } from "./ScreenFrame";
-import { ScrollBody } from "./ScrollBody";
 
 interface FormLayoutProps extends ScreenFrameProps {
 	form: { hasErrors: boolean; submit: () => void };
@@ -33,7 +35,9 @@ export function FormLayout({
 }: FormLayoutProps): ReactNode {
 	const { t } = useTranslation();
 	const insets = useSafeAreaInsets();
-	const scrollRefs = useFocusedFieldScroll();
+	const palette = usePalette();
+	const pageStyle = usePageStyle(isSingleColumn);
+	const [footerSize, measureFooter] = useMeasuredSize();
 	const { isShort, isLandscape } = useLayout();
 	// Above a landscape phone's keyboard there is no room for both a field and a footer.
 	const hasButtonsInHeader = isShort && isLandscape;
@@ -48,35 +52,36 @@ export function FormLayout({
 	const buttonRow = <ButtonRow buttons={buttons ?? [saveButton]} />;
 
 	return (
-		// Android is edge-to-edge and does not resize for the keyboard, so both platforms pad.
-		// The offset cancels the bottom inset, which the keyboard covers.
-		<KeyboardAvoidingView
-			behavior="padding"
-			keyboardVerticalOffset={-insets.bottom}
-			style={{ flex: 1 }}
+		<ScreenFrame
+			{...frameProps}
+			headerActions={
+				<>
+					{headerActions}
+					{hasButtonsInHeader && (
+						<View style={{ marginVertical: SPACING.xs, marginHorizontal: SPACING.md }}>
+							{buttonRow}
+						</View>
+					)}
+				</>
+			}
 		>
-			<ScreenFrame
-				{...frameProps}
-				headerActions={
-					<>
-						{headerActions}
-						{hasButtonsInHeader && (
-							<View style={{ marginVertical: SPACING.xs, marginHorizontal: SPACING.md }}>
-								{buttonRow}
-							</View>
-						)}
-					</>
-				}
+			<KeyboardAwareScrollView
+				bottomOffset={(footerSize?.height ?? 0) + SPACING.xl}
+				keyboardShouldPersistTaps="handled"
+				contentContainerStyle={[
+					pageStyle,
+					{ flexGrow: 1, gap: SPACING.md, paddingVertical: SPACING.sm },
+				]}
 			>
-				<ScreenBody noticeMode="withoutUndo">
-					<ScrollBody
-						{...scrollRefs}
-						isSingleColumn={isSingleColumn}
-						contentContainerStyle={{ paddingTop: SPACING.sm }}
-					>
-						{children}
-					</ScrollBody>
-				</ScreenBody>
+				{children}
+			</KeyboardAwareScrollView>
+			<KeyboardStickyView
+				// The open keyboard covers the bottom inset.
+				offset={{ opened: insets.bottom }}
+				onLayout={measureFooter}
+				style={{ backgroundColor: palette.background }}
+			>
+				<NoticeSnackbar mode="withoutUndo" />
 				{hasFooter && (
 					<DividedFooter>
 						{form.hasErrors && <Callout severity="error" message={t("form.invalid")} />}
@@ -84,7 +89,7 @@ export function FormLayout({
 						{!hasButtonsInHeader && buttonRow}
 					</DividedFooter>
 				)}
-			</ScreenFrame>
-		</KeyboardAvoidingView>
+			</KeyboardStickyView>
+		</ScreenFrame>
 	);
 }

@@ -13,7 +13,7 @@ import { CONTROL_HEIGHT, CORNER, MAX_WIDTH, SPACING } from "@/theme/tokens";
 
 /**
  * "overlay" covers the bottom of the screen's body, and "inline" takes that space from it.
- * "withoutUndo" is an overlay that omits the notices with Undo, which in a form would read as Cancel.
+ * "withoutUndo" is inline, and omits the notices with Undo, which in a form would read as Cancel.
  */
 export type NoticeMode = "overlay" | "inline" | "withoutUndo";
 
@@ -51,7 +51,7 @@ export function NoticeSnackbar({ mode }: { mode: NoticeMode }): ReactNode {
 						}
 					}
 					wrapperStyle={{
-						position: mode === "inline" ? "relative" : "absolute",
+						position: mode === "overlay" ? "absolute" : "relative",
 						alignSelf: "center",
 						maxWidth: MAX_WIDTH.sheet,
 						paddingBottom: 0,
