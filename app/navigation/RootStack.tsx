@@ -1,6 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
+import { useTheme } from "react-native-paper";
 import type { StackRoutes } from "@/app/navigation/routes";
 import { RestoreScreen } from "@/app/screens/import-export/RestoreScreen";
 import { ThemeImportScreen } from "@/app/screens/import-export/ThemeImportScreen";
@@ -35,6 +36,9 @@ const MatchLogRoute = withMatch(MatchLogScreen);
 const MatchRulesRoute = withMatch(MatchRulesScreen);
 const MatchAudienceRoute = withMatch(MatchAudienceScreen);
 
+/** On iOS, react-native-screens overrides a StatusBar component. */
+const AUDIENCE_OPTIONS = { statusBarHidden: true };
+
 /** A route replaces another when it opens, and again when the route above it closes. */
 function GuardedRoute({ children }: { children: ReactNode }): ReactNode {
 	return (
@@ -45,16 +49,26 @@ function GuardedRoute({ children }: { children: ReactNode }): ReactNode {
 }
 
 export function RootStack(): ReactNode {
+	const statusBarStyle = useTheme().dark ? "light" : "dark";
 	return (
 		// iOS 26 goes back on a swipe from anywhere, which would compete with card swipes.
 		<Stack.Navigator
 			screenLayout={({ children }) => <GuardedRoute>{children}</GuardedRoute>}
-			screenOptions={{ title: "Kazoo", headerShown: false, fullScreenGestureEnabled: false }}
+			screenOptions={{
+				title: "Kazoo",
+				headerShown: false,
+				fullScreenGestureEnabled: false,
+				statusBarStyle,
+			}}
 		>
 			<Stack.Screen name="Tabs" component={MainTabs} />
 			<Stack.Screen name="QuickImprov" component={QuickImprovScreen} />
 			<Stack.Screen name="Timer" component={TimerScreen} />
-			<Stack.Screen name="TimerAudience" component={TimerAudienceScreen} />
+			<Stack.Screen
+				name="TimerAudience"
+				component={TimerAudienceScreen}
+				options={AUDIENCE_OPTIONS}
+			/>
 			<Stack.Screen name="ThemeEditor" component={ThemeEditorScreen} />
 			<Stack.Screen name="CategoryEditor" component={CategoryEditorScreen} />
 			<Stack.Screen name="ThemeImport" component={ThemeImportScreen} />
@@ -69,7 +83,11 @@ export function RootStack(): ReactNode {
 			<Stack.Screen name="Foul" component={FoulRoute} />
 			<Stack.Screen name="MatchLog" component={MatchLogRoute} />
 			<Stack.Screen name="MatchRules" component={MatchRulesRoute} />
-			<Stack.Screen name="MatchAudience" component={MatchAudienceRoute} />
+			<Stack.Screen
+				name="MatchAudience"
+				component={MatchAudienceRoute}
+				options={AUDIENCE_OPTIONS}
+			/>
 		</Stack.Navigator>
 	);
 }

@@ -1,4 +1,3 @@
-import { StatusBar } from "expo-status-bar";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
@@ -38,8 +37,7 @@ export function AudienceLayout({
 	const { isLandscape, isTablet, gutter } = useLayout();
 
 	return (
-		<SafeAreaView style={{ flex: 1 }}>
-			<StatusBar hidden />
+		<SafeAreaView cornerAdaptation="vertical" style={{ flex: 1 }}>
 			<Row
 				style={{
 					paddingHorizontal: gutter - SPACING.md,

@@ -23,7 +23,8 @@ export function ScreenFrame({
 	...headerProps
 }: ScreenFrameProps): ReactNode {
 	const palette = usePalette();
-	const insets = useSafeAreaInsets();
+	// On iPadOS 26, the window controls would cover the Back button.
+	const insets = useSafeAreaInsets({ cornerAdaptation: "vertical" });
 	const { isTwoColumn } = useLayout();
 	// The tab bar covers the bottom inset, and the rail covers the left one.
 	const hasTabBar = headerProps.isTab && !isTwoColumn;
