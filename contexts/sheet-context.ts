@@ -1,3 +1,4 @@
+import type { ReactNode } from "react";
 import type { IconName } from "@/theme/font-assets";
 import { createRequiredContext } from "./create-required-context";
 
@@ -33,9 +34,15 @@ export interface MenuRequest {
 	items: (MenuItem | false)[];
 }
 
+export interface CustomSheetRequest {
+	title: string;
+	renderContent: (closeSheet: () => void) => ReactNode;
+}
+
 export interface SheetControls {
 	showDialog(dialog: DialogRequest): void;
 	showMenu(menu: MenuRequest): void;
+	showCustomSheet(sheet: CustomSheetRequest): void;
 }
 
 export const [SheetContext, useSheets] = createRequiredContext<SheetControls>("SheetContext");

@@ -1,14 +1,13 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import type { AccessibilityActionInfo } from "react-native";
 import type { TestInstance } from "test-renderer";
-import { TAB_ROLE } from "@/components/ui/control-roles";
 import { advanceTime } from "./render-app";
 
 const CONTROL_ROLES = /^(button|checkbox|menuitem|radio|switch)$/;
 
-/** On iOS a tab has the role "button", so only its parent tells it from a control of the same name. */
+/** On iOS a tab has the role "button", so only its tab list tells it from a control of the same name. */
 function isTab(element: TestInstance): boolean {
-	return element.parent?.props.role === "tablist";
+	return element.parent?.parent?.props.role === "tablist";
 }
 
 function getOnlyElement(elements: TestInstance[], name: string | RegExp): TestInstance {
@@ -24,7 +23,7 @@ export function getControl(name: string | RegExp): TestInstance {
 }
 
 export function getTab(name: string): TestInstance {
-	return getOnlyElement(screen.getAllByRole(TAB_ROLE, { name }).filter(isTab), name);
+	return getOnlyElement(screen.getAllByRole(/^(button|tab)$/, { name }).filter(isTab), name);
 }
 
 /** Activates `element` as a screen reader does, which a PressGuard does not block. No time passes. */

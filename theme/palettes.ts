@@ -44,6 +44,9 @@ export const DARK_PALETTE: Palette = {
 	backdrop: "rgba(0, 0, 0, 0.7)",
 };
 
+/** A mid grey, which is visible on both light and dark fills. */
+export const RIPPLE_COLOUR = "rgba(128, 128, 128, 0.3)";
+
 /** The referee's card is cream in both schemes, so the colours printed on it do not change. */
 export const CARD_COLOURS = {
 	ink: INK,

@@ -8,10 +8,12 @@ const BASE_FONTS = configureFonts({
 	config: { fontFamily: FONT_FAMILY.regular, fontWeight: "400", letterSpacing: 0 },
 });
 
-/** Paper's text field uses bodyLarge, and its snackbar action labelLarge. */
+/** Paper's text field uses bodyLarge, its snackbar labelLarge, and the calendar the other two. */
 const FONTS: MD3Theme["fonts"] = {
 	...BASE_FONTS,
 	bodyLarge: { ...BASE_FONTS.bodyLarge, ...TYPE_SCALE.bodyLarge },
+	bodySmall: { ...BASE_FONTS.bodySmall, ...TYPE_SCALE.bodyLarge },
+	titleSmall: { ...BASE_FONTS.titleSmall, ...TYPE_SCALE.titleSmall },
 	labelLarge: { ...BASE_FONTS.labelLarge, ...TYPE_SCALE.labelLarge },
 };
 

@@ -3,23 +3,21 @@ import type { ReactNode } from "react";
 import type { TabRoutes } from "@/app/navigation/routes";
 import { MatchListScreen } from "@/app/screens/programme/MatchListScreen";
 import { HistoryScreen } from "@/app/screens/results/HistoryScreen";
-import { NavigationBar } from "@/components/layout/NavigationBar";
-import { useLayout } from "@/hooks/use-layout";
 import { HomeScreen } from "../screens/home/HomeScreen";
 import { ThemesScreen } from "../screens/themes/ThemesScreen";
+import { useTabBarOptions } from "./use-tab-bar-options";
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
 
 export function MainTabs(): ReactNode {
-	const { isTwoColumn } = useLayout();
+	const getTabBarOptions = useTabBarOptions();
 	return (
 		<Tabs.Navigator
-			tabBar={(props) => <NavigationBar {...props} />}
-			screenOptions={{
+			screenOptions={({ route }) => ({
 				title: "Kazoo",
 				headerShown: false,
-				tabBarPosition: isTwoColumn ? "left" : "bottom",
-			}}
+				...getTabBarOptions(route.name),
+			})}
 		>
 			<Tabs.Screen name="Home" component={HomeScreen} />
 			<Tabs.Screen name="Matches" component={MatchListScreen} />

@@ -1,9 +1,10 @@
-import type { ComponentProps, ReactNode } from "react";
-import { ScrollView } from "react-native";
+import { useScrollToTop } from "@react-navigation/native";
+import { type ReactNode, useRef } from "react";
+import { ScrollView, type ScrollViewInstance, type ScrollViewProps } from "react-native";
 import { usePageStyle } from "@/hooks/use-page-style";
 import { SPACING } from "@/theme/tokens";
 
-interface ScrollBodyProps extends ComponentProps<typeof ScrollView> {
+interface ScrollBodyProps extends ScrollViewProps {
 	isSingleColumn?: boolean;
 }
 
@@ -14,8 +15,11 @@ export function ScrollBody({
 	...scrollProps
 }: ScrollBodyProps): ReactNode {
 	const pageStyle = usePageStyle(isSingleColumn);
+	const scrollRef = useRef<ScrollViewInstance>(null);
+	useScrollToTop(scrollRef);
 	return (
 		<ScrollView
+			ref={scrollRef}
 			keyboardShouldPersistTaps="handled"
 			contentContainerStyle={[
 				pageStyle,

@@ -1,12 +1,16 @@
 import type { ReactNode } from "react";
 import {
+	Platform,
 	Pressable,
 	type PressableProps,
 	type StyleProp,
 	StyleSheet,
 	type ViewStyle,
 } from "react-native";
+import { RIPPLE_COLOUR } from "@/theme/palettes";
 import { CONTROL_HEIGHT, OPACITY, SPACING } from "@/theme/tokens";
+
+const HAS_RIPPLE = Platform.OS === "android";
 
 const styles = StyleSheet.create({
 	base: {
@@ -17,6 +21,8 @@ const styles = StyleSheet.create({
 		justifyContent: "center",
 		gap: SPACING.sm,
 	},
+	// Clips the ripple to the rounded corners.
+	rippleBounds: { overflow: "hidden" },
 	pressed: { opacity: OPACITY.pressed },
 	disabled: { opacity: OPACITY.disabled },
 });
@@ -33,11 +39,12 @@ export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNo
 	return (
 		<Pressable
 			role="button"
+			android_ripple={{ color: RIPPLE_COLOUR, foreground: true }}
 			{...pressableProps}
 			style={({ pressed }) => [
 				styles.base,
 				style,
-				pressed && styles.pressed,
+				HAS_RIPPLE ? styles.rippleBounds : pressed && styles.pressed,
 				pressableProps.disabled && styles.disabled,
 			]}
 		/>

@@ -1,4 +1,5 @@
-import type { ReactNode } from "react";
+import { useScrollToTop } from "@react-navigation/native";
+import { type ReactNode, useRef } from "react";
 import { FlatList, type FlatListProps } from "react-native";
 import { SPACING } from "@/theme/tokens";
 
@@ -7,8 +8,11 @@ export function VirtualList<Item extends { id: string }>({
 	contentContainerStyle,
 	...listProps
 }: FlatListProps<Item>): ReactNode {
+	const listRef = useRef<FlatList<Item>>(null);
+	useScrollToTop(listRef);
 	return (
 		<FlatList
+			ref={listRef}
 			keyExtractor={(item) => item.id}
 			windowSize={5}
 			keyboardShouldPersistTaps="handled"

@@ -1,5 +1,4 @@
 import { Platform } from "react-native";
 
-// iOS has no trait for these two roles, and would announce their controls as plain text.
-export const TAB_ROLE = Platform.OS === "ios" ? "button" : "tab";
+// iOS has no trait for "menuitem", and would announce the control as plain text.
 export const MENU_ITEM_ROLE = Platform.OS === "ios" ? "button" : "menuitem";

@@ -2,8 +2,7 @@ import { type ReactNode, useMemo, useState } from "react";
 import { Keyboard } from "react-native";
 import { PressGuard } from "@/components/ui/PressGuard";
 import {
-	type DialogRequest,
-	type MenuRequest,
+	type CustomSheetRequest,
 	SheetContext,
 	type SheetControls,
 } from "@/contexts/sheet-context";
@@ -11,18 +10,30 @@ import { DialogContent } from "./DialogContent";
 import { MenuContent } from "./MenuContent";
 import { Sheet } from "./Sheet";
 
-/** Shows one dialog or menu at a time above `children`. */
+/** Shows one sheet at a time above `children`. */
 export function SheetProvider({ children }: { children: ReactNode }): ReactNode {
-	const [request, setRequest] = useState<DialogRequest | MenuRequest | null>(null);
+	const [request, setRequest] = useState<CustomSheetRequest | null>(null);
 	const isSheetOpen = request !== null;
 	const closeSheet = (): void => setRequest(null);
 
 	const controls = useMemo((): SheetControls => {
-		function showSheet(nextRequest: DialogRequest | MenuRequest): void {
+		function showCustomSheet(nextRequest: CustomSheetRequest): void {
 			Keyboard.dismiss();
 			setRequest(nextRequest);
 		}
-		return { showDialog: showSheet, showMenu: showSheet };
+		return {
+			showCustomSheet,
+			showDialog: (dialog) =>
+				showCustomSheet({
+					title: dialog.title,
+					renderContent: (onClose) => <DialogContent dialog={dialog} onClose={onClose} />,
+				}),
+			showMenu: (menu) =>
+				showCustomSheet({
+					title: menu.title,
+					renderContent: (onClose) => <MenuContent menu={menu} onClose={onClose} />,
+				}),
+		};
 	}, []);
 
 	return (
@@ -33,11 +44,7 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactNode 
 			{request && (
 				<PressGuard key={request.title} style={{ position: "absolute", inset: 0 }}>
 					<Sheet title={request.title} onClose={closeSheet}>
-						{"items" in request ? (
-							<MenuContent menu={request} onClose={closeSheet} />
-						) : (
-							<DialogContent dialog={request} onClose={closeSheet} />
-						)}
+						{request.renderContent(closeSheet)}
 					</Sheet>
 				</PressGuard>
 			)}
