@@ -1,12 +1,24 @@
-import type { ReactNode } from "react";
+import { isSameYear } from "date-fns/isSameYear";
+import { parseISO } from "date-fns/parseISO";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
-import { Row } from "@/components/ui/Row";
+import { ScrollView, View } from "react-native";
+import { Calendar, en, fr, registerTranslation } from "react-native-paper-dates";
+import { AppIcon } from "@/components/ui/AppIcon";
+import { AppText } from "@/components/ui/AppText";
+import { Touchable } from "@/components/ui/Touchable";
 import { useLanguage } from "@/contexts/language-context";
-import { type DatePart, listDateOptions } from "@/domain/date-options";
-import { SelectButton } from "./SelectButton";
+import { useSheets } from "@/contexts/sheet-context";
+import { formatDate, formatLongDate, toCalendarDate } from "@/domain/dates";
+import { usePalette } from "@/hooks/use-palette";
+import { CONTROL_HEIGHT, CORNER, ICON_SIZE, SPACING } from "@/theme/tokens";
 
-const DATE_PARTS: DatePart[] = ["day", "month", "year"];
+registerTranslation("en", en);
+registerTranslation("fr", fr);
+
+/** The calendar fills its parent. This height holds a month of six weeks. */
+const CALENDAR_HEIGHT = 428;
+const YEAR_RANGE = 10;
 
 interface DateFieldProps {
 	/** A calendar date (YYYY-MM-DD). */
@@ -14,22 +26,71 @@ interface DateFieldProps {
 	onChange: (date: string) => void;
 }
 
-/** Three menus, because a calendar's seven columns are narrower than a thumb on a small phone. */
+function MonthCalendar({ date, onChange }: DateFieldProps): ReactNode {
+	const language = useLanguage();
+	const selectedDate = parseISO(date);
+	return (
+		<ScrollView alwaysBounceVertical={false}>
+			<View testID="calendar" style={{ height: CALENDAR_HEIGHT }}>
+				<Calendar
+					mode="single"
+					locale={language}
+					startWeekOnMonday
+					startYear={selectedDate.getFullYear() - YEAR_RANGE}
+					endYear={selectedDate.getFullYear() + YEAR_RANGE}
+					date={selectedDate}
+					onChange={(day) => day.date && onChange(toCalendarDate(day.date.getTime()))}
+				/>
+			</View>
+		</ScrollView>
+	);
+}
+
+/** A button that shows `date` and opens a month calendar. */
 export function DateField({ date, onChange }: DateFieldProps): ReactNode {
 	const { t } = useTranslation();
 	const language = useLanguage();
+	const palette = usePalette();
+	const [nowMs] = useState(Date.now);
+	const { showCustomSheet } = useSheets();
+
+	function showCalendar(): void {
+		showCustomSheet({
+			title: t("form.date"),
+			renderContent: (closeSheet) => (
+				<MonthCalendar
+					date={date}
+					onChange={(nextDate) => {
+						closeSheet();
+						onChange(nextDate);
+					}}
+				/>
+			),
+		});
+	}
+
 	return (
-		<Row isWrapping>
-			{DATE_PARTS.map((part) => (
-				<View key={part} style={{ flexGrow: 1 }}>
-					<SelectButton
-						label={t(`form.datePart.${part}`)}
-						options={listDateOptions(date, part, language)}
-						value={date}
-						onChange={onChange}
-					/>
-				</View>
-			))}
-		</Row>
+		<Touchable
+			aria-label={t("actions.choose", {
+				name: t("form.date"),
+				value: formatLongDate(date, language),
+			})}
+			onPress={showCalendar}
+			style={{
+				minHeight: CONTROL_HEIGHT.main,
+				paddingHorizontal: SPACING.md,
+				borderRadius: CORNER.md,
+				backgroundColor: palette.raised,
+			}}
+		>
+			<AppIcon name="calendar" colour={palette.text} size={ICON_SIZE.sm} />
+			<AppText variant="labelLarge" style={{ flexShrink: 1 }}>
+				{formatDate(
+					parseISO(date),
+					isSameYear(parseISO(date), nowMs) ? "EEE d MMM" : "d MMM yyyy",
+					language,
+				)}
+			</AppText>
+		</Touchable>
 	);
 }

@@ -55,7 +55,7 @@ const visitProgramme: Tour = async ({ preview, sample, inspectState }) => {
 	await preview.openField("setup.team", { teamNumber: 1 });
 	await inspectState("earlier-teams");
 	await preview.closeSheet();
-	await preview.openField("form.datePart.day");
+	await preview.openField("form.date");
 	await inspectState("date-picker");
 };
 

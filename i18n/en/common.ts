@@ -23,7 +23,7 @@ export const common = {
 		hoursMinutes: "{{hours}}\u00a0h\u00a0{{minutes}}",
 	},
 	form: {
-		datePart: { day: "Day", month: "Month", year: "Year" },
+		date: "Date",
 		optional: "Optional",
 		required: "This field is required",
 		tooLong: "Use {{maximum}} characters or fewer",

@@ -25,7 +25,7 @@ export const common: typeof english = {
 		hoursMinutes: "{{hours}}\u00a0h\u00a0{{minutes}}",
 	},
 	form: {
-		datePart: { day: "Jour", month: "Mois", year: "Année" },
+		date: "Date",
 		optional: "Facultatif",
 		required: "Ce champ est obligatoire",
 		tooLong: "{{maximum}} caractères au maximum",
