@@ -21,7 +21,7 @@ test("a picked photo is the deck's card back after a reload", async ({ preview, 
 
 	await expect(preview.getControl("Top card, face down").locator("img")).toHaveAttribute(
 		"src",
-		/^data:image\/jpeg/,
+		/^data:image\/webp/,
 	);
 });
 

@@ -17,6 +17,7 @@ export const DEFAULT_CARD_BACK_ID: BuiltInCardBackId = "stripes";
 /** A card back made from a photo. */
 export const cardBackSchema = z.object({
 	id: idSchema,
-	imageFileName: z.string().regex(/^[a-zA-Z0-9-]{1,64}\.jpg$/),
+	/** Photos picked under format version 1 are JPEG files. */
+	imageFileName: z.string().regex(/^[a-zA-Z0-9-]{1,64}\.(jpg|webp)$/),
 });
 export type CardBack = z.infer<typeof cardBackSchema>;

@@ -1,7 +1,6 @@
 import type { PhotoStore } from "@/services/photo-store";
 
 const KEY_PREFIX = "kazoo/photos/";
-const DATA_URI_PREFIX = "data:image/jpeg;base64,";
 
 function getPhotoUri(fileName: string): string | null {
 	return localStorage.getItem(KEY_PREFIX + fileName);
@@ -10,11 +9,12 @@ function getPhotoUri(fileName: string): string | null {
 /** Keeps photos as data URIs in localStorage, because `getPhotoUri` is synchronous. */
 export function createBrowserPhotoStore(): PhotoStore {
 	return {
-		async writePhoto(fileName, jpegBase64) {
-			localStorage.setItem(KEY_PREFIX + fileName, DATA_URI_PREFIX + jpegBase64);
+		async writePhoto(fileName, imageBase64) {
+			const mimeType = fileName.endsWith(".webp") ? "image/webp" : "image/jpeg";
+			localStorage.setItem(KEY_PREFIX + fileName, `data:${mimeType};base64,${imageBase64}`);
 		},
 		async readPhoto(fileName) {
-			return getPhotoUri(fileName)?.slice(DATA_URI_PREFIX.length) ?? null;
+			return getPhotoUri(fileName)?.split(",")[1] ?? null;
 		},
 		getPhotoUri,
 		async deletePhoto(fileName) {

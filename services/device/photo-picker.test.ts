@@ -9,12 +9,12 @@ import {
 import { Linking, Platform } from "react-native";
 import { createDevicePhotoPicker } from "./photo-picker";
 
-const mockImage = { saveAsync: jest.fn(async () => ({ base64: "/9j/4A==" })), release: jest.fn() };
+const mockImage = { saveAsync: jest.fn(async () => ({ base64: "UklGRg==" })), release: jest.fn() };
 const mockContext = { renderAsync: jest.fn(async () => mockImage), release: jest.fn() };
 
 jest.mock("expo-image-manipulator", () => ({
 	ImageManipulator: { manipulate: jest.fn(() => mockContext) },
-	SaveFormat: { JPEG: "jpeg" },
+	SaveFormat: { WEBP: "webp" },
 }));
 jest.mock("expo-image-picker", () => ({
 	...jest.requireActual("expo-image-picker"),
@@ -46,7 +46,7 @@ beforeEach(() => {
 
 describe("pickPhoto", () => {
 	it("returns the photo as base64", async () => {
-		expect(await picker.pickPhoto()).toEqual({ status: "picked", jpegBase64: "/9j/4A==" });
+		expect(await picker.pickPhoto()).toEqual({ status: "picked", imageBase64: "UklGRg==" });
 	});
 
 	it("limits both sides of the photo to 1,200 px", async () => {
@@ -58,11 +58,11 @@ describe("pickPhoto", () => {
 		});
 	});
 
-	it("encodes a HEIC original as JPEG", async () => {
+	it("encodes the photo as WebP, which keeps transparency", async () => {
 		await picker.pickPhoto();
 
 		expect(mockImage.saveAsync).toHaveBeenCalledWith(
-			expect.objectContaining({ format: "jpeg", base64: true }),
+			expect.objectContaining({ format: "webp", base64: true }),
 		);
 	});
 
@@ -98,7 +98,7 @@ describe("getPendingPhoto", () => {
 	it("returns the pick that Android interrupted", async () => {
 		jest.mocked(getPendingResultAsync).mockResolvedValue(PICKER_RESULT);
 
-		expect(await picker.getPendingPhoto()).toEqual({ status: "picked", jpegBase64: "/9j/4A==" });
+		expect(await picker.getPendingPhoto()).toEqual({ status: "picked", imageBase64: "UklGRg==" });
 	});
 
 	it("returns cancelled when no pick is pending", async () => {

@@ -9,18 +9,21 @@ import { Linking, Platform } from "react-native";
 import type { PhotoPicker, PhotoPickResult } from "../photo-picker";
 
 const MAX_SIDE_PX = 1200;
-const JPEG_QUALITY = 0.8;
+const WEBP_QUALITY = 0.8;
 
-/** The picker returns the full-size original, which can be HEIC. A smaller photo keeps its size. */
-async function encodeScaledJpeg(uri: string): Promise<string> {
+/**
+ * The picker returns the full-size original, which can be HEIC. A smaller photo keeps its size.
+ * WebP keeps transparent pixels, which JPEG turns black.
+ */
+async function encodeScaledPhoto(uri: string): Promise<string> {
 	const context = ImageManipulator.manipulate(uri, {
 		maxWidth: MAX_SIDE_PX,
 		maxHeight: MAX_SIDE_PX,
 	});
 	const image = await context.renderAsync();
 	const { base64 } = await image.saveAsync({
-		format: SaveFormat.JPEG,
-		compress: JPEG_QUALITY,
+		format: SaveFormat.WEBP,
+		compress: WEBP_QUALITY,
 		base64: true,
 	});
 	image.release();
@@ -32,7 +35,7 @@ async function encodeScaledJpeg(uri: string): Promise<string> {
 async function convertPickerResult(result: ImagePickerResult | null): Promise<PhotoPickResult> {
 	const asset = result?.assets?.[0];
 	if (!asset) return { status: "cancelled" };
-	return { status: "picked", jpegBase64: await encodeScaledJpeg(asset.uri) };
+	return { status: "picked", imageBase64: await encodeScaledPhoto(asset.uri) };
 }
 
 export function createDevicePhotoPicker(): PhotoPicker {

@@ -8,12 +8,12 @@ function getPhotoFile(fileName: string): File {
 
 export function createDevicePhotoStore(): PhotoStore {
 	return {
-		async writePhoto(fileName, jpegBase64) {
+		async writePhoto(fileName, imageBase64) {
 			const file = getPhotoFile(fileName);
 			file.parentDirectory.create({ idempotent: true });
 			// `write` is not atomic: a failure would leave a truncated photo under the final name.
 			const temporaryFile = new File(Paths.cache, `${fileName}.tmp`);
-			await temporaryFile.write(jpegBase64, { encoding: "base64" });
+			await temporaryFile.write(imageBase64, { encoding: "base64" });
 			await temporaryFile.move(file, { overwrite: true });
 		},
 		async readPhoto(fileName) {

@@ -5,7 +5,7 @@ import type { FakeDevice } from "@/test/fakes/fake-services";
 import { createTestStore } from "@/test/launch-store";
 import { deleteCardBack, pickCardBack, recoverPendingCardBack } from "./card-back-actions";
 
-const PICKED_PHOTO: PhotoPickResult = { status: "picked", jpegBase64: "anBlZw==" };
+const PICKED_PHOTO: PhotoPickResult = { status: "picked", imageBase64: "anBlZw==" };
 
 let device: FakeDevice;
 let store: AppStore;
@@ -50,7 +50,7 @@ describe("pickCardBack", () => {
 
 describe("recoverPendingCardBack", () => {
 	it("adds the pending photo", async () => {
-		device.pendingPhoto = { status: "picked", jpegBase64: "cGVuZGluZw==" };
+		device.pendingPhoto = { status: "picked", imageBase64: "cGVuZGluZw==" };
 
 		await recoverPendingCardBack(store);
 

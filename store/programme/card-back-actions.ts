@@ -17,8 +17,8 @@ async function addPickedCardBack(
 		if (result.status !== "picked") return result;
 
 		const id = store.services.randomSource.createId();
-		const cardBack: CardBack = { id, imageFileName: `${id}.jpg` };
-		await store.services.photoStore.writePhoto(cardBack.imageFileName, result.jpegBase64);
+		const cardBack: CardBack = { id, imageFileName: `${id}.webp` };
+		await store.services.photoStore.writePhoto(cardBack.imageFileName, result.imageBase64);
 		store.setState(({ cardBacks }) => ({ cardBacks: [...cardBacks, cardBack] }));
 		return { status: "added", cardBackId: id };
 	} catch {

@@ -153,7 +153,10 @@ describe("acceptance check 11: export and reopen", () => {
 
 describe("acceptance check 12: custom card back", () => {
 	it("shows the picked image on the deck", async () => {
-		const device = await renderApp({}, { nextPhoto: { status: "picked", jpegBase64: "anBlZw==" } });
+		const device = await renderApp(
+			{},
+			{ nextPhoto: { status: "picked", imageBase64: "anBlZw==" } },
+		);
 
 		await pressControls("New match", "Add a photo", "Generate programme", "Start match");
 

@@ -98,7 +98,7 @@ describe("card backs", () => {
 	it("include, with a notice at launch, a photo whose pick was interrupted", async () => {
 		const device = await renderApp(
 			{},
-			{ pendingPhoto: { status: "picked", jpegBase64: "anBlZw==" } },
+			{ pendingPhoto: { status: "picked", imageBase64: "anBlZw==" } },
 		);
 
 		expect(screen.getByText("Your photo was added to the card backs")).toBeOnTheScreen();
