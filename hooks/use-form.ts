@@ -23,6 +23,11 @@ export interface Form<Values> {
 	runWithoutConfirmation: (navigate: () => void) => void;
 }
 
+interface SubmittableForm<Values, Output> extends Form<Values> {
+	/** Like `submit`, with `onSubmit` in place of the form's own, for a second submit button. */
+	submitTo: (onSubmit: FormOptions<Values, Output>["onSubmit"]) => void;
+}
+
 /** A custom issue carries its own translated message. */
 function translateIssue(issue: z.core.$ZodIssue, t: TFunction): string {
 	if (issue.code === "custom") return issue.message;
@@ -35,7 +40,9 @@ function isLimitIssue(issue: z.core.$ZodIssue): boolean {
 }
 
 /** Holds a form's values, validates them with `schema`, and confirms before they are discarded. */
-export function useForm<Values, Output>(options: FormOptions<Values, Output>): Form<Values> {
+export function useForm<Values, Output>(
+	options: FormOptions<Values, Output>,
+): SubmittableForm<Values, Output> {
 	const { t } = useTranslation();
 	const [initialValues] = useState(options.initialValues);
 	const [values, setValues] = useState(initialValues);
@@ -54,6 +61,11 @@ export function useForm<Values, Output>(options: FormOptions<Values, Output>): F
 		setValues((currentValues) => ({ ...currentValues, ...changes }));
 	}
 
+	function submitTo(onSubmit: typeof options.onSubmit): void {
+		setWasSubmitted(!result.success);
+		if (result.success) runWithoutConfirmation(() => onSubmit(result.data, updateValues));
+	}
+
 	return {
 		values,
 		updateValues,
@@ -63,9 +75,7 @@ export function useForm<Values, Output>(options: FormOptions<Values, Output>): F
 			return issue && translateIssue(issue, t);
 		},
 		hasErrors: wasSubmitted && !result.success,
-		submit: () => {
-			setWasSubmitted(!result.success);
-			if (result.success) runWithoutConfirmation(() => options.onSubmit(result.data, updateValues));
-		},
+		submit: () => submitTo(options.onSubmit),
+		submitTo,
 	};
 }

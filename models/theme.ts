@@ -29,6 +29,8 @@ export const BLANK_CATEGORY_INPUT: CategoryInput = {
 export const categorySchema = categoryInputSchema.extend({
 	id: idSchema,
 	createdAt: timestampSchema,
+	/** Latest first. A card keeps its category's name through a rename, and finds the rule by these. */
+	formerNames: z.array(categoryNameSchema).optional(),
 });
 export type Category = z.infer<typeof categorySchema>;
 

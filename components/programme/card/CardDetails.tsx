@@ -8,7 +8,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { useSheets } from "@/contexts/sheet-context";
 import { useAppState } from "@/contexts/store-context";
 import { formatCardDuration, formatPlayers } from "@/domain/labels";
-import { findCategoryByName } from "@/domain/themes/theme-bank";
+import { findCardCategory } from "@/domain/themes/card-category";
 import { useLayout } from "@/hooks/use-layout";
 import type { Improvisation } from "@/models/card";
 import { CARD_COLOURS } from "@/theme/palettes";
@@ -44,7 +44,7 @@ function CategoryDetail({ categoryName }: { categoryName: string | null }): Reac
 	const { t } = useTranslation();
 	const { showDialog } = useSheets();
 	const categories = useAppState((state) => state.categories);
-	const category = findCategoryByName(categories, categoryName ?? "");
+	const category = findCardCategory(categories, { categoryName });
 	const detail = { label: t("card.category"), value: categoryName ?? t("card.free") };
 
 	if (!category?.rule) return <CardDetail {...detail} />;

@@ -1,0 +1,16 @@
+import { getDuplicateKey } from "@/domain/text";
+import type { Category } from "@/models/theme";
+import { findCategoryByName } from "./theme-bank";
+
+/** Returns the category of a card, which keeps the name that the category had when it was written. */
+export function findCardCategory(
+	categories: readonly Category[],
+	{ categoryName }: { categoryName: string | null },
+): Category | undefined {
+	if (categoryName === null) return undefined;
+	const key = getDuplicateKey(categoryName);
+	return (
+		findCategoryByName(categories, categoryName) ??
+		categories.find(({ formerNames }) => formerNames?.some((name) => getDuplicateKey(name) === key))
+	);
+}
