@@ -1,6 +1,16 @@
 import type { ReactNode } from "react";
+import type { AppState } from "@/store/app-store";
 import type { IconName } from "@/theme/font-assets";
 import { createRequiredContext } from "./create-required-context";
+
+interface SheetRequest {
+	title: string;
+	/**
+	 * Selects the value that the content was built from, where a countdown can change it while the
+	 * sheet is open. That change closes the sheet.
+	 */
+	selectSource?: (state: AppState) => unknown;
+}
 
 export interface DialogAction {
 	label: string;
@@ -8,8 +18,7 @@ export interface DialogAction {
 	onPress: () => void;
 }
 
-export interface DialogRequest {
-	title: string;
+export interface DialogRequest extends SheetRequest {
 	body: string;
 	/** A button that only closes the dialog follows these. */
 	actions: DialogAction[];
@@ -28,14 +37,12 @@ export interface MenuItem {
 	onPress: () => void;
 }
 
-export interface MenuRequest {
-	title: string;
+export interface MenuRequest extends SheetRequest {
 	/** `false` entries are left out, so that a list can use `condition && item`. */
 	items: (MenuItem | false)[];
 }
 
-export interface CustomSheetRequest {
-	title: string;
+export interface CustomSheetRequest extends SheetRequest {
 	renderContent: (closeSheet: () => void) => ReactNode;
 }
 

@@ -73,8 +73,22 @@ export function isInLastPeriod(match: Match): boolean {
 	return match.currentPeriod >= match.periods;
 }
 
-/** Returns the period numbers, with overtime once it has started. */
+function hasVoteOrFoul(match: Match, period: number): boolean {
+	return (
+		listPeriodCards(match, period).some((card) => card.state === "played") ||
+		match.fouls.some((foul) => foul.period === period)
+	);
+}
+
+/** Returns the period numbers. A finished match includes overtime only if it had a vote or a foul. */
 export function listPeriods(match: Match): number[] {
-	const periodCount = Math.max(match.periods, match.currentPeriod);
+	const includesOvertime =
+		isOvertime(match, match.currentPeriod) &&
+		(match.status !== "finished" || hasVoteOrFoul(match, match.currentPeriod));
+	const periodCount = includesOvertime ? match.currentPeriod : match.periods;
 	return Array.from({ length: periodCount }, (_value, index) => index + 1);
+}
+
+export function listStartedPeriods(match: Match): number[] {
+	return listPeriods(match).filter((period) => period <= match.currentPeriod);
 }

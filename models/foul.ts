@@ -26,7 +26,7 @@ export type FoulType = (typeof FOUL_TYPES)[number];
 
 export const MAJOR_FOUL_TYPES: readonly FoulType[] = ["obstruction", "misconduct", "match_penalty"];
 
-export const foulInputSchema = z.object({
+const foulInputSchema = z.object({
 	teamId: idSchema,
 	playerName: playerNameSchema.nullable(),
 	type: z.enum(FOUL_TYPES),
@@ -36,9 +36,11 @@ export const foulInputSchema = z.object({
 });
 export type FoulInput = z.infer<typeof foulInputSchema>;
 
-export const foulSchema = foulInputSchema.extend({
+export const foulCorrectionSchema = foulInputSchema.extend({ period: z.int().positive() });
+export type FoulCorrection = z.infer<typeof foulCorrectionSchema>;
+
+export const foulSchema = foulCorrectionSchema.extend({
 	id: idSchema,
-	period: z.int().positive(),
 	/** The card that was revealed when the foul was called. */
 	cardId: idSchema.nullable(),
 	at: timestampSchema,

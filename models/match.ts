@@ -23,6 +23,12 @@ const playPhaseSchema = z.discriminatedUnion("kind", [
 ]);
 export type PlayPhase = z.infer<typeof playPhaseSchema>;
 
+/** What reopening a period restores. */
+const endedPeriodSchema = z.object({
+	countdown: countdownSchema.nullable(),
+	carriedCardIds: z.array(idSchema),
+});
+
 export const matchSetupSchema = z.object({
 	title: createRequiredTextSchema(MAX_TEXT_LENGTH.matchTitle),
 	/** A calendar date (YYYY-MM-DD), the same in every time zone. */
@@ -48,12 +54,14 @@ const matchFieldsSchema = matchSetupSchema.extend({
 	rules: matchRulesSchema,
 	/** Sorted by period, then by order. */
 	cards: z.array(cardSchema).max(MAX_COUNT.cardsPerMatch),
-	/** In the order in which they were called. */
+	/** Sorted by period, then in the order in which they were called. */
 	fouls: z.array(foulSchema),
 	/** Set from Play until the vote; it belongs to the revealed card. */
 	phase: playPhaseSchema.nullable(),
 	/** The time of the current period; null until it starts. */
 	periodCountdown: countdownSchema.nullable(),
+	/** The last entry is the period before the current one. Absent until a period ends. */
+	endedPeriods: z.array(endedPeriodSchema).optional(),
 	/** The first, second and third star. */
 	stars: z.array(teamPlayerSchema.nullable()).length(3),
 	createdAt: timestampSchema,

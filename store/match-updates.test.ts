@@ -1,7 +1,14 @@
 import { startCountdown } from "@/domain/timer/countdown";
 import type { Match } from "@/models/match";
 import { deleteFoul, recordFoul } from "@/store/play/foul-actions";
-import { endPeriod, finishMatch, playOvertime, reopenMatch } from "@/store/play/lifecycle-actions";
+import {
+	endPeriod,
+	finishMatch,
+	playOvertime,
+	reopenMatch,
+	reopenPeriod,
+	returnToDraft,
+} from "@/store/play/lifecycle-actions";
 import {
 	changeVote,
 	controlMatchCountdown,
@@ -53,7 +60,17 @@ describe.each<[string, Match, (store: AppStore) => void]>([
 	["a deleted card", BOARD_MATCH, (store) => deleteCard(store, "match-1", "card-4")],
 	["the end of a period", BOARD_MATCH, (store) => endPeriod(store, "match-1", "carry_over")],
 	["the end of the match", BOARD_MATCH, (store) => finishMatch(store, "match-1")],
-	["the start of overtime", BOARD_MATCH, (store) => playOvertime(store, "match-1")],
+	[
+		"a reopened period",
+		{ ...BOARD_MATCH, currentPeriod: 2 },
+		(store) => reopenPeriod(store, "match-1"),
+	],
+	["a return to draft", createTestMatch(), (store) => returnToDraft(store, "match-1")],
+	[
+		"the start of overtime",
+		{ ...BOARD_MATCH, periods: 1 },
+		(store) => playOvertime(store, "match-1"),
+	],
 	["a changed vote", BOARD_MATCH, (store) => changeVote(store, "match-1", "card-1", "blue")],
 	["a deleted foul", BOARD_MATCH, (store) => deleteFoul(store, "match-1", "foul-1")],
 	["a returned card", BOARD_MATCH, (store) => returnDiscardedCard(store, "match-1", "card-2")],

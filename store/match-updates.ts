@@ -4,6 +4,7 @@ import type { AppStore } from "./app-store";
 import { expireNotices, showNotice } from "./notices";
 
 type MatchChange = (match: Match) => Match;
+type ChangeDescriber = (changedMatch: Match, previousMatch: Match) => Message[];
 
 /** Stores `match`, or deletes it when `match` is null. Either expires the match's Undo. */
 export function setMatch(store: AppStore, matchId: string, match: Match | null): void {
@@ -29,23 +30,26 @@ export function updateMatch(store: AppStore, matchId: string, change: MatchChang
 	return updatedMatch;
 }
 
-/** Like `updateMatch`, and offers to restore the previous value until the match's next change. */
+/**
+ * Like `updateMatch`, and offers to restore the previous value until the match's next change.
+ * `listAnnouncements` returns lines that the referee must announce, so their notice outlives its Undo.
+ */
 export function updateMatchWithUndo(
 	store: AppStore,
 	matchId: string,
 	change: MatchChange,
-	describeChange: (changedMatch: Match, previousMatch: Match) => Message[],
+	describeChange: ChangeDescriber,
+	listAnnouncements: ChangeDescriber = () => [],
 ): Match | null {
 	const previousMatch = store.getState().matchesById[matchId];
 	const changedMatch = updateMatch(store, matchId, change);
 	if (!previousMatch || !changedMatch) return null;
 
 	store.setState({ previousMatch });
-	const messages = describeChange(changedMatch, previousMatch);
+	const announcements = listAnnouncements(changedMatch, previousMatch);
 	showNotice(store, {
-		messages,
-		// The lines after the first are a point or an expulsion, which the referee must announce.
-		outlivesUndo: messages.length > 1,
+		messages: [...describeChange(changedMatch, previousMatch), ...announcements],
+		outlivesUndo: announcements.length > 0,
 		subjectId: matchId,
 		undo: () => undoMatchChange(store),
 	});

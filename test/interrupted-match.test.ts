@@ -93,7 +93,7 @@ function* runMatchActions(store: AppStore): Generator<void> {
 	yield undoMatchChange(store);
 	yield playActions.recordVote(store, matchId, redId);
 	yield foulActions.recordFoul(store, matchId, blueFoul);
-	yield foulActions.editFoul(store, matchId, getLastFoulId(), redFoul);
+	yield foulActions.editFoul(store, matchId, getLastFoulId(), { ...redFoul, period: 1 });
 	yield playActions.revealCard(store, matchId);
 	yield playActions.startCaucus(store, matchId);
 	yield playActions.cancelPlay(store, matchId);

@@ -1,6 +1,6 @@
 import { listDeckCards } from "@/domain/match-queries";
-import { revealTopCard } from "@/domain/play/deck";
-import { addFoul } from "@/domain/play/fouls";
+import { revealCard } from "@/domain/play/deck";
+import { recordFoul } from "@/domain/play/fouls";
 import { endPeriod, finishMatch, startMatch } from "@/domain/play/lifecycle";
 import { recordVote, skipToVote } from "@/domain/play/play";
 import { generateProgramme } from "@/domain/programme/generate";
@@ -35,7 +35,7 @@ export function createDraft(
 function simulateFoul(match: Match, team: Team, random: RandomSource, nowMs: number): Match {
 	const playerName = pickRandom(team.players, random) ?? null;
 	const type = pickRandom(FOUL_TYPES, random) ?? "other";
-	return addFoul(
+	return recordFoul(
 		match,
 		{ teamId: team.id, playerName, type, isMajor: false, note: "" },
 		random.createId(),
@@ -44,8 +44,9 @@ function simulateFoul(match: Match, team: Team, random: RandomSource, nowMs: num
 }
 
 function simulateVote(match: Match, winnerTeamId: string, nowMs: number): Match {
-	const readyMatch = listDeckCards(match).length === 0 ? endPeriod(match, "leave_unplayed") : match;
-	return recordVote(skipToVote(revealTopCard(readyMatch)), winnerTeamId, nowMs);
+	const readyMatch =
+		listDeckCards(match).length === 0 ? endPeriod(match, "leave_unplayed", nowMs) : match;
+	return recordVote(skipToVote(revealCard(readyMatch, nowMs)), winnerTeamId, nowMs);
 }
 
 function simulateFinish(match: Match, random: RandomSource, nowMs: number): Match {

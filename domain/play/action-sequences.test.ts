@@ -25,6 +25,7 @@ import * as deck from "./deck";
 import * as fouls from "./fouls";
 import * as lifecycle from "./lifecycle";
 import * as play from "./play";
+import * as reopen from "./reopen";
 
 /** The inputs of the actions, recorded independently of the match. A null value is a deletion. */
 interface Inputs {
@@ -118,14 +119,6 @@ function dragCard({ match, cardId, random }: Arguments): Match {
 	return programme.moveCard(match, cardId, position);
 }
 
-/** Skips an early 0-0, at which most runs would enter overtime and play no regular period. */
-function playOvertime(args: Arguments): Match {
-	const { match, newId } = args;
-	const playedCards = match.cards.filter((card) => card.state === "played");
-	if (playedCards.length < 2 && match.currentPeriod < match.periods) return match;
-	return lifecycle.addOvertimeCard(match, drawContent(args), newId);
-}
-
 /** Saves each of `matches` in turn through the repository and returns the resulting writes. */
 async function saveMatches(matches: Match[]): Promise<FakeKeyValueStore["writes"]> {
 	const store = createFakeKeyValueStore();
@@ -162,7 +155,7 @@ const ACTIONS: Record<string, Action> = {
 	},
 	overtime: {
 		weight: 5,
-		apply: playOvertime,
+		apply: (args) => lifecycle.playOvertime(args.match, drawContent(args), args.newId, args.nowMs),
 		getInputs: ({ newId }) => ({ cards: { [newId]: true } }),
 	},
 	delete: {
@@ -184,14 +177,14 @@ const ACTIONS: Record<string, Action> = {
 		apply: ({ match, cardId, vote }) => play.changeVote(match, cardId, vote),
 		getInputs: ({ cardId, vote }) => ({ votes: { [cardId]: vote } }),
 	},
-	addFoul: {
+	recordFoul: {
 		weight: 5,
-		apply: ({ match, foul, newId, nowMs }) => fouls.addFoul(match, foul, newId, nowMs),
+		apply: ({ match, foul, newId, nowMs }) => fouls.recordFoul(match, foul, newId, nowMs),
 		getInputs: ({ newId, foul }) => ({ fouls: { [newId]: foul } }),
 	},
 	editFoul: {
 		weight: 2,
-		apply: ({ match, foulId, foul }) => fouls.editFoul(match, foulId, foul),
+		apply: ({ match, foulId, foul, period }) => fouls.editFoul(match, foulId, { ...foul, period }),
 		getInputs: ({ foulId, foul }) => ({ fouls: { [foulId]: foul } }),
 	},
 	deleteFoul: {
@@ -224,14 +217,14 @@ const ACTIONS: Record<string, Action> = {
 	changeSetup: { weight: 3, apply: ({ match, random }) => applySetup(match, drawSetup(random)) },
 	changeRules: {
 		weight: 1,
-		apply: ({ match, random }) => ({ ...match, rules: drawRules(random) }),
+		apply: ({ match, random }) => lifecycle.editMatchRules(match, drawRules(random)),
 	},
 	start: {
 		weight: 8,
 		apply: ({ match, random }) => lifecycle.startMatch(match, drawRules(random)),
 	},
-	reveal: { weight: 24, apply: ({ match }) => deck.revealTopCard(match) },
-	discard: { weight: 3, apply: ({ match, nowMs }) => deck.discardRevealedCard(match, nowMs) },
+	reveal: { weight: 24, apply: ({ match, nowMs }) => deck.revealCard(match, nowMs) },
+	discard: { weight: 3, apply: ({ match, nowMs }) => deck.discardCard(match, nowMs) },
 	return: { weight: 3, apply: ({ match, cardId }) => deck.returnDiscardedCard(match, cardId) },
 	toss: { weight: 1, apply: ({ match, random }) => play.tossPuck(match, random) },
 	swap: { weight: 1, apply: ({ match }) => play.swapStartingTeam(match) },
@@ -250,10 +243,24 @@ const ACTIONS: Record<string, Action> = {
 	stop: { weight: 12, apply: ({ match, nowMs }) => play.endTimedPhase(match, nowMs) },
 	nextTurn: { weight: 10, apply: ({ match, nowMs }) => play.startNextTurn(match, nowMs) },
 	cancelPlay: { weight: 1, apply: ({ match }) => play.cancelPlay(match) },
-	carryOver: { weight: 2, apply: ({ match }) => lifecycle.endPeriod(match, "carry_over") },
-	leaveUnplayed: { weight: 1, apply: ({ match }) => lifecycle.endPeriod(match, "leave_unplayed") },
+	carryOver: {
+		weight: 2,
+		apply: ({ match, nowMs }) => lifecycle.endPeriod(match, "carry_over", nowMs),
+	},
+	leaveUnplayed: {
+		weight: 1,
+		apply: ({ match, nowMs }) => lifecycle.endPeriod(match, "leave_unplayed", nowMs),
+	},
 	finish: { weight: 2, apply: ({ match, nowMs }) => lifecycle.finishMatch(match, nowMs) },
-	reopen: { weight: 8, apply: ({ match }) => lifecycle.reopenMatch(match) },
+	reopen: { weight: 8, apply: ({ match }) => reopen.reopenMatch(match) },
+	reopenPeriod: { weight: 1, apply: ({ match }) => reopen.reopenPeriod(match) },
+	returnToDraft: {
+		weight: 1,
+		apply: ({ match }) => reopen.returnToDraft(match),
+		getInputs: ({ match }) => ({
+			fouls: Object.fromEntries(match.fouls.map((foul) => [foul.id, null])),
+		}),
+	},
 	awardStar: {
 		weight: 1,
 		apply: ({ match, foul: { teamId }, random }) =>
@@ -358,8 +365,9 @@ describe("random sequences of match actions", () => {
 			}
 		}));
 
-	it("keep each card in exactly one programme row", () =>
+	it("keep each card of an unfinished match in exactly one programme row", () =>
 		assertEveryStep(({ match, inputs }) => {
+			if (match.status === "finished") return;
 			const expectedIds = Object.keys(inputs.cards).filter((cardId) => inputs.cards[cardId]);
 
 			const cardRows = listProgrammeRows(match).filter((row) => row.kind === "card");

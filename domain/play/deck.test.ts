@@ -1,8 +1,8 @@
 import type { Match } from "@/models/match";
 import { createTestCards, createTestMatch, TEST_NOW_MS } from "@/test/factories";
-import { discardRevealedCard, returnDiscardedCard, revealTopCard } from "./deck";
+import { discardCard, returnDiscardedCard, revealCard } from "./deck";
 
-describe("revealTopCard", () => {
+describe("revealCard", () => {
 	it("reveals the first face-down card of the current period", () => {
 		const cards = createTestCards([
 			{ period: 1 },
@@ -11,7 +11,7 @@ describe("revealTopCard", () => {
 			{ period: 2 },
 		]);
 
-		const match = revealTopCard(createTestMatch({ currentPeriod: 2, cards }));
+		const match = revealCard(createTestMatch({ currentPeriod: 2, cards }), TEST_NOW_MS);
 
 		expect(match.cards.map((card) => card.state)).toEqual(["deck", "played", "revealed", "deck"]);
 	});
@@ -24,15 +24,15 @@ describe("revealTopCard", () => {
 	])("changes nothing when %s", (_condition, overrides) => {
 		const match = createTestMatch(overrides);
 
-		expect(revealTopCard(match)).toBe(match);
+		expect(revealCard(match, TEST_NOW_MS)).toBe(match);
 	});
 });
 
-describe("discardRevealedCard", () => {
+describe("discardCard", () => {
 	it("marks the revealed card as discarded at nowMs", () => {
 		const match = createTestMatch({ cards: createTestCards([{ state: "revealed" }, {}]) });
 
-		expect(discardRevealedCard(match, TEST_NOW_MS).cards).toMatchObject([
+		expect(discardCard(match, TEST_NOW_MS).cards).toMatchObject([
 			{ state: "discarded", discardedAt: "2027-01-09T19:00:00.000Z" },
 			{ state: "deck", discardedAt: null },
 		]);
@@ -41,14 +41,14 @@ describe("discardRevealedCard", () => {
 	it("ignores a face-down card", () => {
 		const match = createTestMatch({ cards: createTestCards([{}]) });
 
-		expect(discardRevealedCard(match, TEST_NOW_MS)).toBe(match);
+		expect(discardCard(match, TEST_NOW_MS)).toBe(match);
 	});
 
 	it("ignores a card in play", () => {
 		const cards = createTestCards([{ state: "revealed" }]);
 		const match = createTestMatch({ cards, phase: { kind: "vote" } });
 
-		expect(discardRevealedCard(match, TEST_NOW_MS)).toBe(match);
+		expect(discardCard(match, TEST_NOW_MS)).toBe(match);
 	});
 });
 

@@ -1,14 +1,22 @@
 import { insertCard, updateCard } from "@/domain/card-list";
 import { findCard, findRevealedCard, isBetweenCards, listDeckCards } from "@/domain/match-queries";
 import type { Match } from "@/models/match";
+import { startPeriodCountdown } from "./period-countdown";
 
-export function revealTopCard(match: Match): Match {
+/** Reveals the top card. The first reveal of a period starts its countdown. */
+export function revealCard(match: Match, nowMs: number): Match {
 	const [topCard] = listDeckCards(match);
 	if (!topCard || !isBetweenCards(match) || findRevealedCard(match)) return match;
-	return updateCard(match, topCard.id, { state: "revealed" });
+	return updateCard(startPeriodCountdown(match, nowMs), topCard.id, { state: "revealed" });
 }
 
-export function discardRevealedCard(match: Match, nowMs: number): Match {
+export function returnRevealedCardToDeck(match: Match): Match {
+	const card = findRevealedCard(match);
+	return card ? updateCard(match, card.id, { state: "deck" }) : match;
+}
+
+/** Discards the revealed card. */
+export function discardCard(match: Match, nowMs: number): Match {
 	const card = findRevealedCard(match);
 	if (!card || !isBetweenCards(match)) return match;
 	return updateCard(match, card.id, {

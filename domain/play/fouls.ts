@@ -1,7 +1,9 @@
+import { compareIsoDates } from "@/domain/compare-iso-dates";
 import { findRevealedCard } from "@/domain/match-queries";
 import { getDuplicateKey } from "@/domain/text";
-import type { Foul, FoulInput } from "@/models/foul";
+import type { Foul, FoulCorrection, FoulInput } from "@/models/foul";
 import type { Match } from "@/models/match";
+import type { MatchRules } from "@/models/match-rules";
 import type { TeamPlayer } from "@/models/team";
 
 /** A foul with its consequences under the match's rules. */
@@ -16,28 +18,53 @@ export interface FoulOutcome {
 	causesExpulsion: boolean;
 }
 
-export function listFoulOutcomes(match: Match): FoulOutcome[] {
-	const { foulThreshold, majorFoulsOn, expulsionFoulCount } = match.rules;
-	const totalsByTeam = new Map<string, number>();
-	const countsByPlayer = new Map<string, number>();
+/** A player's fouls so far. */
+interface PlayerRecord {
+	/** A major foul counts twice. */
+	foulTotal: number;
+	isExpelled: boolean;
+}
 
-	return match.fouls.map((foul) => {
-		const countsAsMajor = majorFoulsOn && foul.isMajor;
+const EMPTY_RECORD: PlayerRecord = { foulTotal: 0, isExpelled: false };
+
+function getFoulWeight(foul: Foul, rules: MatchRules): number {
+	return rules.majorFoulsOn && foul.isMajor ? 2 : 1;
+}
+
+function getPlayerKey({ teamId, playerName }: Pick<Foul, "teamId" | "playerName">): string {
+	return JSON.stringify([teamId, getDuplicateKey(playerName ?? "")]);
+}
+
+function addPersonalFoul(record: PlayerRecord, foul: Foul, rules: MatchRules): PlayerRecord {
+	const foulTotal = record.foulTotal + getFoulWeight(foul, rules);
+	const canBeExpelled = foul.playerName !== null && rules.expulsionFoulCount > 0;
+	const reachesExpulsion = foul.type === "match_penalty" || foulTotal >= rules.expulsionFoulCount;
+	return { foulTotal, isExpelled: record.isExpelled || (canBeExpelled && reachesExpulsion) };
+}
+
+export function listFoulOutcomes({ fouls, rules }: Match): FoulOutcome[] {
+	const totalsByTeam = new Map<string, number>();
+	const recordsByPlayer = new Map<string, PlayerRecord>();
+
+	return fouls.map((foul) => {
+		const weight = getFoulWeight(foul, rules);
 		const previousTotal = totalsByTeam.get(foul.teamId) ?? 0;
-		const foulTotal = previousTotal + (countsAsMajor ? 2 : 1);
+		const foulTotal = previousTotal + weight;
 		totalsByTeam.set(foul.teamId, foulTotal);
 
-		const playerKey = JSON.stringify([foul.teamId, getDuplicateKey(foul.playerName ?? "")]);
-		const personalFoulCount = (countsByPlayer.get(playerKey) ?? 0) + 1;
-		countsByPlayer.set(playerKey, personalFoulCount);
+		const playerKey = getPlayerKey(foul);
+		const previousRecord = recordsByPlayer.get(playerKey) ?? EMPTY_RECORD;
+		const record = addPersonalFoul(previousRecord, foul, rules);
+		recordsByPlayer.set(playerKey, record);
 
 		return {
 			foul,
-			countsAsMajor,
+			countsAsMajor: weight > 1,
 			foulTotal,
 			penaltyPoints:
-				Math.floor(foulTotal / foulThreshold) - Math.floor(previousTotal / foulThreshold),
-			causesExpulsion: foul.playerName !== null && personalFoulCount === expulsionFoulCount,
+				Math.floor(foulTotal / rules.foulThreshold) -
+				Math.floor(previousTotal / rules.foulThreshold),
+			causesExpulsion: record.isExpelled && !previousRecord.isExpelled,
 		};
 	});
 }
@@ -53,7 +80,7 @@ export function listExpelledPlayers(match: Match): TeamPlayer[] {
 	);
 }
 
-export function addFoul(match: Match, input: FoulInput, foulId: string, nowMs: number): Match {
+export function recordFoul(match: Match, input: FoulInput, foulId: string, nowMs: number): Match {
 	if (match.status !== "in_progress") return match;
 	const foul: Foul = {
 		...input,
@@ -69,10 +96,22 @@ function canCorrectFoul(match: Match, foulId: string): boolean {
 	return match.status === "in_progress" && match.fouls.some((foul) => foul.id === foulId);
 }
 
-export function editFoul(match: Match, foulId: string, input: FoulInput): Match {
-	if (!canCorrectFoul(match, foulId)) return match;
-	const fouls = match.fouls.map((foul) => (foul.id === foulId ? { ...foul, ...input } : foul));
-	return { ...match, fouls };
+function compareFouls(first: Foul, second: Foul): number {
+	return first.period - second.period || compareIsoDates(first.at, second.at);
+}
+
+/** A foul that changes period leaves its card, and is counted in the order of that period. */
+export function editFoul(match: Match, foulId: string, correction: FoulCorrection): Match {
+	if (!canCorrectFoul(match, foulId) || correction.period > match.currentPeriod) return match;
+	const fouls = match.fouls.map((foul) => {
+		if (foul.id !== foulId) return foul;
+		return {
+			...foul,
+			...correction,
+			cardId: correction.period === foul.period ? foul.cardId : null,
+		};
+	});
+	return { ...match, fouls: fouls.sort(compareFouls) };
 }
 
 export function deleteFoul(match: Match, foulId: string): Match {

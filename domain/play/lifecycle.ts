@@ -1,6 +1,5 @@
-import { replaceCards, updateCard } from "@/domain/card-list";
+import { replaceCards } from "@/domain/card-list";
 import {
-	findRevealedCard,
 	isBetweenCards,
 	isInLastPeriod,
 	isOvertime,
@@ -12,6 +11,8 @@ import { calculateResult } from "@/domain/results/scores";
 import type { Card, CardContent } from "@/models/card";
 import type { Match } from "@/models/match";
 import type { MatchRules } from "@/models/match-rules";
+import { returnRevealedCardToDeck } from "./deck";
+import { controlPeriodCountdown } from "./period-countdown";
 
 /** What "End period" does with the unplayed cards of the period. */
 export type RemainingCardsPolicy = "carry_over" | "leave_unplayed";
@@ -20,56 +21,67 @@ export function startMatch(match: Match, rules: MatchRules): Match {
 	return match.status === "draft" ? { ...match, status: "in_progress", rules } : match;
 }
 
+export function editMatchRules(match: Match, rules: MatchRules): Match {
+	return { ...match, rules };
+}
+
 export function listRemainingCards(match: Match): Card[] {
 	return listPeriodCards(match, match.currentPeriod).filter(isUnplayed);
 }
 
-function returnRevealedCardToDeck(match: Match): Match {
-	const card = findRevealedCard(match);
-	return card ? updateCard(match, card.id, { state: "deck" }) : match;
+/** Returns the revealed card to the deck and pauses the period countdown. */
+function suspendPlay(match: Match, nowMs: number): Match {
+	return controlPeriodCountdown(returnRevealedCardToDeck(match), "pause", nowMs);
 }
 
-/** Starts the next period. Carried cards go on top of its deck. */
-export function endPeriod(match: Match, policy: RemainingCardsPolicy): Match {
-	if (!isBetweenCards(match) || isInLastPeriod(match)) return match;
+/** `carriedCards` go on top of the next period's deck. */
+function startNextPeriod(match: Match, carriedCards: Card[], nowMs: number): Match {
+	const { cards, periodCountdown, endedPeriods = [] } = suspendPlay(match, nowMs);
+	const period = match.currentPeriod + 1;
+	const carriedCardIds = carriedCards.map((card) => card.id);
+	return replaceCards(
+		{
+			...match,
+			currentPeriod: period,
+			periodCountdown: null,
+			endedPeriods: [...endedPeriods, { countdown: periodCountdown, carriedCardIds }],
+		},
+		cards.map((card) => (carriedCardIds.includes(card.id) ? { ...card, period } : card)),
+	);
+}
 
-	const nextPeriod = match.currentPeriod + 1;
-	const cards = returnRevealedCardToDeck(match).cards.map((card) => {
-		const isCarried =
-			policy === "carry_over" && card.period === match.currentPeriod && isUnplayed(card);
-		return isCarried ? { ...card, period: nextPeriod } : card;
-	});
-	return replaceCards({ ...match, currentPeriod: nextPeriod }, cards);
+export function endPeriod(match: Match, policy: RemainingCardsPolicy, nowMs: number): Match {
+	if (!isBetweenCards(match) || isInLastPeriod(match)) return match;
+	return startNextPeriod(match, policy === "carry_over" ? listRemainingCards(match) : [], nowMs);
 }
 
 export function finishMatch(match: Match, nowMs: number): Match {
 	if (!isBetweenCards(match)) return match;
 	return {
-		...returnRevealedCardToDeck(match),
+		...suspendPlay(match, nowMs),
 		status: "finished",
 		finishedAt: new Date(nowMs).toISOString(),
 	};
 }
 
-export function reopenMatch(match: Match): Match {
-	return match.status === "finished"
-		? { ...match, status: "in_progress", finishedAt: null }
-		: match;
-}
-
-/** Returns true when the scores are equal and no deciding card is waiting to be played. */
+/** Returns true in the last period or in overtime, with equal scores and no unplayed deciding card. */
 export function canPlayOvertime(match: Match): boolean {
+	if (!isBetweenCards(match) || !isInLastPeriod(match)) return false;
 	const hasDecidingCard =
 		isOvertime(match, match.currentPeriod) && listRemainingCards(match).length > 0;
-	return (
-		isBetweenCards(match) && canAddCard(match) && !hasDecidingCard && calculateResult(match).isDraw
-	);
+	return canAddCard(match) && !hasDecidingCard && calculateResult(match).isDraw;
 }
 
 /** Enters overtime, or stays in it, with one more deciding card in the deck. */
-export function addOvertimeCard(match: Match, content: CardContent, cardId: string): Match {
+export function playOvertime(
+	match: Match,
+	content: CardContent,
+	cardId: string,
+	nowMs: number,
+): Match {
 	if (!canPlayOvertime(match)) return match;
-	const overtimePeriod = match.periods + 1;
-	const overtimeMatch = { ...returnRevealedCardToDeck(match), currentPeriod: overtimePeriod };
-	return addCard(overtimeMatch, content, cardId, overtimePeriod);
+	const overtimeMatch = isOvertime(match, match.currentPeriod)
+		? match
+		: startNextPeriod(match, [], nowMs);
+	return addCard(overtimeMatch, content, cardId, overtimeMatch.currentPeriod);
 }

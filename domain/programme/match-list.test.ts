@@ -49,7 +49,34 @@ describe("findFeaturedMatch", () => {
 		const finished = createTestMatch({ status: "finished" });
 		const copy = createTestMatch({ id: "copy", copiedFromId: "match-1" });
 
-		expect(findFeaturedMatch({ copy, finished })).toBe(finished);
+		expect(findFeaturedMatch({ copy, "match-1": finished })).toBe(finished);
+	});
+
+	it("prefers the match in progress that changed last to one with a later date", () => {
+		const lastPlayed = { ...january, updatedAt: "2027-01-09T21:00:00.000Z" };
+		const february = createTestMatch({ date: "2027-02-06" });
+
+		expect(findFeaturedMatch({ february, lastPlayed })).toBe(lastPlayed);
+	});
+
+	it("prefers the match that finished last to one created later", () => {
+		const evening = createTestMatch({ status: "finished", finishedAt: "2027-01-09T22:00:00.000Z" });
+		const matinee = createTestMatch({
+			status: "finished",
+			createdAt: "2027-01-09T19:30:00.000Z",
+			finishedAt: "2027-01-09T20:00:00.000Z",
+		});
+
+		expect(findFeaturedMatch({ matinee, evening })).toBe(evening);
+	});
+
+	it("prefers a restored copy that was played after its original", () => {
+		const copy = createTestMatch({
+			copiedFromId: "january",
+			updatedAt: "2027-01-09T21:00:00.000Z",
+		});
+
+		expect(findFeaturedMatch({ january, copy })).toBe(copy);
 	});
 
 	it("returns undefined when the only match is a draft", () => {

@@ -17,10 +17,22 @@ export function listMatchesWithStatus(matchesById: MatchesById, status: Match["s
 	return listMatches(matchesById).filter((match) => match.status === status);
 }
 
-/** Returns the match on the clock, else the latest in progress, else the latest finished one. */
+/** Returns true for a restored copy that has not changed since its original last did. */
+function isOutdatedCopy(match: Match, matchesById: MatchesById): boolean {
+	const original = match.copiedFromId === null ? undefined : matchesById[match.copiedFromId];
+	return original !== undefined && compareIsoDates(match.updatedAt, original.updatedAt) <= 0;
+}
+
+/** A correction after the end does not count as play. */
+function getLastPlayedAt(match: Match): string {
+	return match.finishedAt ?? match.updatedAt;
+}
+
+/** Returns the match with a countdown, else the last played in progress, else the last finished. */
 export function findFeaturedMatch(matchesById: MatchesById): Match | undefined {
-	// A copy from an older backup would pass its stale score off as the current one.
-	const matches = listMatches(matchesById).filter((match) => match.copiedFromId === null);
+	const matches = listMatches(matchesById)
+		.filter((match) => !isOutdatedCopy(match, matchesById))
+		.sort((first, second) => compareIsoDates(getLastPlayedAt(second), getLastPlayedAt(first)));
 	return (
 		matches.find(findMatchCountdown) ??
 		matches.find((match) => match.status === "in_progress") ??

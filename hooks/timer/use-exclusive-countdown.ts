@@ -26,6 +26,7 @@ export function useExclusiveCountdown(): (startCountdown: () => void) => void {
 		}
 		showDialog({
 			title: t("timer.replaceTitle"),
+			selectSource: selectActiveCountdown,
 			body: t("timer.replaceBody", {
 				name: selectTimedMatch(state)?.title ?? state.quickRun?.themeText,
 			}),

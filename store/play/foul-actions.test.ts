@@ -6,6 +6,7 @@ import { undoMatchChange } from "@/store/match-updates";
 import { createTestFoul, createTestFouls } from "@/test/factories";
 import { createMatchStore } from "@/test/launch-store";
 import { deleteFoul, editFoul, recordFoul } from "./foul-actions";
+import { editMatchRules } from "./lifecycle-actions";
 import { swapStartingTeam } from "./play-actions";
 
 const { t } = createI18n("en");
@@ -40,7 +41,7 @@ describe("the notice of recordFoul", () => {
 
 	it.each([
 		[0, ["Foul by Red Herrings"]],
-		[2, ["Foul by Red Herrings", "Noor is expelled after 2 fouls"]],
+		[2, ["Foul by Red Herrings", "Noor is expelled"]],
 		[3, ["Foul by Red Herrings"]],
 	])(
 		"is, for a second personal foul with expulsionFoulCount %i, %j",
@@ -105,6 +106,26 @@ describe("the notice of deleteFoul", () => {
 		deleteFoul(store, "match-1", "foul-1");
 
 		expect(listNoticeLines(store)).toEqual(expectedLines);
+	});
+
+	it("names the expulsion that it withdraws", () => {
+		const fouls = createTestFouls({ playerName: "Noor", foulCount: 2 });
+		const { store } = createMatchStore({ fouls });
+
+		deleteFoul(store, "match-1", "foul-1");
+
+		expect(listNoticeLines(store)).toEqual(["Foul deleted", "Noor is no longer expelled"]);
+	});
+});
+
+describe("the notice of editMatchRules", () => {
+	it("names the expulsion that the new rules withdraw", () => {
+		const fouls = createTestFouls({ playerName: "Noor", foulCount: 2 });
+		const { store } = createMatchStore({ fouls });
+
+		editMatchRules(store, "match-1", { ...DEFAULT_MATCH_RULES, expulsionFoulCount: 0 });
+
+		expect(listNoticeLines(store)).toEqual(["Rules saved", "Noor is no longer expelled"]);
 	});
 });
 

@@ -1,4 +1,6 @@
+import { describeConsequences } from "@/domain/play/foul-labels";
 import * as lifecycle from "@/domain/play/lifecycle";
+import * as reopen from "@/domain/play/reopen";
 import { drawCardContent } from "@/domain/programme/generate";
 import { type MatchRules, matchRulesSchema } from "@/models/match-rules";
 import type { AppStore } from "@/store/app-store";
@@ -7,7 +9,13 @@ import { updateMatch, updateMatchWithUndo } from "@/store/match-updates";
 import { getGenerationContext } from "@/store/programme/programme-actions";
 
 export function editMatchRules(store: AppStore, matchId: string, rules: MatchRules): void {
-	updateMatch(store, matchId, (match) => ({ ...match, rules }));
+	updateMatchWithUndo(
+		store,
+		matchId,
+		(match) => lifecycle.editMatchRules(match, rules),
+		() => [{ key: "rules.saved" }],
+		describeConsequences,
+	);
 }
 
 export function startMatch(store: AppStore, matchId: string): void {
@@ -23,7 +31,7 @@ export function endPeriod(
 	const changedMatch = updateMatchWithUndo(
 		store,
 		matchId,
-		(match) => lifecycle.endPeriod(match, policy),
+		(match) => lifecycle.endPeriod(match, policy, Date.now()),
 		(match) => [{ key: "board.periodEnded", values: { period: match.currentPeriod - 1 } }],
 	);
 	if (changedMatch) signalEvent(store, "period", "match");
@@ -45,12 +53,25 @@ export function playOvertime(store: AppStore, matchId: string): void {
 		matchId,
 		(match) => {
 			const content = drawCardContent(match, "mixed", getGenerationContext(store));
-			return lifecycle.addOvertimeCard(match, content, store.services.randomSource.createId());
+			const cardId = store.services.randomSource.createId();
+			return lifecycle.playOvertime(match, content, cardId, Date.now());
 		},
 		() => [{ key: "board.overtimeStarted" }],
 	);
 }
 
 export function reopenMatch(store: AppStore, matchId: string): void {
-	updateMatch(store, matchId, lifecycle.reopenMatch);
+	updateMatch(store, matchId, reopen.reopenMatch);
+}
+
+export function reopenPeriod(store: AppStore, matchId: string): void {
+	updateMatchWithUndo(store, matchId, reopen.reopenPeriod, (match) => [
+		{ key: "board.periodReopened", values: { period: match.currentPeriod } },
+	]);
+}
+
+export function returnToDraft(store: AppStore, matchId: string): void {
+	updateMatchWithUndo(store, matchId, reopen.returnToDraft, () => [
+		{ key: "board.returnedToDraft" },
+	]);
 }

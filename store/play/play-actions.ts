@@ -10,7 +10,7 @@ import { updateMatch, updateMatchWithUndo } from "@/store/match-updates";
 import { dismissFinishedRun } from "@/store/quick-improv/quick-run-actions";
 
 export function revealCard(store: AppStore, matchId: string): void {
-	if (!updateMatch(store, matchId, deck.revealTopCard)) return;
+	if (!updateMatch(store, matchId, (match) => deck.revealCard(match, Date.now()))) return;
 	signalEvent(store, "reveal", "match");
 	// The "Time's up" banner of a warm-up would read as this card's clock.
 	if (store.getState().finishedRun) dismissFinishedRun(store);
@@ -20,7 +20,7 @@ export function discardCard(store: AppStore, matchId: string): void {
 	updateMatchWithUndo(
 		store,
 		matchId,
-		(match) => deck.discardRevealedCard(match, Date.now()),
+		(match) => deck.discardCard(match, Date.now()),
 		() => [{ key: "board.discarded" }],
 	);
 }

@@ -4,6 +4,7 @@ import type { StackRoutes } from "@/app/navigation/routes";
 import { SwitchField } from "@/components/form/SwitchField";
 import { TextField } from "@/components/form/TextField";
 import { FormLayout } from "@/components/layout/FormLayout";
+import { FoulPeriodPicker } from "@/components/play/fouls/FoulPeriodPicker";
 import { FoulTypePicker } from "@/components/play/fouls/FoulTypePicker";
 import { HeaderCountdown } from "@/components/play/fouls/HeaderCountdown";
 import { OffenderPicker } from "@/components/play/fouls/OffenderPicker";
@@ -13,14 +14,14 @@ import { formatPeriodName } from "@/domain/labels";
 import { findMatchCountdown } from "@/domain/play/play";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useForm } from "@/hooks/use-form";
-import { type FoulInput, foulInputSchema, MAJOR_FOUL_TYPES } from "@/models/foul";
+import { type FoulCorrection, foulCorrectionSchema, MAJOR_FOUL_TYPES } from "@/models/foul";
 import type { Match } from "@/models/match";
 import { editFoul, recordFoul } from "@/store/play/foul-actions";
 
 /** The team and the type are unset until the referee chooses them. */
-type FoulValues = Partial<FoulInput> & Pick<FoulInput, "playerName" | "isMajor" | "note">;
+type FoulValues = Partial<FoulCorrection> & Omit<FoulCorrection, "teamId" | "type">;
 
-const BLANK_FOUL: FoulValues = { playerName: null, isMajor: false, note: "" };
+const BLANK_FOUL = { playerName: null, isMajor: false, note: "" };
 
 export function FoulScreen({ match, foulId }: StackRoutes["Foul"] & { match: Match }): ReactNode {
 	const { t } = useTranslation();
@@ -29,9 +30,9 @@ export function FoulScreen({ match, foulId }: StackRoutes["Foul"] & { match: Mat
 	const foul = match.fouls.find(({ id }) => id === foulId);
 	const { majorFoulsOn } = match.rules;
 
-	const form = useForm<FoulValues, FoulInput>({
-		schema: foulInputSchema,
-		initialValues: foul ?? BLANK_FOUL,
+	const form = useForm<FoulValues, FoulCorrection>({
+		schema: foulCorrectionSchema,
+		initialValues: foul ?? { ...BLANK_FOUL, period: match.currentPeriod },
 		// Over a running clock, only typed text is worth a question.
 		hasChanges: foul ? undefined : ({ note }) => note !== "",
 		onSubmit: (input) => {
@@ -45,7 +46,7 @@ export function FoulScreen({ match, foulId }: StackRoutes["Foul"] & { match: Mat
 	return (
 		<FormLayout
 			title={t(foul ? "foul.edit" : "foul.title")}
-			subtitle={formatPeriodName(match, foul?.period ?? match.currentPeriod, t)}
+			subtitle={formatPeriodName(match, values.period, t)}
 			headerActions={<HeaderCountdown countdown={findMatchCountdown(match)} />}
 			showsCountdown
 			form={form}
@@ -58,6 +59,13 @@ export function FoulScreen({ match, foulId }: StackRoutes["Foul"] & { match: Mat
 				},
 			]}
 		>
+			{foul && match.currentPeriod > 1 && (
+				<FoulPeriodPicker
+					match={match}
+					period={values.period}
+					onChange={(period) => updateValues({ period })}
+				/>
+			)}
 			<Columns
 				first={
 					<OffenderPicker
@@ -84,6 +92,7 @@ export function FoulScreen({ match, foulId }: StackRoutes["Foul"] & { match: Mat
 						)}
 						<TextField
 							label={t("foul.note")}
+							hint={t("foul.noteHint")}
 							value={values.note}
 							error={form.getError("note")}
 							onChangeText={(note) => updateValues({ note })}

@@ -10,7 +10,7 @@ import { ButtonRow } from "@/components/ui/ButtonRow";
 import { MenuButton } from "@/components/ui/MenuButton";
 import { useAppStore } from "@/contexts/store-context";
 import { calculateScores } from "@/domain/results/scores";
-import { useBoardMenuItems } from "@/hooks/play/use-board-menu-items";
+import { useBoardMenu } from "@/hooks/play/use-board-menu";
 import { useFoulAction } from "@/hooks/play/use-foul-action";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useLayout } from "@/hooks/use-layout";
@@ -24,14 +24,14 @@ export function VoteScreen({ match, card }: { match: Match; card: Card }): React
 	const store = useAppStore();
 	const { isTwoColumn } = useLayout();
 	const foulAction = useFoulAction(match.id);
-	const menuItems = useBoardMenuItems(match);
+	const menu = useBoardMenu(match);
 	useAnnouncement(t("vote.title"));
 
 	return (
 		<ScreenFrame
 			title={t("vote.title")}
 			subtitle={card.themeText}
-			headerActions={<MenuButton title={match.title} items={menuItems} />}
+			headerActions={<MenuButton {...menu} />}
 		>
 			<ScreenBody noticeMode="inline">
 				<ScrollBody>

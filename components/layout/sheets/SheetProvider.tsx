@@ -1,4 +1,4 @@
-import { type ReactNode, useMemo, useState } from "react";
+import { type ReactNode, useEffect, useMemo, useState } from "react";
 import { Keyboard } from "react-native";
 import { PressGuard } from "@/components/ui/PressGuard";
 import {
@@ -6,12 +6,14 @@ import {
 	SheetContext,
 	type SheetControls,
 } from "@/contexts/sheet-context";
+import { useAppStore } from "@/contexts/store-context";
 import { DialogContent } from "./DialogContent";
 import { MenuContent } from "./MenuContent";
 import { Sheet } from "./Sheet";
 
 /** Shows one sheet at a time above `children`. */
 export function SheetProvider({ children }: { children: ReactNode }): ReactNode {
+	const store = useAppStore();
 	const [request, setRequest] = useState<CustomSheetRequest | null>(null);
 	const isSheetOpen = request !== null;
 	const closeSheet = (): void => setRequest(null);
@@ -25,16 +27,24 @@ export function SheetProvider({ children }: { children: ReactNode }): ReactNode 
 			showCustomSheet,
 			showDialog: (dialog) =>
 				showCustomSheet({
-					title: dialog.title,
+					...dialog,
 					renderContent: (onClose) => <DialogContent dialog={dialog} onClose={onClose} />,
 				}),
 			showMenu: (menu) =>
 				showCustomSheet({
-					title: menu.title,
+					...menu,
 					renderContent: (onClose) => <MenuContent menu={menu} onClose={onClose} />,
 				}),
 		};
 	}, []);
+
+	useEffect(() => {
+		const selectSource = request?.selectSource;
+		if (!selectSource) return;
+		return store.subscribe((state, previousState) => {
+			if (selectSource(state) !== selectSource(previousState)) setRequest(null);
+		});
+	}, [request, store]);
 
 	return (
 		<SheetContext value={controls}>

@@ -4,7 +4,7 @@ import { MuteButton } from "@/components/timer/MuteButton";
 import { IconButton } from "@/components/ui/IconButton";
 import { MenuButton } from "@/components/ui/MenuButton";
 import { findMatchCountdown } from "@/domain/play/play";
-import { useBoardMenuItems } from "@/hooks/play/use-board-menu-items";
+import { useBoardMenu } from "@/hooks/play/use-board-menu";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useLayout } from "@/hooks/use-layout";
 import type { Match } from "@/models/match";
@@ -14,7 +14,7 @@ export function MatchHeaderActions({ match }: { match: Match }): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useAppNavigation();
 	const { isNarrow } = useLayout();
-	const menuItems = useBoardMenuItems(match);
+	const menu = useBoardMenu(match);
 	const params = { matchId: match.id };
 
 	return (
@@ -32,7 +32,7 @@ export function MatchHeaderActions({ match }: { match: Match }): ReactNode {
 					onPress={() => navigation.navigate("MatchLog", params)}
 				/>
 			)}
-			<MenuButton title={match.title} items={menuItems} />
+			<MenuButton {...menu} />
 		</>
 	);
 }

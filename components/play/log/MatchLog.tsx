@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
-import { listPeriods } from "@/domain/match-queries";
+import { listStartedPeriods } from "@/domain/match-queries";
 import { listLogEntries } from "@/domain/play/log";
 import { useCorrectionMenu } from "@/hooks/play/use-correction-menu";
 import type { Match } from "@/models/match";
@@ -14,7 +14,7 @@ import { PeriodLogHeader } from "./PeriodLogHeader";
 export function MatchLog({ match }: { match: Match }): ReactNode {
 	const { t } = useTranslation();
 	const showCorrections = useCorrectionMenu(match);
-	const startedPeriods = listPeriods(match).filter((period) => period <= match.currentPeriod);
+	const startedPeriods = listStartedPeriods(match);
 
 	return startedPeriods.reverse().map((period) => {
 		const entries = listLogEntries(match, period).reverse();

@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { DisplayText } from "@/components/ui/DisplayText";
+import { formatFoulTotal } from "@/domain/play/foul-labels";
 import { calculateScores } from "@/domain/results/scores";
 import { useLayout } from "@/hooks/use-layout";
 import type { Match } from "@/models/match";
@@ -11,12 +12,13 @@ import { CONTROL_HEIGHT, DISPLAY_SIZE, SPACING } from "@/theme/tokens";
 import { PulsingScore } from "./PulsingScore";
 import { ScoreHalf, type ScoreHalfProps } from "./ScoreHalf";
 
-function BarHalf({ score, side }: ScoreHalfProps): ReactNode {
+function BarHalf({ match, score, side }: ScoreHalfProps): ReactNode {
 	const { t } = useTranslation();
 	const { isNarrow } = useLayout();
 	const textProps = { colour: getTeamTextColour(score.team.colour), style: { textAlign: side } };
 	return (
 		<ScoreHalf
+			match={match}
 			score={score}
 			side={side}
 			style={{
@@ -33,7 +35,7 @@ function BarHalf({ score, side }: ScoreHalfProps): ReactNode {
 				</DisplayText>
 				{score.foulTotal > 0 && (
 					<AppText variant="bodySmall" {...textProps}>
-						{t("match.foulCount", { count: score.foulTotal })}
+						{formatFoulTotal(match.rules, score.foulTotal, t)}
 					</AppText>
 				)}
 			</View>
@@ -47,8 +49,8 @@ export function CompactScoreboard({ match }: { match: Match }): ReactNode {
 	const [firstScore, secondScore] = calculateScores(match);
 	return (
 		<View style={{ flexDirection: "row", gap: SPACING.hair }}>
-			<BarHalf score={firstScore} side="left" />
-			<BarHalf score={secondScore} side="right" />
+			<BarHalf match={match} score={firstScore} side="left" />
+			<BarHalf match={match} score={secondScore} side="right" />
 		</View>
 	);
 }

@@ -1,8 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type ViewStyle } from "react-native";
+import { formatFoulTotal } from "@/domain/play/foul-labels";
 import type { TeamScore } from "@/domain/results/scores";
 import { useTeamFill } from "@/hooks/use-team-fill";
+import type { Match } from "@/models/match";
 import { CORNER } from "@/theme/tokens";
 
 const OUTER_CORNERS = {
@@ -11,12 +13,14 @@ const OUTER_CORNERS = {
 };
 
 export interface ScoreHalfProps {
+	match: Match;
 	score: TeamScore;
 	side: "left" | "right";
 }
 
 /** One team's side of a scoreboard, in its colour. A screen reader reads it as one sentence. */
 export function ScoreHalf({
+	match,
 	score,
 	side,
 	style,
@@ -27,7 +31,7 @@ export function ScoreHalf({
 	const label = [
 		score.team.name,
 		t("match.pointCount", { count: score.totalPoints }),
-		t("match.foulCount", { count: score.foulTotal }),
+		formatFoulTotal(match.rules, score.foulTotal, t),
 	].join(", ");
 
 	return (

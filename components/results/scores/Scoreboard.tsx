@@ -17,14 +17,19 @@ const DIGIT_ASPECT_RATIO = 0.48;
 /** The points take this many shares of the free height, and the name takes one. */
 const POINTS_GROWTH = 6;
 
-function BoardHalf({ match, score, side }: ScoreHalfProps & { match: Match }): ReactNode {
+function BoardHalf({ match, score, side }: ScoreHalfProps): ReactNode {
 	const { isTablet, isShort } = useLayout();
 	const colour = getTeamTextColour(score.team.colour);
 	// Both halves reserve the width of the higher score, so that their digits have one size.
 	const digitCount = String(calculateResult(match).leading.totalPoints).length;
 
 	return (
-		<ScoreHalf score={score} side={side} style={{ padding: isTablet ? SPACING.lg : SPACING.sm }}>
+		<ScoreHalf
+			match={match}
+			score={score}
+			side={side}
+			style={{ padding: isTablet ? SPACING.lg : SPACING.sm }}
+		>
 			<View
 				style={{
 					flexGrow: 1,
@@ -50,11 +55,7 @@ function BoardHalf({ match, score, side }: ScoreHalfProps & { match: Match }): R
 					)}
 				</FittedBox>
 			</View>
-			<FoulMeter
-				foulTotal={score.foulTotal}
-				foulThreshold={match.rules.foulThreshold}
-				colour={colour}
-			/>
+			<FoulMeter foulTotal={score.foulTotal} rules={match.rules} colour={colour} />
 		</ScoreHalf>
 	);
 }

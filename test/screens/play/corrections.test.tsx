@@ -8,7 +8,7 @@ import {
 } from "@/test/factories";
 import { pressControls } from "@/test/interactions";
 import { resumeMatch } from "@/test/open-screens";
-import { resizeWindow, suspendApp } from "@/test/render-app";
+import { readStoredMatches, resizeWindow, suspendApp } from "@/test/render-app";
 
 /** Red Herrings lead 2–1: they won two votes, and their third foul awarded a penalty point. */
 const MATCH = createTestMatch({
@@ -110,6 +110,21 @@ describe("a correction in the match log", () => {
 });
 
 describe("the match log", () => {
+	it("corrects the period of a foul", async () => {
+		const device = await resumeMatch({ currentPeriod: 2, fouls: [createTestFoul({ period: 2 })] });
+
+		await pressControls(
+			"More actions",
+			"Match log",
+			/showboating/,
+			"Edit foul",
+			"Period 1",
+			"Save",
+		);
+
+		expect(await readStoredMatches(device)).toMatchObject([{ fouls: [{ period: 1 }] }]);
+	});
+
 	it("returns a discarded card to the deck from the side pane of a tablet", async () => {
 		await resumeMatch(MATCH);
 		await resizeWindow(1180, 820);
@@ -117,6 +132,45 @@ describe("the match log", () => {
 		await pressControls(/Card 3/, "Return to the deck");
 
 		expect(screen.getByText("3 cards left in this period")).toBeOnTheScreen();
+	});
+});
+
+describe("the board's menu", () => {
+	it("closes when the end of the turn expires its Undo", async () => {
+		const device = await resumeMatch(MATCH);
+		await pressControls("Reveal card", "Play", "Skip", "Foul", "Jules", "Cliché", "Call the foul");
+		await pressControls("More actions");
+
+		await suspendApp(device, 180_000);
+
+		expect(screen.queryByText("Undo last action")).not.toBeOnTheScreen();
+	});
+
+	it("closes its confirmation when the turn ends", async () => {
+		const device = await resumeMatch(MATCH);
+		await pressControls("Reveal card", "Play", "Skip", "More actions", "Cancel this improvisation");
+
+		await suspendApp(device, 180_000);
+
+		expect(screen.getByRole("heading", { name: "Who won the vote?" })).toBeOnTheScreen();
+	});
+
+	it("reopens the previous period", async () => {
+		await resumeMatch({ ...MATCH, currentPeriod: 2 });
+
+		await pressControls("More actions", "Reopen period 1");
+
+		expect(screen.getByRole("heading", { name: "Period 1 of 3" })).toBeOnTheScreen();
+	});
+
+	it("returns a match to draft after a confirmation that names its fouls", async () => {
+		await resumeMatch({ cards: createTestCards([{}]), fouls: createTestFouls({ foulCount: 2 }) });
+		await pressControls("More actions", "Return to draft");
+		expect(screen.getByText("The 2 fouls called so far will be deleted.")).toBeOnTheScreen();
+
+		await pressControls("Return to draft");
+
+		expect(screen.getByRole("button", { name: "Start match" })).toBeOnTheScreen();
 	});
 });
 

@@ -2,15 +2,18 @@ import { useTranslation } from "react-i18next";
 import { type MenuRequest, useSheets } from "@/contexts/sheet-context";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { findRevealedCard, isBlankCard } from "@/domain/match-queries";
+import { canReopenPeriod, canReturnToDraft } from "@/domain/play/reopen";
 import { useMatchMenuItems } from "@/hooks/programme/use-match-menu-items";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import type { Match } from "@/models/match";
+import type { AppState } from "@/store/app-store";
 import { undoMatchChange } from "@/store/match-updates";
+import { reopenPeriod, returnToDraft } from "@/store/play/lifecycle-actions";
 import { cancelPlay, skipToVote } from "@/store/play/play-actions";
 import { useEndDialogs } from "./use-end-dialogs";
 
 /** The menu of a match in progress. */
-export function useBoardMenuItems(match: Match): MenuRequest["items"] {
+export function useBoardMenu(match: Match): MenuRequest {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const navigation = useAppNavigation();
@@ -20,6 +23,7 @@ export function useBoardMenuItems(match: Match): MenuRequest["items"] {
 	const canUndo = useAppState((state) => state.previousMatch?.id === match.id);
 
 	const params = { matchId: match.id };
+	const selectSource = (state: AppState): unknown => state.matchesById[match.id];
 	const card = findRevealedCard(match);
 	const isCardInPlay = match.phase !== null;
 	const canVote = card !== undefined && !isBlankCard(card) && !isCardInPlay;
@@ -33,13 +37,27 @@ export function useBoardMenuItems(match: Match): MenuRequest["items"] {
 		}
 		showDialog({
 			title: t("play.cancelTitle"),
+			selectSource,
 			body: t("play.cancelBody"),
 			actions: [{ label: t("play.returnToCard"), variant: "destructive", onPress: returnToCard }],
 			dismissLabel: t("play.keepPlaying"),
 		});
 	}
 
-	return [
+	function confirmReturnToDraft(): void {
+		const applyChange = (): void => returnToDraft(store, match.id);
+		if (match.fouls.length === 0) {
+			applyChange();
+			return;
+		}
+		showDialog({
+			title: t("board.returnToDraftTitle"),
+			body: t("board.returnToDraftBody", { count: match.fouls.length }),
+			actions: [{ label: t("board.returnToDraft"), variant: "destructive", onPress: applyChange }],
+		});
+	}
+
+	const items: MenuRequest["items"] = [
 		canUndo && { label: t("board.undo"), icon: "undo", onPress: () => undoMatchChange(store) },
 		canVote && {
 			label: t("board.voteWithoutTimer"),
@@ -67,10 +85,21 @@ export function useBoardMenuItems(match: Match): MenuRequest["items"] {
 			icon: "scale-balance",
 			onPress: () => navigation.navigate("MatchRules", params),
 		},
+		canReopenPeriod(match) && {
+			label: t("board.reopenPeriod", { period: match.currentPeriod - 1 }),
+			icon: "lock-open-variant-outline",
+			onPress: () => reopenPeriod(store, match.id),
+		},
+		canReturnToDraft(match) && {
+			label: t("board.returnToDraft"),
+			icon: "file-edit-outline",
+			onPress: confirmReturnToDraft,
+		},
 		!isCardInPlay && {
 			label: t("board.endMatch"),
 			icon: "flag-checkered",
 			onPress: confirmEndMatch,
 		},
 	];
+	return { title: match.title, items, selectSource };
 }
