@@ -11,6 +11,14 @@ describe("getDuplicateKey", () => {
 		expect(getDuplicateKey(text)).toBe("l'été d'après");
 	});
 
+	it.each([
+		["Œuf de sœur", "oeuf de soeur"],
+		["Ex æquo", "ex aequo"],
+		["Un ﬁlet de ﬂeurs", "un filet de fleurs"],
+	])("expands the ligatures of %s", (text, expectedKey) => {
+		expect(getDuplicateKey(text)).toBe(expectedKey);
+	});
+
 	it("keeps accents", () => {
 		expect(getDuplicateKey("Pêche")).not.toBe(getDuplicateKey("Péché"));
 	});

@@ -18,6 +18,12 @@ describe("createI18n", () => {
 		);
 	});
 
+	it("isolates a right-to-left value from the text around it", () => {
+		expect(createI18n("en").t("match.pointsTo", { points: 1, team: "אריות" })).toBe(
+			"+1 \u2068אריות\u2069",
+		);
+	});
+
 	it.each(["Q&A <live> 'n' / more", "{{count}}", "$t(actions.back)", "$& for $$"])(
 		"interpolates the user's text %s literally",
 		(theme) => {

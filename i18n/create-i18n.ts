@@ -3,6 +3,7 @@ import "intl-pluralrules";
 import { createInstance, type i18n } from "i18next";
 import { en } from "./en";
 import { fr } from "./fr";
+import { isolateText } from "./isolate-text";
 import type { Language } from "./language";
 
 export function createI18n(language: Language): i18n {
@@ -11,8 +12,8 @@ export function createI18n(language: Language): i18n {
 		lng: language,
 		resources: { en: { translation: en }, fr: { translation: fr } },
 		initAsync: false,
-		// React Native renders text literally, and the HTML exports escape their own output.
-		interpolation: { escapeValue: false },
+		// Replaces HTML escaping: React Native renders text literally, and documents escape their own.
+		interpolation: { escape: isolateText },
 	});
 	return instance;
 }

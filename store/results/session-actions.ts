@@ -1,7 +1,9 @@
 import { addSessions, removeSession } from "@/domain/results/session-history";
 import type { SessionRecord } from "@/models/session";
 import type { AppState, AppStore } from "@/store/app-store";
-import { showNotice } from "@/store/notices";
+import { expireNotices, showNotice } from "@/store/notices";
+
+const SESSIONS_SUBJECT_ID = "sessions";
 
 export function selectSessionCount(state: AppState): number {
 	return Object.values(state.sessionsByMonth).reduce(
@@ -14,6 +16,7 @@ export function deleteSession(store: AppStore, session: SessionRecord): void {
 	store.setState((state) => ({ sessionsByMonth: removeSession(state.sessionsByMonth, session) }));
 	showNotice(store, {
 		messages: [{ key: "history.deleted" }],
+		subjectId: SESSIONS_SUBJECT_ID,
 		undo: () =>
 			store.setState((state) => ({
 				sessionsByMonth: addSessions(state.sessionsByMonth, [session]),
@@ -21,6 +24,10 @@ export function deleteSession(store: AppStore, session: SessionRecord): void {
 	});
 }
 
+/** Also removes the Undo of an earlier deletion, which would restore that session. */
 export function clearSessions(store: AppStore): void {
-	store.setState({ sessionsByMonth: {} });
+	store.setState(({ notices }) => ({
+		sessionsByMonth: {},
+		notices: expireNotices(notices, SESSIONS_SUBJECT_ID),
+	}));
 }
