@@ -1,4 +1,4 @@
-import { formatLongDate, formatShortDate, formatTimeOfDay, toCalendarDate } from "./dates";
+import { formatLongDate, formatRecentDate, formatShortDate, formatTimeOfDay, toCalendarDate } from "./dates";
 
 describe("toCalendarDate", () => {
 	it("returns the local date when the UTC date is a day later", () => {
@@ -18,6 +18,16 @@ describe("formatLongDate", () => {
 
 	it("formats a timestamp in the local time zone", () => {
 		expect(formatLongDate("2027-01-10T02:00:00.000Z", "en")).toBe("Saturday 9 January 2027");
+	});
+});
+
+describe("formatRecentDate", () => {
+	it.each([
+		["2027-01-03", "3 Jan"],
+		["2026-02-20", "20 Feb"],
+		["2026-01-20", "20 Jan 2026"],
+	])("formats %s as %s in January 2027", (date, expectedText) => {
+		expect(formatRecentDate(date, Date.parse("2027-01-09T19:00:00.000Z"), "en")).toBe(expectedText);
 	});
 });
 

@@ -1,3 +1,4 @@
+import { differenceInCalendarMonths } from "date-fns/differenceInCalendarMonths";
 import { format } from "date-fns/format";
 import { formatISO } from "date-fns/formatISO";
 import { enGB } from "date-fns/locale/en-GB";
@@ -33,6 +34,13 @@ export function formatLongDate(isoDate: string, language: Language): string {
 export function formatShortDate(isoDate: string, language: Language): string {
 	const date = parseISO(isoDate);
 	return formatDate(date, `${getDayPattern(date, language)} MMM yyyy`, language);
+}
+
+/** Like `formatShortDate`, without the year while the month name is unambiguous: "9 Jan". */
+export function formatRecentDate(isoDate: string, nowMs: number, language: Language): string {
+	const date = parseISO(isoDate);
+	if (differenceInCalendarMonths(nowMs, date) >= 12) return formatShortDate(isoDate, language);
+	return formatDate(date, `${getDayPattern(date, language)} MMM`, language);
 }
 
 export function formatTimeOfDay(timestamp: string, language: Language): string {

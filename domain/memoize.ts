@@ -9,3 +9,13 @@ export function memoizeByReference<Input extends object, Output extends object>(
 		return output;
 	};
 }
+
+/** Caches `compute` by its argument until the app closes, so the arguments must be stored data. */
+export function memoizeByText(compute: (text: string) => string): (text: string) => string {
+	const cache = new Map<string, string>();
+	return (text) => {
+		const output = cache.get(text) ?? compute(text);
+		cache.set(text, output);
+		return output;
+	};
+}

@@ -1,4 +1,4 @@
-import { getByteLength, getDuplicateKey, getSearchKey } from "./text";
+import { getByteLength, getDuplicateKey, getSearchKey, sortAlphabetically } from "./text";
 
 describe("getDuplicateKey", () => {
 	it.each([
@@ -27,6 +27,17 @@ describe("getDuplicateKey", () => {
 describe("getSearchKey", () => {
 	it("removes accents and ligatures", () => {
 		expect(getSearchKey("L’Œuf de Noël")).toBe("l'oeuf de noel");
+	});
+});
+
+describe("sortAlphabetically", () => {
+	it.each([
+		["letter case", ["apple", "Banana", "cherry"]],
+		["accents", ["Dune", "École", "Fée"]],
+		["ligatures", ["Ode", "Œuf", "Ogre"]],
+		["leading punctuation", ["Avant", "« Bis »", "…Coda"]],
+	])("ignores %s", (_difference, expectedTexts) => {
+		expect(sortAlphabetically([...expectedTexts].reverse(), String)).toEqual(expectedTexts);
 	});
 });
 

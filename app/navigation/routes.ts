@@ -13,7 +13,7 @@ export type StackRoutes = {
 	QuickImprov: undefined;
 	Timer: undefined;
 	TimerAudience: undefined;
-	ThemeEditor: { themeId?: string; categoryId?: string | null };
+	ThemeEditor: { themeId?: string; categoryId?: string | null; text?: string };
 	CategoryEditor: { categoryId?: string };
 	ThemeImport: undefined;
 	Settings: undefined;

@@ -9,15 +9,17 @@ interface ChoiceChipProps {
 	label: string;
 	isSelected: boolean;
 	onPress: () => void;
+	/** "checkbox" when several chips can be selected together. */
+	role?: "radio" | "checkbox";
 	style?: StyleProp<ViewStyle>;
 }
 
-/** One option of a single choice. An outline marks the selection, so it does not rest on colour. */
-export function ChoiceChip({ label, isSelected, onPress, style }: ChoiceChipProps): ReactNode {
+/** One option of a choice. An outline marks the selection, so it does not rest on colour. */
+export function ChoiceChip({ label, isSelected, onPress, role = "radio", style }: ChoiceChipProps): ReactNode {
 	const palette = usePalette();
 	return (
 		<Touchable
-			role="radio"
+			role={role}
 			aria-checked={isSelected}
 			onPress={onPress}
 			style={[

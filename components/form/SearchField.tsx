@@ -10,12 +10,13 @@ import { CONTROL_HEIGHT, CORNER, SPACING } from "@/theme/tokens";
 
 interface SearchFieldProps {
 	label: string;
+	placeholder?: string;
 	query: string;
 	onChange: (query: string) => void;
 }
 
 /** Unlike Paper's Searchbar, its only button is thumb-sized and exists only when there is text to clear. */
-export function SearchField({ label, query, onChange }: SearchFieldProps): ReactNode {
+export function SearchField({ label, placeholder = label, query, onChange }: SearchFieldProps): ReactNode {
 	const { t } = useTranslation();
 	const palette = usePalette();
 	const { fontFamily, fontSize } = useTheme().fonts.bodyLarge;
@@ -27,7 +28,7 @@ export function SearchField({ label, query, onChange }: SearchFieldProps): React
 			<TextInput
 				role="searchbox"
 				aria-label={label}
-				placeholder={label}
+				placeholder={placeholder}
 				placeholderTextColor={palette.mutedText}
 				selectionColor={palette.primary}
 				value={query}

@@ -3,13 +3,14 @@ import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { FLOATING_BUTTON_INSET, FloatingButton } from "@/components/ui/FloatingButton";
 import { IconButton } from "@/components/ui/IconButton";
 import { ListHeader } from "@/components/ui/ListHeader";
 import { ListRow } from "@/components/ui/ListRow";
 import { VirtualList } from "@/components/ui/VirtualList";
 import { useAppState } from "@/contexts/store-context";
 import { formatDurations, joinDetails } from "@/domain/labels";
-import type { CategoryFilter } from "@/domain/themes/search-themes";
+import { type CategoryFilter, createCategoryFilter, isFilteredBy } from "@/domain/themes/search-themes";
 import { countThemesByCategory } from "@/domain/themes/theme-bank";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useFocusedAppState } from "@/hooks/use-focused-app-state";
@@ -45,8 +46,8 @@ function CategoryRow({
 				t("themes.count", { count: themeCounts.get(categoryId) ?? 0 }),
 				category?.defaultDurationsSec.length ? formatDurations(category.defaultDurationsSec) : null,
 			])}
-			trailing={categoryId === categoryFilter && <AppIcon name="filter" colour={palette.primary} />}
-			onPress={() => onFilter(categoryId)}
+			trailing={isFilteredBy(categoryFilter, categoryId) && <AppIcon name="filter" colour={palette.primary} />}
+			onPress={() => onFilter(createCategoryFilter(categoryId))}
 			action={
 				category && (
 					<IconButton
@@ -68,7 +69,8 @@ export function CategoryList(filterProps: CategoryListProps): ReactNode {
 	const palette = usePalette();
 	const { isTwoColumn } = useLayout();
 	const categories = useAppState((state) => state.categories);
-	const themeCounts = countThemesByCategory(useFocusedAppState((state) => state.themes));
+	const themes = useFocusedAppState((state) => state.themes);
+	const themeCounts = countThemesByCategory({ categories, themes });
 	const addAction = {
 		label: t("categories.add"),
 		onPress: () => navigation.navigate("CategoryEditor", {}),
@@ -103,7 +105,9 @@ export function CategoryList(filterProps: CategoryListProps): ReactNode {
 						<CategoryRow {...filterProps} themeCounts={themeCounts} />
 					) : undefined
 				}
+				contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_INSET }}
 			/>
+			{!isTwoColumn && <FloatingButton icon="plus" {...addAction} />}
 		</>
 	);
 }

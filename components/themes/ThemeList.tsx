@@ -1,50 +1,52 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { SearchField } from "@/components/form/SearchField";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { EmptyState } from "@/components/ui/EmptyState";
-import { IconButton } from "@/components/ui/IconButton";
+import { FLOATING_BUTTON_INSET, FloatingButton } from "@/components/ui/FloatingButton";
 import { ListHeader } from "@/components/ui/ListHeader";
 import { VirtualList } from "@/components/ui/VirtualList";
-import { useAppState } from "@/contexts/store-context";
+import { findLastPlayedAt } from "@/domain/themes/play-history";
+import { useAddTheme } from "@/hooks/themes/use-add-theme";
 import type { ThemeListState } from "@/hooks/themes/use-theme-list-state";
+import { usePalette } from "@/hooks/use-palette";
+import { STROKE } from "@/theme/tokens";
+import { NoResultState } from "./NoResultState";
 import { NoThemesState } from "./NoThemesState";
+import { ThemeFilterChips } from "./ThemeFilterChips";
 import { ThemeRow } from "./ThemeRow";
 
-function ThemeListHeader({ listState }: { listState: ThemeListState }): ReactNode {
+/** The number of results and, in selection mode, Select all. Otherwise only a divider. */
+function ResultHeader({ listState }: { listState: ThemeListState }): ReactNode {
 	const { t } = useTranslation();
-	const { categoryFilter, listedThemes } = listState;
-	const category = useAppState((state) => state.categories.find(({ id }) => id === categoryFilter));
-	const isFiltered = categoryFilter !== undefined;
+	const palette = usePalette();
+	const { themeCount, listedThemes, selectedIds, setSelectedIds } = listState;
 
+	if (!selectedIds && listedThemes.length === themeCount) {
+		return <View style={{ height: STROKE.hairline, backgroundColor: palette.divider }} />;
+	}
 	return (
 		<ListHeader
-			title={category?.name ?? t(isFiltered ? "card.noCategory" : "themes.all")}
-			details={t("themes.count", { count: listedThemes.length })}
+			title={t("themes.count", { count: listedThemes.length })}
 			action={
-				listState.selectedIds ? (
+				selectedIds && (
 					<ActionButton
 						variant="text"
 						label={t("themes.selectAll")}
-						onPress={() => listState.setSelectedIds(new Set(listedThemes.map(({ id }) => id)))}
+						onPress={() =>
+							setSelectedIds(new Set([...selectedIds, ...listedThemes.map(({ id }) => id)]))
+						}
 					/>
-				) : (
-					isFiltered && (
-						<IconButton
-							icon="filter-remove-outline"
-							label={t("themes.clearFilter")}
-							onPress={() => listState.setCategoryFilter(undefined)}
-						/>
-					)
 				)
 			}
 		/>
 	);
 }
 
-export function ThemeList({ listState }: { listState: ThemeListState }): ReactNode {
+function ThemeResults({ listState }: { listState: ThemeListState }): ReactNode {
 	const { t } = useTranslation();
-	const { query, listedThemes, selectedIds, setSelectedIds } = listState;
+	const { filter, listedThemes, playHistory, selectedIds, setSelectedIds } = listState;
+	const addTheme = useAddTheme(filter);
 
 	function toggleTheme(themeId: string): void {
 		const nextIds = new Set(selectedIds);
@@ -52,26 +54,48 @@ export function ThemeList({ listState }: { listState: ThemeListState }): ReactNo
 		setSelectedIds(nextIds);
 	}
 
-	if (!listState.hasThemes) return <NoThemesState />;
+	return (
+		<View style={{ flex: 1 }}>
+			<VirtualList
+				// A new filter resets the scroll offset.
+				key={JSON.stringify(filter)}
+				data={listedThemes}
+				ListHeaderComponent={<ResultHeader listState={listState} />}
+				renderItem={({ item }) => (
+					<ThemeRow
+						theme={item}
+						lastPlayedAt={findLastPlayedAt(playHistory, item.text)}
+						isSelected={selectedIds?.has(item.id)}
+						onToggle={toggleTheme}
+					/>
+				)}
+				contentContainerStyle={{ paddingBottom: FLOATING_BUTTON_INSET }}
+			/>
+			{!selectedIds && (
+				<FloatingButton icon="plus" label={t("themes.add")} onPress={() => addTheme()} />
+			)}
+		</View>
+	);
+}
+
+export function ThemeList({ listState }: { listState: ThemeListState }): ReactNode {
+	const { t } = useTranslation();
+	const { themeCount, listedThemes, query, setQuery } = listState;
+
+	if (themeCount === 0) return <NoThemesState />;
 	return (
 		<>
-			<SearchField label={t("themes.search")} query={query} onChange={listState.setQuery} />
-			<ThemeListHeader listState={listState} />
+			<SearchField
+				label={t("themes.search")}
+				placeholder={t("themes.searchCount", { count: themeCount })}
+				query={query}
+				onChange={setQuery}
+			/>
+			<ThemeFilterChips listState={listState} />
 			{listedThemes.length === 0 ? (
-				<EmptyState
-					icon="text-search"
-					title={t(query === "" ? "quick.emptyCategory" : "themes.noResultTitle")}
-					body={t(query === "" ? "themes.emptyCategoryBody" : "themes.noResultBody")}
-				/>
+				<NoResultState listState={listState} />
 			) : (
-				<VirtualList
-					// A new filter starts at the top of the list.
-					key={String(listState.categoryFilter)}
-					data={listedThemes}
-					renderItem={({ item }) => (
-						<ThemeRow theme={item} isSelected={selectedIds?.has(item.id)} onToggle={toggleTheme} />
-					)}
-				/>
+				<ThemeResults listState={listState} />
 			)}
 		</>
 	);

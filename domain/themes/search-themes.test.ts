@@ -1,14 +1,19 @@
-import { createTestTheme } from "@/test/factories";
-import { type CategoryFilter, searchThemes } from "./search-themes";
+import { createTestCategory, createTestTheme } from "@/test/factories";
+import { NO_THEME_FILTER, searchThemes, type ThemeFilter } from "./search-themes";
 
 const themes = [
 	createTestTheme({ text: "L’œuf de Noël", categoryId: "sung" }),
-	createTestTheme({ text: "Who moved the ladder?", categoryId: "sung" }),
-	createTestTheme({ text: "The wrong coat" }),
+	createTestTheme({ text: "Who moved the ladder?", categoryId: "sung", isHidden: true }),
+	createTestTheme({ text: "The wrong coat", categoryId: "missing" }),
 ];
 
-function searchTexts(query: string, categoryFilter?: CategoryFilter): string[] {
-	return searchThemes(themes, query, categoryFilter).map((theme) => theme.text);
+const bank = { categories: [createTestCategory({ name: "Chantée" })], themes };
+const history = new Map([["l'oeuf de noël", "2027-01-03T20:00:00.000Z"]]);
+
+function searchTexts(query: string, filter: Partial<ThemeFilter> = {}): string[] {
+	return searchThemes(bank, query, { ...NO_THEME_FILTER, ...filter }, history).map(
+		(theme) => theme.text,
+	);
 }
 
 describe("searchThemes", () => {
@@ -36,10 +41,29 @@ describe("searchThemes", () => {
 	});
 
 	it("combines the query with a category id", () => {
-		expect(searchTexts("the", "sung")).toEqual(["Who moved the ladder?"]);
+		expect(searchTexts("the", { category: { kind: "category", categoryId: "sung" } })).toEqual(["Who moved the ladder?"]);
 	});
 
-	it("returns the themes without a category when categoryFilter is null", () => {
-		expect(searchTexts("", null)).toEqual(["The wrong coat"]);
+	it("treats a theme whose category is missing as uncategorised", () => {
+		expect(searchTexts("", { category: { kind: "uncategorised" } })).toEqual(["The wrong coat"]);
+	});
+
+	it("sorts alphabetically", () => {
+		expect(searchTexts("")).toEqual(["L’œuf de Noël", "The wrong coat", "Who moved the ladder?"]);
+	});
+
+	it("matches the name of a category", () => {
+		expect(searchTexts("chantee")).toEqual(["L’œuf de Noël", "Who moved the ladder?"]);
+	});
+
+	it("matches one word in the category and another in the text", () => {
+		expect(searchTexts("chantée ladder")).toEqual(["Who moved the ladder?"]);
+	});
+
+	it.each([
+		["never_played", ["The wrong coat", "Who moved the ladder?"]],
+		["hidden", ["Who moved the ladder?"]],
+	] as const)("filters by the status %s", (status, expectedTexts) => {
+		expect(searchTexts("", { status })).toEqual(expectedTexts);
 	});
 });

@@ -1,26 +1,66 @@
-import type { Theme } from "@/models/theme";
+import type { Theme, ThemeBank } from "@/models/theme";
 import { memoizeByReference } from "../memoize";
-import { getSearchKey } from "../text";
+import { getCachedSearchKey, getSearchKey, sortAlphabetically } from "../text";
+import { findLastPlayedAt, type PlayHistory } from "./play-history";
 
-/** A category id, null for the themes without a category, or undefined for all themes. */
-export type CategoryFilter = string | null | undefined;
+export type CategoryFilter =
+	| { kind: "all" }
+	| { kind: "uncategorised" }
+	| { kind: "category"; categoryId: string };
 
-const createSearchIndex = memoizeByReference((themes: readonly Theme[]) =>
-	themes.map((theme) => ({ theme, searchKey: getSearchKey(theme.text) })),
+export interface ThemeFilter {
+	category: CategoryFilter;
+	status: "any" | "never_played" | "hidden";
+}
+
+export const NO_THEME_FILTER: ThemeFilter = { category: { kind: "all" }, status: "any" };
+
+/** Returns the filter for the themes of `categoryId`, or for those without a category when it is null. */
+export function createCategoryFilter(categoryId: string | null): CategoryFilter {
+	return categoryId === null ? { kind: "uncategorised" } : { kind: "category", categoryId };
+}
+
+/** Returns true when `filter` lists only the themes of `categoryId`, which is null for no category. */
+export function isFilteredBy(filter: CategoryFilter, categoryId: string | null): boolean {
+	if (filter.kind === "category") return filter.categoryId === categoryId;
+	return filter.kind === "uncategorised" && categoryId === null;
+}
+
+export function isFilterActive({ category, status }: ThemeFilter): boolean {
+	return category.kind !== "all" || status !== "any";
+}
+
+const sortThemes = memoizeByReference((themes: readonly Theme[]) =>
+	sortAlphabetically(themes, (theme) => theme.text),
 );
 
-/** Returns the themes that pass `categoryFilter` and contain every word of `query`. */
+function hasStatus(theme: Theme, status: ThemeFilter["status"], history: PlayHistory): boolean {
+	if (status === "never_played") return findLastPlayedAt(history, theme.text) === undefined;
+	return status === "any" || theme.isHidden === true;
+}
+
+/**
+ * Returns the themes that pass `filter`, in alphabetical order. Each word of `query` must be in the
+ * theme's text or in the name of its category.
+ */
 export function searchThemes(
-	themes: readonly Theme[],
+	bank: ThemeBank,
 	query: string,
-	categoryFilter: CategoryFilter,
+	filter: ThemeFilter,
+	history: PlayHistory,
 ): Theme[] {
 	const words = getSearchKey(query).split(" ");
-	return createSearchIndex(themes)
-		.filter(
-			({ theme, searchKey }) =>
-				(categoryFilter === undefined || theme.categoryId === categoryFilter) &&
-				words.every((word) => searchKey.includes(word)),
-		)
-		.map(({ theme }) => theme);
+	const nameKeysById = new Map<string | null, string>(
+		bank.categories.map(({ id, name }) => [id, getCachedSearchKey(name)]),
+	);
+	return sortThemes(bank.themes).filter((theme) => {
+		const textKey = getCachedSearchKey(theme.text);
+		const nameKey = nameKeysById.get(theme.categoryId);
+		const categoryId = nameKey === undefined ? null : theme.categoryId;
+		return (
+			(filter.category.kind === "all" || isFilteredBy(filter.category, categoryId)) &&
+			words.every((word) => textKey.includes(word) || nameKey?.includes(word)) &&
+			hasStatus(theme, filter.status, history)
+		);
+	});
 }

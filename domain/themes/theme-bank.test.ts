@@ -3,6 +3,7 @@ import { createTestCategory, createTestTheme, createTestThemes } from "@/test/fa
 import {
 	assignCategory,
 	countThemesByCategory,
+	setThemeHidden,
 	findCategoryByName,
 	findExceededLimit,
 	findThemeByText,
@@ -108,9 +109,28 @@ describe("removeCategory", () => {
 	});
 });
 
+describe("setThemeHidden", () => {
+	const bank = { categories: [], themes: [sungTheme, silentTheme] };
+
+	it("sets isHidden on that theme only", () => {
+		expect(setThemeHidden(bank, sungTheme.id, true).themes).toEqual([
+			{ ...sungTheme, isHidden: true },
+			silentTheme,
+		]);
+	});
+
+	it("removes the field when isHidden is false", () => {
+		const hiddenBank = setThemeHidden(bank, sungTheme.id, true);
+
+		expect(setThemeHidden(hiddenBank, sungTheme.id, false)).toStrictEqual(bank);
+	});
+});
+
 describe("countThemesByCategory", () => {
-	it("counts the themes without a category under the null key", () => {
-		expect([...countThemesByCategory([sungTheme, ...createTestThemes(3)])]).toEqual([
+	it.each([null, "missing"])("counts the themes with categoryId %s under the null key", (categoryId) => {
+		const themes = [sungTheme, ...createTestThemes(3, { categoryId })];
+
+		expect([...countThemesByCategory({ categories: [sung], themes })]).toEqual([
 			["sung", 1],
 			[null, 3],
 		]);

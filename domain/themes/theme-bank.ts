@@ -55,6 +55,15 @@ export function assignCategory(
 	return { ...bank, themes };
 }
 
+export function setThemeHidden(bank: ThemeBank, themeId: string, isHidden: boolean): ThemeBank {
+	const themes = bank.themes.map((theme) => {
+		if (theme.id !== themeId) return theme;
+		const { isHidden: _previousValue, ...visibleTheme } = theme;
+		return isHidden ? { ...visibleTheme, isHidden } : visibleTheme;
+	});
+	return { ...bank, themes };
+}
+
 /** The category's themes stay in the bank, without a category. */
 export function removeCategory(bank: ThemeBank, categoryId: string): ThemeBank {
 	return {
@@ -65,11 +74,13 @@ export function removeCategory(bank: ThemeBank, categoryId: string): ThemeBank {
 	};
 }
 
-/** The null key counts the themes without a category. */
-export function countThemesByCategory(themes: readonly Theme[]): Map<string | null, number> {
+/** The null key counts the themes whose category is null or missing. */
+export function countThemesByCategory(bank: ThemeBank): Map<string | null, number> {
+	const categoryIds = new Set<string | null>(bank.categories.map(({ id }) => id));
 	const themeCounts = new Map<string | null, number>();
-	for (const { categoryId } of themes) {
-		themeCounts.set(categoryId, (themeCounts.get(categoryId) ?? 0) + 1);
+	for (const { categoryId } of bank.themes) {
+		const key = categoryIds.has(categoryId) ? categoryId : null;
+		themeCounts.set(key, (themeCounts.get(key) ?? 0) + 1);
 	}
 	return themeCounts;
 }

@@ -1,18 +1,21 @@
 import { useDeferredValue, useState } from "react";
 import { useAppState } from "@/contexts/store-context";
-import { type CategoryFilter, searchThemes } from "@/domain/themes/search-themes";
+import { createPlayHistory, type PlayHistory } from "@/domain/themes/play-history";
+import { NO_THEME_FILTER, searchThemes, type ThemeFilter } from "@/domain/themes/search-themes";
 import { useFocusedAppState } from "@/hooks/use-focused-app-state";
 import type { Theme } from "@/models/theme";
 
 export interface ThemeListState {
-	hasThemes: boolean;
-	/** The themes that match the query and the category filter. */
+	themeCount: number;
+	hasHiddenThemes: boolean;
+	/** The themes that match the query and the filter. */
 	listedThemes: Theme[];
+	playHistory: PlayHistory;
 	query: string;
 	setQuery: (query: string) => void;
-	categoryFilter: CategoryFilter;
-	setCategoryFilter: (categoryFilter: CategoryFilter) => void;
-	/** null outside selection mode. */
+	filter: ThemeFilter;
+	updateFilter: (changes: Partial<ThemeFilter>) => void;
+	/** null outside selection mode. It can hold themes that are not listed. */
 	selectedIds: ReadonlySet<string> | null;
 	setSelectedIds: (selectedIds: ReadonlySet<string> | null) => void;
 }
@@ -21,23 +24,34 @@ export interface ThemeListState {
 export function useThemeListState(): ThemeListState {
 	const themes = useFocusedAppState((state) => state.themes);
 	const categories = useAppState((state) => state.categories);
+	const sessionsByMonth = useFocusedAppState((state) => state.sessionsByMonth);
+	const matchesById = useFocusedAppState((state) => state.matchesById);
 	const [query, setQuery] = useState("");
-	const [chosenFilter, setCategoryFilter] = useState<CategoryFilter>(undefined);
+	const [filter, setFilter] = useState(NO_THEME_FILTER);
 	const [selectedIds, setSelectedIds] = useState<ReadonlySet<string> | null>(null);
 
-	// The filter ends when its category is deleted.
-	const categoryFilter =
-		chosenFilter === null ? null : categories.find(({ id }) => id === chosenFilter)?.id;
-	// Deferred, so that a typed character is drawn before the results are.
-	const listedThemes = searchThemes(themes, useDeferredValue(query), categoryFilter);
+	// A filter ends with its chip: when its category is deleted, or no theme is hidden.
+	const hasHiddenThemes = themes.some((theme) => theme.isHidden);
+	const { category, status } = filter;
+	if (category.kind === "category" && !categories.some(({ id }) => id === category.categoryId)) {
+		setFilter({ ...filter, category: NO_THEME_FILTER.category });
+	} else if (status === "hidden" && !hasHiddenThemes) {
+		setFilter({ ...filter, status: NO_THEME_FILTER.status });
+	}
+
+	// Deferred, so that a typed character is rendered before the results are.
+	const deferredQuery = useDeferredValue(query);
+	const playHistory = createPlayHistory(sessionsByMonth, matchesById);
 
 	return {
-		hasThemes: themes.length > 0,
-		listedThemes,
+		themeCount: themes.length,
+		hasHiddenThemes,
+		listedThemes: searchThemes({ categories, themes }, deferredQuery, filter, playHistory),
+		playHistory,
 		query,
 		setQuery,
-		categoryFilter,
-		setCategoryFilter,
+		filter,
+		updateFilter: (changes) => setFilter({ ...filter, ...changes }),
 		selectedIds,
 		setSelectedIds,
 	};

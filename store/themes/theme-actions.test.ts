@@ -59,6 +59,15 @@ describe("addStarterThemes", () => {
 });
 
 describe("saveTheme", () => {
+	it("keeps isHidden of an edited theme", async () => {
+		const theme = createTestTheme({ isHidden: true });
+		const { store } = await launchStore({ themes: [theme] });
+
+		saveTheme(store, { text: "Low tide", categoryId: null }, theme);
+
+		expect(store.getState().themes).toMatchObject([{ text: "Low tide", isHidden: true }]);
+	});
+
 	it.each([
 		[true, 7499],
 		[false, 7500],

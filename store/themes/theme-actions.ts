@@ -1,13 +1,7 @@
 import { collapseWhitespace } from "@/domain/text";
 import { mergeThemeBanks } from "@/domain/themes/merge-theme-banks";
 import { createStarterBank } from "@/domain/themes/starter-bank";
-import {
-	assignCategory,
-	removeCategory,
-	removeThemes,
-	upsertCategory,
-	upsertTheme,
-} from "@/domain/themes/theme-bank";
+import * as themeBank from "@/domain/themes/theme-bank";
 import type { Category, CategoryInput, Theme, ThemeInput } from "@/models/theme";
 import type { AppStore } from "@/store/app-store";
 import { showNotice } from "@/store/notices";
@@ -20,9 +14,9 @@ function createRowIdentity(store: AppStore): { id: string; createdAt: string } {
 
 /** Returns false when the bank is full. */
 export function saveTheme(store: AppStore, input: ThemeInput, existingTheme?: Theme): boolean {
-	const { id, createdAt } = existingTheme ?? createRowIdentity(store);
-	const theme = { ...input, text: collapseWhitespace(input.text), id, createdAt };
-	return replaceBank(store, upsertTheme(getThemeBank(store), theme));
+	const row = existingTheme ?? createRowIdentity(store);
+	const theme = { ...row, ...input, text: collapseWhitespace(input.text) };
+	return replaceBank(store, themeBank.upsertTheme(getThemeBank(store), theme));
 }
 
 /** Returns false when the bank is full. */
@@ -33,11 +27,11 @@ export function saveCategory(
 ): boolean {
 	const { id, createdAt } = existingCategory ?? createRowIdentity(store);
 	const category = { ...input, name: collapseWhitespace(input.name), id, createdAt };
-	return replaceBank(store, upsertCategory(getThemeBank(store), category));
+	return replaceBank(store, themeBank.upsertCategory(getThemeBank(store), category));
 }
 
 export function deleteThemes(store: AppStore, themeIds: ReadonlySet<string>): void {
-	replaceBankWithUndo(store, removeThemes(getThemeBank(store), themeIds), {
+	replaceBankWithUndo(store, themeBank.removeThemes(getThemeBank(store), themeIds), {
 		key: "themes.deleted",
 		values: { count: themeIds.size },
 	});
@@ -48,14 +42,20 @@ export function setThemesCategory(
 	themeIds: ReadonlySet<string>,
 	categoryId: string | null,
 ): void {
-	replaceBankWithUndo(store, assignCategory(getThemeBank(store), themeIds, categoryId), {
+	replaceBankWithUndo(store, themeBank.assignCategory(getThemeBank(store), themeIds, categoryId), {
 		key: "themes.categorySet",
 		values: { count: themeIds.size },
 	});
 }
 
+export function setThemeHidden(store: AppStore, themeId: string, isHidden: boolean): void {
+	replaceBankWithUndo(store, themeBank.setThemeHidden(getThemeBank(store), themeId, isHidden), {
+		key: isHidden ? "themes.hiddenNotice" : "themes.unhiddenNotice",
+	});
+}
+
 export function deleteCategory(store: AppStore, categoryId: string): void {
-	replaceBankWithUndo(store, removeCategory(getThemeBank(store), categoryId), {
+	replaceBankWithUndo(store, themeBank.removeCategory(getThemeBank(store), categoryId), {
 		key: "categories.deleted",
 	});
 }

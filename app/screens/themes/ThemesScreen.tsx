@@ -1,14 +1,15 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScreenLayout } from "@/components/layout/ScreenLayout";
+import { ScreenBody } from "@/components/layout/ScreenBody";
+import { DividedFooter } from "@/components/layout/ScreenFooter";
+import { ScreenFrame } from "@/components/layout/ScreenFrame";
 import { SplitPanes } from "@/components/layout/SplitPanes";
 import { CategoryList } from "@/components/themes/CategoryList";
+import { SelectionActions } from "@/components/themes/SelectionActions";
 import { ThemeList } from "@/components/themes/ThemeList";
-import { ThemesFooter } from "@/components/themes/ThemesFooter";
 import { ThemesMenu } from "@/components/themes/ThemesMenu";
 import { IconButton } from "@/components/ui/IconButton";
 import { PressGuard } from "@/components/ui/PressGuard";
-import { useAppState } from "@/contexts/store-context";
 import type { CategoryFilter } from "@/domain/themes/search-themes";
 import { useThemeListState } from "@/hooks/themes/use-theme-list-state";
 import { useLayout } from "@/hooks/use-layout";
@@ -17,21 +18,23 @@ export function ThemesScreen(): ReactNode {
 	const { t } = useTranslation();
 	const listState = useThemeListState();
 	const [paneId, setPaneId] = useState<"themes" | "categories">("themes");
-	const { selectedIds } = listState;
-	const showsOnlyCategories = !useLayout().isTwoColumn && paneId === "categories";
-	const hasCategories = useAppState((state) => state.categories.length > 0);
-	// An empty list offers its own Add button.
-	const hasFooter = showsOnlyCategories ? hasCategories : listState.hasThemes;
+	const { selectedIds, setSelectedIds, listedThemes } = listState;
+	const showsThemes = useLayout().isTwoColumn || paneId === "themes";
 
-	function showCategory(categoryFilter: CategoryFilter): void {
-		listState.setCategoryFilter(categoryFilter);
+	function showCategory(category: CategoryFilter): void {
+		listState.updateFilter({ category });
+		setPaneId("themes");
+	}
+
+	function startSelection(): void {
+		setSelectedIds(new Set());
 		setPaneId("themes");
 	}
 
 	return (
-		// The list and its footer replace the buttons of the empty state.
-		<PressGuard contentId={listState.hasThemes} style={{ flex: 1 }}>
-			<ScreenLayout
+		// The list replaces the buttons of the empty state.
+		<PressGuard contentId={listState.themeCount > 0} style={{ flex: 1 }}>
+			<ScreenFrame
 				isTab
 				title={
 					selectedIds ? t("themes.selectedCount", { count: selectedIds.size }) : t("tabs.Themes")
@@ -41,40 +44,41 @@ export function ThemesScreen(): ReactNode {
 						<IconButton
 							icon="close"
 							label={t("themes.endSelection")}
-							onPress={() => listState.setSelectedIds(null)}
+							onPress={() => setSelectedIds(null)}
 						/>
 					) : (
-						<ThemesMenu
-							onSelect={() => {
-								listState.setSelectedIds(new Set());
-								setPaneId("themes");
-							}}
-						/>
-					)
-				}
-				footer={
-					hasFooter && (
-						<ThemesFooter listState={listState} showsOnlyCategories={showsOnlyCategories} />
+						<ThemesMenu onSelect={startSelection} />
 					)
 				}
 			>
-				<SplitPanes
-					label={t("themes.title")}
-					panes={[
-						{ id: "themes", widthShare: 3, content: <ThemeList listState={listState} /> },
-						{
-							id: "categories",
-							widthShare: 2,
-							content: (
-								<CategoryList categoryFilter={listState.categoryFilter} onFilter={showCategory} />
-							),
-						},
-					]}
-					activePaneId={paneId}
-					formatPaneId={(id) => t(`themes.pane.${id}`)}
-					onChange={setPaneId}
-				/>
-			</ScreenLayout>
+				<ScreenBody noticeMode="inline">
+					<SplitPanes
+						label={t("themes.title")}
+						panes={[
+							{ id: "themes", widthShare: 3, content: <ThemeList listState={listState} /> },
+							{
+								id: "categories",
+								widthShare: 2,
+								content: (
+									<CategoryList categoryFilter={listState.filter.category} onFilter={showCategory} />
+								),
+							},
+						]}
+						activePaneId={paneId}
+						formatPaneId={(id) => t(`themes.pane.${id}`)}
+						onChange={setPaneId}
+					/>
+				</ScreenBody>
+				{selectedIds && showsThemes && (
+					<DividedFooter>
+						<SelectionActions
+							selectedIds={selectedIds}
+							listedThemes={listedThemes}
+							onChange={setSelectedIds}
+						/>
+					</DividedFooter>
+				)}
+			</ScreenFrame>
 		</PressGuard>
 	);
 }

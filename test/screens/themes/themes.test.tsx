@@ -1,5 +1,5 @@
 import { screen } from "@testing-library/react-native";
-import { createTestCategory, createTestTheme } from "@/test/factories";
+import { createTestCategory, createTestSession, createTestTheme } from "@/test/factories";
 import { fillField, pressControls } from "@/test/interactions";
 import { renderTab } from "@/test/open-screens";
 import { readStoredData } from "@/test/render-app";
@@ -43,6 +43,63 @@ describe("search and filter", () => {
 	});
 });
 
+describe("a search without a result", () => {
+	it("offers to add its text", async () => {
+		const device = await renderTab("Themes", BANK);
+		await fillField("Search themes", " The  volcano");
+
+		await pressControls("Add “The volcano”", "Save");
+
+		expect((await readStoredData(device)).themes[0]?.text).toBe("The volcano");
+	});
+});
+
+describe("a played theme", () => {
+	const sessionsByMonth = {
+		"2027-01": [createTestSession({ themeText: "Last bus", startedAt: "2027-01-03T20:00:00.000Z" })],
+	};
+
+	it("shows its last date", async () => {
+		await renderTab("Themes", { ...BANK, sessionsByMonth });
+
+		expect(screen.getByLabelText("Last played 3 Jan")).toBeOnTheScreen();
+	});
+
+	it("is left out by Never played", async () => {
+		await renderTab("Themes", { ...BANK, sessionsByMonth });
+
+		await pressControls("Never played");
+
+		expect(listVisibleThemeTexts()).toEqual(["Last aria", "L’été indien"]);
+	});
+});
+
+describe("a hidden theme", () => {
+	const themes = [createTestTheme({ isHidden: true }), ...BANK.themes];
+
+	it("is marked", async () => {
+		await renderTab("Themes", { themes });
+
+		expect(screen.getByText("Hidden from draws")).toBeOnTheScreen();
+	});
+
+	it("is stored without isHidden after Bring back", async () => {
+		const device = await renderTab("Themes", { themes });
+
+		await pressControls("Bring back The spare key");
+
+		expect((await readStoredData(device)).themes[0]).toEqual(createTestTheme());
+	});
+
+	it("ends the Hidden filter when it was the last one", async () => {
+		await renderTab("Themes", { themes });
+
+		await pressControls("Hidden", "Bring back The spare key");
+
+		expect(listVisibleThemeTexts()).toHaveLength(3);
+	});
+});
+
 describe("a selection", () => {
 	async function startSelection() {
 		const device = await renderTab("Themes", BANK);
@@ -57,6 +114,26 @@ describe("a selection", () => {
 		await pressControls("Select all", "Delete", "Delete");
 
 		expect((await readStoredData(device)).themes).toMatchObject([{ text: "L’été indien" }]);
+	});
+
+	it("keeps earlier themes when Select all follows a new search", async () => {
+		await startSelection();
+		await pressControls(/L’été indien/);
+		await fillField("Search themes", "last");
+
+		await pressControls("Select all");
+
+		expect(screen.getByText("3 selected")).toBeOnTheScreen();
+	});
+
+	it("does not delete a selected theme that the search excludes", async () => {
+		const device = await startSelection();
+		await pressControls(/L’été indien/, /Last bus/);
+		await fillField("Search themes", "bus");
+
+		await pressControls("Delete", "Delete");
+
+		expect((await readStoredData(device)).themes.map(({ id }) => id)).toEqual(["aria", "summer"]);
 	});
 
 	it("sets the category of the checked themes", async () => {
