@@ -1,4 +1,10 @@
-import { formatLongDate, formatRecentDate, formatShortDate, formatTimeOfDay, toCalendarDate } from "./dates";
+import {
+	formatLongDate,
+	formatRecentDate,
+	formatShortDate,
+	formatTimeOfDay,
+	toCalendarDate,
+} from "./dates";
 
 describe("toCalendarDate", () => {
 	it("returns the local date when the UTC date is a day later", () => {

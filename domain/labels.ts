@@ -2,6 +2,7 @@ import type { TFunction } from "i18next";
 import type { FoulOutcome } from "@/domain/play/fouls";
 import { calculatePlayingSec } from "@/domain/programme/programme";
 import { hasEqualDurations } from "@/domain/timer/turns";
+import { joinTexts } from "@/i18n/isolate-text";
 import { type Card, DRAW_VOTE, type Improvisation } from "@/models/card";
 import type { Match } from "@/models/match";
 import { formatMinutesSeconds, formatRoundedDuration } from "./durations";
@@ -9,7 +10,8 @@ import { findTeam, isOvertime } from "./match-queries";
 
 /** Joins the non-empty parts of a metadata line with middle dots. */
 export function joinDetails(parts: readonly (string | null | undefined | false)[]): string {
-	return parts.filter(Boolean).join(" · ");
+	const texts = parts.filter((part): part is string => Boolean(part));
+	return joinTexts(texts, " · ");
 }
 
 export function formatPlayers(

@@ -15,7 +15,13 @@ interface ChoiceChipProps {
 }
 
 /** One option of a choice. An outline marks the selection, so it does not rest on colour. */
-export function ChoiceChip({ label, isSelected, onPress, role = "radio", style }: ChoiceChipProps): ReactNode {
+export function ChoiceChip({
+	label,
+	isSelected,
+	onPress,
+	role = "radio",
+	style,
+}: ChoiceChipProps): ReactNode {
 	const palette = usePalette();
 	return (
 		<Touchable

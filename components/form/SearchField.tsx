@@ -16,7 +16,12 @@ interface SearchFieldProps {
 }
 
 /** Unlike Paper's Searchbar, its only button is thumb-sized and exists only when there is text to clear. */
-export function SearchField({ label, placeholder = label, query, onChange }: SearchFieldProps): ReactNode {
+export function SearchField({
+	label,
+	placeholder = label,
+	query,
+	onChange,
+}: SearchFieldProps): ReactNode {
 	const { t } = useTranslation();
 	const palette = usePalette();
 	const { fontFamily, fontSize } = useTheme().fonts.bodyLarge;

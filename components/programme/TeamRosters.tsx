@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { ListRow } from "@/components/ui/ListRow";
+import { joinTexts } from "@/i18n/isolate-text";
 import type { Match } from "@/models/match";
 
 export function TeamRosters({ match }: { match: Match }): ReactNode {
@@ -7,7 +8,7 @@ export function TeamRosters({ match }: { match: Match }): ReactNode {
 		<ListRow
 			key={team.id}
 			title={team.name}
-			details={team.players.join(", ")}
+			details={joinTexts(team.players, ", ")}
 			stripeColour={team.colour}
 		/>
 	));

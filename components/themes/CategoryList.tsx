@@ -10,7 +10,11 @@ import { ListRow } from "@/components/ui/ListRow";
 import { VirtualList } from "@/components/ui/VirtualList";
 import { useAppState } from "@/contexts/store-context";
 import { formatDurations, joinDetails } from "@/domain/labels";
-import { type CategoryFilter, createCategoryFilter, isFilteredBy } from "@/domain/themes/search-themes";
+import {
+	type CategoryFilter,
+	createCategoryFilter,
+	isFilteredBy,
+} from "@/domain/themes/search-themes";
 import { countThemesByCategory } from "@/domain/themes/theme-bank";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useFocusedAppState } from "@/hooks/use-focused-app-state";
@@ -46,7 +50,11 @@ function CategoryRow({
 				t("themes.count", { count: themeCounts.get(categoryId) ?? 0 }),
 				category?.defaultDurationsSec.length ? formatDurations(category.defaultDurationsSec) : null,
 			])}
-			trailing={isFilteredBy(categoryFilter, categoryId) && <AppIcon name="filter" colour={palette.primary} />}
+			trailing={
+				isFilteredBy(categoryFilter, categoryId) && (
+					<AppIcon name="filter" colour={palette.primary} />
+				)
+			}
 			onPress={() => onFilter(createCategoryFilter(categoryId))}
 			action={
 				category && (

@@ -13,20 +13,16 @@ export function NoResultState({ listState }: { listState: ThemeListState }): Rea
 	const { filter, updateFilter } = listState;
 	const addTheme = useAddTheme(filter);
 	const text = collapseWhitespace(listState.query);
+	const isFiltered = isFilterActive(filter);
 	const isEmptyCategory =
 		text === "" && filter.status === "any" && filter.category.kind === "category";
+	const noResultBody = t(isFiltered ? "themes.noFilterResultBody" : "themes.noResultBody");
 
 	return (
 		<EmptyState
 			icon="text-search"
 			title={t(isEmptyCategory ? "quick.emptyCategory" : "themes.noResultTitle")}
-			body={t(
-				isEmptyCategory
-					? "themes.emptyCategoryBody"
-					: isFilterActive(filter)
-						? "themes.noFilterResultBody"
-						: "themes.noResultBody",
-			)}
+			body={isEmptyCategory ? t("themes.emptyCategoryBody") : noResultBody}
 		>
 			<ActionButton
 				variant="filled"
@@ -34,7 +30,7 @@ export function NoResultState({ listState }: { listState: ThemeListState }): Rea
 				label={text === "" ? t("themes.add") : t("themes.addText", { text })}
 				onPress={() => addTheme(text)}
 			/>
-			{isFilterActive(filter) && (
+			{isFiltered && (
 				<ActionButton
 					variant="text"
 					label={t("themes.clearFilter")}

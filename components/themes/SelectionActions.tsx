@@ -15,7 +15,11 @@ interface SelectionActionsProps {
 }
 
 /** Acts on the selected themes that are listed. The others stay selected and unchanged. */
-export function SelectionActions({ selectedIds, listedThemes, onChange }: SelectionActionsProps): ReactNode {
+export function SelectionActions({
+	selectedIds,
+	listedThemes,
+	onChange,
+}: SelectionActionsProps): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const { showDialog, showMenu } = useSheets();
@@ -54,16 +58,22 @@ export function SelectionActions({ selectedIds, listedThemes, onChange }: Select
 
 	return (
 		<>
-		{unlistedIds.size > 0 && (
-			<AppText variant="bodyMedium" isMuted isCentred>
-				{t("themes.unlistedSelection", { count: unlistedIds.size })}
-			</AppText>
-		)}
-		<ButtonRow
-			buttons={[
-				{ label: t("actions.delete"), isDisabled, onPress: confirmDelete },
-				{ label: t("themes.setCategory"), variant: "filled", isDisabled, onPress: chooseCategory },
-			]}
-		/></>
+			{unlistedIds.size > 0 && (
+				<AppText variant="bodyMedium" isMuted isCentred>
+					{t("themes.unlistedSelection", { count: unlistedIds.size })}
+				</AppText>
+			)}
+			<ButtonRow
+				buttons={[
+					{ label: t("actions.delete"), isDisabled, onPress: confirmDelete },
+					{
+						label: t("themes.setCategory"),
+						variant: "filled",
+						isDisabled,
+						onPress: chooseCategory,
+					},
+				]}
+			/>
+		</>
 	);
 }

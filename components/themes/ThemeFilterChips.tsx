@@ -1,6 +1,6 @@
 import { type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { type LayoutChangeEvent, ScrollView, View } from "react-native";
+import { type LayoutChangeEvent, ScrollView, type ScrollViewInstance, View } from "react-native";
 import { ChoiceChip } from "@/components/form/ChoiceChip";
 import { useAppState } from "@/contexts/store-context";
 import {
@@ -20,7 +20,7 @@ const CHIP_STYLE = { paddingHorizontal: SPACING.md };
 export function ThemeFilterChips({ listState }: { listState: ThemeListState }): ReactNode {
 	const { t } = useTranslation();
 	const { isTwoColumn, gutter } = useLayout();
-	const scrollRef = useRef<ScrollView>(null);
+	const scrollRef = useRef<ScrollViewInstance>(null);
 	const categories = useAppState((state) => state.categories);
 	const { filter, updateFilter, hasHiddenThemes } = listState;
 	const bleedWidth = isTwoColumn ? 0 : gutter;

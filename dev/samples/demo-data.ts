@@ -45,6 +45,8 @@ const SEASON: (Omit<Fixture, "startMs"> & { daysAgo: number; script?: string })[
 	},
 ];
 
+const HIDDEN_THEME_TEXTS = ["A bad line", "À dormir debout"];
+
 /** A troupe in mid-season: the starter themes, some workshops, a draft, a match in progress and results. */
 export function createDemoData(language: Language): StoredData {
 	const nowMs = Date.now();
@@ -62,7 +64,10 @@ export function createDemoData(language: Language): StoredData {
 	});
 	return {
 		...EMPTY_STORED_DATA,
-		...bank,
+		categories: bank.categories,
+		themes: bank.themes.map((theme) =>
+			HIDDEN_THEME_TEXTS.includes(theme.text) ? { ...theme, isHidden: true } : theme,
+		),
 		sessionsByMonth: simulateSessions(48, bank, random, nowMs),
 		matchesById: Object.fromEntries(matches.map((match) => [match.id, match])),
 	};

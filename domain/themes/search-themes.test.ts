@@ -41,7 +41,9 @@ describe("searchThemes", () => {
 	});
 
 	it("combines the query with a category id", () => {
-		expect(searchTexts("the", { category: { kind: "category", categoryId: "sung" } })).toEqual(["Who moved the ladder?"]);
+		expect(searchTexts("the", { category: { kind: "category", categoryId: "sung" } })).toEqual([
+			"Who moved the ladder?",
+		]);
 	});
 
 	it("treats a theme whose category is missing as uncategorised", () => {

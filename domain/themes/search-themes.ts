@@ -4,9 +4,7 @@ import { getCachedSearchKey, getSearchKey, sortAlphabetically } from "../text";
 import { findLastPlayedAt, type PlayHistory } from "./play-history";
 
 export type CategoryFilter =
-	| { kind: "all" }
-	| { kind: "uncategorised" }
-	| { kind: "category"; categoryId: string };
+	{ kind: "all" } | { kind: "uncategorised" } | { kind: "category"; categoryId: string };
 
 export interface ThemeFilter {
 	category: CategoryFilter;

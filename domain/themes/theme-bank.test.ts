@@ -3,12 +3,12 @@ import { createTestCategory, createTestTheme, createTestThemes } from "@/test/fa
 import {
 	assignCategory,
 	countThemesByCategory,
-	setThemeHidden,
 	findCategoryByName,
 	findExceededLimit,
 	findThemeByText,
 	removeCategory,
 	removeThemes,
+	setThemeHidden,
 	upsertCategory,
 	upsertTheme,
 } from "./theme-bank";
@@ -127,12 +127,15 @@ describe("setThemeHidden", () => {
 });
 
 describe("countThemesByCategory", () => {
-	it.each([null, "missing"])("counts the themes with categoryId %s under the null key", (categoryId) => {
-		const themes = [sungTheme, ...createTestThemes(3, { categoryId })];
+	it.each([null, "missing"])(
+		"counts the themes with categoryId %s under the null key",
+		(categoryId) => {
+			const themes = [sungTheme, ...createTestThemes(3, { categoryId })];
 
-		expect([...countThemesByCategory({ categories: [sung], themes })]).toEqual([
-			["sung", 1],
-			[null, 3],
-		]);
-	});
+			expect([...countThemesByCategory({ categories: [sung], themes })]).toEqual([
+				["sung", 1],
+				[null, 3],
+			]);
+		},
+	);
 });

@@ -1,8 +1,8 @@
 // These functions run inside the page, so each is self-contained.
 
-/** Returns the elements that scroll sideways, the page included. */
+/** Returns the elements that scroll sideways, the page included. A toolbar of chips may. */
 export function listSidewaysScrollers(): string[] {
-	return [...document.querySelectorAll("html, div")]
+	return [...document.querySelectorAll("html, div:not([role=toolbar])")]
 		.filter(
 			(element) =>
 				element.matches("html") || /auto|scroll/.test(getComputedStyle(element).overflowX),

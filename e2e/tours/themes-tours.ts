@@ -8,6 +8,11 @@ const visitThemes: Tour = async ({ preview, sample, inspectState }) => {
 	await page.getByRole("searchbox").fill("zzz");
 	await inspectState("no-result");
 	await preview.press("themes.clearSearch");
+	await preview.press("themes.filter.never_played");
+	await inspectState("never-played");
+	await preview.press("themes.filter.hidden");
+	await inspectState("hidden");
+	await preview.press("themes.filter.all");
 	await preview.press("themes.add");
 	await inspectState("editor");
 	await preview.fillField("card.theme", "Too long ".repeat(25));
@@ -19,11 +24,14 @@ const visitThemes: Tour = async ({ preview, sample, inspectState }) => {
 	await preview.press("actions.more");
 	await inspectState("menu");
 	await preview.press("themes.select");
-	await page.getByRole("checkbox").first().click();
+	await preview.press("themes.selectAll");
 	await inspectState("selection");
+	await page.getByRole("searchbox").fill("western");
+	await inspectState("filtered-selection");
 	await preview.press("actions.delete");
 	await inspectState("delete-themes");
 	await preview.press("actions.delete");
+	await preview.press("themes.endSelection");
 	await preview.showPane("themes.pane.categories");
 	await inspectState("categories");
 	await preview

@@ -1,4 +1,4 @@
-import { useDeferredValue, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { useAppState } from "@/contexts/store-context";
 import { createPlayHistory, type PlayHistory } from "@/domain/themes/play-history";
 import { NO_THEME_FILTER, searchThemes, type ThemeFilter } from "@/domain/themes/search-themes";
@@ -41,7 +41,11 @@ export function useThemeListState(): ThemeListState {
 
 	// Deferred, so that a typed character is rendered before the results are.
 	const deferredQuery = useDeferredValue(query);
-	const playHistory = createPlayHistory(sessionsByMonth, matchesById);
+	// The React Compiler would memoize this together with the search, which changes on each key press.
+	const playHistory = useMemo(
+		() => createPlayHistory(sessionsByMonth, matchesById),
+		[sessionsByMonth, matchesById],
+	);
 
 	return {
 		themeCount: themes.length,

@@ -51,7 +51,8 @@ export const themes: typeof english = {
 		selectedCount_one: "{{count}} sélectionné",
 		selectedCount_other: "{{count}} sélectionnés",
 		unlistedSelection_one: "{{count}} thème coché est hors de cette liste et ne changera pas.",
-		unlistedSelection_other: "{{count}} thèmes cochés sont hors de cette liste et ne changeront pas.",
+		unlistedSelection_other:
+			"{{count}} thèmes cochés sont hors de cette liste et ne changeront pas.",
 		setCategory: "Classer",
 		categorySet_one: "{{count}} thème classé",
 		categorySet_other: "{{count}} thèmes classés",

@@ -27,7 +27,10 @@ export function ThemeEditorScreen({ route, navigation }: ScreenProps<"ThemeEdito
 
 	const form = useForm<ThemeInput, ThemeInput>({
 		schema: themeInputSchema.refine(isUnique, { path: ["text"], message: t("themes.duplicate") }),
-		initialValues: theme ?? { text: route.params.text ?? "", categoryId: route.params.categoryId ?? null },
+		initialValues: theme ?? {
+			text: route.params.text ?? "",
+			categoryId: route.params.categoryId ?? null,
+		},
 		hasChanges: theme ? undefined : ({ text }) => text.trim() !== "",
 		onSubmit: (input, updateValues) => {
 			if (!saveTheme(store, input, theme)) return;

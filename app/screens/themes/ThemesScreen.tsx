@@ -60,7 +60,10 @@ export function ThemesScreen(): ReactNode {
 								id: "categories",
 								widthShare: 2,
 								content: (
-									<CategoryList categoryFilter={listState.filter.category} onFilter={showCategory} />
+									<CategoryList
+										categoryFilter={listState.filter.category}
+										onFilter={showCategory}
+									/>
 								),
 							},
 						]}

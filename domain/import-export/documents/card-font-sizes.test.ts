@@ -12,11 +12,14 @@ describe("getCardFontSizePt", () => {
 		expect(getCardFontSizePt("theme", themeText)).toBe(expectedSizePt);
 	});
 
-	it("returns 7.5 for a rule and a note at their maximum lengths", () => {
+	it("returns 7.5 for a rule and a note of 500 characters", () => {
 		expect(getCardFontSizePt("notes", "note ".repeat(100))).toBe(7.5);
 	});
 
-	it("returns 8.5 for a category name at its maximum length", () => {
-		expect(getCardFontSizePt("category", "sung ".repeat(8))).toBe(8.5);
+	it.each([
+		[8, "one paragraph", "rule ".repeat(300)],
+		[6, "30 lines", `${"rule ".repeat(10)}\n`.repeat(30)],
+	])("returns %d for a rule card of 1,500 characters in %s", (expectedSizePt, _layout, rule) => {
+		expect(getCardFontSizePt("ruleCard", rule)).toBe(expectedSizePt);
 	});
 });

@@ -25,12 +25,13 @@ const FONT_SIZE_SCALES = {
 		],
 		minSizePt: 8.5,
 	},
-	category: {
+	/** The players, the category and the duration together, one per row. */
+	fieldList: {
 		steps: [
-			{ sizePt: 10.5, maxTextWidth: 32, maxWordWidth: 14 },
-			{ sizePt: 8.5, maxTextWidth: 56 },
+			{ sizePt: 10.5, maxTextWidth: 90 },
+			{ sizePt: 9, maxTextWidth: 140 },
 		],
-		minSizePt: 7,
+		minSizePt: 8,
 	},
 	/** The category's rule and the referee's note together. */
 	notes: {
@@ -41,14 +42,37 @@ const FONT_SIZE_SCALES = {
 		],
 		minSizePt: 5.5,
 	},
+	ruleCard: {
+		steps: [
+			{ sizePt: 11, maxTextWidth: 750 },
+			{ sizePt: 9.5, maxTextWidth: 1100 },
+			{ sizePt: 8, maxTextWidth: 1650 },
+			{ sizePt: 7, maxTextWidth: 2200 },
+			{ sizePt: 6, maxTextWidth: 3000 },
+		],
+		minSizePt: 4.5,
+	},
 } satisfies Record<string, FontSizeScale>;
 
 const AVERAGE_LETTER_WIDTH_EM = 0.4;
 /** The printed card uses a system font, whose capitals are wider than the display font's. */
 const CAPITAL_SCALE = 1.25;
 
+/** The unused end of a line, in letters. */
+const LINE_BREAK_WIDTH = 45;
+/** The width of the card at the size of its fields, in letters. */
+const FIELD_ROW_WIDTH = 36;
+
 function estimateWidthInLetters(text: string): number {
-	return estimateTextWidth(text, CAPITAL_SCALE) / AVERAGE_LETTER_WIDTH_EM;
+	const lineBreakCount = text.split("\n").length - 1;
+	return (
+		estimateTextWidth(text, CAPITAL_SCALE) / AVERAGE_LETTER_WIDTH_EM +
+		lineBreakCount * LINE_BREAK_WIDTH
+	);
+}
+
+export function fitsFieldRow(text: string): boolean {
+	return estimateWidthInLetters(text) <= FIELD_ROW_WIDTH;
 }
 
 /** Returns the largest font size at which `text` fits its area of a printed card. */

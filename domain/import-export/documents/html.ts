@@ -1,3 +1,5 @@
+import { isolateText } from "@/i18n/isolate-text";
+
 /** The result of the `html` tag, which other templates insert without escaping it again. */
 export interface Html {
 	readonly markup: string;
@@ -18,10 +20,10 @@ function escapeText(text: string): string {
 function serializeValue(value: HtmlValue): string {
 	if (value === null) return "";
 	if (Array.isArray(value)) return value.map(serializeValue).join("");
-	return typeof value === "object" ? value.markup : escapeText(String(value));
+	return typeof value === "object" ? value.markup : escapeText(isolateText(String(value)));
 }
 
-/** A template tag that escapes every inserted string, for element content and quoted attributes. */
+/** A template tag that escapes and isolates every inserted string, for content and quoted attributes. */
 export function html(literals: TemplateStringsArray, ...values: HtmlValue[]): Html {
 	const parts = literals.map((literal, index) => literal + serializeValue(values[index] ?? null));
 	return { markup: parts.join("") };

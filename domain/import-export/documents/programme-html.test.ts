@@ -4,8 +4,13 @@ import { createDocumentContext, stripHtmlTags } from "@/test/documents";
 import { createTestCards, createTestCategory, createTestMatch } from "@/test/factories";
 import { buildProgrammeHtml } from "./programme-html";
 
+const LONG_RULE = `${"Play slowly. ".repeat(115)}Then.`;
+
 function buildMarkup(cards: Partial<Card>[], language?: Language): string {
-	const categories = [createTestCategory({ name: "Sung", rule: "Sing every line." })];
+	const categories = [
+		createTestCategory({ name: "Sung", rule: "Sing every line." }),
+		createTestCategory({ id: "epic", name: "Epic", rule: LONG_RULE }),
+	];
 	const match = createTestMatch({ cards: createTestCards(cards) });
 	return buildProgrammeHtml(match, createDocumentContext(language, categories));
 }
@@ -42,6 +47,37 @@ describe("buildProgrammeHtml", () => {
 		const markup = buildMarkup([{ categoryName: "Sung" }]);
 
 		expect(listCardTexts(markup)[0]).toContain("Rule Sing every line.");
+	});
+
+	it("prints a 1,500-character rule once, on a card of its own after the others", () => {
+		const markup = buildMarkup([{ categoryName: "Epic" }, { categoryName: "Epic" }]);
+
+		expect(listCardTexts(markup).slice(2)).toEqual([` Rule Epic ${LONG_RULE} `]);
+	});
+
+	it("refers to the rule card from a card of that category", () => {
+		expect(listCardTexts(buildMarkup([{ categoryName: "Epic" }]))[0]).toContain(
+			"See the rule card.",
+		);
+	});
+
+	it.each([
+		[
+			"Players Captains Category Free Duration Open",
+			{ playersLabel: "Captains", durationsSec: [] },
+		],
+		[
+			"Duration 2 × (1:00 + 0:30 + 0:10)",
+			{ nature: "compared" as const, durationsSec: [60, 30, 10] },
+		],
+	])("prints %s", (expectedText, card) => {
+		expect(listCardTexts(buildMarkup([card]))[0]).toContain(expectedText);
+	});
+
+	it("omits a discarded card", () => {
+		expect(listCardTexts(buildMarkup([{ state: "discarded" }, {}]))).toEqual([
+			expect.stringContaining("Card 2"),
+		]);
 	});
 
 	it("prints no rule when the card's category was deleted", () => {

@@ -23,14 +23,21 @@ export const PROGRAMME_STYLES = html`<style>
 	h2 { line-height: 1.05 }
 	.writing-line { height: 13mm; border-bottom: 0.25mm solid ${mutedInk} }
 
-	.fields { table-layout: auto; border-top: 0.25mm solid ${rule} }
-	.fields td { padding-top: 2mm; font-size: 10.5pt; font-weight: 700; line-height: 1.2 }
+	.fields { table-layout: auto; border-top: 0.25mm solid ${rule}; font-size: 10.5pt }
+	.fields td { padding-top: 2mm; font-weight: 700; line-height: 1.2 }
+	.fields td + td { padding-left: 3mm }
+	.stacked { table-layout: fixed }
+	.stacked td { vertical-align: baseline }
+	.stacked tr + tr td { padding-top: 0.8mm }
+	.stacked .label { width: 14mm }
 	.fields .writing-line { width: 26mm; height: 7mm }
-	.label { color: ${mutedInk}; font-size: 8pt; font-weight: 400 }
-	.category { padding: 0 3mm; word-break: break-word }
+	.fields .label { color: ${mutedInk}; font-size: 8pt; font-weight: 400 }
 
 	.notes p { margin-top: 2mm }
-	.notes b { margin-right: 0.5mm; color: ${accent} }
+	.notes b, .rule-card b { margin-right: 0.5mm; color: ${accent} }
+
+	.rule-card { padding: 4mm 4.5mm }
+	.rule-card h2 { margin-bottom: 2.5mm; font-size: 11pt }
 
 	footer { margin-top: 3mm; font-size: 8pt; white-space: nowrap }
 	footer b { float: left; margin-right: 3mm }

@@ -29,6 +29,25 @@ describe("buildProgrammeText", () => {
 		expect(paragraphs.at(-1)).toBe("Total: 2 cards · 9\u00a0min");
 	});
 
+	it("omits a discarded card from its period and from the total", () => {
+		expect(buildParagraphs([{ state: "discarded" }, {}]).slice(1)).toEqual([
+			"Period 1: 1 card · 3\u00a0min\n2 · Card 2\nMixed · Unlimited · 3:00",
+			"Period 2: No cards",
+			"Period 3: No cards",
+			"Total: 1 card · 3\u00a0min",
+		]);
+	});
+
+	it.each([
+		[
+			"Mixed · Captains · 3\u00a0×\u00a00:30",
+			{ playersLabel: "Captains", durationsSec: [30, 30, 30] },
+		],
+		["Mixed · Unlimited · Duration: Open", { durationsSec: [] }],
+	])("lists a card as %s", (expectedLine, card) => {
+		expect(buildParagraphs([card])[1]?.split("\n")).toContain(expectedLine);
+	});
+
 	it("labels a period without cards", () => {
 		expect(buildParagraphs([{}])).toContain("Period 3: No cards");
 	});

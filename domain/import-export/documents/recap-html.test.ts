@@ -67,7 +67,7 @@ describe("buildRecapHtml", () => {
 		);
 	});
 
-	it("lists every card under its period with its result", () => {
+	it("lists each played or discarded card under its period, and counts the others", () => {
 		const cards = createTestCards([
 			{ winnerTeamId: "red", nature: "compared", players: 2, categoryName: "Sung" },
 			{ state: "discarded" },
@@ -80,14 +80,40 @@ describe("buildRecapHtml", () => {
 			"Period 2",
 			"No cards",
 			"Period 3",
-			"3 Card 3 Mixed Unlimited – 3:00 Not played",
+			"1 card not played",
 		];
 
 		expect(buildTextContent({ cards })).toContain(expectedRows.join(" "));
 	});
 
+	it.each(["themeText", "categoryName", "playersLabel"])(
+		"omits %s of an unplayed card",
+		(field) => {
+			expect(buildMarkup({ cards: createTestCards([{ [field]: "Secret" }]) })).not.toContain(
+				"Secret",
+			);
+		},
+	);
+
+	it.each([
+		["Captains – 1:00 + 0:30", { playersLabel: "Captains", durationsSec: [60, 30] }],
+		["Unlimited – Open", { durationsSec: [] }],
+	])("lists a card as %s", (expectedText, card) => {
+		const cards = createTestCards([{ ...card, winnerTeamId: "red" }]);
+
+		expect(buildTextContent({ cards })).toContain(`Mixed ${expectedText} Red Herrings`);
+	});
+
+	it("isolates a right-to-left player from the team name beside it", () => {
+		const stars = [{ teamId: "red", playerName: "נועה" }, null, null];
+
+		expect(buildTextContent({ stars })).toContain("\u2068נועה\u2069 · Red Herrings");
+	});
+
 	it("omits the referee's card notes", () => {
-		expect(buildMarkup({ cards: createTestCards([{ note: "Private" }]) })).not.toContain("Private");
+		const cards = createTestCards([{ note: "Private", winnerTeamId: "red" }]);
+
+		expect(buildMarkup({ cards })).not.toContain("Private");
 	});
 
 	it("lists a foul with its note, period, team, player and penalty", () => {

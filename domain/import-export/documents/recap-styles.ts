@@ -62,7 +62,7 @@ export const RECAP_STYLES = html`<style>
 	.nature { width: 17mm }
 	.players { width: 22mm }
 	.category { width: 27mm }
-	.duration { width: 16mm }
+	.duration { width: 23mm }
 	.result { width: 32mm }
 	.period { width: 21mm }
 	.team { width: 32mm }

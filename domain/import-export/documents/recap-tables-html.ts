@@ -6,16 +6,11 @@ import {
 	formatPeriodName,
 	formatPlayers,
 } from "@/domain/labels";
-import {
-	findTeam,
-	getCardNumber,
-	getTeam,
-	listPeriodCards,
-	listPeriods,
-} from "@/domain/match-queries";
+import { findTeam, getCardNumber, getTeam, listPeriods } from "@/domain/match-queries";
 import { type FoulOutcome, listFoulOutcomes } from "@/domain/play/fouls";
 import type { Card } from "@/models/card";
 import type { Match } from "@/models/match";
+import { getRecapCards } from "./document-cards";
 import { type Html, html } from "./html";
 import { formatFoulType, listFoulPenalties } from "./recap-labels";
 import { renderTeamLabel } from "./team-html";
@@ -35,14 +30,21 @@ function renderCardRow(match: Match, card: Card, t: TFunction): Html {
 	</tr>`;
 }
 
+function renderRemarkRow(text: string): Html {
+	return html`<tr class="muted"><td class="number"></td><td>${text}</td></tr>`;
+}
+
 /** The heading shares an unbreakable group with the first row, so that it never ends a page. */
 function renderPeriodRows(match: Match, period: number, t: TFunction): Html {
-	const [firstRow, ...otherRows] = listPeriodCards(match, period).map((card) =>
-		renderCardRow(match, card, t),
-	);
+	const { listedCards, unplayedCount } = getRecapCards(match, period);
+	const rows = listedCards.map((card) => renderCardRow(match, card, t));
+	if (unplayedCount > 0) {
+		rows.push(renderRemarkRow(t("documents.unplayedCount", { count: unplayedCount })));
+	}
+	const [firstRow = renderRemarkRow(t("documents.noCards")), ...otherRows] = rows;
 	return html`<tbody class="unbreakable">
 		<tr class="period-heading"><td>${formatPeriodName(match, period, t)}</td></tr>
-		${firstRow ?? html`<tr class="muted"><td class="number"></td><td>${t("documents.noCards")}</td></tr>`}
+		${firstRow}
 	</tbody>
 	<tbody>${otherRows}</tbody>`;
 }

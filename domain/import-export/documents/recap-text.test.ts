@@ -59,11 +59,30 @@ describe("buildRecapText", () => {
 		["Blue Moons", { winnerTeamId: "blue" }],
 		["Draw", { winnerTeamId: "draw" }],
 		["Discarded", { state: "discarded" }],
-		["Not played", { state: "deck" }],
 	] as const)("lists a card with the result %s", (expectedResult, card) => {
 		expect(buildParagraphs({ cards: createTestCards([card]) })).toContain(
 			`Period 1\n1 · Card 1\nMixed · Unlimited · 3:00\n→ ${expectedResult}`,
 		);
+	});
+
+	it("gives only the number of the unplayed cards of a period", () => {
+		const cards = createTestCards([{ winnerTeamId: "draw" }, { categoryName: "Sung" }, {}]);
+
+		expect(buildParagraphs({ cards })).toContain(
+			"Period 1\n1 · Card 1\nMixed · Unlimited · 3:00\n→ Draw\n2 cards not played",
+		);
+	});
+
+	it("isolates right-to-left team names from the score", () => {
+		const [result] = buildParagraphs({
+			teams: [
+				{ ...RED_TEAM, name: "אריות" },
+				{ ...BLUE_TEAM, name: "نسور" },
+			],
+			cards: createTestCards([{ winnerTeamId: "red" }]),
+		});
+
+		expect(result).toBe("\u2068אריות\u2069 win\n\u2068אריות\u2069 1 – 0 \u2068نسور\u2069");
 	});
 
 	it("omits the referee's card notes", () => {

@@ -1,10 +1,12 @@
 import type { TFunction } from "i18next";
 import { formatCardResult, formatPeriodName, joinDetails } from "@/domain/labels";
-import { getTeam, listPeriodCards, listPeriods } from "@/domain/match-queries";
+import { getTeam, listPeriods } from "@/domain/match-queries";
 import { type FoulOutcome, listExpelledPlayers, listFoulOutcomes } from "@/domain/play/fouls";
 import { calculateScores } from "@/domain/results/scores";
+import { isolateText, joinTexts } from "@/i18n/isolate-text";
 import type { Match } from "@/models/match";
 import type { TeamPlayer } from "@/models/team";
+import { getRecapCards } from "./document-cards";
 import type { DocumentContext } from "./document-context";
 import { formatField, listMatchDetails } from "./document-labels";
 import {
@@ -22,12 +24,13 @@ function buildSection(heading: string, lines: string[]): string[] {
 }
 
 function formatTeamPlayer(match: Match, { teamId, playerName }: TeamPlayer): string {
-	return `${playerName} (${getTeam(match, teamId).name})`;
+	return `${isolateText(playerName)} (${isolateText(getTeam(match, teamId).name)})`;
 }
 
 function formatScoreLine(match: Match): string {
 	const [first, second] = calculateScores(match);
-	return `${first.team.name} ${first.totalPoints} – ${second.totalPoints} ${second.team.name}`;
+	const score = `${first.totalPoints} – ${second.totalPoints}`;
+	return joinTexts([first.team.name, score, second.team.name], " ");
 }
 
 function listPeriodScoreLines(match: Match, t: TFunction): string[] {
@@ -39,10 +42,12 @@ function listPeriodScoreLines(match: Match, t: TFunction): string[] {
 }
 
 function buildPeriodSection(match: Match, period: number, t: TFunction): string[] {
-	const lines = listPeriodCards(match, period).flatMap((card) => [
+	const { listedCards, unplayedCount } = getRecapCards(match, period);
+	const lines = listedCards.flatMap((card) => [
 		...listCardLines(match, card, t),
-		`→ ${formatCardResult(match, card, t)}`,
+		`→ ${isolateText(formatCardResult(match, card, t))}`,
 	]);
+	if (unplayedCount > 0) lines.push(t("documents.unplayedCount", { count: unplayedCount }));
 	return buildSection(formatPeriodName(match, period, t), lines);
 }
 
@@ -51,7 +56,7 @@ function listFoulLines(match: Match, outcome: FoulOutcome, t: TFunction): string
 	return [
 		`• ${formatFoulType(outcome, t)}`,
 		joinDetails([formatPeriodName(match, period, t), getTeam(match, teamId).name, playerName]),
-		...(note ? [`(${note})`] : []),
+		...(note ? [`(${isolateText(note)})`] : []),
 		...listFoulPenalties(match, outcome, t).map((penalty) => `→ ${penalty}`),
 	];
 }
@@ -75,7 +80,7 @@ export function buildRecapText(match: Match, context: DocumentContext): string {
 	);
 	const rosterLines = match.teams
 		.filter((team) => team.players.length > 0)
-		.map((team) => formatField(team.name, team.players.join(", "), t));
+		.map((team) => formatField(team.name, joinTexts(team.players, ", "), t));
 
 	return buildTextDocument([
 		[formatMatchResult(match, t), formatScoreLine(match)],

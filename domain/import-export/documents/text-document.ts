@@ -8,6 +8,7 @@ import {
 import { getCardNumber } from "@/domain/match-queries";
 import type { Card } from "@/models/card";
 import type { Match } from "@/models/match";
+import { formatField } from "./document-labels";
 
 const LINE_BREAKS = /\s*[\r\n]\s*/g;
 
@@ -24,8 +25,12 @@ export function buildTextDocument(paragraphs: string[][]): string {
 
 /** The card number has no full stop, because chat apps reformat "1." as a Markdown list. */
 export function listCardLines(match: Match, card: Card, t: TFunction): string[] {
+	const duration = formatCardDuration(card, t);
+	// Without its label, "Open" could be read as a category.
+	const durationText =
+		card.durationsSec.length === 0 ? formatField(t("card.duration"), duration, t) : duration;
 	return [
 		joinDetails([String(getCardNumber(match, card)), formatCardTheme(card, t)]),
-		joinDetails([formatCardDetails(card, t), formatCardDuration(card, t)]),
+		joinDetails([formatCardDetails(card, t), durationText]),
 	];
 }

@@ -12,6 +12,8 @@ export const documents = {
 		cardNumber: "Card {{cardNumber}}",
 		result: "Result",
 		noCards: "No cards",
+		unplayedCount_one: "{{count}} card not played",
+		unplayedCount_other: "{{count}} cards not played",
 		team: "Team",
 		player: "Player",
 		majorFoul: "{{type}} (major)",
@@ -20,6 +22,7 @@ export const documents = {
 		noFouls: "No fouls called",
 		captain: "Captain",
 		categoryRule: "Rule",
+		seeRuleCard: "See the rule card.",
 		rules: {
 			title: "Rules applied",
 			win_one: "{{count}} point for a win",

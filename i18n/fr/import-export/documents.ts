@@ -14,6 +14,8 @@ export const documents: typeof english = {
 		cardNumber: "Carton\u00a0{{cardNumber}}",
 		result: "Résultat",
 		noCards: "Aucun carton",
+		unplayedCount_one: "{{count}} carton non joué",
+		unplayedCount_other: "{{count}} cartons non joués",
 		team: "Équipe",
 		player: "Joueur",
 		majorFoul: "{{type}} (majeure)",
@@ -22,6 +24,7 @@ export const documents: typeof english = {
 		noFouls: "Aucune faute signalée",
 		captain: "Capitaine",
 		categoryRule: "Règle",
+		seeRuleCard: "Voir le carton de règle.",
 		rules: {
 			title: "Règlement appliqué",
 			win_one: "{{count}}\u00a0point par improvisation gagnée",

@@ -56,7 +56,9 @@ describe("a search without a result", () => {
 
 describe("a played theme", () => {
 	const sessionsByMonth = {
-		"2027-01": [createTestSession({ themeText: "Last bus", startedAt: "2027-01-03T20:00:00.000Z" })],
+		"2027-01": [
+			createTestSession({ themeText: "Last bus", startedAt: "2027-01-03T20:00:00.000Z" }),
+		],
 	};
 
 	it("shows its last date", async () => {
