@@ -1,5 +1,5 @@
 import { createTestSession } from "@/test/factories";
-import { addSessions, groupSessionsByDay, listSessions, removeSession } from "./session-history";
+import { addSessions, deleteSession, groupSessionsByDay, listSessions } from "./session-history";
 
 const january9 = createTestSession({ id: "january-9", startedAt: "2027-01-09T19:00:00.000Z" });
 const january20 = createTestSession({ id: "january-20", startedAt: "2027-01-20T19:00:00.000Z" });
@@ -36,15 +36,15 @@ describe("addSessions", () => {
 	});
 });
 
-describe("removeSession", () => {
+describe("deleteSession", () => {
 	it("keeps the other sessions of the month", () => {
-		expect(removeSession({ "2027-01": [january20, january9] }, january9)).toEqual({
+		expect(deleteSession({ "2027-01": [january20, january9] }, january9)).toEqual({
 			"2027-01": [january20],
 		});
 	});
 
 	it("removes a month with its last session", () => {
-		expect(removeSession({ "2027-01": [january9], "2027-02": [february1] }, january9)).toEqual({
+		expect(deleteSession({ "2027-01": [january9], "2027-02": [february1] }, january9)).toEqual({
 			"2027-02": [february1],
 		});
 	});

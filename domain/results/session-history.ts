@@ -39,7 +39,7 @@ export function addSessions(
 	return { ...sessionsByMonth, ...changedMonths };
 }
 
-export function removeSession(
+export function deleteSession(
 	sessionsByMonth: SessionsByMonth,
 	session: SessionRecord,
 ): SessionsByMonth {

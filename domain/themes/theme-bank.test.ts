@@ -1,16 +1,16 @@
 import type { Category, ThemeBank } from "@/models/theme";
 import { createTestCategory, createTestTheme, createTestThemes } from "@/test/factories";
 import {
-	assignCategory,
 	countThemesByCategory,
+	deleteCategory,
+	deleteThemes,
 	findCategoryByName,
 	findExceededLimit,
 	findThemeByText,
-	removeCategory,
-	removeThemes,
+	saveCategory,
+	saveTheme,
 	setThemeHidden,
-	upsertCategory,
-	upsertTheme,
+	setThemesCategory,
 } from "./theme-bank";
 
 const sung = createTestCategory();
@@ -58,51 +58,54 @@ describe("findCategoryByName", () => {
 	});
 });
 
-describe("upsertTheme", () => {
+describe("saveTheme", () => {
 	it("adds a new theme first", () => {
 		const theme = createTestTheme({ id: "theme-3" });
 
-		expect(upsertTheme(bank, theme).themes).toEqual([theme, sungTheme, silentTheme]);
+		expect(saveTheme(bank, theme).themes).toEqual([theme, sungTheme, silentTheme]);
 	});
 
 	it("replaces a known theme at its index", () => {
 		const theme = { ...silentTheme, text: "High tide" };
 
-		expect(upsertTheme(bank, theme).themes).toEqual([sungTheme, theme]);
+		expect(saveTheme(bank, theme).themes).toEqual([sungTheme, theme]);
 	});
 });
 
-describe("upsertCategory", () => {
+describe("saveCategory", () => {
 	it("adds a new category last", () => {
 		const category = createTestCategory({ id: "western", name: "Western" });
 
-		expect(upsertCategory(bank, category).categories).toEqual([sung, silent, category]);
+		expect(saveCategory(bank, category).categories).toEqual([sung, silent, category]);
 	});
 
 	it("replaces a known category at its index", () => {
 		const category = { ...sung, name: "Musical" };
 
-		expect(upsertCategory(bank, category).categories).toEqual([category, silent]);
+		expect(saveCategory(bank, category).categories).toEqual([
+			{ ...category, formerNames: ["Sung"] },
+			silent,
+		]);
 	});
 });
 
-describe("removeThemes", () => {
+describe("deleteThemes", () => {
 	it("removes only the themes in themeIds", () => {
-		expect(removeThemes(bank, new Set(["theme-1"])).themes).toEqual([silentTheme]);
+		expect(deleteThemes(bank, new Set(["theme-1"])).themes).toEqual([silentTheme]);
 	});
 });
 
-describe("assignCategory", () => {
+describe("setThemesCategory", () => {
 	it("changes only the themes in themeIds", () => {
-		const { themes } = assignCategory(bank, new Set(["theme-2"]), null);
+		const { themes } = setThemesCategory(bank, new Set(["theme-2"]), null);
 
 		expect(themes.map((theme) => theme.categoryId)).toEqual(["sung", null]);
 	});
 });
 
-describe("removeCategory", () => {
+describe("deleteCategory", () => {
 	it("keeps the category's themes, without a category", () => {
-		expect(removeCategory(bank, "sung")).toEqual({
+		expect(deleteCategory(bank, "sung")).toEqual({
 			categories: [silent],
 			themes: [{ ...sungTheme, categoryId: null }, silentTheme],
 		});

@@ -2,6 +2,8 @@ import { MAX_BYTES, MAX_COUNT } from "@/models/limits";
 import type { Category, Theme, ThemeBank } from "@/models/theme";
 import { getByteLength, getDuplicateKey } from "../text";
 
+const MAX_FORMER_NAME_COUNT = 10;
+
 export type BankLimit = "themeCount" | "categoryCount" | "sizeBytes";
 
 export function findExceededLimit(bank: ThemeBank): BankLimit | null {
@@ -24,7 +26,7 @@ export function findCategoryByName(
 }
 
 /** Replaces the theme with the same id, or adds `theme` first so that it starts the list. */
-export function upsertTheme(bank: ThemeBank, theme: Theme): ThemeBank {
+export function saveTheme(bank: ThemeBank, theme: Theme): ThemeBank {
 	const exists = bank.themes.some(({ id }) => id === theme.id);
 	const themes = exists
 		? bank.themes.map((row) => (row.id === theme.id ? theme : row))
@@ -32,19 +34,27 @@ export function upsertTheme(bank: ThemeBank, theme: Theme): ThemeBank {
 	return { ...bank, themes };
 }
 
-export function upsertCategory(bank: ThemeBank, category: Category): ThemeBank {
+function addFormerName(category: Category, previous: Category): Category {
+	const formerNames = new Set([previous.name, ...(previous.formerNames ?? [])]);
+	formerNames.delete(category.name);
+	if (formerNames.size === 0) return category;
+	return { ...category, formerNames: [...formerNames].slice(0, MAX_FORMER_NAME_COUNT) };
+}
+
+/** A renamed category keeps its former names, which the cards already written still have. */
+export function saveCategory(bank: ThemeBank, category: Category): ThemeBank {
 	const exists = bank.categories.some(({ id }) => id === category.id);
 	const categories = exists
-		? bank.categories.map((row) => (row.id === category.id ? category : row))
+		? bank.categories.map((row) => (row.id === category.id ? addFormerName(category, row) : row))
 		: [...bank.categories, category];
 	return { ...bank, categories };
 }
 
-export function removeThemes(bank: ThemeBank, themeIds: ReadonlySet<string>): ThemeBank {
+export function deleteThemes(bank: ThemeBank, themeIds: ReadonlySet<string>): ThemeBank {
 	return { ...bank, themes: bank.themes.filter((theme) => !themeIds.has(theme.id)) };
 }
 
-export function assignCategory(
+export function setThemesCategory(
 	bank: ThemeBank,
 	themeIds: ReadonlySet<string>,
 	categoryId: string | null,
@@ -65,7 +75,7 @@ export function setThemeHidden(bank: ThemeBank, themeId: string, isHidden: boole
 }
 
 /** The category's themes stay in the bank, without a category. */
-export function removeCategory(bank: ThemeBank, categoryId: string): ThemeBank {
+export function deleteCategory(bank: ThemeBank, categoryId: string): ThemeBank {
 	return {
 		categories: bank.categories.filter((category) => category.id !== categoryId),
 		themes: bank.themes.map((theme) =>

@@ -1,4 +1,4 @@
-import { addSessions, removeSession } from "@/domain/results/session-history";
+import * as sessionHistory from "@/domain/results/session-history";
 import type { SessionRecord } from "@/models/session";
 import type { AppState, AppStore } from "@/store/app-store";
 import { expireNotices, showNotice } from "@/store/notices";
@@ -13,13 +13,15 @@ export function selectSessionCount(state: AppState): number {
 }
 
 export function deleteSession(store: AppStore, session: SessionRecord): void {
-	store.setState((state) => ({ sessionsByMonth: removeSession(state.sessionsByMonth, session) }));
+	store.setState((state) => ({
+		sessionsByMonth: sessionHistory.deleteSession(state.sessionsByMonth, session),
+	}));
 	showNotice(store, {
 		messages: [{ key: "history.deleted" }],
 		subjectId: SESSIONS_SUBJECT_ID,
 		undo: () =>
 			store.setState((state) => ({
-				sessionsByMonth: addSessions(state.sessionsByMonth, [session]),
+				sessionsByMonth: sessionHistory.addSessions(state.sessionsByMonth, [session]),
 			})),
 	});
 }

@@ -16,7 +16,7 @@ function createRowIdentity(store: AppStore): { id: string; createdAt: string } {
 export function saveTheme(store: AppStore, input: ThemeInput, existingTheme?: Theme): boolean {
 	const row = existingTheme ?? createRowIdentity(store);
 	const theme = { ...row, ...input, text: collapseWhitespace(input.text) };
-	return replaceBank(store, themeBank.upsertTheme(getThemeBank(store), theme));
+	return replaceBank(store, themeBank.saveTheme(getThemeBank(store), theme));
 }
 
 /** Returns false when the bank is full. */
@@ -27,11 +27,11 @@ export function saveCategory(
 ): boolean {
 	const { id, createdAt } = existingCategory ?? createRowIdentity(store);
 	const category = { ...input, name: collapseWhitespace(input.name), id, createdAt };
-	return replaceBank(store, themeBank.upsertCategory(getThemeBank(store), category));
+	return replaceBank(store, themeBank.saveCategory(getThemeBank(store), category));
 }
 
 export function deleteThemes(store: AppStore, themeIds: ReadonlySet<string>): void {
-	replaceBankWithUndo(store, themeBank.removeThemes(getThemeBank(store), themeIds), {
+	replaceBankWithUndo(store, themeBank.deleteThemes(getThemeBank(store), themeIds), {
 		key: "themes.deleted",
 		values: { count: themeIds.size },
 	});
@@ -42,10 +42,14 @@ export function setThemesCategory(
 	themeIds: ReadonlySet<string>,
 	categoryId: string | null,
 ): void {
-	replaceBankWithUndo(store, themeBank.assignCategory(getThemeBank(store), themeIds, categoryId), {
-		key: "themes.categorySet",
-		values: { count: themeIds.size },
-	});
+	replaceBankWithUndo(
+		store,
+		themeBank.setThemesCategory(getThemeBank(store), themeIds, categoryId),
+		{
+			key: "themes.categorySet",
+			values: { count: themeIds.size },
+		},
+	);
 }
 
 export function setThemeHidden(store: AppStore, themeId: string, isHidden: boolean): void {
@@ -55,7 +59,7 @@ export function setThemeHidden(store: AppStore, themeId: string, isHidden: boole
 }
 
 export function deleteCategory(store: AppStore, categoryId: string): void {
-	replaceBankWithUndo(store, themeBank.removeCategory(getThemeBank(store), categoryId), {
+	replaceBankWithUndo(store, themeBank.deleteCategory(getThemeBank(store), categoryId), {
 		key: "categories.deleted",
 	});
 }

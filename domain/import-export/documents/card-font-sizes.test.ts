@@ -1,4 +1,4 @@
-import { getCardFontSizePt } from "./card-font-sizes";
+import { getCardFontSizePt, getRuleFontSizePt } from "./card-font-sizes";
 
 describe("getCardFontSizePt", () => {
 	it.each([
@@ -15,11 +15,14 @@ describe("getCardFontSizePt", () => {
 	it("returns 7.5 for a rule and a note of 500 characters", () => {
 		expect(getCardFontSizePt("notes", "note ".repeat(100))).toBe(7.5);
 	});
+});
 
+describe("getRuleFontSizePt", () => {
 	it.each([
-		[8, "one paragraph", "rule ".repeat(300)],
-		[6, "30 lines", `${"rule ".repeat(10)}\n`.repeat(30)],
-	])("returns %d for a rule card of 1,500 characters in %s", (expectedSizePt, _layout, rule) => {
-		expect(getCardFontSizePt("ruleCard", rule)).toBe(expectedSizePt);
+		[11, "400 characters", ["rule ".repeat(80)]],
+		[8, "1,500 characters", ["rule ".repeat(300)]],
+		[5, "40 short paragraphs", Array(40).fill("rule")],
+	])("returns %d for %s", (expectedSizePt, _description, paragraphs) => {
+		expect(getRuleFontSizePt(paragraphs)).toBe(expectedSizePt);
 	});
 });

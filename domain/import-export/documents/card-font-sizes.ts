@@ -42,33 +42,22 @@ const FONT_SIZE_SCALES = {
 		],
 		minSizePt: 5.5,
 	},
-	ruleCard: {
-		steps: [
-			{ sizePt: 11, maxTextWidth: 750 },
-			{ sizePt: 9.5, maxTextWidth: 1100 },
-			{ sizePt: 8, maxTextWidth: 1650 },
-			{ sizePt: 7, maxTextWidth: 2200 },
-			{ sizePt: 6, maxTextWidth: 3000 },
-		],
-		minSizePt: 4.5,
-	},
 } satisfies Record<string, FontSizeScale>;
+
+/** `letterWidthEm` includes the unused end of each line. */
+const RULE_CARD = { widthPt: 217, heightPt: 290, letterWidthEm: 0.5, lineHeightEm: 1.25 };
+const RULE_SIZES_PT = [11, 9.5, 8, 7, 6, 5];
+const MIN_RULE_SIZE_PT = 4;
 
 const AVERAGE_LETTER_WIDTH_EM = 0.4;
 /** The printed card uses a system font, whose capitals are wider than the display font's. */
 const CAPITAL_SCALE = 1.25;
 
-/** The unused end of a line, in letters. */
-const LINE_BREAK_WIDTH = 45;
 /** The width of the card at the size of its fields, in letters. */
 const FIELD_ROW_WIDTH = 36;
 
 function estimateWidthInLetters(text: string): number {
-	const lineBreakCount = text.split("\n").length - 1;
-	return (
-		estimateTextWidth(text, CAPITAL_SCALE) / AVERAGE_LETTER_WIDTH_EM +
-		lineBreakCount * LINE_BREAK_WIDTH
-	);
+	return estimateTextWidth(text, CAPITAL_SCALE) / AVERAGE_LETTER_WIDTH_EM;
 }
 
 export function fitsFieldRow(text: string): boolean {
@@ -85,4 +74,19 @@ export function getCardFontSizePt(area: keyof typeof FONT_SIZE_SCALES, text: str
 			textWidth <= maxTextWidth && wordWidth <= maxWordWidth,
 	);
 	return step?.sizePt ?? minSizePt;
+}
+
+/** Returns the largest font size at which `paragraphs` fit a rule card. */
+export function getRuleFontSizePt(paragraphs: readonly string[]): number {
+	const { widthPt, heightPt, letterWidthEm, lineHeightEm } = RULE_CARD;
+	const paragraphWidths = paragraphs.map(estimateWidthInLetters);
+	const fittedSizePt = RULE_SIZES_PT.find((sizePt) => {
+		const lineWidth = widthPt / (sizePt * letterWidthEm);
+		const lineCount = paragraphWidths.reduce(
+			(count, width) => count + Math.ceil(width / lineWidth),
+			0,
+		);
+		return lineCount * sizePt * lineHeightEm <= heightPt;
+	});
+	return fittedSizePt ?? MIN_RULE_SIZE_PT;
 }

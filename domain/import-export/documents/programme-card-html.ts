@@ -1,12 +1,11 @@
 import type { TFunction } from "i18next";
 import { formatCardDuration, formatPeriodName, formatPlayers, joinDetails } from "@/domain/labels";
 import { getCardNumber, isBlankCard } from "@/domain/match-queries";
-import { collapseWhitespace } from "@/domain/text";
-import { findCategoryByName } from "@/domain/themes/theme-bank";
+import { findCardCategory } from "@/domain/themes/card-category";
 import type { Card } from "@/models/card";
 import type { Match } from "@/models/match";
 import type { Category } from "@/models/theme";
-import { fitsFieldRow, getCardFontSizePt } from "./card-font-sizes";
+import { fitsFieldRow, getCardFontSizePt, getRuleFontSizePt } from "./card-font-sizes";
 import type { DocumentContext } from "./document-context";
 import { type Html, html } from "./html";
 import { renderStripes } from "./html-document";
@@ -15,10 +14,6 @@ const STRIPE_COUNT = 19;
 const WRITING_LINE = html`<div class="writing-line"></div>`;
 /** A longer rule would be too small to read beside the theme, so it has a card of its own. */
 const MAX_INLINE_RULE_LENGTH = 320;
-
-function findCardCategory(categories: readonly Category[], card: Card): Category | undefined {
-	return card.categoryName === null ? undefined : findCategoryByName(categories, card.categoryName);
-}
 
 function needsRuleCard(category: Category): boolean {
 	return category.rule.length > MAX_INLINE_RULE_LENGTH;
@@ -57,7 +52,7 @@ function renderFields(card: Card, t: TFunction): Html {
 function renderNotes(card: Card, { t, categories }: DocumentContext): Html {
 	const category = findCardCategory(categories, card);
 	const rule = category && needsRuleCard(category) ? t("documents.seeRuleCard") : category?.rule;
-	const sizePt = getCardFontSizePt("notes", collapseWhitespace((rule ?? "") + card.note));
+	const sizePt = getCardFontSizePt("notes", (rule ?? "") + card.note);
 	return html`<div class="notes" style="font-size: ${sizePt}pt">
 		${rule ? html`<p><b>${t("documents.categoryRule")}</b> ${rule}</p>` : null}
 		${card.note && html`<p><b>${t("card.note")}</b> ${card.note}</p>`}
@@ -85,13 +80,13 @@ export function renderCard(match: Match, card: Card, context: DocumentContext): 
 }
 
 function renderRuleCard({ name, rule }: Category, t: TFunction): Html {
-	const lines = rule.split(/\s*\n\s*/);
-	const sizePt = getCardFontSizePt("ruleCard", lines.join("\n"));
+	const paragraphs = rule.split(/\s*\n\s*/);
+	const sizePt = getRuleFontSizePt(paragraphs);
 	return html`<article>
 		${renderStripes(STRIPE_COUNT)}
 		<table class="card-content"><tr><td class="rule-card" style="font-size: ${sizePt}pt">
 			<h2><b>${t("documents.categoryRule")}</b> ${name}</h2>
-			${lines.map((line) => html`<p>${line}</p>`)}
+			${paragraphs.map((paragraph) => html`<p>${paragraph}</p>`)}
 		</td></tr></table>
 	</article>`;
 }
