@@ -6,6 +6,7 @@ import { type Message, translateMessage } from "@/i18n/message";
 type ControlRole = "button" | "menuitem" | "radio" | "switch" | "tab";
 
 const CONTROL_ROLES: ControlRole[] = ["button", "menuitem", "radio", "switch"];
+const PRESS_GUARD_MS = 400;
 
 /** Drives the browser preview by the accessible names of its controls, in either language. */
 export class Preview {
@@ -70,6 +71,16 @@ export class Preview {
 		const fileChooser = this.page.waitForEvent("filechooser");
 		await this.press(key);
 		await (await fileChooser).setFiles({ name, mimeType, buffer: Buffer.from(content) });
+	}
+
+	/** From now on, advances the page's clock past each PressGuard instead of waiting for it. */
+	async skipPressGuards(): Promise<void> {
+		await this.page.clock.install();
+		await this.page.addLocatorHandler(
+			this.page.getByTestId("press-guard").filter({ visible: true }).first(),
+			() => this.page.clock.fastForward(PRESS_GUARD_MS),
+			{ noWaitAfter: true },
+		);
 	}
 
 	async waitForPressGuard(): Promise<void> {

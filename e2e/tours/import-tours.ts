@@ -18,8 +18,10 @@ const visitImport: Tour = async ({ preview, sample, inspectState }) => {
 	await inspectState("wrong-encoding");
 	await preview.fillField("import.list", THEME_TABLE);
 	await preview.press("import.preview");
+	await preview.getControl(preview.t("import.confirm")).waitFor();
 	await inspectState("preview");
 	await preview.press("import.confirm");
+	await preview.getControl(preview.t("actions.done")).waitFor();
 	await inspectState("result");
 };
 

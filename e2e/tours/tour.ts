@@ -4,7 +4,7 @@ interface TourContext {
 	preview: Preview;
 	/** The sample that a tour opens when it needs data. */
 	sample: string;
-	/** Called once for each screen or state that the tour reaches. */
+	/** Call once per screen or state. After an asynchronous step, first wait for its result. */
 	inspectState: (stateName: string) => Promise<void>;
 }
 
