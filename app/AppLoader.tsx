@@ -2,46 +2,64 @@ import { useFonts } from "expo-font";
 import { type ReactNode, useEffect, useState } from "react";
 import { useServices } from "@/contexts/services-context";
 import { DEFAULT_SETTINGS } from "@/models/settings";
-import type { LoadResult } from "@/services/repository";
+import type { StoredData } from "@/models/stored-data";
+import type { StorageProblem } from "@/services/repository";
 import { FONT_ASSETS } from "@/theme/font-assets";
 import { AppearanceProvider } from "./AppearanceProvider";
 import { LoadedApp } from "./LoadedApp";
 import { StorageProblemScreen } from "./screens/launch/StorageProblemScreen";
 import { StorageUnavailableScreen } from "./screens/launch/StorageUnavailableScreen";
 
-/**
- * Reads the fonts and the stored data behind the splash screen. The store is created only after
- * the user has seen any storage problem, so nothing is overwritten before they choose.
- */
+/** A load repairs each corrupt document, so a later load no longer reports it. */
+function mergeProblems(earlier: StorageProblem[], latest: StorageProblem[]): StorageProblem[] {
+	const repairedDocuments = earlier.filter(
+		({ kind, key }) => kind === "corrupt" && !latest.some((problem) => problem.key === key),
+	);
+	return [...latest, ...repairedDocuments];
+}
+
+/** Reads the fonts and the stored data behind the splash screen, and reports any storage problem. */
 export function AppLoader(): ReactNode {
-	const services = useServices();
+	const { repository } = useServices();
 	const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
-	const [loadState, setLoadState] = useState<LoadResult | "pending" | "rejected">("pending");
-	const retryLoad = (): void => setLoadState("pending");
+	const [data, setData] = useState<StoredData | "pending" | "rejected">("pending");
+	const [problems, setProblems] = useState<StorageProblem[]>([]);
+	const [opensRestore, setOpensRestore] = useState(false);
+	const retryLoad = (): void => setData("pending");
 
 	useEffect(() => {
-		if (loadState === "pending")
-			services.repository.loadData().then(setLoadState, () => setLoadState("rejected"));
-	}, [loadState, services]);
+		if (data !== "pending") return;
+		repository.loadData().then(
+			(result) => {
+				setProblems((earlierProblems) => mergeProblems(earlierProblems, result.problems));
+				setData(result.data);
+			},
+			() => setData("rejected"),
+		);
+	}, [data, repository]);
 
-	if (loadState === "pending" || !(areFontsLoaded || fontError)) return null;
-	if (loadState === "rejected") {
+	if (data === "pending" || !(areFontsLoaded || fontError)) return null;
+	if (data === "rejected") {
 		return (
 			<AppearanceProvider settings={DEFAULT_SETTINGS}>
 				<StorageUnavailableScreen onRetry={retryLoad} />
 			</AppearanceProvider>
 		);
 	}
-	if (loadState.problems.length > 0) {
+	if (problems.length > 0) {
 		return (
-			<AppearanceProvider settings={loadState.data.settings}>
+			<AppearanceProvider settings={data.settings}>
 				<StorageProblemScreen
-					problems={loadState.problems}
+					problems={problems}
 					onRetry={retryLoad}
-					onContinue={() => setLoadState({ data: loadState.data, problems: [] })}
+					onContinue={() => setProblems([])}
+					onRestore={() => {
+						setOpensRestore(true);
+						setProblems([]);
+					}}
 				/>
 			</AppearanceProvider>
 		);
 	}
-	return <LoadedApp data={loadState.data} />;
+	return <LoadedApp data={data} opensRestore={opensRestore} />;
 }

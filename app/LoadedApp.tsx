@@ -9,7 +9,13 @@ import { startStore } from "@/store/start-store";
 import { AppearanceProvider } from "./AppearanceProvider";
 import { AppNavigation } from "./navigation/AppNavigation";
 
-export function LoadedApp({ data }: { data: StoredData }): ReactNode {
+interface LoadedAppProps {
+	data: StoredData;
+	/** Starts on the Restore screen. */
+	opensRestore: boolean;
+}
+
+export function LoadedApp({ data, opensRestore }: LoadedAppProps): ReactNode {
 	const services = useServices();
 	const [store] = useState(() => createAppStore(data, services));
 	const settings = useStore(store, (state) => state.settings);
@@ -20,7 +26,7 @@ export function LoadedApp({ data }: { data: StoredData }): ReactNode {
 		<StoreContext value={store}>
 			<AppearanceProvider settings={settings}>
 				<SheetProvider>
-					<AppNavigation />
+					<AppNavigation opensRestore={opensRestore} />
 				</SheetProvider>
 			</AppearanceProvider>
 		</StoreContext>

@@ -10,6 +10,18 @@ interface FaultTarget {
 const rejectCall = (): Promise<never> => Promise.reject(new Error("injected fault"));
 const suspendCall = (): Promise<never> => new Promise(() => {});
 
+/** Replaces the first `text` in the first document whose key starts with `keyPrefix`. */
+async function replaceStoredText(
+	store: KeyValueStore,
+	keyPrefix: string,
+	text: string,
+	replacement: string,
+): Promise<void> {
+	const key = (await store.getAllKeys()).find((storedKey) => storedKey.startsWith(keyPrefix));
+	const document = key && (await store.getItem(key));
+	if (document) await store.setItem(key, document.replace(text, replacement));
+}
+
 /** Each fault reaches a state that a working browser never shows. */
 const FAULTS: Record<string, (target: FaultTarget) => void | Promise<void>> = {
 	"failed-write": ({ keyValueStore }) => {
@@ -22,8 +34,13 @@ const FAULTS: Record<string, (target: FaultTarget) => void | Promise<void>> = {
 	"failed-storage": ({ keyValueStore }) => {
 		keyValueStore.getAllKeys = rejectCall;
 	},
-	"corrupt-data": ({ keyValueStore }) =>
-		keyValueStore.setItem(COLLECTION_KEYS.themes, '{"formatVersion":1,"da'),
+	"corrupt-data": async ({ keyValueStore }) => {
+		await keyValueStore.setItem(COLLECTION_KEYS.categories, '{"formatVersion":1,"da');
+		await replaceStoredText(keyValueStore, COLLECTION_KEYS.themes, '"text":', '"lost":');
+		await replaceStoredText(keyValueStore, COLLECTION_KEYS.matchesById, '"rules":', '"lost":');
+	},
+	"newer-data": ({ keyValueStore }) =>
+		keyValueStore.setItem(COLLECTION_KEYS.themes, '{"formatVersion":99}'),
 	"failed-export": ({ services }) => {
 		services.fileExporter = { shareText: rejectCall, sharePdf: rejectCall };
 	},

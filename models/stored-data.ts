@@ -37,3 +37,5 @@ export const EMPTY_STORED_DATA: StoredData = {
 	matchesById: {},
 	cardBacks: [],
 };
+
+export const COLLECTION_NAMES = Object.keys(EMPTY_STORED_DATA) as CollectionName[];

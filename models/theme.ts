@@ -45,6 +45,8 @@ export const themeSchema = themeInputSchema.extend({
 	createdAt: timestampSchema,
 	/** Excludes the theme from draws. Absent until set, to keep the bank small. */
 	isHidden: z.boolean().optional(),
+	/** The theme's category while the bank lacks it. `categoryId` is then null. */
+	missingCategoryId: idSchema.optional(),
 });
 export type Theme = z.infer<typeof themeSchema>;
 

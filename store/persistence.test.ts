@@ -3,6 +3,7 @@ import { finishQuickRun, startQuickRun } from "@/store/quick-improv/quick-run-ac
 import { updateSettings } from "@/store/settings/settings-actions";
 import { saveTheme } from "@/store/themes/theme-actions";
 import { createTestCard, createTestThemes } from "@/test/factories";
+import { returnToForeground } from "@/test/fake-clock";
 import { createFakeKeyValueStore } from "@/test/fakes/fake-key-value-store";
 import { flushWrites, launchStore, restartStore } from "@/test/launch-store";
 import { showNotice } from "./notices";
@@ -18,13 +19,13 @@ describe("startPersistence", () => {
 		expect(device.storage.writes.map(({ key }) => key)).toEqual(["kazoo/settings"]);
 	});
 
-	it("writes nothing for a change of transient state", async () => {
-		const { store, device } = await launchStore();
+	it("does not save for a change of transient state", async () => {
+		const { store } = await launchStore();
+		const saveData = jest.spyOn(store.services.repository, "saveData");
 
 		showNotice(store, { messages: [{ key: "themes.added" }] });
-		await flushWrites();
 
-		expect(device.storage.writes).toEqual([]);
+		expect(saveData).not.toHaveBeenCalled();
 	});
 
 	it("stores the last of several consecutive values", async () => {
@@ -67,6 +68,16 @@ describe("a rejected write", () => {
 		updateSettings(store, { volume: 0.5 });
 
 		expect((await restartStore(device)).getState().themes).toMatchObject([{ text: "Low tide" }]);
+	});
+
+	it("is retried on return to the foreground", async () => {
+		const { store, device } = await rejectThemeWrite();
+		device.storage.shouldRejectWrite = () => false;
+
+		returnToForeground(device, 60_000);
+		await flushWrites();
+
+		expect(store.getState().hasSaveFailed).toBe(false);
 	});
 
 	it("keeps hasSaveFailed when only another document is written", async () => {

@@ -1,7 +1,8 @@
+import { COLLECTION_NAMES } from "@/models/stored-data";
 import type { AppStore } from "./app-store";
 
 /**
- * Saves the documents that changed, and resolves to whether that succeeded.
+ * Saves the documents that changed, and resolves to true when all are stored.
  * A failure keeps the state in memory and sets `hasSaveFailed`.
  */
 export async function saveChanges(store: AppStore): Promise<boolean> {
@@ -13,10 +14,18 @@ export async function saveChanges(store: AppStore): Promise<boolean> {
 	return !hasSaveFailed;
 }
 
-/** Saves after every change. Returns the function that stops it. */
+/** Saves after every change of stored data. Returns the function that stops it. */
 export function startPersistence(store: AppStore): () => void {
-	return store.subscribe((state, previousState) => {
-		const isSaveOutcome = state.hasSaveFailed !== previousState.hasSaveFailed;
-		if (!isSaveOutcome) void saveChanges(store);
+	const unsubscribeFromStore = store.subscribe((state, previousState) => {
+		const hasChanged = COLLECTION_NAMES.some((name) => state[name] !== previousState[name]);
+		if (hasChanged) void saveChanges(store);
 	});
+	// The user may have left the app to free some space.
+	const unsubscribeFromForeground = store.services.appHost.subscribeToForeground(() => {
+		if (store.getState().hasSaveFailed) void saveChanges(store);
+	});
+	return () => {
+		unsubscribeFromStore();
+		unsubscribeFromForeground();
+	};
 }

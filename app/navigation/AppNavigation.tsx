@@ -20,9 +20,13 @@ function getInitialState(state: AppState): InitialState | undefined {
 	return state.quickRun ? { routes: [{ name: "Tabs" }, { name: "Timer" }] } : undefined;
 }
 
-export function AppNavigation(): ReactNode {
+const RESTORE_STATE: InitialState = { routes: [{ name: "Tabs" }, { name: "Restore" }] };
+
+export function AppNavigation({ opensRestore }: { opensRestore: boolean }): ReactNode {
 	const store = useAppStore();
-	const [initialState] = useState(() => getInitialState(store.getState()));
+	const [initialState] = useState(() =>
+		opensRestore ? RESTORE_STATE : getInitialState(store.getState()),
+	);
 	useKeepAwake(useAppState((state) => selectActiveCountdown(state) !== null));
 
 	const paperTheme = useTheme();

@@ -12,9 +12,35 @@ const visitRestore: Tour = async ({ preview, sample, inspectState }) => {
 		"backup.json",
 		await readFile("test/fixtures/backup-v1.json"),
 	);
+	await preview.getControl(preview.t("backup.restore")).waitFor();
 	await inspectState("preview");
 	await preview.press("backup.restore");
+	await preview.getControl(preview.t("actions.done")).waitFor();
 	await inspectState("result");
 };
 
-export const BACKUP_TOURS = { restore: visitRestore };
+/** Backs up while the themes are unread, then restores an edited version of that file while writes fail. */
+const visitIncompleteBackup: Tour = async ({ preview, sample, inspectState }) => {
+	await preview.open({ sample, fault: "failed-read" });
+	await preview.press("storage.startEmpty");
+	await preview.press("settings.title");
+	await preview.press("backup.create");
+	await inspectState("warning");
+	const download = preview.page.waitForEvent("download");
+	await preview.press("backup.omission.confirm");
+	const backup = JSON.parse(await readFile(await (await download).path(), "utf8"));
+	for (const category of backup.categories) category.rule = "Edited on the other device";
+	backup.matches[0].venue = "Edited on the other device";
+
+	await preview.open({ fault: "failed-write" });
+	await preview.press("settings.title");
+	await preview.press("backup.restoreTitle");
+	await preview.chooseFile("import.chooseFile", "backup.json", JSON.stringify(backup));
+	await preview.getControl(preview.t("backup.restore")).waitFor();
+	await inspectState("preview");
+	await preview.press("backup.restore");
+	await preview.getText(preview.t("backup.unsaved.title")).waitFor();
+	await inspectState("unsaved");
+};
+
+export const BACKUP_TOURS = { restore: visitRestore, "incomplete-backup": visitIncompleteBackup };

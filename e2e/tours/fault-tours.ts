@@ -1,7 +1,7 @@
 import type { Tour } from "./tour";
 
 const visitLaunchFaults: Tour = async ({ preview, sample, inspectState }) => {
-	for (const fault of ["corrupt-data", "failed-read", "failed-storage"]) {
+	for (const fault of ["corrupt-data", "newer-data", "failed-read", "failed-storage"]) {
 		await preview.open({ sample, fault });
 		await inspectState(fault);
 	}

@@ -4,18 +4,29 @@ export const launch = {
 		unavailableTitle: "Your data could not be opened",
 		unavailableBody:
 			"Nothing has been changed. Free some space or restart the device, then try again.",
-		problemTitle: "Some data could not be read",
-		unreadableBody:
-			"This may be temporary. If you start without this data, new changes can replace it.",
+		unreadTitle: "Some data could not be read",
+		unreadBody:
+			"It stays on this device, untouched. What you add meanwhile is saved, and joins it once it opens.",
+		corruptTitle: "Some data is damaged",
 		corruptBody:
-			"Everything readable was kept, and a copy of the original was set aside on this device.",
+			"A backup can bring back what was lost. This device keeps a copy of the damaged data.",
 		startEmpty: "Start without this data",
 		continue: "Continue",
+		shareCopy: "Share the damaged data",
+		copyFileName: "kazoo-damaged-data-{{date}}",
+		namedMatch: "Match “{{title}}”",
+		unnamedMatch: "A match",
+		month: "Sessions, {{month}}",
 		problem: {
-			corrupt: "{{collection}}: damaged",
-			newer_format:
-				"{{collection}}: saved by a newer Kazoo. Update the app to open this data; a change made before then replaces it.",
-			unreadable: "{{collection}}: could not be read",
+			newer_format: "Saved by a newer Kazoo. Update the app to open this data.",
+			unreadable: "Could not be read. This may be temporary.",
+		},
+		loss: {
+			everything: "Lost: nothing could be recovered.",
+			rows_one: "{{count, number}} of {{rowCount, number}} is lost.",
+			rows_other: "{{count, number}} of {{rowCount, number}} are lost.",
+			fields: "Recovered, with some details reset.",
+			score: "A card, a foul or a rule is lost. Check the score.",
 		},
 		collection: {
 			settings: "Settings",

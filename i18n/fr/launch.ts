@@ -6,18 +6,30 @@ export const launch: typeof english = {
 		unavailableTitle: "Impossible d’ouvrir vos données",
 		unavailableBody:
 			"Rien n’a été modifié. Libérez de l’espace ou redémarrez l’appareil, puis réessayez.",
-		problemTitle: "Certaines données sont illisibles",
-		unreadableBody:
-			"C’est peut-être passager. Si vous démarrez sans ces données, vos prochaines modifications pourront les remplacer.",
+		unreadTitle: "Certaines données sont illisibles",
+		unreadBody:
+			"Elles restent intactes sur cet appareil. Vos ajouts sont enregistrés, et les rejoindront dès qu’elles s’ouvriront.",
+		corruptTitle: "Certaines données sont endommagées",
 		corruptBody:
-			"Tout ce qui était lisible est conservé, et une copie de l’original est mise de côté sur cet appareil.",
+			"Une sauvegarde peut rétablir ce qui est perdu. Cet appareil garde une copie des données endommagées.",
 		startEmpty: "Démarrer sans ces données",
 		continue: "Continuer",
+		shareCopy: "Partager les données endommagées",
+		copyFileName: "kazoo-donnees-endommagees-{{date}}",
+		namedMatch: "Match «\u00a0{{title}}\u00a0»",
+		unnamedMatch: "Un match",
+		month: "Impros · {{month}}",
 		problem: {
-			corrupt: "{{collection}}\u00a0: données endommagées",
 			newer_format:
-				"{{collection}}\u00a0: données d’une version plus récente de Kazoo. Mettez l’application à jour pour les ouvrir\u00a0; toute modification faite d’ici là les remplace.",
-			unreadable: "{{collection}}\u00a0: lecture impossible",
+				"Données d’une version plus récente de Kazoo. Mettez l’application à jour pour les ouvrir.",
+			unreadable: "Lecture impossible. C’est peut-être passager.",
+		},
+		loss: {
+			everything: "Données perdues\u00a0: rien n’a pu être récupéré.",
+			rows_one: "{{count, number}} élément perdu sur {{rowCount, number}}.",
+			rows_other: "{{count, number}} éléments perdus sur {{rowCount, number}}.",
+			fields: "Données récupérées, avec quelques détails réinitialisés.",
+			score: "Un carton, une faute ou une règle manque. Vérifiez le score.",
 		},
 		collection: {
 			settings: "Réglages",

@@ -13,11 +13,6 @@ export const COLLECTION_KEYS: Record<CollectionName, string> = {
 	matchesById: "kazoo/matches/",
 };
 
-export interface StoredDocument {
-	collection: CollectionName;
-	value: unknown;
-}
-
 /** Categories precede the themes that refer to them, and a session precedes the removal of its run. */
 export const WRITE_ORDER: readonly CollectionName[] = [
 	"matchesById",
@@ -31,18 +26,21 @@ export const WRITE_ORDER: readonly CollectionName[] = [
 	"recentThemeIds",
 ];
 
-/** Returns the documents of `data` by key, in write order. */
-export function splitIntoDocuments(data: StoredData): Map<string, StoredDocument> {
-	const documents = new Map<string, StoredDocument>();
+export function getKeyCollection(key: string): CollectionName | undefined {
+	return WRITE_ORDER.find((collection) => key.startsWith(COLLECTION_KEYS[collection]));
+}
+
+/** Returns the value of each document of `data` by key, in write order. */
+export function splitIntoDocuments(data: StoredData): Map<string, unknown> {
+	const values = new Map<string, unknown>();
 	for (const collection of WRITE_ORDER) {
 		const key = COLLECTION_KEYS[collection];
 		if (collection === "matchesById" || collection === "sessionsByMonth") {
-			for (const [suffix, value] of Object.entries(data[collection])) {
-				documents.set(key + suffix, { collection, value });
-			}
+			for (const [suffix, value] of Object.entries(data[collection]))
+				values.set(key + suffix, value);
 		} else {
-			documents.set(key, { collection, value: data[collection] });
+			values.set(key, data[collection]);
 		}
 	}
-	return documents;
+	return values;
 }

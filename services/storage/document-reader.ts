@@ -5,11 +5,12 @@ import { backUpDocument } from "./document-backup";
 import { decodeDocument, encodeDocument } from "./document-format";
 import { COLLECTION_KEYS } from "./document-keys";
 import type { KeyValueStore } from "./key-value-store";
+import type { Recovery } from "./recover-content";
 
 export interface DocumentType<Value> {
 	schema: z.ZodType<Value>;
-	/** Returns the valid part of corrupt content, or null when there is none. */
-	recover(content: unknown): Value | null;
+	/** Repairs corrupt content. `keySuffix` is the match id or the month, and otherwise empty. */
+	recover(content: unknown, keySuffix: string): Recovery<Value>;
 }
 
 interface DocumentReader {
@@ -24,61 +25,66 @@ interface DocumentReader {
 	): Promise<Record<string, Value>>;
 }
 
-export async function createDocumentReader(store: KeyValueStore): Promise<DocumentReader> {
+/** Reads the documents whose key starts with `layerPrefix`. */
+export async function createDocumentReader(
+	store: KeyValueStore,
+	layerPrefix: string,
+): Promise<DocumentReader> {
 	const allKeys = await store.getAllKeys();
 	const problems: StorageProblem[] = [];
 
-	async function readKey<Value>(
-		key: string,
-		collection: CollectionName,
-		type: DocumentType<Value>,
-	): Promise<Value | null> {
-		let recoveredValue: Value | null = null;
+	async function replaceCorruptDocument(key: string, text: string, value: unknown): Promise<void> {
 		try {
-			// One read per key: on Android a single oversized row fails a whole multiGet.
-			const text = await store.getItem(key);
-			if (text === null) return null;
-			const decoded = decodeDocument(text, collection, type.schema);
-			if (decoded.status === "valid") return decoded.value;
-
-			if (decoded.status === "corrupt") recoveredValue = type.recover(decoded.content);
 			await backUpDocument(store, key, text);
-			// A newer document stays under its key, where an updated app finds it again.
-			if (decoded.status === "corrupt") await replaceDocument(key, recoveredValue);
-			problems.push({ key, collection, kind: decoded.status });
-		} catch {
-			problems.push({ key, collection, kind: "unreadable" });
-		}
-		return recoveredValue;
-	}
-
-	async function replaceDocument(key: string, value: unknown): Promise<void> {
-		try {
 			await (value === null ? store.removeItem(key) : store.setItem(key, encodeDocument(value)));
 		} catch {
-			// The corrupt content has a backup, and the next launch repairs it again.
+			// The corrupt text is still under its key, and the next launch repairs it again.
 		}
+	}
+
+	async function readDocument<Value>(
+		collection: CollectionName,
+		type: DocumentType<Value>,
+		keySuffix = "",
+	): Promise<Value | null> {
+		const key = layerPrefix + COLLECTION_KEYS[collection] + keySuffix;
+		if (!allKeys.includes(key)) return null;
+
+		// One read per key: on Android a single oversized row fails a whole multiGet.
+		const text = await store.getItem(key).catch(() => null);
+		if (text === null) {
+			problems.push({ kind: "unreadable", key, collection });
+			return null;
+		}
+		const decoded = decodeDocument(text, collection, type.schema);
+		if (decoded.status === "valid") return decoded.value;
+		if (decoded.status === "newer_format") {
+			problems.push({ kind: "newer_format", key, collection });
+			return null;
+		}
+
+		const { value, ...report } = type.recover(decoded.content, keySuffix);
+		problems.push({ kind: "corrupt", key, collection, text, ...report });
+		await replaceCorruptDocument(key, text, value);
+		return value;
 	}
 
 	async function readDocuments<Value>(
 		collection: CollectionName,
 		type: DocumentType<Value>,
 	): Promise<Record<string, Value>> {
-		const prefix = COLLECTION_KEYS[collection];
+		const prefix = layerPrefix + COLLECTION_KEYS[collection];
 		const values: Record<string, Value> = {};
 		const keys = allKeys.filter((key) => key.startsWith(prefix));
 		await Promise.all(
 			keys.map(async (key) => {
-				const value = await readKey(key, collection, type);
-				if (value !== null) values[key.slice(prefix.length)] = value;
+				const keySuffix = key.slice(prefix.length);
+				const value = await readDocument(collection, type, keySuffix);
+				if (value !== null) values[keySuffix] = value;
 			}),
 		);
 		return values;
 	}
 
-	return {
-		problems,
-		readDocument: (collection, type) => readKey(COLLECTION_KEYS[collection], collection, type),
-		readDocuments,
-	};
+	return { problems, readDocument, readDocuments };
 }

@@ -223,6 +223,15 @@ describe("failed writes", () => {
 		expect((await loadAfterRestart()).matchesById).toEqual(matchesById);
 	});
 
+	it("uses the space of a removed document for a write of the same save", async () => {
+		await seedCollections({ matchesById });
+		store.maxDatabaseBytes = 1000;
+
+		await saveCollections({ matchesById: { "match-2": createTestMatch({ id: "match-2" }) } });
+
+		expect([...store.entries.keys()]).toEqual(["kazoo/matches/match-2"]);
+	});
+
 	it("keeps the stored document when the database is full", async () => {
 		await seedCollections({ themes });
 		store.maxDatabaseBytes = 1000;

@@ -4,9 +4,11 @@ import { type CollectionName, EMPTY_STORED_DATA, type StoredData } from "@/model
 import type { LoadResult, Repository } from "../repository";
 import { backUpDocument } from "./document-backup";
 import { encodeDocument } from "./document-format";
-import { type StoredDocument, splitIntoDocuments, WRITE_ORDER } from "./document-keys";
+import { getKeyCollection, splitIntoDocuments, WRITE_ORDER } from "./document-keys";
 import type { KeyValueStore } from "./key-value-store";
 import { loadStoredData } from "./load-stored-data";
+import { mergePendingData } from "./merge-pending-data";
+import { getMainKey, getWritableKey, isPendingKey, listLayerPrefixes } from "./pending-keys";
 
 /** A collection is not written while a write of its prerequisite has failed. */
 const PREREQUISITES: Partial<Record<CollectionName, CollectionName>> = {
@@ -18,8 +20,12 @@ const PREREQUISITES: Partial<Record<CollectionName, CollectionName>> = {
 const UNKNOWN_VALUE = Symbol("unknown");
 
 export function createKeyValueRepository(store: KeyValueStore): Repository {
-	let savedDocuments = splitIntoDocuments(EMPTY_STORED_DATA);
-	let keysWithoutBackup = new Set<string>();
+	let savedValues = splitIntoDocuments(EMPTY_STORED_DATA);
+	let unreadKeys = new Set<string>();
+	/** The text of each corrupt document, whose backup may have failed at launch. */
+	let corruptTexts = new Map<string, string>();
+	/** The pending documents whose content the next save writes to an earlier layer. */
+	let mergedKeys = new Set<string>();
 	let latestData: StoredData = EMPTY_STORED_DATA;
 	let previousTask: Promise<unknown> = Promise.resolve();
 
@@ -31,67 +37,89 @@ export function createKeyValueRepository(store: KeyValueStore): Repository {
 	}
 
 	async function readAllDocuments(): Promise<LoadResult> {
-		const result = await loadStoredData(store);
-		const unreadableDocuments = result.problems.filter(({ kind }) => kind === "unreadable");
-		savedDocuments = splitIntoDocuments(result.data);
-		keysWithoutBackup = new Set(unreadableDocuments.map(({ key }) => key));
-		return result;
+		const pendingKeys = (await store.getAllKeys()).filter(isPendingKey);
+		const mainLayer = await loadStoredData(store);
+		const pendingLayers = await Promise.all(
+			listLayerPrefixes(pendingKeys).map((prefix) => loadStoredData(store, prefix)),
+		);
+		const problems = [mainLayer, ...pendingLayers].flatMap((layer) => layer.problems);
+
+		unreadKeys = new Set();
+		corruptTexts = new Map();
+		for (const problem of problems) {
+			if (problem.kind === "corrupt") corruptTexts.set(problem.key, problem.text);
+			else unreadKeys.add(problem.key);
+		}
+		savedValues = splitIntoDocuments(mainLayer.data);
+		mergedKeys = new Set();
+		for (const key of pendingKeys.filter((pendingKey) => !unreadKeys.has(pendingKey))) {
+			savedValues.set(getMainKey(key), UNKNOWN_VALUE);
+			if (getWritableKey(getMainKey(key), unreadKeys) !== key) mergedKeys.add(key);
+		}
+		const data = pendingLayers.map((layer) => layer.data).reduce(mergePendingData, mainLayer.data);
+		return { data, problems };
 	}
 
-	async function retryBackup(key: string): Promise<void> {
-		// The user chose to continue without this document, so a second rejected read permits the write.
-		const text = await store.getItem(key).catch(() => null);
-		if (text !== null) await backUpDocument(store, key, text);
-		keysWithoutBackup.delete(key);
+	/** Sets `key` to `text`, or removes it when `text` is null. */
+	async function replaceText(key: string, text: string | null): Promise<void> {
+		const corruptText = corruptTexts.get(key);
+		if (corruptText !== undefined) await backUpDocument(store, key, corruptText);
+		corruptTexts.delete(key);
+		await (text === null ? store.removeItem(key) : store.setItem(key, text));
 	}
 
-	async function writeDocument(key: string, document: StoredDocument): Promise<void> {
-		const text = encodeDocument(document.value);
+	async function writeDocument(key: string, value: unknown): Promise<void> {
+		const text = encodeDocument(value);
 		const sizeBytes = getByteLength(text);
 		if (sizeBytes > MAX_BYTES.document) {
 			throw new RangeError(
 				`${key} must be at most ${MAX_BYTES.document} bytes, received ${sizeBytes}`,
 			);
 		}
-		if (keysWithoutBackup.has(key)) await retryBackup(key);
-		savedDocuments.set(key, { ...document, value: UNKNOWN_VALUE });
-		await store.setItem(key, text);
-		savedDocuments.set(key, document);
+		savedValues.set(key, UNKNOWN_VALUE);
+		await replaceText(getWritableKey(key, unreadKeys), text);
+		savedValues.set(key, value);
 	}
 
-	async function removeDocument(key: string, document: StoredDocument): Promise<void> {
-		if (keysWithoutBackup.has(key)) await retryBackup(key);
-		savedDocuments.set(key, { ...document, value: UNKNOWN_VALUE });
-		await store.removeItem(key);
-		savedDocuments.delete(key);
+	async function removeDocument(key: string): Promise<void> {
+		savedValues.set(key, UNKNOWN_VALUE);
+		await replaceText(getWritableKey(key, unreadKeys), null);
+		savedValues.delete(key);
 	}
 
 	/** A failed write does not stop the writes of unrelated documents. */
 	async function writeLatestData(): Promise<void> {
-		const documents = splitIntoDocuments(latestData);
-		const errors = new Map<CollectionName, unknown>();
-		const changedDocuments = [...documents].filter(
-			([key, { value }]) => savedDocuments.get(key)?.value !== value,
+		const values = splitIntoDocuments(latestData);
+		const errors = new Map<CollectionName | undefined, unknown>();
+
+		// Removals come first: in a full database they free the space that the writes need.
+		for (const key of [...savedValues.keys()].filter((savedKey) => !values.has(savedKey))) {
+			await removeDocument(key).catch((error) => errors.set(getKeyCollection(key), error));
+		}
+		const changedKeys = [...values.keys()].filter(
+			(key) => savedValues.get(key) !== values.get(key),
 		);
 		for (const collection of WRITE_ORDER) {
 			const prerequisite = PREREQUISITES[collection];
 			if (prerequisite && errors.has(prerequisite)) continue;
 			// The documents of one collection are independent, and a restore changes hundreds.
-			const writes = changedDocuments
-				.filter(([_key, document]) => document.collection === collection)
-				.map(([key, document]) =>
-					writeDocument(key, document).catch((error) => errors.set(collection, error)),
+			const writes = changedKeys
+				.filter((key) => getKeyCollection(key) === collection)
+				.map((key) =>
+					writeDocument(key, values.get(key)).catch((error) => errors.set(collection, error)),
 				);
 			await Promise.all(writes);
-		}
-		for (const [key, document] of savedDocuments) {
-			if (documents.has(key)) continue;
-			await removeDocument(key, document).catch((error) => errors.set(document.collection, error));
 		}
 		if (errors.size > 0) {
 			throw new Error(`write failed for ${[...errors.keys()].join(", ")}`, {
 				cause: [...errors.values()],
 			});
+		}
+
+		// Only now is everything that these documents hold stored elsewhere.
+		for (const key of mergedKeys) {
+			await replaceText(key, null);
+			mergedKeys.delete(key);
 		}
 	}
 
@@ -101,5 +129,9 @@ export function createKeyValueRepository(store: KeyValueStore): Repository {
 			latestData = data;
 			return enqueueTask(writeLatestData);
 		},
+		listUnreadCollections: () =>
+			WRITE_ORDER.filter((collection) =>
+				[...unreadKeys].some((key) => getKeyCollection(getMainKey(key)) === collection),
+			),
 	};
 }

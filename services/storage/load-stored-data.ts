@@ -1,59 +1,26 @@
-import * as z from "zod";
-import { cardBackSchema } from "@/models/card-back";
-import { idSchema } from "@/models/fields";
-import { matchSchema } from "@/models/match";
-import {
-	DEFAULT_QUICK_OPTIONS,
-	quickOptionsSchema,
-	quickRunSchema,
-	sessionRecordSchema,
-} from "@/models/session";
-import { DEFAULT_SETTINGS, settingsSchema } from "@/models/settings";
+import { createCategoryIdMap, linkThemes } from "@/domain/themes/link-themes";
+import { DEFAULT_QUICK_OPTIONS } from "@/models/session";
+import { DEFAULT_SETTINGS } from "@/models/settings";
 import type { StoredData } from "@/models/stored-data";
-import { categorySchema, themeSchema } from "@/models/theme";
-import type { LoadResult, StorageProblem } from "../repository";
-import { createDocumentReader, type DocumentType } from "./document-reader";
+import type { LoadResult } from "../repository";
+import { createDocumentReader } from "./document-reader";
+import { DOCUMENT_TYPES } from "./document-types";
 import type { KeyValueStore } from "./key-value-store";
-import { recoverObject, recoverRows } from "./recover-content";
-import { recoverMatch } from "./recover-match";
 
-function createListType<Row>(rowSchema: z.ZodType<Row>): DocumentType<Row[]> {
-	return {
-		schema: z.compile(z.array(rowSchema)),
-		recover(content) {
-			const validRows = recoverRows(content, rowSchema);
-			return validRows.length > 0 ? validRows : null;
-		},
-	};
-}
-
-function createObjectType<Value>(
-	schema: z.ZodType<Value>,
-	defaults: Record<string, unknown>,
-): DocumentType<Value> {
-	return { schema, recover: (content) => recoverObject(content, schema, defaults) };
-}
-
-function clearUnknownCategoryIds(data: StoredData, problems: StorageProblem[]): StoredData {
-	const categoryIds = new Set(data.categories.map((category) => category.id));
-	function clearIfUnknown<Row extends { categoryId: string | null }>(row: Row): Row {
-		const isKnown = row.categoryId === null || categoryIds.has(row.categoryId);
-		return isKnown ? row : { ...row, categoryId: null };
-	}
-
-	// Unreadable and newer categories are still stored, so themes keep their ids for a later launch.
-	const hasUnreadCategories = problems.some(
-		({ collection, kind }) => collection === "categories" && kind !== "corrupt",
-	);
+function resolveCategoryIds(data: StoredData): StoredData {
+	const categoryIds = createCategoryIdMap(data.categories);
+	const { categoryId } = data.quickOptions;
+	const isSelectionValid = categoryId === null || categoryIds.has(categoryId);
 	return {
 		...data,
-		themes: hasUnreadCategories ? data.themes : data.themes.map(clearIfUnknown),
-		quickOptions: clearIfUnknown(data.quickOptions),
+		themes: linkThemes(data.themes, categoryIds),
+		quickOptions: isSelectionValid ? data.quickOptions : { ...data.quickOptions, categoryId: null },
 	};
 }
 
-export async function loadStoredData(store: KeyValueStore): Promise<LoadResult> {
-	const { readDocument, readDocuments, problems } = await createDocumentReader(store);
+/** Loads the main documents, or those of the pending layer with `layerPrefix`. */
+export async function loadStoredData(store: KeyValueStore, layerPrefix = ""): Promise<LoadResult> {
+	const { readDocument, readDocuments, problems } = await createDocumentReader(store, layerPrefix);
 	const [
 		settings,
 		categories,
@@ -65,15 +32,15 @@ export async function loadStoredData(store: KeyValueStore): Promise<LoadResult> 
 		sessionsByMonth,
 		matchesById,
 	] = await Promise.all([
-		readDocument("settings", createObjectType(settingsSchema, DEFAULT_SETTINGS)),
-		readDocument("categories", createListType(categorySchema)),
-		readDocument("themes", createListType(themeSchema)),
-		readDocument("recentThemeIds", createListType(idSchema)),
-		readDocument("quickOptions", createObjectType(quickOptionsSchema, DEFAULT_QUICK_OPTIONS)),
-		readDocument("quickRun", createObjectType(quickRunSchema.nullable(), {})),
-		readDocument("cardBacks", createListType(cardBackSchema)),
-		readDocuments("sessionsByMonth", createListType(sessionRecordSchema)),
-		readDocuments("matchesById", { schema: z.compile(matchSchema), recover: recoverMatch }),
+		readDocument("settings", DOCUMENT_TYPES.settings),
+		readDocument("categories", DOCUMENT_TYPES.categories),
+		readDocument("themes", DOCUMENT_TYPES.themes),
+		readDocument("recentThemeIds", DOCUMENT_TYPES.recentThemeIds),
+		readDocument("quickOptions", DOCUMENT_TYPES.quickOptions),
+		readDocument("quickRun", DOCUMENT_TYPES.quickRun),
+		readDocument("cardBacks", DOCUMENT_TYPES.cardBacks),
+		readDocuments("sessionsByMonth", DOCUMENT_TYPES.sessionsByMonth),
+		readDocuments("matchesById", DOCUMENT_TYPES.matchesById),
 	]);
 	const data: StoredData = {
 		settings: settings ?? DEFAULT_SETTINGS,
@@ -86,5 +53,5 @@ export async function loadStoredData(store: KeyValueStore): Promise<LoadResult> 
 		sessionsByMonth,
 		matchesById,
 	};
-	return { data: clearUnknownCategoryIds(data, problems), problems };
+	return { data: resolveCategoryIds(data), problems };
 }

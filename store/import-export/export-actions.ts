@@ -1,5 +1,6 @@
 import type { TFunction } from "i18next";
 import { toCalendarDate } from "@/domain/dates";
+import type { BackupOmissions } from "@/domain/import-export/backup/backup-format";
 import { formatBackup } from "@/domain/import-export/backup/format-backup";
 import type { DocumentContext } from "@/domain/import-export/documents/document-context";
 import { buildMatchFileName } from "@/domain/import-export/documents/file-name";
@@ -111,6 +112,19 @@ export function exportThemes(store: AppStore, t: TFunction): Promise<void> {
 	});
 }
 
+/** Returns what a backup made now would lack. */
+export function findBackupOmissions(store: AppStore): BackupOmissions {
+	const { photoStore, repository } = store.services;
+	const missingPhotos = store
+		.getState()
+		.cardBacks.filter(({ imageFileName }) => photoStore.getPhotoUri(imageFileName) === null);
+	return {
+		// No backup has the running timer.
+		unreadCollections: repository.listUnreadCollections().filter((name) => name !== "quickRun"),
+		photoCount: missingPhotos.length,
+	};
+}
+
 export function exportBackup(store: AppStore, t: TFunction): Promise<void> {
 	const { fileExporter, photoStore } = store.services;
 	return runDataExport(store, "backup", async () => {
@@ -119,7 +133,8 @@ export function exportBackup(store: AppStore, t: TFunction): Promise<void> {
 			const jpegBase64 = await photoStore.readPhoto(imageFileName);
 			if (jpegBase64 !== null) photos[imageFileName] = jpegBase64;
 		}
-		const text = formatBackup(store.getState(), photos, Date.now());
+		const { unreadCollections } = findBackupOmissions(store);
+		const text = formatBackup(store.getState(), photos, Date.now(), unreadCollections);
 		// Restore refuses a larger file, so it is not exported.
 		if (getByteLength(text) > MAX_BYTES.backupFile) {
 			const values = { megabytes: MAX_BYTES.backupFile / 1e6 };

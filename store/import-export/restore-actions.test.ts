@@ -7,7 +7,7 @@ import type { AppStore } from "@/store/app-store";
 import { finishQuickRun, startQuickRun } from "@/store/quick-improv/quick-run-actions";
 import { selectSessionCount } from "@/store/results/session-actions";
 import { undoBankChange } from "@/store/themes/bank-updates";
-import { deleteThemes } from "@/store/themes/theme-actions";
+import { deleteThemes, saveTheme } from "@/store/themes/theme-actions";
 import {
 	createTestCard,
 	createTestCategory,
@@ -78,6 +78,36 @@ describe("restoreBackup", () => {
 		expect([...device.photos]).toEqual([["photo.jpg", PHOTO_BASE64]]);
 	});
 
+	it("does not overwrite the photo of another card back with the same file name", async () => {
+		const { store, device } = await launchWithBackupFile({
+			cardBacks: [{ id: "other", imageFileName: "photo.jpg" }],
+		});
+		device.photos.set("photo.jpg", "b3RoZXI=");
+
+		await restorePickedFile(store);
+
+		const { cardBacks } = store.getState();
+		expect(cardBacks.map(({ imageFileName }) => device.photos.get(imageFileName))).toEqual([
+			"b3RoZXI=",
+			PHOTO_BASE64,
+		]);
+	});
+
+	it("returns the themes to a category that was damaged before another theme was saved", async () => {
+		const { device } = await launchWithBackupFile(BACKED_UP_DATA);
+		device.storage.entries.set("kazoo/categories", "damaged");
+		saveTheme(await restartStore(device), { text: "Low tide", categoryId: null });
+		const restartedStore = await restartStore(device);
+
+		await restorePickedFile(restartedStore);
+
+		expect(restartedStore.getState().themes.map(({ categoryId }) => categoryId)).toEqual([
+			null,
+			"sung",
+			"sung",
+		]);
+	});
+
 	it("adds and writes nothing the second time", async () => {
 		const { store, device } = await launchWithBackupFile();
 		await restorePickedFile(store);
@@ -86,7 +116,7 @@ describe("restoreBackup", () => {
 		const result = await restorePickedFile(store);
 
 		expect(result).toMatchObject({
-			addedCounts: { themes: 0, categories: 0, sessions: 0, matches: 0, cardBacks: 0 },
+			counts: { themes: { added: 0 }, matches: { added: 0 }, cardBacks: { added: 0 } },
 		});
 		expect(device.storage.writes).toEqual([]);
 	});

@@ -6,7 +6,7 @@ import { PendingTaskScreen } from "@/components/layout/PendingTaskScreen";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { useAppStore } from "@/contexts/store-context";
+import { useAppState, useAppStore } from "@/contexts/store-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { type Message, translateMessage } from "@/i18n/message";
 import {
@@ -25,6 +25,7 @@ export function RestoreScreen({ navigation }: ScreenProps<"Restore">): ReactNode
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const [step, setStep] = useState<RestoreStep>({ name: "source" });
+	const resultStatus = useAppState((state) => (state.hasSaveFailed ? "unsaved" : "restored"));
 	const title = t("backup.restoreTitle");
 	useAnnouncement(step.name === "source" && step.error ? translateMessage(step.error, t) : null);
 
@@ -93,7 +94,10 @@ export function RestoreScreen({ navigation }: ScreenProps<"Restore">): ReactNode
 				)
 			}
 		>
-			<BackupContents summary={step.summary} isRestored={step.name === "result"} />
+			<BackupContents
+				summary={step.summary}
+				status={step.name === "preview" ? "preview" : resultStatus}
+			/>
 		</ScreenLayout>
 	);
 }

@@ -1,54 +1,60 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { SafeAreaView } from "react-native-safe-area-context";
+import { LaunchMessage } from "@/components/launch/LaunchMessage";
+import { ProblemList } from "@/components/launch/ProblemList";
+import { ShareCorruptDataButton } from "@/components/launch/ShareCorruptDataButton";
 import { ActionButton } from "@/components/ui/ActionButton";
-import { Callout } from "@/components/ui/Callout";
-import { EmptyState } from "@/components/ui/EmptyState";
 import type { StorageProblem } from "@/services/repository";
 
 interface StorageProblemScreenProps {
 	problems: StorageProblem[];
 	onRetry: () => void;
 	onContinue: () => void;
+	onRestore: () => void;
 }
 
 export function StorageProblemScreen({
 	problems,
 	onRetry,
 	onContinue,
+	onRestore,
 }: StorageProblemScreenProps): ReactNode {
 	const { t } = useTranslation();
+	const corruptDocuments = problems.filter((problem) => problem.kind === "corrupt");
+	const hasCorruptData = corruptDocuments.length > 0;
+	const hasUnreadData = corruptDocuments.length < problems.length;
 	const canRetry = problems.some(({ kind }) => kind === "unreadable");
-	const messages = new Set(
-		problems.map(({ kind, collection }) =>
-			t(`storage.problem.${kind}`, { collection: t(`storage.collection.${collection}`) }),
-		),
-	);
 
 	return (
-		<SafeAreaView style={{ flex: 1 }}>
-			<EmptyState
-				icon="database-alert-outline"
-				title={t("storage.problemTitle")}
-				body={t(canRetry ? "storage.unreadableBody" : "storage.corruptBody")}
-			>
-				{[...messages].map((message) => (
-					<Callout key={message} severity="warning" message={message} />
-				))}
-				{canRetry ? (
-					<>
-						<ActionButton
-							variant="filled"
-							icon="refresh"
-							label={t("actions.tryAgain")}
-							onPress={onRetry}
-						/>
-						<ActionButton variant="text" label={t("storage.startEmpty")} onPress={onContinue} />
-					</>
-				) : (
-					<ActionButton variant="filled" label={t("storage.continue")} onPress={onContinue} />
-				)}
-			</EmptyState>
-		</SafeAreaView>
+		<LaunchMessage
+			icon="database-alert-outline"
+			title={t(hasUnreadData ? "storage.unreadTitle" : "storage.corruptTitle")}
+			body={t(hasUnreadData ? "storage.unreadBody" : "storage.corruptBody")}
+		>
+			<ProblemList problems={problems} />
+			{canRetry && (
+				<ActionButton
+					variant="filled"
+					icon="refresh"
+					label={t("actions.tryAgain")}
+					onPress={onRetry}
+				/>
+			)}
+			<ActionButton
+				variant={canRetry ? "neutral" : "filled"}
+				label={t(hasUnreadData ? "storage.startEmpty" : "storage.continue")}
+				onPress={onContinue}
+			/>
+			{hasCorruptData && (
+				<>
+					<ActionButton
+						icon="backup-restore"
+						label={t("backup.restoreTitle")}
+						onPress={onRestore}
+					/>
+					<ShareCorruptDataButton documents={corruptDocuments} />
+				</>
+			)}
+		</LaunchMessage>
 	);
 }

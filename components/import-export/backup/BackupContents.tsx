@@ -2,17 +2,18 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ScrollBody } from "@/components/layout/ScrollBody";
-import { AppIcon } from "@/components/ui/AppIcon";
 import { AppText } from "@/components/ui/AppText";
-import { DisplayText } from "@/components/ui/DisplayText";
-import { ListRow } from "@/components/ui/ListRow";
+import { Callout } from "@/components/ui/Callout";
 import { Panel } from "@/components/ui/Panel";
 import { useLanguage } from "@/contexts/language-context";
 import { formatShortDate } from "@/domain/dates";
+import { describeOmissions } from "@/domain/import-export/backup/describe-omissions";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { usePalette } from "@/hooks/use-palette";
+import { translateMessage } from "@/i18n/message";
 import type { RestoreSummary } from "@/store/import-export/restore-actions";
-import { DISPLAY_SIZE, SPACING } from "@/theme/tokens";
+import { BANK_LIMIT_MESSAGES } from "@/store/themes/bank-updates";
+import { SPACING } from "@/theme/tokens";
+import { BackupCollectionRow } from "./BackupCollectionRow";
 
 const COLLECTIONS = [
 	{ name: "themes", icon: "cards" },
@@ -22,18 +23,19 @@ const COLLECTIONS = [
 	{ name: "cardBacks", icon: "image-outline" },
 ] as const;
 
-/** What a backup holds, and how much of it is new to this device. */
-export function BackupContents({
-	summary: { backup, addedCounts },
-	isRestored,
-}: {
+interface BackupContentsProps {
 	summary: RestoreSummary;
-	isRestored: boolean;
-}): ReactNode {
+	/** "unsaved" is a restore whose data is in memory only, because the write failed. */
+	status: "preview" | "restored" | "unsaved";
+}
+
+/** What a backup holds, and what a restore adds, changes and keeps on this device. */
+export function BackupContents({ summary, status }: BackupContentsProps): ReactNode {
 	const { t } = useTranslation();
-	const palette = usePalette();
+	const { backup, counts, exceededLimit } = summary;
 	const date = formatShortDate(backup.createdAt, useLanguage());
-	const heading = isRestored ? t("backup.restored") : t("backup.dated", { date });
+	const heading = t(`backup.${status}.title`, { date });
+	const omissions = describeOmissions(backup.omissions, t);
 	useAnnouncement(heading);
 
 	return (
@@ -42,20 +44,27 @@ export function BackupContents({
 				<AppText role="heading" variant="headlineMedium">
 					{heading}
 				</AppText>
-				<AppText isMuted>{t(isRestored ? "backup.restoredBody" : "backup.previewBody")}</AppText>
+				<AppText isMuted>{t(`backup.${status}.body`)}</AppText>
 			</Panel>
+			{omissions !== "" && (
+				<Callout severity="warning" message={t("backup.incomplete", { omissions })} />
+			)}
+			{exceededLimit && (
+				<Callout
+					severity="warning"
+					message={t("backup.bankLeftOut", {
+						limit: translateMessage(BANK_LIMIT_MESSAGES[exceededLimit], t),
+					})}
+				/>
+			)}
 			<View>
 				{COLLECTIONS.map(({ name, icon }) => (
-					<ListRow
+					<BackupCollectionRow
 						key={name}
-						title={t(`backup.collection.${name}`)}
-						details={t("backup.inFile", { rowCount: backup[name].length })}
-						leading={<AppIcon name={isRestored ? "check-circle" : icon} colour={palette.primary} />}
-						trailing={
-							<DisplayText fontSize={DISPLAY_SIZE.sm} isMuted={addedCounts[name] === 0}>
-								+{addedCounts[name]}
-							</DisplayText>
-						}
+						name={name}
+						icon={icon}
+						rowCount={backup[name].length}
+						counts={counts[name]}
 					/>
 				))}
 			</View>

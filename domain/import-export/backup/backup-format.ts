@@ -4,7 +4,7 @@ import { idSchema, timestampSchema } from "@/models/fields";
 import { matchSchema } from "@/models/match";
 import { quickOptionsSchema, sessionRecordSchema } from "@/models/session";
 import { settingsSchema } from "@/models/settings";
-import { FORMAT_VERSION } from "@/models/stored-data";
+import { COLLECTION_NAMES, FORMAT_VERSION } from "@/models/stored-data";
 import { categorySchema, themeSchema } from "@/models/theme";
 
 export const BACKUP_FORMAT = "kazoo-backup";
@@ -22,10 +22,18 @@ function createCollectionSchema<Row extends { id: string }>(
 		);
 }
 
+/** What the device held but could not put in the backup. */
+const omissionsSchema = z.object({
+	unreadCollections: z.array(z.enum(COLLECTION_NAMES)),
+	photoCount: z.int().nonnegative(),
+});
+export type BackupOmissions = z.infer<typeof omissionsSchema>;
+
 export const backupSchema = z.object({
 	format: z.literal(BACKUP_FORMAT),
 	formatVersion: z.literal(FORMAT_VERSION),
 	createdAt: timestampSchema,
+	omissions: omissionsSchema.default({ unreadCollections: [], photoCount: 0 }),
 	settings: settingsSchema,
 	quickOptions: quickOptionsSchema,
 	recentThemeIds: z.array(idSchema),
@@ -35,7 +43,11 @@ export const backupSchema = z.object({
 	matches: createCollectionSchema(matchSchema),
 	cardBacks: createCollectionSchema(cardBackSchema.extend({ jpegBase64: z.base64().min(1) })),
 });
-export type Backup = z.infer<typeof backupSchema>;
+
+export interface Backup extends z.infer<typeof backupSchema> {
+	/** Not in the file: calculated when a version-1 backup is parsed. */
+	version1MatchHashes?: ReadonlyMap<string, string>;
+}
 
 /** Identifies a backup without parsing it, so that a truncated one is identified too. */
 export function hasBackupSignature(text: string): boolean {

@@ -31,4 +31,13 @@ describe("formatBackup", () => {
 			{ id: "b", imageFileName: "b.jpg", jpegBase64: "/9j/" },
 		]);
 	});
+
+	it("records the unread collections and the number of missing photos", () => {
+		const data = { ...EMPTY_STORED_DATA, cardBacks: [{ id: "a", imageFileName: "a.jpg" }] };
+
+		expect(JSON.parse(formatBackup(data, {}, TEST_NOW_MS, ["themes"])).omissions).toEqual({
+			unreadCollections: ["themes"],
+			photoCount: 1,
+		});
+	});
 });

@@ -3,6 +3,7 @@ import { migrateVersion1Backup } from "@/domain/migrate-version-1";
 import { parseJson } from "@/domain/parse-json";
 import { FORMAT_VERSION } from "@/models/stored-data";
 import { BACKUP_FORMAT, type Backup, backupSchema, hasBackupSignature } from "./backup-format";
+import { calculateVersion1MatchHashes } from "./version-1-match-hashes";
 
 type BackupError = "damaged" | "foreign" | "newer_format";
 
@@ -24,5 +25,9 @@ export function parseBackup(text: string): { backup: Backup } | { error: BackupE
 	const backup = backupSchema.safeParse(
 		version1Backup ? migrateVersion1Backup(version1Backup) : content,
 	).data;
-	return backup ? { backup } : { error: "damaged" };
+	if (!backup) return { error: "damaged" };
+
+	const version1MatchHashes =
+		version1Backup && calculateVersion1MatchHashes(version1Backup.matches);
+	return { backup: { ...backup, version1MatchHashes } };
 }

@@ -1,104 +1,115 @@
+import { hasEqualFields } from "@/domain/equal-fields";
+import { cancelPlay, findMatchCountdown } from "@/domain/play/play";
 import { addSessions, listSessions } from "@/domain/results/session-history";
-import { getDuplicateKey } from "@/domain/text";
-import { mergeThemeBanks } from "@/domain/themes/merge-theme-banks";
-import { type BankLimit, findCategoryByName, findExceededLimit } from "@/domain/themes/theme-bank";
-import type { RandomSource } from "@/models/random-source";
+import { type BankLimit, findExceededLimit } from "@/domain/themes/theme-bank";
+import { applyCountdownCommand } from "@/domain/timer/countdown";
+import type { Match } from "@/models/match";
 import type { StoredData } from "@/models/stored-data";
-import type { ThemeBank } from "@/models/theme";
 import type { Backup } from "./backup-format";
 import { listMissingMatches } from "./restore-matches";
+import { addMissingRows, NO_CHANGES, type RestoreCounts } from "./restore-rows";
+import { type RestoredBank, restoreThemeBank } from "./restore-theme-bank";
+
+export type RestoredCollection = "themes" | "categories" | "sessions" | "matches" | "cardBacks";
 
 export interface RestorePlan {
 	/** A collection, month or match that the restore does not change keeps its reference. */
 	data: StoredData;
-	/** Maps a file name to base64. Write these before `data`, which refers to them. */
-	photos: Record<string, string>;
-	addedCounts: Record<"themes" | "categories" | "sessions" | "matches" | "cardBacks", number>;
-	/** When set, the plan must not be applied. */
+	/** A match that is kept has the backup's version added as a copy. */
+	counts: Record<RestoredCollection, RestoreCounts>;
+	/** The limit that the backup's themes and categories would exceed. They are then left out. */
 	exceededLimit: BankLimit | null;
 }
 
-/** Returns `localValue` itself when every field is equal, so that it is not written again. */
-function applyFields<Value extends Record<string, unknown>>(
-	localValue: Value,
-	backupValue: Value,
-): Value {
-	const isEqual = Object.keys(backupValue).every(
-		(field) => JSON.stringify(backupValue[field]) === JSON.stringify(localValue[field]),
-	);
-	return isEqual ? localValue : backupValue;
-}
+type Preferences = Pick<StoredData, "settings" | "quickOptions" | "recentThemeIds">;
 
-/** Categories merge by name, so the selected one may have another id in `mergedBank`. */
-function resolveQuickCategoryId(backup: Backup, mergedBank: ThemeBank): string | null {
-	const { categoryId } = backup.quickOptions;
-	const category = backup.categories.find(({ id }) => id === categoryId);
-	return (category && findCategoryByName(mergedBank.categories, category.name)?.id) ?? categoryId;
-}
-
-/** Themes merge by text, so a recent one may have another id in `mergedBank`. */
-function resolveRecentThemeIds(backup: Backup, mergedBank: ThemeBank): string[] {
-	const idsByKey = new Map(mergedBank.themes.map(({ id, text }) => [getDuplicateKey(text), id]));
-	return backup.recentThemeIds.map((themeId) => {
-		const theme = backup.themes.find(({ id }) => id === themeId);
-		return (theme && idsByKey.get(getDuplicateKey(theme.text))) ?? themeId;
-	});
-}
-
-/** A file name that is in use is replaced, so that no photo is overwritten. */
-function listMissingCardBacks(
+function restoreBankWithinLimits(
 	local: StoredData,
 	backup: Backup,
-	random: RandomSource,
-): Backup["cardBacks"] {
-	const localIds = new Set(local.cardBacks.map((cardBack) => cardBack.id));
-	const usedFileNames = new Set(local.cardBacks.map((cardBack) => cardBack.imageFileName));
-	return backup.cardBacks
-		.filter((cardBack) => !localIds.has(cardBack.id))
-		.map((cardBack) =>
-			usedFileNames.has(cardBack.imageFileName)
-				? { ...cardBack, imageFileName: `${random.createId()}.jpg` }
-				: cardBack,
-		);
+): RestoredBank & Pick<RestorePlan, "exceededLimit"> {
+	const restoredBank = restoreThemeBank(local, backup);
+	const exceededLimit = findExceededLimit(restoredBank.bank);
+	if (!exceededLimit) return { ...restoredBank, exceededLimit };
+	return {
+		bank: { categories: local.categories, themes: local.themes },
+		counts: { categories: NO_CHANGES, themes: NO_CHANGES },
+		restoredIds: restoredBank.restoredIds,
+		exceededLimit,
+	};
 }
 
-/** Applies the settings of `backup` and adds what `local` lacks. No local row changes. */
-export function planRestore(local: StoredData, backup: Backup, random: RandomSource): RestorePlan {
-	const { bank, addedThemes, addedCategories } = mergeThemeBanks(local, backup, random);
-	const sessionsByMonth = addSessions(local.sessionsByMonth, backup.sessions);
-	const addedMatches = listMissingMatches(local.matchesById, backup.matches);
-	const addedCardBacks = listMissingCardBacks(local, backup, random);
-	const addedCounts = {
-		themes: addedThemes.length,
-		categories: addedCategories.length,
-		sessions: listSessions(sessionsByMonth).length - listSessions(local.sessionsByMonth).length,
-		matches: addedMatches.length,
-		cardBacks: addedCardBacks.length,
+function restorePreferences(
+	local: StoredData,
+	backup: Backup,
+	restoredIds: RestoredBank["restoredIds"],
+): Preferences {
+	function selectValue<Name extends "settings" | "quickOptions">(
+		name: Name,
+		backupValue: StoredData[Name],
+	): StoredData[Name] {
+		// A backup has only the defaults of a collection that was unread when it was made.
+		const isUnread = backup.omissions.unreadCollections.includes(name);
+		return isUnread || hasEqualFields(local[name], backupValue) ? local[name] : backupValue;
+	}
+
+	const { categoryId } = backup.quickOptions;
+	const takesRecentIds = local.recentThemeIds.length === 0 && backup.recentThemeIds.length > 0;
+	return {
+		settings: selectValue("settings", backup.settings),
+		quickOptions: selectValue("quickOptions", {
+			...backup.quickOptions,
+			categoryId: categoryId && (restoredIds.categories.get(categoryId) ?? categoryId),
+		}),
+		recentThemeIds: takesRecentIds
+			? backup.recentThemeIds.map((id) => restoredIds.themes.get(id) ?? id)
+			: local.recentThemeIds,
 	};
+}
+
+/** Only one countdown may be active, so a card in a timed phase returns to revealed. */
+function stopCountdowns(match: Match, nowMs: number): Match {
+	const periodCountdown =
+		match.periodCountdown && applyCountdownCommand(match.periodCountdown, "pause", nowMs);
+	return { ...(findMatchCountdown(match) ? cancelPlay(match) : match), periodCountdown };
+}
+
+/** Applies the settings of `backup` and merges its rows into `local`. No local row is removed. */
+export function planRestore(local: StoredData, backup: Backup): RestorePlan {
+	const { bank, counts, restoredIds, exceededLimit } = restoreBankWithinLimits(local, backup);
+	const sessionsByMonth = addSessions(local.sessionsByMonth, backup.sessions);
+	const addedSessionCount =
+		listSessions(sessionsByMonth).length - listSessions(local.sessionsByMonth).length;
+	const addedMatches = listMissingMatches(
+		local.matchesById,
+		backup.matches,
+		backup.version1MatchHashes,
+	).map((match) => stopCountdowns(match, Date.parse(backup.createdAt)));
+	const backupMatchIds = new Set(backup.matches.map(({ id }) => id));
+	const copyCount = addedMatches.filter(({ id }) => !backupMatchIds.has(id)).length;
+	const cardBacks = addMissingRows(
+		local.cardBacks,
+		backup.cardBacks.map(({ jpegBase64: _photo, ...cardBack }) => cardBack),
+	);
 
 	const data: StoredData = {
 		...local,
-		settings: applyFields(local.settings, backup.settings),
-		quickOptions: applyFields(local.quickOptions, {
-			...backup.quickOptions,
-			categoryId: resolveQuickCategoryId(backup, bank),
-		}),
+		...bank,
+		...restorePreferences(local, backup, restoredIds),
+		cardBacks,
 	};
-	if (local.recentThemeIds.length === 0 && backup.recentThemeIds.length > 0) {
-		data.recentThemeIds = resolveRecentThemeIds(backup, bank);
-	}
-	if (addedCounts.themes > 0) data.themes = bank.themes;
-	if (addedCounts.categories > 0) data.categories = bank.categories;
-	if (addedCounts.sessions > 0) data.sessionsByMonth = sessionsByMonth;
-	if (addedCounts.matches > 0) {
+	if (addedSessionCount > 0) data.sessionsByMonth = sessionsByMonth;
+	if (addedMatches.length > 0) {
 		const addedMatchesById = Object.fromEntries(addedMatches.map((match) => [match.id, match]));
 		data.matchesById = { ...local.matchesById, ...addedMatchesById };
 	}
-
-	const photos: Record<string, string> = {};
-	for (const { jpegBase64, ...cardBack } of addedCardBacks) {
-		photos[cardBack.imageFileName] = jpegBase64;
-		data.cardBacks = [...data.cardBacks, cardBack];
-	}
-	return { data, photos, addedCounts, exceededLimit: findExceededLimit(bank) };
+	return {
+		data,
+		counts: {
+			...counts,
+			sessions: { ...NO_CHANGES, added: addedSessionCount },
+			matches: { ...NO_CHANGES, added: addedMatches.length, kept: copyCount },
+			cardBacks: { ...NO_CHANGES, added: cardBacks.length - local.cardBacks.length },
+		},
+		exceededLimit,
+	};
 }

@@ -1,7 +1,9 @@
-import { endElapsedPhases, skipToVote, startCaucus } from "@/domain/play/play";
+import { endElapsedPhases, startCaucus } from "@/domain/play/play";
 import { idSchema } from "@/models/fields";
 import type { Match, MatchesById } from "@/models/match";
 import { createTestCard, createTestMatch, TEST_NOW_MS } from "@/test/factories";
+import version1Backup from "@/test/fixtures/backup-v1.json";
+import { parseBackup } from "./parse-backup";
 import { listMissingMatches } from "./restore-matches";
 
 const MATCH = createTestMatch({ cards: [createTestCard({ state: "revealed" })] });
@@ -65,15 +67,27 @@ describe("listMissingMatches", () => {
 		expect(idSchema.safeParse(copy?.id).success).toBe(true);
 	});
 
-	it("returns a card in a timed phase to revealed", () => {
-		expect(listMissingMatches({}, [CAUCUS_MATCH])).toMatchObject([
-			{ phase: null, cards: [{ state: "revealed" }] },
-		]);
+	it("skips a differing match when a copy has the same content", () => {
+		const copy = { ...MATCH, id: "copy", copiedFromId: "match-1", sourceContentHash: "other" };
+
+		expect(listMissingMatches(indexMatches(EDITED_MATCH, copy), [MATCH])).toEqual([]);
 	});
 
-	it("keeps a phase without a countdown", () => {
-		expect(listMissingMatches({}, [skipToVote(MATCH)])).toMatchObject([
-			{ phase: { kind: "vote" } },
-		]);
+	// These are the ids that version 1 gave to copies of the fixture's matches.
+	it.each([
+		["match-1", "c76a468f"],
+		["match-2", "442a1f6e"],
+	])("skips %s when version 1 restored a copy that was edited since", (id, sourceContentHash) => {
+		const result = parseBackup(JSON.stringify(version1Backup));
+		if ("error" in result) throw new Error(`parseBackup returned ${result.error}`);
+		const { matches, version1MatchHashes } = result.backup;
+		const localMatches = indexMatches(
+			{ ...EDITED_MATCH, id },
+			{ ...MATCH, id: `${id}-copy-${sourceContentHash}`, copiedFromId: id, sourceContentHash },
+		);
+
+		const backupMatches = matches.filter((match) => match.id === id);
+
+		expect(listMissingMatches(localMatches, backupMatches, version1MatchHashes)).toEqual([]);
 	});
 });

@@ -1,52 +1,63 @@
-import { cancelPlay, findMatchCountdown } from "@/domain/play/play";
+import { calculateHash } from "@/domain/calculate-hash";
 import { type Match, type MatchesById, matchSchema } from "@/models/match";
 
-const FNV_OFFSET_BASIS = 0x811c9dc5;
-const FNV_PRIME = 0x01000193;
 /** The length of a UUID. It keeps the id of a copy of a copy within the limit of idSchema. */
 const ID_PREFIX_LENGTH = 36;
 
-/** Returns the 32-bit FNV-1a hash of `text`, in hexadecimal. */
-function calculateHash(text: string): string {
-	let hash = FNV_OFFSET_BASIS;
-	for (let index = 0; index < text.length; index++) {
-		hash = Math.imul(hash ^ text.charCodeAt(index), FNV_PRIME);
-	}
-	return (hash >>> 0).toString(16);
+/** Returns the id that a match shares with its copies. */
+function getOriginalId(match: Match): string {
+	return match.copiedFromId ?? match.id;
 }
 
-/** Omits the phase and `updatedAt`, which a deadline changes. The schema fixes the key order. */
+/** Omits what a running countdown changes, and what tells a copy from its original. */
 function serializeContent(match: Match): string {
-	const content = { ...cancelPlay(match), updatedAt: match.createdAt };
+	const content: Match = {
+		...match,
+		id: getOriginalId(match),
+		phase: null,
+		periodCountdown: null,
+		updatedAt: match.createdAt,
+		copiedFromId: null,
+		sourceContentHash: null,
+	};
+	// The schema fixes the key order.
 	return JSON.stringify(matchSchema.safeParse(content).data ?? content);
 }
 
-/** A copy's id depends only on the backed-up content, so a repeated restore finds the same copy. */
-function copyIfDifferent(match: Match, localMatch: Match | undefined): Match {
-	const content = serializeContent(match);
-	if (!localMatch || content === serializeContent(localMatch)) return match;
-	const sourceContentHash = calculateHash(content);
+/** A copy's id depends only on the content of `match`, so a repeated restore finds the same copy. */
+function createCopy(match: Match): Match {
+	const sourceContentHash = calculateHash(serializeContent(match));
 	return {
 		...match,
 		id: `${match.id.slice(0, ID_PREFIX_LENGTH)}-copy-${sourceContentHash}`,
-		copiedFromId: match.copiedFromId ?? match.id,
+		copiedFromId: getOriginalId(match),
 		sourceContentHash,
 	};
 }
 
-/** Only one countdown may be active, so a restored card in a timed phase returns to revealed. */
-function removeCountdown(match: Match): Match {
-	return findMatchCountdown(match) ? cancelPlay(match) : match;
-}
-
-/** Returns the matches that a restore adds: those with a new id, and a copy of each that differs. */
+/**
+ * Returns the matches that a restore adds: those with a new id, and a copy of each that differs.
+ * `version1Hashes` has, by match id, the hashes that a restore under format version 1 gave its copies.
+ */
 export function listMissingMatches(
 	localMatchesById: MatchesById,
 	backupMatches: readonly Match[],
+	version1Hashes?: ReadonlyMap<string, string>,
 ): Match[] {
-	const localMatches = new Map(Object.entries(localMatchesById));
-	return backupMatches
-		.map((match) => copyIfDifferent(match, localMatches.get(match.id)))
-		.filter((match) => !localMatches.has(match.id))
-		.map(removeCountdown);
+	const localMatches = Object.values(localMatchesById);
+	const localIds = new Set(Object.keys(localMatchesById));
+
+	return backupMatches.flatMap((match) => {
+		if (!localIds.has(match.id)) return [match];
+		const content = serializeContent(match);
+		const hashes = [calculateHash(content), version1Hashes?.get(match.id)];
+		const isRestored = localMatches
+			.filter(({ id, copiedFromId }) => id === match.id || copiedFromId === getOriginalId(match))
+			.some(
+				(version) =>
+					hashes.some((hash) => hash === version.sourceContentHash) ||
+					serializeContent(version) === content,
+			);
+		return isRestored ? [] : [createCopy(match)];
+	});
 }

@@ -8,11 +8,34 @@ export const backup = {
 		sourceBody:
 			"Choose a file made with “Back up”. You will see what it holds before anything changes.",
 		inProgress: "Going through your backup…",
-		dated: "Backup from {{date}}",
-		previewBody:
-			"Restoring applies its settings and adds what this device lacks. Nothing is deleted.",
-		restored: "Backup restored",
-		restoredBody: "Its settings now apply, and what was missing has been added.",
+		preview: {
+			title: "Backup from {{date}}",
+			body: "Restoring applies its settings and adds what this device lacks. What you edited here is kept, and nothing is deleted.",
+		},
+		restored: {
+			title: "Backup restored",
+			body: "Its settings now apply. Here is what changed on this device.",
+		},
+		unsaved: {
+			title: "Not saved yet",
+			body: "The backup’s data will be gone if Kazoo closes now. Free some space, then try again.",
+		},
+		changed_one: "{{count, number}} updated from the backup",
+		changed_other: "{{count, number}} updated from the backup",
+		kept_one: "{{count, number}} kept as it is on this device",
+		kept_other: "{{count, number}} kept as they are on this device",
+		copied_one: "{{count, number}} differs from this device’s, and is added as a copy",
+		copied_other: "{{count, number}} differ from this device’s, and are added as copies",
+		bankLeftOut: "This backup’s themes and categories don’t fit, and are left out. {{limit}}",
+		incomplete: "This backup is incomplete. {{omissions}}",
+		omission: {
+			title: "This backup will be incomplete",
+			body: "{{omissions}} Keep your earlier backups too.",
+			confirm: "Back up anyway",
+			unread: "Could not be read: {{collections}}.",
+			photos_one: "{{count}} card-back photo is missing.",
+			photos_other: "{{count}} card-back photos are missing.",
+		},
 		inFile: "{{rowCount}} in the backup",
 		collection: {
 			themes: "Themes",

@@ -10,11 +10,35 @@ export const backup: typeof english = {
 		sourceBody:
 			"Choisissez un fichier créé avec «\u00a0Sauvegarder\u00a0». Vous verrez son contenu avant toute modification.",
 		inProgress: "Traitement de votre sauvegarde…",
-		dated: "Sauvegarde du {{date}}",
-		previewBody:
-			"La restauration applique ses réglages et ajoute ce qui manque sur cet appareil. Rien n’est supprimé.",
-		restored: "Sauvegarde restaurée",
-		restoredBody: "Ses réglages sont appliqués, et ce qui manquait a été ajouté.",
+		preview: {
+			title: "Sauvegarde du {{date}}",
+			body: "La restauration applique ses réglages et ajoute ce qui manque sur cet appareil. Vos modifications sont conservées, et rien n’est supprimé.",
+		},
+		restored: {
+			title: "Sauvegarde restaurée",
+			body: "Ses réglages sont appliqués. Voici ce qui a changé sur cet appareil.",
+		},
+		unsaved: {
+			title: "Enregistrement en attente",
+			body: "Les données restaurées seront perdues si Kazoo se ferme maintenant. Libérez de l’espace, puis réessayez.",
+		},
+		changed_one: "{{count, number}} mise à jour d’après la sauvegarde",
+		changed_other: "{{count, number}} mises à jour d’après la sauvegarde",
+		kept_one: "{{count, number}} garde sa version de cet appareil",
+		kept_other: "{{count, number}} gardent leur version de cet appareil",
+		copied_one: "{{count, number}} diffère de celui de cet appareil, et s’ajoute en copie",
+		copied_other: "{{count, number}} diffèrent de ceux de cet appareil, et s’ajoutent en copie",
+		bankLeftOut:
+			"Faute de place, les thèmes et les catégories de cette sauvegarde sont laissés de côté. {{limit}}",
+		incomplete: "Cette sauvegarde est incomplète. {{omissions}}",
+		omission: {
+			title: "Cette sauvegarde sera incomplète",
+			body: "{{omissions}} Gardez aussi vos sauvegardes précédentes.",
+			confirm: "Sauvegarder quand même",
+			unread: "Lecture impossible\u00a0: {{collections}}.",
+			photos_one: "Il manque {{count}} photo de dos de carton.",
+			photos_other: "Il manque {{count}} photos de dos de cartons.",
+		},
 		inFile: "{{rowCount}} dans la sauvegarde",
 		collection: {
 			themes: "Thèmes",

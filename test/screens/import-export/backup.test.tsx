@@ -34,7 +34,36 @@ describe("Back up", () => {
 	});
 });
 
+describe("Back up with a missing photo", () => {
+	it("warns before it shares", async () => {
+		const device = await renderApp({ cardBacks: [{ id: "photo", imageFileName: "photo.jpg" }] });
+
+		await pressControls("Settings", "Back up");
+
+		expect(screen.getByText(/^1 card-back photo is missing\./)).toBeOnTheScreen();
+		expect(device.sharedFiles).toEqual([]);
+	});
+});
+
 describe("Restore a backup", () => {
+	it("shows the number of rows that it keeps", async () => {
+		await pickBackupFile(BACKUP_TEXT.replace("Theme 1", "Earlier text"));
+
+		expect(screen.getByText("1 kept as it is on this device")).toBeOnTheScreen();
+	});
+
+	it("shows Backup restored only once the write succeeds", async () => {
+		const device = await pickBackupFile(BACKUP_TEXT);
+		device.storage.shouldRejectWrite = () => true;
+		await runProgressStep("Restore");
+		expect(screen.queryByText("Backup restored")).toBeNull();
+
+		device.storage.shouldRejectWrite = () => false;
+		await pressControls("Try again");
+
+		expect(screen.getByText("Backup restored")).toBeOnTheScreen();
+	});
+
 	it("shows the date of the file and its total and new row counts", async () => {
 		await pickBackupFile(BACKUP_TEXT);
 

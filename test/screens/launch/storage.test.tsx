@@ -54,7 +54,8 @@ describe("a rejected read", () => {
 	it("reports the collection", async () => {
 		await rejectThemesRead();
 
-		expect(screen.getByText("Themes: could not be read")).toBeOnTheScreen();
+		expect(screen.getByText("Themes")).toBeOnTheScreen();
+		expect(screen.getByText(/^Could not be read/)).toBeOnTheScreen();
 	});
 
 	it("opens the data on Try again once the storage works", async () => {
@@ -79,6 +80,28 @@ describe("a rejected read", () => {
 
 		expect(screen.getByText("Add themes first")).toBeOnTheScreen();
 		expect(device.storage.entries.get(THEMES_KEY)).toBe(THEMES_DOCUMENT);
+	});
+
+	it("warns before a backup that lacks the collection", async () => {
+		const device = await rejectThemesRead();
+		await pressControls("Start without this data", "Settings", "Back up");
+		expect(screen.getByText(/^Could not be read: Themes\./)).toBeOnTheScreen();
+
+		await pressControls("Back up anyway");
+
+		expect(device.sharedFiles[0].content).toContain('"unreadCollections":["themes"]');
+	});
+
+	it("still reports a repaired document after Try again", async () => {
+		const device = createDeviceWithThemes(THEMES_DOCUMENT);
+		device.storage.entries.set("kazoo/categories", "damaged");
+		device.storage.shouldRejectRead = (key) => key === THEMES_KEY;
+		await launchApp(device);
+		device.storage.shouldRejectRead = () => false;
+
+		await pressControls("Try again");
+
+		expect(screen.getByText("Categories")).toBeOnTheScreen();
 	});
 
 	it("shows a theme without a category while the categories are unreadable", async () => {
@@ -110,11 +133,34 @@ describe("a rejected read", () => {
 });
 
 describe("truncated JSON", () => {
-	it("reports the collection and its backup", async () => {
-		await launchApp(createDeviceWithThemes(THEMES_DOCUMENT.slice(0, -20)));
+	const TRUNCATED_DOCUMENT = THEMES_DOCUMENT.slice(0, -20);
 
-		expect(screen.getByText("Themes: damaged")).toBeOnTheScreen();
-		expect(screen.getByText(/a copy of the original/)).toBeOnTheScreen();
+	it("reports the collection as lost", async () => {
+		await launchApp(createDeviceWithThemes(TRUNCATED_DOCUMENT));
+
+		expect(screen.getByText("Lost: nothing could be recovered.")).toBeOnTheScreen();
+	});
+
+	it("shares the stored text", async () => {
+		const device = createDeviceWithThemes(TRUNCATED_DOCUMENT);
+		await launchApp(device);
+
+		await pressControls("Share the damaged data");
+
+		expect(device.sharedFiles).toEqual([
+			{
+				fileName: "kazoo-damaged-data-2027-01-09.json",
+				content: JSON.stringify({ [THEMES_KEY]: TRUNCATED_DOCUMENT }),
+			},
+		]);
+	});
+
+	it("opens the Restore screen", async () => {
+		await launchApp(createDeviceWithThemes(TRUNCATED_DOCUMENT));
+
+		await pressControls("Restore a backup");
+
+		expect(getControl("Choose a file")).toBeOnTheScreen();
 	});
 });
 
@@ -132,7 +178,7 @@ describe("a newer format version", () => {
 	it("reports the collection as needing an update", async () => {
 		await launchApp(createDeviceWithThemes('{"formatVersion":3,"data":[]}'));
 
-		expect(screen.getByText(/^Themes: saved by a newer Kazoo\. Update the app/)).toBeOnTheScreen();
+		expect(screen.getByText(/^Saved by a newer Kazoo\. Update the app/)).toBeOnTheScreen();
 	});
 });
 

@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { AppIcon } from "@/components/ui/AppIcon";
+import { AppText } from "@/components/ui/AppText";
+import { DisplayText } from "@/components/ui/DisplayText";
+import { ListRow } from "@/components/ui/ListRow";
+import type { RestoredCollection } from "@/domain/import-export/backup/plan-restore";
+import type { RestoreCounts } from "@/domain/import-export/backup/restore-rows";
+import { usePalette } from "@/hooks/use-palette";
+import type { IconName } from "@/theme/font-assets";
+import { DISPLAY_SIZE } from "@/theme/tokens";
+
+interface BackupCollectionRowProps {
+	name: RestoredCollection;
+	icon: IconName;
+	/** The number of rows in the backup. */
+	rowCount: number;
+	counts: RestoreCounts;
+}
+
+export function BackupCollectionRow({
+	name,
+	icon,
+	rowCount,
+	counts: { added, changed, kept },
+}: BackupCollectionRowProps): ReactNode {
+	const { t } = useTranslation();
+	const palette = usePalette();
+	return (
+		<ListRow
+			title={t(`backup.collection.${name}`)}
+			details={t("backup.inFile", { rowCount })}
+			leading={<AppIcon name={icon} colour={palette.primary} />}
+			trailing={
+				<DisplayText fontSize={DISPLAY_SIZE.sm} isMuted={added === 0}>
+					+{added}
+				</DisplayText>
+			}
+		>
+			{changed > 0 && (
+				<AppText variant="bodyMedium">{t("backup.changed", { count: changed })}</AppText>
+			)}
+			{kept > 0 && (
+				<AppText variant="bodyMedium">
+					{t(name === "matches" ? "backup.copied" : "backup.kept", { count: kept })}
+				</AppText>
+			)}
+		</ListRow>
+	);
+}
