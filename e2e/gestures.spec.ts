@@ -94,3 +94,28 @@ test("a double tap on Start does not pause the timer", async ({ preview }) => {
 
 	await expect(preview.getControl("Pause")).toBeVisible();
 });
+
+test("a double tap on the Undo of a foul does not vote", async ({ preview }) => {
+	await revealMixedCard(preview);
+	await preview.press("actions.more");
+	await preview.press("board.voteWithoutTimer");
+	for (const name of ["Foul", /^Red Herrings/, "Cliché", /^(Call the foul|Cliché on)/])
+		await preview.getControl(name).first().click();
+
+	await doubleTap(preview, "Undo");
+
+	await expect(preview.getText("Who won the vote?")).toBeVisible();
+});
+
+test("a tap on the selected tab scrolls its list to the top", async ({ preview, page }) => {
+	await preview.open({ sample: "starter" });
+	await preview.openTab("Themes");
+	const firstTheme = preview.getText(/^A /).first();
+	await firstTheme.hover();
+	await page.mouse.wheel(0, 300);
+	await expect(firstTheme).not.toBeInViewport();
+
+	await preview.openTab("Themes");
+
+	await expect(firstTheme).toBeInViewport();
+});

@@ -3,6 +3,7 @@ import { parseISO } from "date-fns/parseISO";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
+import { ThemeProvider, useTheme } from "react-native-paper";
 import { Calendar, en, fr, registerTranslation } from "react-native-paper-dates";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { AppText } from "@/components/ui/AppText";
@@ -17,7 +18,7 @@ registerTranslation("en", en);
 registerTranslation("fr", fr);
 
 /** The calendar fills its parent. This height holds a month of six weeks. */
-const CALENDAR_HEIGHT = 428;
+const CALENDAR_HEIGHT = 440;
 const YEAR_RANGE = 10;
 
 interface DateFieldProps {
@@ -28,19 +29,24 @@ interface DateFieldProps {
 
 function MonthCalendar({ date, onChange }: DateFieldProps): ReactNode {
 	const language = useLanguage();
+	const paperTheme = useTheme();
 	const selectedDate = parseISO(date);
+	// The calendar draws its month label at 70% opacity, which needs the full text colour.
+	const colors = { ...paperTheme.colors, onSurfaceVariant: paperTheme.colors.onSurface };
 	return (
 		<ScrollView alwaysBounceVertical={false}>
-			<View testID="calendar" style={{ height: CALENDAR_HEIGHT }}>
-				<Calendar
-					mode="single"
-					locale={language}
-					startWeekOnMonday
-					startYear={selectedDate.getFullYear() - YEAR_RANGE}
-					endYear={selectedDate.getFullYear() + YEAR_RANGE}
-					date={selectedDate}
-					onChange={(day) => day.date && onChange(toCalendarDate(day.date.getTime()))}
-				/>
+			<View testID="calendar" style={{ height: CALENDAR_HEIGHT, marginHorizontal: SPACING.xs }}>
+				<ThemeProvider theme={{ ...paperTheme, colors }}>
+					<Calendar
+						mode="single"
+						locale={language}
+						startWeekOnMonday
+						startYear={selectedDate.getFullYear() - YEAR_RANGE}
+						endYear={selectedDate.getFullYear() + YEAR_RANGE}
+						date={selectedDate}
+						onChange={(day) => day.date && onChange(toCalendarDate(day.date.getTime()))}
+					/>
+				</ThemeProvider>
 			</View>
 		</ScrollView>
 	);
