@@ -1,9 +1,8 @@
 import { type ReactNode, useRef } from "react";
-import { FlatList, View } from "react-native";
+import { FlatList, Platform, View } from "react-native";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { AppText } from "@/components/ui/AppText";
 import { ColourMark } from "@/components/ui/ColourMark";
-import { MENU_ITEM_ROLE } from "@/components/ui/control-roles";
 import { Touchable } from "@/components/ui/Touchable";
 import type { MenuItem, MenuRequest } from "@/contexts/sheet-context";
 import { usePalette } from "@/hooks/use-palette";
@@ -12,6 +11,8 @@ import { CONTROL_HEIGHT, SPACING } from "@/theme/tokens";
 /** Enough rows to fill the tallest sheet, which would otherwise grow after it opens. */
 const INITIAL_ROW_COUNT = 20;
 const ROWS_ABOVE_SELECTION = 3;
+/** iOS has no trait for "menuitem", and would announce the row as plain text. */
+const MENU_ITEM_ROLE = Platform.OS === "ios" ? "button" : "menuitem";
 
 function MenuRow({ item, onClose }: { item: MenuItem; onClose: () => void }): ReactNode {
 	const palette = usePalette();

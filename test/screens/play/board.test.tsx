@@ -1,5 +1,4 @@
 import { screen, within } from "@testing-library/react-native";
-import { MENU_ITEM_ROLE } from "@/components/ui/control-roles";
 import { createTestCards, createTestCategory, createTestTheme } from "@/test/factories";
 import { getControl, pressControls } from "@/test/interactions";
 import { resumeMatch } from "@/test/open-screens";
@@ -48,7 +47,7 @@ describe("a revealed card", () => {
 		await pressControls("Move");
 
 		const menu = within(screen.getByLabelText("Move this card"));
-		expect(menu.getByRole(MENU_ITEM_ROLE)).toHaveAccessibleName("Move to period 3");
+		expect(menu.getByRole("button")).toHaveAccessibleName("Move to period 3");
 	});
 
 	it("offers Set theme instead of Play while blank", async () => {

@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-import { MENU_ITEM_ROLE } from "@/components/ui/control-roles";
 import type { Nature } from "@/models/fields";
 import { DEFAULT_SETTINGS, type Settings } from "@/models/settings";
 import { createTestCard, createTestTheme } from "@/test/factories";
@@ -41,7 +40,7 @@ describe("a mixed card", () => {
 
 		await pressControls("Play", "More actions");
 
-		expect(screen.queryByRole(MENU_ITEM_ROLE, { name: "End match" })).not.toBeOnTheScreen();
+		expect(screen.queryByRole("button", { name: "End match" })).not.toBeOnTheScreen();
 	});
 });
 
