@@ -8,3 +8,6 @@ declare class TextDecoder {
 	constructor(encoding: "utf-8", options?: { fatal?: boolean });
 	decode(bytes: Uint8Array): string;
 }
+
+/** A monotonic time in milliseconds. It may stop while the device sleeps. */
+declare const performance: { now(): number };

@@ -24,3 +24,11 @@ describe.each(SOUND_EVENTS)("the committed %s.wav", (event) => {
 		expect([samples.at(0), samples.at(-1)]).toEqual([0, 0]);
 	});
 });
+
+describe("the committed background-loop.wav", () => {
+	it("peaks at 2 of 32,767", () => {
+		const file = readFileSync(path.resolve(__dirname, "../assets/sounds/background-loop.wav"));
+
+		expect(new Set(new WaveFile(file).getSamples())).toEqual(new Set([-2, -1, 0, 1, 2]));
+	});
+});

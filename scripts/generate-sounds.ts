@@ -11,10 +11,11 @@ import {
 	renderKazoo,
 	renderWhistle,
 } from "./sounds/sustained-sounds";
-import { SAMPLE_RATE_HZ, type Signal } from "./sounds/synthesis";
+import { countSamples, getSine, SAMPLE_RATE_HZ, type Signal } from "./sounds/synthesis";
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, "../assets/sounds");
 const MAX_INT16 = 32_767;
+const BACKGROUND_LOOP = { durationSec: 3, frequencyHz: 20, amplitude: 2 / MAX_INT16 };
 
 /** The sounds that stop play are the loudest. The whistle lies where the ear is most sensitive. */
 const SOUNDS: Record<SoundEvent, { render: () => Signal; loudnessDbfs: number }> = {
@@ -28,6 +29,14 @@ const SOUNDS: Record<SoundEvent, { render: () => Signal; loudnessDbfs: number }>
 	puck: { render: renderClack, loudnessDbfs: -14 },
 };
 
+/** Inaudible, but not digital silence, which a system may treat as no playback. */
+function renderBackgroundLoop(): Signal {
+	const { durationSec, frequencyHz, amplitude } = BACKGROUND_LOOP;
+	return new Float64Array(countSamples(durationSec)).map(
+		(_, index) => amplitude * getSine(frequencyHz, index / SAMPLE_RATE_HZ),
+	);
+}
+
 function encodeWav(signal: Signal): Uint8Array {
 	const samples = Int16Array.from(signal, (sample) => Math.round(sample * MAX_INT16));
 	const wav = new WaveFile();
@@ -40,3 +49,7 @@ for (const event of SOUND_EVENTS) {
 	const signal = normalizeLoudness(render(), loudnessDbfs);
 	writeFileSync(path.join(OUTPUT_DIRECTORY, `${event}.wav`), encodeWav(signal));
 }
+writeFileSync(
+	path.join(OUTPUT_DIRECTORY, "background-loop.wav"),
+	encodeWav(renderBackgroundLoop()),
+);

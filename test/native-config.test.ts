@@ -73,6 +73,8 @@ describe("the Android project", () => {
 		expect(await getAndroidPermissions("release")).toEqual([
 			// ExoPlayer has crashed without it.
 			"ACCESS_NETWORK_STATE",
+			"FOREGROUND_SERVICE",
+			"FOREGROUND_SERVICE_MEDIA_PLAYBACK",
 			"MODIFY_AUDIO_SETTINGS",
 			"VIBRATE",
 		]);
@@ -82,8 +84,10 @@ describe("the Android project", () => {
 		expect(await getAndroidPermissions("debug")).toContain("INTERNET");
 	});
 
-	it("declares no background service", () => {
-		expect(readBuildFile(MAIN_MANIFEST)).not.toContain("<service");
+	it("declares the media playback service and no other", () => {
+		expect(readBuildFile(MAIN_MANIFEST).match(/<service [^>]*>/g)).toEqual([
+			expect.stringContaining('android:foregroundServiceType="mediaPlayback"'),
+		]);
 	});
 
 	it("allows device backups", () => {
@@ -100,8 +104,8 @@ describe("the Android project", () => {
 });
 
 describe("the iOS project", () => {
-	it("has no background mode", () => {
-		expect(infoPlist).not.toHaveProperty("UIBackgroundModes");
+	it("has the audio background mode and no other", () => {
+		expect(infoPlist.UIBackgroundModes).toEqual(["audio"]);
 	});
 
 	it("does not ask for the microphone", () => {

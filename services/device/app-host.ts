@@ -10,6 +10,7 @@ export function createDeviceAppHost(): AppHost {
 	ignoreRejection(preventAutoHideAsync());
 
 	return {
+		isInForeground: () => AppState.currentState === "active",
 		subscribeToForeground(listener) {
 			const subscription = AppState.addEventListener("change", (state) => {
 				if (state === "active") listener();

@@ -13,7 +13,10 @@ class MockPlayer {
 	listener: StatusListener | undefined;
 	source: string;
 
-	constructor(source: string) {
+	options: object;
+
+	constructor(source: string, options: object) {
+		this.options = options;
 		this.source = source;
 		players.set(source, this);
 	}
@@ -42,8 +45,9 @@ class MockPlayer {
 
 jest.mock("expo-audio", () => ({
 	setAudioModeAsync: jest.fn(async () => undefined),
-	createAudioPlayer: jest.fn((source: string) => new MockPlayer(source)),
+	createAudioPlayer: jest.fn((source: string, options: object) => new MockPlayer(source, options)),
 }));
+jest.mock("./background-loop", () => ({ loadBackgroundLoop: () => ({ start: mockStartLoop }) }));
 // jest-expo resolves every asset to the same id.
 jest.mock("@/assets/sounds/caucus.wav", () => "caucus.wav");
 jest.mock("@/assets/sounds/end.wav", () => "end.wav");
@@ -54,6 +58,7 @@ jest.mock("@/assets/sounds/puck.wav", () => "puck.wav");
 jest.mock("@/assets/sounds/reveal.wav", () => "reveal.wav");
 jest.mock("@/assets/sounds/warn.wav", () => "warn.wav");
 
+const mockStartLoop = jest.fn();
 let players: Map<string, MockPlayer>;
 let playedSounds: { source: string; volume: number }[];
 
@@ -81,13 +86,13 @@ beforeEach(() => {
 });
 
 describe("createDeviceAudioPlayer", () => {
-	it("sets a mode that plays in silent mode, over other apps' music, in the foreground", async () => {
+	it("sets a mode that plays in silent mode, over other apps' music, also in the background", async () => {
 		await createLoadedAudioPlayer();
 
 		expect(setAudioModeAsync).toHaveBeenCalledWith({
 			playsInSilentMode: true,
 			interruptionMode: "mixWithOthers",
-			shouldPlayInBackground: false,
+			shouldPlayInBackground: true,
 		});
 	});
 
@@ -97,6 +102,15 @@ describe("createDeviceAudioPlayer", () => {
 		await createLoadedAudioPlayer();
 
 		expect(createAudioPlayer).not.toHaveBeenCalled();
+	});
+
+	it("creates players that keep the audio session active and off AirPlay's URL playback", async () => {
+		await createLoadedAudioPlayer();
+
+		expect(players.get("warn.wav")?.options).toEqual({
+			keepAudioSessionActive: true,
+			allowsExternalPlayback: false,
+		});
 	});
 
 	it("loads every sound before the first playSound", async () => {
@@ -182,5 +196,30 @@ describe("playSound", () => {
 		const audioPlayer = await createLoadedAudioPlayer();
 
 		await expect(audioPlayer.playSound("end", 1)).rejects.toThrow("audio session unavailable");
+	});
+});
+
+describe("startBackgroundPlayback", () => {
+	const request = { title: "Timer running", onTick: jest.fn(), onError: jest.fn() };
+
+	it("stops a loop that had not started when the stop function was called", async () => {
+		const stopLoop = jest.fn();
+		mockStartLoop.mockReturnValueOnce(stopLoop);
+
+		createDeviceAudioPlayer().startBackgroundPlayback(request)();
+		await flushPromises();
+
+		expect(stopLoop).toHaveBeenCalledTimes(1);
+	});
+
+	it("calls onError when the loop throws", async () => {
+		mockStartLoop.mockImplementationOnce(() => {
+			throw new Error("startService not allowed");
+		});
+
+		createDeviceAudioPlayer().startBackgroundPlayback(request);
+		await flushPromises();
+
+		expect(request.onError).toHaveBeenCalledTimes(1);
 	});
 });

@@ -9,6 +9,7 @@ import reveal from "@/assets/sounds/reveal.wav";
 import warn from "@/assets/sounds/warn.wav";
 import type { SoundEvent } from "@/models/sound";
 import type { AudioPlayer } from "../audio-player";
+import { loadBackgroundLoop } from "./background-loop";
 import { ignoreRejection } from "./ignore-rejection";
 
 interface Sound {
@@ -16,7 +17,12 @@ interface Sound {
 }
 
 function loadSound(assetId: number): Sound {
-	const player = createAudioPlayer(assetId);
+	const player = createAudioPlayer(assetId, {
+		// Otherwise iOS closes the session after each sound, and a Bluetooth speaker misses the next.
+		keepAudioSessionActive: true,
+		// Otherwise AirPlay receives the file's URL instead of the mixed output.
+		allowsExternalPlayback: false,
+	});
 	let errorMessage: string | null = null;
 	// A failure is reported in one status update only; later updates have `error: null` again.
 	player.addListener("playbackStatusUpdate", (status) => {
@@ -56,7 +62,7 @@ async function loadSounds(): Promise<Record<SoundEvent, Sound>> {
 	await setAudioModeAsync({
 		playsInSilentMode: true,
 		interruptionMode: "mixWithOthers",
-		shouldPlayInBackground: false,
+		shouldPlayInBackground: true,
 	});
 	return {
 		caucus: loadSound(caucus),
@@ -73,13 +79,20 @@ async function loadSounds(): Promise<Record<SoundEvent, Sound>> {
 /** The players live as long as the app, so that leaving a screen does not cut a sound. */
 export function createDeviceAudioPlayer(): AudioPlayer {
 	const pendingSounds = loadSounds();
-	// playSound reports this rejection.
-	ignoreRejection(pendingSounds);
+	// Like the sounds, the loop is created after the audio mode is set.
+	const pendingLoop = pendingSounds.then(loadBackgroundLoop);
+	// The methods below report this rejection.
+	ignoreRejection(pendingLoop);
 
 	return {
 		async playSound(event, volume) {
 			const sounds = await pendingSounds;
 			await sounds[event].play(volume);
+		},
+		startBackgroundPlayback(request) {
+			const pendingStop = pendingLoop.then((loop) => loop.start(request));
+			pendingStop.catch(request.onError);
+			return () => ignoreRejection(pendingStop.then((stopLoop) => stopLoop()));
 		},
 	};
 }

@@ -1,6 +1,7 @@
 import { createSeededRandomSource } from "@/dev/seeded-random-source";
 import type { SoundEvent } from "@/models/sound";
 import { EMPTY_STORED_DATA, type StoredData } from "@/models/stored-data";
+import type { BackgroundPlaybackRequest } from "@/services/audio-player";
 import type { PickedFile } from "@/services/file-picker";
 import type { HapticKind } from "@/services/haptics";
 import type { PhotoPickResult } from "@/services/photo-picker";
@@ -12,11 +13,14 @@ import { createFakeKeyValueStore, type FakeKeyValueStore } from "./fake-key-valu
 export interface FakeDevice {
 	storage: FakeKeyValueStore;
 	languageCodes: string[];
+	isInForeground: boolean;
 	foregroundListeners: Set<() => void>;
 	announcements: string[];
 	playedSounds: SoundEvent[];
 	playedVolumes: number[];
 	shouldRejectSounds: boolean;
+	/** null while there is no background playback. */
+	backgroundPlayback: BackgroundPlaybackRequest | null;
 	haptics: HapticKind[];
 	keepAwakeLockCount: number;
 	/** A PDF is recorded as its HTML. */
@@ -33,11 +37,13 @@ export function createFakeDevice(overrides: Partial<FakeDevice> = {}): FakeDevic
 	return {
 		storage: createFakeKeyValueStore(),
 		languageCodes: ["en"],
+		isInForeground: true,
 		foregroundListeners: new Set(),
 		announcements: [],
 		playedSounds: [],
 		playedVolumes: [],
 		shouldRejectSounds: false,
+		backgroundPlayback: null,
 		haptics: [],
 		keepAwakeLockCount: 0,
 		sharedFiles: [],
@@ -68,6 +74,7 @@ export function createFakeServices(device: FakeDevice): Services {
 
 	return {
 		appHost: {
+			isInForeground: () => device.isInForeground,
 			subscribeToForeground(listener) {
 				device.foregroundListeners.add(listener);
 				return () => device.foregroundListeners.delete(listener);
@@ -83,6 +90,12 @@ export function createFakeServices(device: FakeDevice): Services {
 				if (device.shouldRejectSounds) throw new Error(`sound ${event} rejected`);
 				device.playedSounds.push(event);
 				device.playedVolumes.push(volume);
+			},
+			startBackgroundPlayback(request) {
+				device.backgroundPlayback = request;
+				return () => {
+					device.backgroundPlayback = null;
+				};
 			},
 		},
 		fileExporter: {
