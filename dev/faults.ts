@@ -49,7 +49,13 @@ const FAULTS: Record<string, (target: FaultTarget) => void | Promise<void>> = {
 		services.filePicker = { pickFile: suspendCall };
 	},
 	"failed-sound": ({ services }) => {
-		services.audioPlayer = { playSound: rejectCall };
+		services.audioPlayer.playSound = rejectCall;
+	},
+	"failed-background": ({ services }) => {
+		services.audioPlayer.startBackgroundPlayback = ({ onError }) => {
+			const timeoutId = setTimeout(onError);
+			return () => clearTimeout(timeoutId);
+		};
 	},
 	"denied-photos": ({ services }) => {
 		services.photoPicker.pickPhoto = async () => ({ status: "denied", canAskAgain: false });

@@ -1,7 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 import type { ThemeDraw } from "@/domain/quick-improv/draw";
 import type { Message } from "@/i18n/message";
-import type { Match } from "@/models/match";
+import type { Match, PlayPhase } from "@/models/match";
 import type { QuickRun, SessionRecord } from "@/models/session";
 import type { StoredData } from "@/models/stored-data";
 import type { ThemeBank } from "@/models/theme";
@@ -21,6 +21,14 @@ export interface Notice {
 export interface FinishedRun {
 	session: SessionRecord;
 	run: QuickRun;
+	/** True until the first write of `session` has succeeded or failed. */
+	isSaving: boolean;
+}
+
+/** A turn of a match that reached its deadline, which a banner reports on other screens. */
+export interface ElapsedTurn {
+	matchId: string;
+	nextPhase: PlayPhase;
 }
 
 export type ExportKind =
@@ -34,6 +42,7 @@ interface TransientState {
 	activeExport: ExportKind | null;
 	quickDraw: ThemeDraw | null;
 	finishedRun: FinishedRun | null;
+	elapsedTurn: ElapsedTurn | null;
 	/** The values that Undo restores. */
 	previousMatch: Match | null;
 	previousBank: ThemeBank | null;
@@ -54,6 +63,7 @@ export function createAppStore(data: StoredData, services: Services): AppStore {
 		activeExport: null,
 		quickDraw: null,
 		finishedRun: null,
+		elapsedTurn: null,
 		previousMatch: null,
 		previousBank: null,
 	}));

@@ -1,4 +1,10 @@
-import { CARD_COLOURS, DARK_PALETTE, LIGHT_PALETTE, type Palette } from "./palettes";
+import {
+	CARD_COLOURS,
+	DARK_PALETTE,
+	LAST_WARNING_PALETTE,
+	LIGHT_PALETTE,
+	type Palette,
+} from "./palettes";
 import { getTeamTextColour, TEAM_COLOURS } from "./team-colours";
 
 type Role = keyof Palette;
@@ -55,6 +61,7 @@ describe("calculateContrast", () => {
 describe.each([
 	["light", LIGHT_PALETTE],
 	["dark", DARK_PALETTE],
+	["last warning", LAST_WARNING_PALETTE],
 ])("%s palette", (_scheme, palette) => {
 	it.each(TEXT_PAIRS)("has a contrast of 4.5:1 for %s on %s", (text, fill) => {
 		expect(calculateContrast(palette[text], palette[fill])).toBeGreaterThanOrEqual(MIN_CONTRAST);

@@ -47,6 +47,20 @@ export const DARK_PALETTE: Palette = {
 /** A mid grey, which is visible on both light and dark fills. */
 export const RIPPLE_COLOUR = "rgba(128, 128, 128, 0.3)";
 
+/** The quick timer during its last warning, in both schemes. */
+export const LAST_WARNING_PALETTE: Palette = {
+	...DARK_PALETTE,
+	background: LIGHT_PALETTE.error,
+	raised: "#9F211A",
+	raisedHigh: "#8C1D18",
+	text: "#FFFFFF",
+	mutedText: "#FFFFFF",
+	primary: "#FFFFFF",
+	onPrimary: "#8C1D18",
+	warning: "#FFFFFF",
+	error: "#FFFFFF",
+};
+
 /** The referee's card is cream in both schemes, so the colours printed on it do not change. */
 export const CARD_COLOURS = {
 	ink: INK,

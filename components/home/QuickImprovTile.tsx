@@ -6,8 +6,8 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { DisplayText } from "@/components/ui/DisplayText";
 import { useAppState } from "@/contexts/store-context";
-import { formatDurations, joinDetails } from "@/domain/labels";
-import { resolveQuickDurationsSec } from "@/domain/quick-improv/quick-durations";
+import { formatMinutesSeconds } from "@/domain/durations";
+import { joinDetails } from "@/domain/labels";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useLayout } from "@/hooks/use-layout";
 import { selectQuickCategory } from "@/store/quick-improv/quick-draw-actions";
@@ -46,7 +46,7 @@ export function QuickImprovTile(): ReactNode {
 					{joinDetails([
 						category?.name ?? t("home.randomCategory"),
 						t(`card.nature.${nature}`),
-						formatDurations(resolveQuickDurationsSec(durationSec, category)),
+						durationSec === null ? t("home.autoDuration") : formatMinutesSeconds(durationSec),
 					])}
 				</AppText>
 			</View>

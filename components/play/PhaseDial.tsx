@@ -2,48 +2,74 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { CountdownDial } from "@/components/timer/CountdownDial";
 import { DialFace } from "@/components/timer/DialFace";
-import { createPausedCountdown } from "@/domain/timer/countdown";
-import { listTurns } from "@/domain/timer/turns";
+import { TurnIndicator } from "@/components/timer/TurnIndicator";
+import { AppText } from "@/components/ui/AppText";
+import { ColourMark } from "@/components/ui/ColourMark";
+import { Row } from "@/components/ui/Row";
+import {
+	findMatchCountdown,
+	findPlayingTeam,
+	findTurnTeam,
+	getTurnIndex,
+	listMatchTurns,
+} from "@/domain/play/play";
+import { createUnplayedCountdown } from "@/domain/timer/countdown";
 import { usePalette } from "@/hooks/use-palette";
-import type { Card } from "@/models/card";
-import { DEFAULT_DURATION_SEC } from "@/models/card";
-import type { PlayPhase } from "@/models/match";
+import type { Match } from "@/models/match";
+import { SPACING } from "@/theme/tokens";
 
-/** The clock of the card in play. Between two turns it shows the full duration, ready to start. */
-export function PhaseDial({ card, phase }: { card: Card; phase: PlayPhase }): ReactNode {
+/** The countdown of the caucus or of a turn. Between two turns it shows the next, ready to start. */
+export function PhaseDial({ match }: { match: Match }): ReactNode {
 	const { t } = useTranslation();
 	const palette = usePalette();
+	const countdown = findMatchCountdown(match);
+	const turns = listMatchTurns(match);
+	const turnIndex = getTurnIndex(match);
 
-	const turn = listTurns(card).at("turnIndex" in phase ? phase.turnIndex : -1);
-	const durationSec = turn?.durationSec ?? DEFAULT_DURATION_SEC;
-
-	if (phase.kind === "vote") {
-		const countdown = createPausedCountdown(durationSec, 0);
+	if (match.phase?.kind === "vote") {
 		return (
 			<DialFace
-				countdown={countdown}
+				countdown={createUnplayedCountdown(null)}
 				colour={palette.error}
-				trackColour={palette.error}
 				caption={t("vote.now")}
 			/>
 		);
 	}
-	if (!("countdown" in phase)) {
-		const countdown = createPausedCountdown(durationSec, durationSec);
+	if (match.phase?.kind === "caucus") {
+		const team = findPlayingTeam(match);
 		return (
-			<DialFace
-				countdown={countdown}
-				colour={palette.mutedText}
-				caption={t("play.firstTurnOver")}
-			/>
+			<>
+				<CountdownDial
+					countdown={match.phase.countdown}
+					hasWarnings={false}
+					overline={t("play.caucus")}
+				/>
+				{team && (
+					<Row style={{ justifyContent: "center", paddingTop: SPACING.sm }}>
+						<ColourMark shape="dot" colour={team.colour} />
+						<AppText variant="titleSmall" style={{ flexShrink: 1 }}>
+							{t("board.starts", { team: team.name })}
+						</AppText>
+					</Row>
+				)}
+			</>
 		);
 	}
-	const isCaucus = phase.kind === "caucus";
 	return (
-		<CountdownDial
-			countdown={phase.countdown}
-			hasWarnings={!isCaucus}
-			overline={isCaucus ? t("play.caucus") : undefined}
-		/>
+		<>
+			{countdown ? (
+				<CountdownDial countdown={countdown} />
+			) : (
+				<DialFace
+					countdown={createUnplayedCountdown(turns[turnIndex]?.durationSec ?? null)}
+					colour={palette.mutedText}
+					caption={t("timer.turnOver", { turn: turnIndex })}
+				/>
+			)}
+			<TurnIndicator
+				colours={turns.map((turn) => findTurnTeam(match, turn)?.colour ?? palette.primary)}
+				turnIndex={turnIndex}
+			/>
+		</>
 	);
 }

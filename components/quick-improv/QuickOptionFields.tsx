@@ -2,17 +2,15 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View, type ViewStyle } from "react-native";
 import { ChoiceChip } from "@/components/form/ChoiceChip";
-import { ImprovisationFields } from "@/components/programme/card/ImprovisationFields";
 import { CategoryField } from "@/components/themes/CategoryField";
 import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/Row";
 import { useAppState, useAppStore } from "@/contexts/store-context";
-import { resolveQuickDurationsSec } from "@/domain/quick-improv/quick-durations";
 import { useLayout } from "@/hooks/use-layout";
-import { DEFAULT_DURATION_SEC } from "@/models/card";
 import type { QuickOptions } from "@/models/session";
 import { updateQuickOptions } from "@/store/quick-improv/quick-draw-actions";
 import { SPACING } from "@/theme/tokens";
+import { SceneFormatFields } from "./SceneFormatFields";
 
 /** A tablet has room for this many categories as chips, which saves opening a menu. */
 const MAX_CHIP_COUNT = 18;
@@ -24,17 +22,7 @@ export function QuickOptionFields({ options }: { options: QuickOptions }): React
 	const categories = useAppState((state) => state.categories);
 	const selectCategory = (categoryId: string | null): void =>
 		updateQuickOptions(store, { categoryId });
-	const drawnCategory = useAppState((state) => state.quickDraw?.category);
-	const [durationSec = DEFAULT_DURATION_SEC] = resolveQuickDurationsSec(
-		options.durationSec,
-		drawnCategory,
-	);
-	const otherFields = (
-		<ImprovisationFields
-			options={{ ...options, durationSec }}
-			onChange={(changes) => updateQuickOptions(store, changes)}
-		/>
-	);
+	const otherFields = <SceneFormatFields options={options} />;
 
 	if (!(isTablet && isTwoColumn) || categories.length > MAX_CHIP_COUNT) {
 		return (

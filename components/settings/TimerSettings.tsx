@@ -42,6 +42,12 @@ export function TimerSettings(): ReactNode {
 					value={settings.soundOn}
 					onChange={(soundOn) => changeSettings({ soundOn })}
 				/>
+				<SwitchField
+					label={t("settings.backgroundAlerts")}
+					hint={t("settings.backgroundAlertsHint")}
+					value={settings.backgroundAlertsOn}
+					onChange={(backgroundAlertsOn) => changeSettings({ backgroundAlertsOn })}
+				/>
 				<Row style={{ gap: SPACING.md }}>
 					<AppText variant="titleSmall">{t("settings.volume")}</AppText>
 					<Slider

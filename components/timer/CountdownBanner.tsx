@@ -8,36 +8,35 @@ import { IconButton } from "@/components/ui/IconButton";
 import { Row } from "@/components/ui/Row";
 import { Touchable } from "@/components/ui/Touchable";
 import { useAppState, useAppStore } from "@/contexts/store-context";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { usePageStyle } from "@/hooks/use-page-style";
 import { usePalette } from "@/hooks/use-palette";
+import type { Countdown } from "@/models/countdown";
+import { dismissElapsedTurn, selectElapsedTurn } from "@/store/play/play-actions";
 import { dismissFinishedRun } from "@/store/quick-improv/quick-run-actions";
 import { selectActiveCountdown, selectTimedMatch } from "@/store/timer/active-countdown";
 import { CORNER, DISPLAY_SIZE, SPACING } from "@/theme/tokens";
 import { RemainingTime } from "./RemainingTime";
 
-/** Opens the active countdown, or the summary of a run that ended on another screen. */
-export function CountdownBanner(): ReactNode {
+interface BannerProps {
+	/** Omitted once the countdown has ended. */
+	countdown?: Countdown;
+	label: string;
+	onOpen: () => void;
+	onDismiss?: () => void;
+}
+
+function Banner({ countdown, label, onOpen, onDismiss }: BannerProps): ReactNode {
 	const { t } = useTranslation();
-	const store = useAppStore();
-	const navigation = useAppNavigation();
 	const pageStyle = usePageStyle();
 	const { primaryContainer, onPrimaryContainer: colour } = usePalette();
-	const isFocused = useIsFocused();
-	const countdown = useAppState((state) => (isFocused ? selectActiveCountdown(state) : null));
-	const hasFinishedRun = useAppState((state) => isFocused && state.finishedRun !== null);
+	useAnnouncement(countdown ? null : t("summary.completed"));
 
-	function openCountdown(): void {
-		const match = selectTimedMatch(store.getState());
-		if (match) navigation.navigate("Match", { matchId: match.id }, { pop: true });
-		else navigation.navigate("Timer", undefined, { pop: true });
-	}
-
-	if (!countdown && !hasFinishedRun) return null;
 	return (
 		<Row style={[pageStyle, { paddingBottom: SPACING.sm }]}>
 			<Touchable
-				onPress={openCountdown}
+				onPress={onOpen}
 				style={{
 					flex: 1,
 					borderRadius: CORNER.lg,
@@ -53,17 +52,55 @@ export function CountdownBanner(): ReactNode {
 					</DisplayText>
 				)}
 				<AppText variant="labelLarge" colour={colour} style={{ flex: 1, textAlign: "right" }}>
-					{t("timer.backToTimer")}
+					{label}
 				</AppText>
 				<AppIcon name="chevron-right" colour={colour} />
 			</Touchable>
-			{!countdown && (
-				<IconButton
-					icon="close"
-					label={t("actions.close")}
-					onPress={() => dismissFinishedRun(store)}
-				/>
-			)}
+			{onDismiss && <IconButton icon="close" label={t("actions.close")} onPress={onDismiss} />}
 		</Row>
+	);
+}
+
+/** Opens the active countdown, or what follows one that ended on another screen. */
+export function CountdownBanner(): ReactNode {
+	const { t } = useTranslation();
+	const store = useAppStore();
+	const navigation = useAppNavigation();
+	const isFocused = useIsFocused();
+	const countdown = useAppState((state) => (isFocused ? selectActiveCountdown(state) : null));
+	const elapsedTurn = useAppState((state) => (isFocused ? selectElapsedTurn(state) : null));
+	const hasFinishedRun = useAppState((state) => isFocused && state.finishedRun !== null);
+
+	function openCountdown(matchId: string | undefined): void {
+		if (matchId) navigation.navigate("Match", { matchId }, { pop: true });
+		else navigation.navigate("Timer", undefined, { pop: true });
+	}
+
+	if (countdown) {
+		return (
+			<Banner
+				countdown={countdown}
+				label={t("timer.backToTimer")}
+				onOpen={() => openCountdown(selectTimedMatch(store.getState())?.id)}
+			/>
+		);
+	}
+	if (elapsedTurn) {
+		return (
+			<Banner
+				label={t(elapsedTurn.nextPhase.kind === "vote" ? "timer.goToVote" : "timer.goToNextTurn")}
+				onOpen={() => openCountdown(elapsedTurn.matchId)}
+				onDismiss={() => dismissElapsedTurn(store)}
+			/>
+		);
+	}
+	return (
+		hasFinishedRun && (
+			<Banner
+				label={t("timer.backToTimer")}
+				onOpen={() => openCountdown(undefined)}
+				onDismiss={() => dismissFinishedRun(store)}
+			/>
+		)
 	);
 }

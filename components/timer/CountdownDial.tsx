@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { isRunning } from "@/domain/timer/countdown";
+import { useTranslation } from "react-i18next";
 import { useCountdownStatus } from "@/hooks/timer/use-countdown-status";
 import type { Countdown } from "@/models/countdown";
 import { DialFace } from "./DialFace";
@@ -16,13 +16,15 @@ export function CountdownDial({
 	hasWarnings = true,
 	overline,
 }: CountdownDialProps): ReactNode {
-	const status = useCountdownStatus(countdown, hasWarnings);
+	const { t } = useTranslation();
+	const { kind, colour, caption } = useCountdownStatus(countdown, hasWarnings);
 	return (
 		<DialFace
-			{...status}
 			countdown={countdown}
-			overline={overline}
-			digitsColour={isRunning(countdown) ? undefined : status.colour}
+			colour={colour}
+			digitsColour={kind === "running" ? undefined : colour}
+			overline={countdown.plannedSec === null ? t("timer.untimed") : overline}
+			caption={caption}
 		/>
 	);
 }

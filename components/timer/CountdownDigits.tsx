@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { DisplayText } from "@/components/ui/DisplayText";
 import { formatMinutesSeconds } from "@/domain/durations";
-import { getRemainingSec } from "@/domain/timer/countdown";
+import { getDisplayedSec } from "@/domain/timer/countdown";
 import { useCountdownReading } from "@/hooks/timer/use-countdown-reading";
 import type { Countdown } from "@/models/countdown";
 
@@ -11,12 +11,12 @@ interface CountdownDigitsProps {
 	colour?: string;
 }
 
-/** The remaining time: the only component that renders on a tick. */
+/** The remaining time, or the elapsed time when untimed: the only component that renders on a tick. */
 export function CountdownDigits({ countdown, fontSize, colour }: CountdownDigitsProps): ReactNode {
-	const remainingSec = useCountdownReading(countdown, getRemainingSec);
+	const displayedSec = useCountdownReading(countdown, getDisplayedSec);
 	return (
 		<DisplayText role="timer" fontSize={fontSize} colour={colour}>
-			{formatMinutesSeconds(remainingSec)}
+			{formatMinutesSeconds(displayedSec)}
 		</DisplayText>
 	);
 }

@@ -4,8 +4,8 @@ import { View } from "react-native";
 import { DisplayText } from "@/components/ui/DisplayText";
 import { FittedBox } from "@/components/ui/FittedBox";
 import { formatMinutesSeconds } from "@/domain/durations";
-import { getTotalMs } from "@/domain/timer/countdown";
-import type { CountdownStatus } from "@/hooks/timer/use-countdown-status";
+import { getDisplayedSec, getTotalMs } from "@/domain/timer/countdown";
+import { useCountdownReading } from "@/hooks/timer/use-countdown-reading";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import type { Countdown } from "@/models/countdown";
 import { DISPLAY_LINE_HEIGHT } from "@/theme/tokens";
@@ -16,12 +16,26 @@ import { ProgressRing } from "./ProgressRing";
 const DIGITS_SIZE = 1.56;
 const CAPTION_SIZE = 0.072;
 
-interface DialFaceProps extends CountdownStatus {
+interface DialFaceProps {
 	countdown: Countdown;
+	/** The colour of the arc and of the caption. */
+	colour: string;
+	caption: string | null;
+	/** Replaces the countdown's own digits. */
+	digits?: string;
 	digitsColour?: string;
 	trackColour?: string;
 	/** A muted line above the digits. */
 	overline?: string;
+}
+
+/** Returns the length of the longest reading so far, so that digits never grow as time runs out. */
+function countCharacters(countdown: Countdown, nowMs: number): number {
+	const longestSec =
+		countdown.plannedSec === null
+			? getDisplayedSec(countdown, nowMs)
+			: getTotalMs(countdown) / 1000;
+	return formatMinutesSeconds(longestSec).length;
 }
 
 /** A ring around digits and a caption, as large as the free space allows. */
@@ -29,11 +43,12 @@ export function DialFace({
 	countdown,
 	colour,
 	caption,
+	digits,
 	digitsColour,
 	trackColour,
 	overline,
 }: DialFaceProps): ReactNode {
-	const characterCount = formatMinutesSeconds(getTotalMs(countdown) / 1000).length;
+	const characterCount = useCountdownReading(countdown, countCharacters);
 	useAnnouncement(useIsFocused() ? caption : null);
 
 	return (
@@ -45,6 +60,10 @@ export function DialFace({
 					fontSize,
 					allowFontScaling: false,
 					style: { minHeight: Math.ceil(fontSize * DISPLAY_LINE_HEIGHT) },
+				};
+				const digitsProps = {
+					fontSize: Math.round((diameter * DIGITS_SIZE) / (digits?.length ?? characterCount)),
+					colour: digitsColour,
 				};
 				return (
 					<>
@@ -59,11 +78,13 @@ export function DialFace({
 						<DisplayText {...lineProps} isMuted>
 							{overline}
 						</DisplayText>
-						<CountdownDigits
-							countdown={countdown}
-							fontSize={Math.round((diameter * DIGITS_SIZE) / characterCount)}
-							colour={digitsColour}
-						/>
+						{digits === undefined ? (
+							<CountdownDigits countdown={countdown} {...digitsProps} />
+						) : (
+							<DisplayText role="timer" {...digitsProps}>
+								{digits}
+							</DisplayText>
+						)}
 						<DisplayText {...lineProps} colour={colour}>
 							{caption}
 						</DisplayText>

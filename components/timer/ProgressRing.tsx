@@ -26,7 +26,7 @@ interface ProgressRingProps {
 	trackColour?: string;
 }
 
-/** The remaining fraction of `countdown` as an arc, animated on the UI thread. */
+/** The remaining fraction of `countdown` as an arc, animated on the UI thread. Full when untimed. */
 export function ProgressRing({
 	countdown,
 	colour,
@@ -39,6 +39,10 @@ export function ProgressRing({
 
 	useEffect(() => {
 		function synchronizeArc(): void {
+			if (countdown.plannedSec === null) {
+				remainingFraction.set(1);
+				return;
+			}
 			const remainingMs = getRemainingMs(countdown, Date.now());
 			remainingFraction.set(remainingMs / getTotalMs(countdown));
 			if (!isRunning(countdown)) return;

@@ -5,14 +5,14 @@ import { isRunning } from "@/domain/timer/countdown";
 import { useCountdownStatus } from "@/hooks/timer/use-countdown-status";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import type { Countdown } from "@/models/countdown";
-import { selectIsCaucus } from "@/store/timer/active-countdown";
+import { selectIsPreparing } from "@/store/timer/active-countdown";
 import { DISPLAY_SIZE } from "@/theme/tokens";
 import { CountdownDigits } from "./CountdownDigits";
 
 /** The active countdown on one line. Its icon and colour replace the dial's caption. */
 export function RemainingTime({ countdown }: { countdown: Countdown }): ReactNode {
-	const isCaucus = useAppState(selectIsCaucus);
-	const { colour, caption } = useCountdownStatus(countdown, !isCaucus);
+	const isPreparing = useAppState(selectIsPreparing);
+	const { colour, caption } = useCountdownStatus(countdown, !isPreparing);
 	const runningIcon = caption ? "timer-alert" : "timer-outline";
 	useAnnouncement(caption);
 	return (

@@ -2,8 +2,8 @@ import { createSeededRandomSource } from "@/dev/seeded-random-source";
 import { calculateScores } from "@/domain/results/scores";
 import { startCountdown } from "@/domain/timer/countdown";
 import type { Card } from "@/models/card";
-import type { Match } from "@/models/match";
-import { createTestCards, createTestMatch, TEST_NOW_MS } from "@/test/factories";
+import type { Match, PlayPhase } from "@/models/match";
+import { createTestCard, createTestCards, createTestMatch, TEST_NOW_MS } from "@/test/factories";
 import {
 	cancelPlay,
 	changeVote,
@@ -12,6 +12,7 @@ import {
 	endTimedPhase,
 	findPlayingTeam,
 	recordVote,
+	skipRemainingTurns,
 	skipToVote,
 	startCaucus,
 	startNextTurn,
@@ -266,5 +267,26 @@ describe("swapStartingTeam", () => {
 
 	it("changes nothing while a card is in play", () => {
 		expect(swapStartingTeam(betweenTurns)).toBe(betweenTurns);
+	});
+});
+
+describe("skipRemainingTurns", () => {
+	const cards = [createTestCard({ state: "revealed", durationsSec: [60, 30, 10] })];
+	const countdown = startCountdown(30, 0);
+
+	it.each<PlayPhase>([
+		{ kind: "turn", turnIndex: 1, countdown },
+		{ kind: "between_turns", turnIndex: 2 },
+	])("leads from phase $kind to the vote", (phase) => {
+		expect(skipRemainingTurns(createTestMatch({ cards, phase })).phase).toEqual({ kind: "vote" });
+	});
+
+	it.each<PlayPhase>([
+		{ kind: "caucus", countdown },
+		{ kind: "turn", turnIndex: 2, countdown },
+	])("returns the same match in phase $kind without a later turn to skip", (phase) => {
+		const match = createTestMatch({ cards, phase });
+
+		expect(skipRemainingTurns(match)).toBe(match);
 	});
 });

@@ -11,6 +11,7 @@ import {
 import { pickRandom } from "@/domain/random";
 import {
 	applyCountdownCommand,
+	type CountdownChange,
 	type CountdownCommand,
 	getDeadlineMs,
 	startCountdown,
@@ -34,17 +35,23 @@ export function getTurnIndex({ phase }: Match): number {
 	return phase && "turnIndex" in phase ? phase.turnIndex : 0;
 }
 
-function findTurn(match: Match, turnIndex: number): Turn | undefined {
+/** Returns the turns of the revealed card. */
+export function listMatchTurns(match: Match): Turn[] {
 	const card = findRevealedCard(match);
-	return card && listTurns(card)[turnIndex];
+	return card ? listTurns(card) : [];
+}
+
+/** Returns null when both teams play `turn`. */
+export function findTurnTeam(match: Match, turn: Turn): Team | null {
+	if (turn.side === "both") return null;
+	const startingTeam = getStartingTeam(match);
+	return turn.side === "starting" ? startingTeam : getOpponent(match, startingTeam.id);
 }
 
 /** Returns the team that plays the running or next turn of a compared card; null otherwise. */
 export function findPlayingTeam(match: Match): Team | null {
-	const turn = findTurn(match, getTurnIndex(match));
-	if (!turn || turn.side === "both") return null;
-	const startingTeam = getStartingTeam(match);
-	return turn.side === "starting" ? startingTeam : getOpponent(match, startingTeam.id);
+	const turn = listMatchTurns(match)[getTurnIndex(match)];
+	return turn ? findTurnTeam(match, turn) : null;
 }
 
 function playRevealedCard(match: Match, phase: PlayPhase): Match {
@@ -61,7 +68,7 @@ export function skipToVote(match: Match): Match {
 }
 
 function startTurn(match: Match, turnIndex: number, startMs: number): Match {
-	const countdown = startCountdown(findTurn(match, turnIndex)?.durationSec ?? null, startMs);
+	const countdown = startCountdown(listMatchTurns(match)[turnIndex]?.durationSec ?? null, startMs);
 	return { ...match, phase: { kind: "turn", turnIndex, countdown } };
 }
 
@@ -70,7 +77,7 @@ export function endTimedPhase(match: Match, endMs: number): Match {
 	if (match.phase?.kind === "caucus") return startTurn(match, 0, endMs);
 	if (match.phase?.kind !== "turn") return match;
 	const turnIndex = match.phase.turnIndex + 1;
-	const hasNextTurn = findTurn(match, turnIndex) !== undefined;
+	const hasNextTurn = turnIndex < listMatchTurns(match).length;
 	return { ...match, phase: hasNextTurn ? { kind: "between_turns", turnIndex } : { kind: "vote" } };
 }
 
@@ -87,15 +94,43 @@ export function startNextTurn(match: Match, nowMs: number): Match {
 	return startTurn(match, match.phase.turnIndex, nowMs);
 }
 
+/** Returns true from the first turn until the last one starts. */
+export function hasRemainingTurns(match: Match): boolean {
+	const { phase } = match;
+	if (phase?.kind === "between_turns") return true;
+	return phase?.kind === "turn" && phase.turnIndex + 1 < listMatchTurns(match).length;
+}
+
+export function skipRemainingTurns(match: Match): Match {
+	return hasRemainingTurns(match) ? { ...match, phase: { kind: "vote" } } : match;
+}
+
+function updatePhaseCountdown(match: Match, change: CountdownChange): Match {
+	const { phase } = match;
+	if (!phase || !("countdown" in phase)) return match;
+	const countdown = change(phase.countdown);
+	return countdown === phase.countdown ? match : { ...match, phase: { ...phase, countdown } };
+}
+
 export function controlMatchCountdown(
 	match: Match,
 	command: CountdownCommand,
 	nowMs: number,
 ): Match {
-	const { phase } = match;
-	if (!phase || !("countdown" in phase)) return match;
-	const countdown = applyCountdownCommand(phase.countdown, command, nowMs);
-	return countdown === phase.countdown ? match : { ...match, phase: { ...phase, countdown } };
+	return updatePhaseCountdown(match, (value) => applyCountdownCommand(value, command, nowMs));
+}
+
+/** Applies `change` to the countdown of the phase and to that of the period. */
+export function updateMatchCountdowns(match: Match, change: CountdownChange): Match {
+	const periodCountdown = match.periodCountdown && change(match.periodCountdown);
+	const changedMatch =
+		periodCountdown === match.periodCountdown ? match : { ...match, periodCountdown };
+	return updatePhaseCountdown(changedMatch, change);
+}
+
+/** Ends the countdown of the phase without starting another, as the end of a caucus would. */
+export function interruptPlay(match: Match, nowMs: number): Match {
+	return match.phase?.kind === "caucus" ? cancelPlay(match) : endTimedPhase(match, nowMs);
 }
 
 /** Returns the card in play to the revealed state. */

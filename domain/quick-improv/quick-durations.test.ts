@@ -1,5 +1,5 @@
 import { createTestCategory } from "@/test/factories";
-import { resolveQuickDurationsSec } from "./quick-durations";
+import { getPickerDurationSec, resolveQuickDurationsSec } from "./quick-durations";
 
 const HALF_LIFE = createTestCategory({ defaultDurationsSec: [60, 30] });
 
@@ -15,4 +15,19 @@ describe("resolveQuickDurationsSec", () => {
 	it("returns 180 for Auto when the category has no default", () => {
 		expect(resolveQuickDurationsSec(null, createTestCategory())).toEqual([180]);
 	});
+});
+
+describe("getPickerDurationSec", () => {
+	it.each([
+		[60, [60, 30]],
+		[30, [10, 10]],
+		[45, [50]],
+	])(
+		"returns %i for Auto when the category's default is %j",
+		(expectedSec, defaultDurationsSec) => {
+			expect(getPickerDurationSec(null, createTestCategory({ defaultDurationsSec }))).toBe(
+				expectedSec,
+			);
+		},
+	);
 });

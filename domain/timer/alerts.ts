@@ -1,13 +1,13 @@
 import type { Countdown } from "@/models/countdown";
 import { getDeadlineMs, getRemainingMs, getTotalMs } from "./countdown";
 
-export interface CountdownAlert {
+interface CountdownAlert {
 	atMs: number;
 	/** The warning threshold, or 0 for the deadline. */
 	remainingSec: number;
 }
 
-/** Returns the next threshold below the remaining time, else the deadline; null while paused. */
+/** Returns the next threshold below the remaining time, else the deadline; null when paused or untimed. */
 export function getNextAlert(
 	countdown: Countdown,
 	warnSec: readonly number[],
@@ -20,6 +20,19 @@ export function getNextAlert(
 	const upcomingSec = warnSec.filter((thresholdSec) => thresholdSec * 1000 < remainingMs);
 	const remainingSec = Math.max(0, ...upcomingSec);
 	return { atMs: deadlineMs - remainingSec * 1000, remainingSec };
+}
+
+/** Returns the latest warning after `sinceMs` and up to `nowMs`, or a deadline up to `nowMs`. */
+export function findDueAlert(
+	countdown: Countdown,
+	warnSec: readonly number[],
+	sinceMs: number,
+	nowMs: number,
+): CountdownAlert | null {
+	const alert = getNextAlert(countdown, warnSec, sinceMs);
+	if (!alert || alert.atMs > nowMs) return null;
+	if (alert.remainingSec === 0) return alert;
+	return findDueAlert(countdown, warnSec, alert.atMs, nowMs) ?? alert;
 }
 
 /** Returns the lowest threshold that the remaining time has crossed from above, or null. */

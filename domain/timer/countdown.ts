@@ -4,6 +4,9 @@ const EXTENSION_SEC = 30;
 
 export type CountdownCommand = "pause" | "resume" | "extend" | "reset";
 
+/** Returns its argument when it does not apply. */
+export type CountdownChange = <Value extends Countdown>(countdown: Value) => Value;
+
 export function startCountdown<Planned extends number | null>(
 	plannedSec: Planned,
 	nowMs: number,
@@ -15,9 +18,9 @@ export function isRunning(countdown: Countdown): boolean {
 	return countdown.resumedAtMs !== null;
 }
 
-/** Returns true when the system clock was set back to before the latest start or resume. */
-export function isStalled(countdown: Countdown, nowMs: number): boolean {
-	return countdown.resumedAtMs !== null && countdown.resumedAtMs > nowMs;
+/** Returns true when `countdown` is paused within its first second, as it is after a reset. */
+export function isUnplayed(countdown: Countdown): boolean {
+	return !isRunning(countdown) && countdown.accumulatedMs < 1000;
 }
 
 /** Returns Infinity for an untimed countdown. */
@@ -26,20 +29,35 @@ export function getTotalMs(countdown: Countdown): number {
 	return (countdown.plannedSec + countdown.addedSec) * 1000;
 }
 
+function getUncappedElapsedMs(countdown: Countdown, nowMs: number): number {
+	// nowMs precedes resumedAtMs when the system clock was set backwards.
+	return countdown.accumulatedMs + Math.max(0, nowMs - (countdown.resumedAtMs ?? nowMs));
+}
+
 /** Returns the running time without pauses, capped at the total duration. */
 export function getElapsedMs(countdown: Countdown, nowMs: number): number {
-	// nowMs precedes resumedAtMs when the system clock was set backwards.
-	const sinceResumeMs = Math.max(0, nowMs - (countdown.resumedAtMs ?? nowMs));
-	return Math.min(countdown.accumulatedMs + sinceResumeMs, getTotalMs(countdown));
+	return Math.min(getUncappedElapsedMs(countdown, nowMs), getTotalMs(countdown));
 }
 
 export function getRemainingMs(countdown: Countdown, nowMs: number): number {
 	return getTotalMs(countdown) - getElapsedMs(countdown, nowMs);
 }
 
-/** Rounds up, so that 0 is displayed only at the deadline. */
-export function getRemainingSec(countdown: Countdown, nowMs: number): number {
+/** Returns the elapsed seconds when untimed, else the remaining ones, which are 0 only at the deadline. */
+export function getDisplayedSec(countdown: Countdown, nowMs: number): number {
+	if (countdown.plannedSec === null) return Math.floor(getElapsedMs(countdown, nowMs) / 1000);
 	return Math.ceil(getRemainingMs(countdown, nowMs) / 1000);
+}
+
+/** Returns the whole seconds since the deadline, or 0 before it. */
+export function getOverrunSec(countdown: Countdown, nowMs: number): number {
+	const overrunMs = getUncappedElapsedMs(countdown, nowMs) - getTotalMs(countdown);
+	return Math.max(0, Math.floor(overrunMs / 1000));
+}
+
+/** Returns the delay until a running countdown passes its next whole second. */
+export function getNextSecondDelayMs(countdown: Countdown, nowMs: number): number {
+	return 1000 - (getUncappedElapsedMs(countdown, nowMs) % 1000);
 }
 
 /** Returns the wall-clock time at which the countdown reaches zero, or null when paused or untimed. */
@@ -61,13 +79,34 @@ export function applyCountdownCommand<Value extends Countdown>(
 			if (!isRunning(countdown)) return countdown;
 			return { ...countdown, accumulatedMs: getElapsedMs(countdown, nowMs), resumedAtMs: null };
 		case "resume":
-			if (isRunning(countdown) && !isStalled(countdown, nowMs)) return countdown;
+			if (isRunning(countdown)) return countdown;
 			return { ...countdown, resumedAtMs: nowMs };
 		case "extend":
 			return { ...countdown, addedSec: countdown.addedSec + EXTENSION_SEC };
 		case "reset":
+			// A repeated reset must not replace the Undo of the first.
+			if (isUnplayed(countdown) && countdown.addedSec === 0) return countdown;
 			return { ...countdown, addedSec: 0, accumulatedMs: 0, resumedAtMs: null };
 	}
+}
+
+/** Keeps the elapsed time of a running countdown across a change of `offsetMs` in the wall clock. */
+export function shiftCountdown<Value extends Countdown>(countdown: Value, offsetMs: number): Value {
+	if (countdown.resumedAtMs === null) return countdown;
+	return { ...countdown, resumedAtMs: countdown.resumedAtMs + offsetMs };
+}
+
+/** Without this, a countdown would wait for a wall clock that was set back to before its resume. */
+export function resumeStalledCountdown<Value extends Countdown>(
+	countdown: Value,
+	nowMs: number,
+): Value {
+	const isStalled = countdown.resumedAtMs !== null && countdown.resumedAtMs > nowMs;
+	return isStalled ? { ...countdown, resumedAtMs: nowMs } : countdown;
+}
+
+export function createUnplayedCountdown(plannedSec: number | null): Countdown {
+	return { plannedSec, addedSec: 0, accumulatedMs: 0, resumedAtMs: null };
 }
 
 /** Returns a countdown of `plannedSec` that is paused with `remainingSec` left. */

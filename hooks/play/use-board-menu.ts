@@ -2,6 +2,7 @@ import { useTranslation } from "react-i18next";
 import { type MenuRequest, useSheets } from "@/contexts/sheet-context";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { findRevealedCard, isBlankCard } from "@/domain/match-queries";
+import { hasRemainingTurns } from "@/domain/play/play";
 import { canReopenPeriod, canReturnToDraft } from "@/domain/play/reopen";
 import { useMatchMenuItems } from "@/hooks/programme/use-match-menu-items";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
@@ -9,7 +10,7 @@ import type { Match } from "@/models/match";
 import type { AppState } from "@/store/app-store";
 import { undoMatchChange } from "@/store/match-updates";
 import { reopenPeriod, returnToDraft } from "@/store/play/lifecycle-actions";
-import { cancelPlay, skipToVote } from "@/store/play/play-actions";
+import { cancelPlay, skipRemainingTurns, skipToVote } from "@/store/play/play-actions";
 import { useEndDialogs } from "./use-end-dialogs";
 
 /** The menu of a match in progress. */
@@ -63,6 +64,11 @@ export function useBoardMenu(match: Match): MenuRequest {
 			label: t("board.voteWithoutTimer"),
 			icon: "vote-outline",
 			onPress: () => skipToVote(store, match.id),
+		},
+		hasRemainingTurns(match) && {
+			label: t("timer.skipTurns"),
+			icon: "skip-forward",
+			onPress: () => skipRemainingTurns(store, match.id),
 		},
 		isCardInPlay && {
 			label: t("play.cancel"),

@@ -1,13 +1,13 @@
 import { useCallback, useSyncExternalStore } from "react";
 import { useServices } from "@/contexts/services-context";
-import { getRemainingMs, isRunning } from "@/domain/timer/countdown";
+import { getNextSecondDelayMs, isRunning } from "@/domain/timer/countdown";
 import type { Countdown } from "@/models/countdown";
 
 /**
- * Evaluates `read` each time `countdown` passes a whole second and on return to the foreground.
- * The component renders only when the result changes.
+ * Evaluates `read` each time `countdown` passes a whole second, also after its deadline, and on
+ * return to the foreground. The component renders only when the result changes.
  */
-export function useCountdownReading<Reading extends number | null>(
+export function useCountdownReading<Reading extends number | boolean | null>(
 	countdown: Countdown,
 	read: (countdown: Countdown, nowMs: number) => Reading,
 ): Reading {
@@ -20,9 +20,8 @@ export function useCountdownReading<Reading extends number | null>(
 			function handleTick(): void {
 				clearTimeout(timeoutId);
 				notify();
-				const remainingMs = getRemainingMs(countdown, Date.now());
-				if (isRunning(countdown) && remainingMs > 0)
-					timeoutId = setTimeout(handleTick, remainingMs % 1000 || 1000);
+				if (!isRunning(countdown)) return;
+				timeoutId = setTimeout(handleTick, getNextSecondDelayMs(countdown, Date.now()));
 			}
 
 			handleTick();

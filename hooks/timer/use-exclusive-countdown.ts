@@ -21,15 +21,14 @@ export function useExclusiveCountdown(): (startCountdown: () => void) => void {
 
 		const state = store.getState();
 		if (!selectActiveCountdown(state)) {
-			startCountdown();
+			replaceCountdown();
 			return;
 		}
+		const name = selectTimedMatch(state)?.title ?? state.quickRun?.themeText;
 		showDialog({
 			title: t("timer.replaceTitle"),
 			selectSource: selectActiveCountdown,
-			body: t("timer.replaceBody", {
-				name: selectTimedMatch(state)?.title ?? state.quickRun?.themeText,
-			}),
+			body: name ? t("timer.replaceBody", { name }) : t("timer.replaceUnnamedBody"),
 			actions: [{ label: t("timer.replace"), variant: "filled", onPress: replaceCountdown }],
 		});
 	};

@@ -2,6 +2,7 @@ export const home = {
 	home: {
 		drawTheme: "Draw a theme",
 		randomCategory: "Random category",
+		autoDuration: "Auto duration",
 		match: "Match",
 		inProgressCount_one: "{{count}} in progress",
 		inProgressCount_other: "{{count}} in progress",

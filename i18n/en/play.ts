@@ -51,7 +51,6 @@ export const play = {
 		teamPlaying: "{{team}} playing",
 		teamNext: "{{team}} next",
 		startTeam: "Start {{team}}",
-		firstTurnOver: "First turn over",
 		cancel: "Cancel this improvisation",
 		cancelTitle: "Cancel this improvisation?",
 		cancelBody:

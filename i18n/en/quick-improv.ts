@@ -2,6 +2,8 @@ export const quickImprov = {
 	quick: {
 		title: "Quick improv",
 		random: "Random",
+		auto: "Auto",
+		side: { starting: "First team", opposing: "Second team" },
 		redraw: "Redraw",
 		start: "Start",
 		emptyTitle: "Add themes first",
@@ -11,8 +13,10 @@ export const quickImprov = {
 	},
 	summary: {
 		title: "Saved to history",
+		notSaved: "Not saved yet",
 		completed: "Time’s up",
 		stopped: "Stopped early",
+		stoppedInExtraTime: "Stopped in extra time",
 		played: "{{duration}} played",
 		planned: "{{duration}} planned",
 		again: "Again",

@@ -4,6 +4,7 @@ export const home: typeof english = {
 	home: {
 		drawTheme: "Tirer un thème",
 		randomCategory: "Catégorie au hasard",
+		autoDuration: "Durée auto",
 		match: "Match",
 		inProgressCount_one: "{{count}} en cours",
 		inProgressCount_other: "{{count}} en cours",

@@ -53,7 +53,6 @@ export const play: typeof english = {
 		teamPlaying: "En jeu\u00a0: {{team}}",
 		teamNext: "À suivre\u00a0: {{team}}",
 		startTeam: "À vous\u00a0: {{team}}",
-		firstTurnOver: "Fin du premier passage",
 		cancel: "Annuler l’impro en cours",
 		cancelTitle: "Annuler l’impro en cours\u00a0?",
 		cancelBody:

@@ -4,6 +4,8 @@ export const quickImprov: typeof english = {
 	quick: {
 		title: "Impro rapide",
 		random: "Au hasard",
+		auto: "Auto",
+		side: { starting: "Première équipe", opposing: "Deuxième équipe" },
 		redraw: "Autre thème",
 		start: "Démarrer",
 		emptyTitle: "Ajoutez d’abord des thèmes",
@@ -14,8 +16,10 @@ export const quickImprov: typeof english = {
 	},
 	summary: {
 		title: "Impro enregistrée",
+		notSaved: "Pas encore enregistrée",
 		completed: "Temps écoulé",
 		stopped: "Arrêt avant la fin",
+		stoppedInExtraTime: "Arrêt en temps ajouté",
 		played: "{{duration}} de jeu",
 		planned: "Durée prévue\u00a0: {{duration}}",
 		again: "Encore",

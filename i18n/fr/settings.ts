@@ -9,7 +9,10 @@ export const settings: typeof english = {
 		warningLimit: "Vous pouvez régler jusqu’à {{maximum}} alertes.",
 		sound: "Son",
 		playSounds: "Activer les sons",
-		playSoundsHint: "Même en mode silencieux, tant que Kazoo est à l’écran.",
+		playSoundsHint: "Même en mode silencieux, et par-dessus votre musique.",
+		backgroundAlerts: "Alertes écran verrouillé",
+		backgroundAlertsHint:
+			"Le chrono sonne aussi quand l’écran est verrouillé ou dans une autre app.",
 		volume: "Volume",
 		testSound: "Tester",
 		display: "Affichage",

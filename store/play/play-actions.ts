@@ -4,7 +4,7 @@ import * as play from "@/domain/play/play";
 import type { CountdownCommand } from "@/domain/timer/countdown";
 import type { Message } from "@/i18n/message";
 import type { Match, PlayPhase } from "@/models/match";
-import type { AppStore } from "@/store/app-store";
+import type { AppState, AppStore, ElapsedTurn } from "@/store/app-store";
 import { signalEvent } from "@/store/feedback";
 import { updateMatch, updateMatchWithUndo } from "@/store/match-updates";
 import { dismissFinishedRun } from "@/store/quick-improv/quick-run-actions";
@@ -13,7 +13,7 @@ export function revealCard(store: AppStore, matchId: string): void {
 	if (!updateMatch(store, matchId, (match) => deck.revealCard(match, Date.now()))) return;
 	signalEvent(store, "reveal", "match");
 	// The "Time's up" banner of a warm-up would read as this card's clock.
-	if (store.getState().finishedRun) dismissFinishedRun(store);
+	dismissFinishedRun(store);
 }
 
 export function discardCard(store: AppStore, matchId: string): void {
@@ -49,9 +49,38 @@ export function endTimedPhase(
 	matchId: string,
 	phaseKind: PlayPhase["kind"],
 ): void {
-	updateMatch(store, matchId, (match) =>
-		match.phase?.kind === phaseKind ? play.endTimedPhase(match, Date.now()) : match,
-	);
+	const endPhase = (match: Match): Match =>
+		match.phase?.kind === phaseKind ? play.endTimedPhase(match, Date.now()) : match;
+	if (phaseKind === "caucus") updateMatch(store, matchId, endPhase);
+	else updateMatchWithUndo(store, matchId, endPhase, () => [{ key: "timer.wasStopped" }]);
+}
+
+export function endElapsedPhases(store: AppStore, matchId: string, nowMs: number): void {
+	const match = updateMatch(store, matchId, (value) => play.endElapsedPhases(value, nowMs));
+	if (match?.phase && !play.findMatchCountdown(match)) {
+		store.setState({ elapsedTurn: { matchId, nextPhase: match.phase } });
+	}
+}
+
+/** Returns the elapsed turn while its match is still in the phase that followed it. */
+export function selectElapsedTurn({ elapsedTurn, matchesById }: AppState): ElapsedTurn | null {
+	const isCurrent =
+		elapsedTurn && matchesById[elapsedTurn.matchId]?.phase === elapsedTurn.nextPhase;
+	return isCurrent ? elapsedTurn : null;
+}
+
+export function dismissElapsedTurn(store: AppStore): void {
+	store.setState({ elapsedTurn: null });
+}
+
+export function interruptPlay(store: AppStore, matchId: string): void {
+	updateMatch(store, matchId, (match) => play.interruptPlay(match, Date.now()));
+}
+
+export function skipRemainingTurns(store: AppStore, matchId: string): void {
+	updateMatchWithUndo(store, matchId, play.skipRemainingTurns, () => [
+		{ key: "timer.turnsSkipped" },
+	]);
 }
 
 export function startNextTurn(store: AppStore, matchId: string): void {
@@ -63,7 +92,10 @@ export function controlMatchCountdown(
 	matchId: string,
 	command: CountdownCommand,
 ): void {
-	updateMatch(store, matchId, (match) => play.controlMatchCountdown(match, command, Date.now()));
+	const applyCommand = (match: Match): Match =>
+		play.controlMatchCountdown(match, command, Date.now());
+	if (command !== "reset") updateMatch(store, matchId, applyCommand);
+	else updateMatchWithUndo(store, matchId, applyCommand, () => [{ key: "timer.wasReset" }]);
 }
 
 export function cancelPlay(store: AppStore, matchId: string): void {

@@ -1,7 +1,7 @@
 import { listSessions } from "@/domain/results/session-history";
 import { createTestCard } from "@/test/factories";
 import type { FakeDevice } from "@/test/fakes/fake-services";
-import { launchStore, restartStore } from "@/test/launch-store";
+import { launchStore, listNoticeKeys, restartStore } from "@/test/launch-store";
 import { controlQuickRun, finishQuickRun, startQuickRun } from "./quick-run-actions";
 
 async function startOneMinuteRun() {
@@ -83,5 +83,60 @@ describe("controlQuickRun", () => {
 		jest.advanceTimersByTime(120_000);
 
 		expect(await readSessions(device)).toEqual([]);
+	});
+});
+
+describe("a reset run", () => {
+	async function resetAfter10Seconds() {
+		const { store, device } = await startOneMinuteRun();
+		jest.advanceTimersByTime(10_000);
+		controlQuickRun(store, "reset");
+		return { store, device };
+	}
+
+	it("continues on Undo as if it had not been reset", async () => {
+		const { store, device } = await resetAfter10Seconds();
+		jest.advanceTimersByTime(3000);
+
+		store.getState().notices[0].undo?.();
+		finishQuickRun(store);
+
+		expect(await readSessions(device)).toMatchObject([{ actualSec: 13 }]);
+	});
+
+	it("keeps the Undo of the first reset after a second", async () => {
+		const { store } = await resetAfter10Seconds();
+
+		controlQuickRun(store, "reset");
+		store.getState().notices[0].undo?.();
+
+		expect(store.getState().quickRun?.countdown.resumedAtMs).not.toBeNull();
+	});
+
+	it("has no Undo once it is resumed", async () => {
+		const { store } = await resetAfter10Seconds();
+
+		controlQuickRun(store, "resume");
+
+		expect(listNoticeKeys(store)).toEqual([]);
+	});
+
+	it("is discarded without a record by finishQuickRun", async () => {
+		const { store } = await resetAfter10Seconds();
+
+		finishQuickRun(store);
+
+		expect(store.getState()).toMatchObject({ quickRun: null, finishedRun: null, notices: [] });
+		expect(store.getState().sessionsByMonth).toEqual({});
+	});
+
+	it("is dated by its resume three days later", async () => {
+		const { device } = await resetAfter10Seconds();
+		const store = await restartStore(device, 3 * 86_400_000);
+
+		controlQuickRun(store, "resume");
+		jest.advanceTimersByTime(60_000);
+
+		expect(await readSessions(device)).toMatchObject([{ startedAt: "2027-01-12T19:00:10.000Z" }]);
 	});
 });

@@ -1,59 +1,77 @@
-import { createSessionRecord } from "@/domain/quick-improv/quick-run";
+import * as quickRuns from "@/domain/quick-improv/quick-run";
 import { addSessions, listSessions } from "@/domain/results/session-history";
-import {
-	applyCountdownCommand,
-	type CountdownCommand,
-	startCountdown,
-} from "@/domain/timer/countdown";
-import { listTurns } from "@/domain/timer/turns";
+import { type CountdownChange, type CountdownCommand, isUnplayed } from "@/domain/timer/countdown";
 import type { Improvisation } from "@/models/card";
 import type { QuickRun } from "@/models/session";
 import type { AppStore } from "@/store/app-store";
+import { expireNotices, showNotice } from "@/store/notices";
+import { saveChanges } from "@/store/persistence";
 
-export function startQuickRun(
-	store: AppStore,
-	improvisation: Improvisation,
-	turnIndex: number,
-): void {
-	const durationSec = listTurns(improvisation)[turnIndex]?.durationSec;
-	if (!durationSec) throw new RangeError(`turnIndex ${turnIndex} is not a timed turn`);
-	const nowMs = Date.now();
-	const quickRun: QuickRun = {
-		...improvisation,
-		id: store.services.randomSource.createId(),
-		turnIndex,
-		startedAt: new Date(nowMs).toISOString(),
-		countdown: startCountdown(durationSec, nowMs),
-	};
-	store.setState({ quickRun, finishedRun: null });
+const RUN_SUBJECT_ID = "quick-run";
+
+/** Every change of the run expires the Undo of a reset. */
+function setQuickRun(store: AppStore, quickRun: QuickRun | null): void {
+	store.setState(({ notices }) => ({ quickRun, notices: expireNotices(notices, RUN_SUBJECT_ID) }));
+}
+
+export function startQuickRun(store: AppStore, scene: Improvisation, turnIndex: number): void {
+	const id = store.services.randomSource.createId();
+	setQuickRun(store, quickRuns.startQuickRun(scene, turnIndex, id, Date.now()));
+	dismissFinishedRun(store);
 }
 
 export function controlQuickRun(store: AppStore, command: CountdownCommand): void {
-	const { quickRun } = store.getState();
-	if (!quickRun) return;
-	const countdown = applyCountdownCommand(quickRun.countdown, command, Date.now());
-	store.setState({ quickRun: { ...quickRun, countdown } });
+	const previousRun = store.getState().quickRun;
+	const run = previousRun && quickRuns.controlQuickRun(previousRun, command, Date.now());
+	if (run === previousRun) return;
+	setQuickRun(store, run);
+	if (command !== "reset") return;
+	showNotice(store, {
+		messages: [{ key: "timer.wasReset" }],
+		subjectId: RUN_SUBJECT_ID,
+		undo: () => setQuickRun(store, previousRun),
+	});
 }
 
-/** Ends the run, at zero or early, and saves its SessionRecord. */
-export function finishQuickRun(store: AppStore): void {
-	const { quickRun, sessionsByMonth } = store.getState();
+export function updateQuickCountdown(store: AppStore, change: CountdownChange): void {
+	const { quickRun } = store.getState();
 	if (!quickRun) return;
-	const session = createSessionRecord(quickRun, Date.now());
+	const countdown = change(quickRun.countdown);
+	if (countdown !== quickRun.countdown) setQuickRun(store, { ...quickRun, countdown });
+}
+
+async function confirmSave(store: AppStore, sessionId: string): Promise<void> {
+	await saveChanges(store);
+	const { finishedRun } = store.getState();
+	if (finishedRun?.session.id !== sessionId) return;
+	store.setState({ finishedRun: { ...finishedRun, isSaving: false } });
+}
+
+/** Ends the run, at zero or early, and saves its SessionRecord. An unplayed run is discarded. */
+export function finishQuickRun(store: AppStore): void {
+	const { quickRun: run, sessionsByMonth, notices } = store.getState();
+	if (!run) return;
+	if (isUnplayed(run.countdown)) {
+		setQuickRun(store, null);
+		return;
+	}
+	const session = quickRuns.createSessionRecord(run, Date.now());
 	store.setState({
 		sessionsByMonth: addSessions(sessionsByMonth, [session]),
 		quickRun: null,
-		finishedRun: { session, run: quickRun },
+		finishedRun: { session, run, isSaving: true },
+		notices: expireNotices(notices, RUN_SUBJECT_ID),
 	});
+	void confirmSave(store, session.id);
 }
 
 /** Ends a run that a kill left behind, after its SessionRecord was written and before it was cleared. */
 export function finishSavedQuickRun(store: AppStore): void {
-	const { quickRun, sessionsByMonth } = store.getState();
-	const session = quickRun && listSessions(sessionsByMonth).find(({ id }) => id === quickRun.id);
-	if (session) store.setState({ quickRun: null, finishedRun: { session, run: quickRun } });
+	const { quickRun: run, sessionsByMonth } = store.getState();
+	const session = run && listSessions(sessionsByMonth).find(({ id }) => id === run.id);
+	if (session) store.setState({ quickRun: null, finishedRun: { session, run, isSaving: false } });
 }
 
 export function dismissFinishedRun(store: AppStore): void {
-	store.setState({ finishedRun: null });
+	if (store.getState().finishedRun) store.setState({ finishedRun: null });
 }

@@ -1,23 +1,19 @@
-import {
-	cancelPlay,
-	endElapsedPhases,
-	endTimedPhase,
-	findMatchCountdown,
-} from "@/domain/play/play";
-import { getRemainingMs, isStalled } from "@/domain/timer/countdown";
+import { findMatchCountdown } from "@/domain/play/play";
+import { getRemainingMs } from "@/domain/timer/countdown";
 import type { Countdown } from "@/models/countdown";
 import type { Match } from "@/models/match";
 import type { AppState, AppStore } from "@/store/app-store";
-import { updateMatch } from "@/store/match-updates";
-import { controlMatchCountdown } from "@/store/play/play-actions";
-import { controlQuickRun, finishQuickRun } from "@/store/quick-improv/quick-run-actions";
+import { expireNotices } from "@/store/notices";
+import { endElapsedPhases, interruptPlay } from "@/store/play/play-actions";
+import { finishQuickRun } from "@/store/quick-improv/quick-run-actions";
 
-/** Returns the match whose caucus or turn has the active countdown. */
+/** Returns the match whose caucus or turn has a countdown. */
 export function selectTimedMatch(state: AppState): Match | undefined {
 	return Object.values(state.matchesById).find((match) => findMatchCountdown(match) !== null);
 }
 
-export function selectIsCaucus(state: AppState): boolean {
+/** Returns true when the active countdown leads into a scene. It then has no warnings. */
+export function selectIsPreparing(state: AppState): boolean {
 	return selectTimedMatch(state)?.phase?.kind === "caucus";
 }
 
@@ -27,33 +23,24 @@ export function selectActiveCountdown(state: AppState): Countdown | null {
 	return timedMatch ? findMatchCountdown(timedMatch) : (state.quickRun?.countdown ?? null);
 }
 
-export function finishElapsedCountdown(store: AppStore): void {
+export function finishElapsedCountdown(store: AppStore, nowMs: number): void {
 	const state = store.getState();
 	const timedMatch = selectTimedMatch(state);
-	if (timedMatch) updateMatch(store, timedMatch.id, (match) => endElapsedPhases(match, Date.now()));
-	if (state.quickRun && getRemainingMs(state.quickRun.countdown, Date.now()) === 0)
+	if (timedMatch) endElapsedPhases(store, timedMatch.id, nowMs);
+	if (state.quickRun && getRemainingMs(state.quickRun.countdown, nowMs) === 0) {
 		finishQuickRun(store);
+	}
 }
 
-/** Without this, a countdown would wait for a system clock that was set backwards to catch up. */
-export function resumeStalledCountdown(store: AppStore): void {
-	const countdown = selectActiveCountdown(store.getState());
-	if (!countdown || !isStalled(countdown, Date.now())) return;
-
-	const timedMatch = selectTimedMatch(store.getState());
-	if (timedMatch) controlMatchCountdown(store, timedMatch.id, "resume");
-	else controlQuickRun(store, "resume");
-}
-
-/** Stops the active countdown so that another can start. */
+/** Ends the active countdown, and any Undo that would restore one, so that another can start. */
 export function stopActiveCountdown(store: AppStore): void {
 	finishQuickRun(store);
-	store.setState({ finishedRun: null });
-
 	const timedMatch = selectTimedMatch(store.getState());
-	if (!timedMatch) return;
-	// Ending a caucus would start the first turn's countdown, so its card returns to revealed.
-	updateMatch(store, timedMatch.id, (match) =>
-		match.phase?.kind === "caucus" ? cancelPlay(match) : endTimedPhase(match, Date.now()),
-	);
+	if (timedMatch) interruptPlay(store, timedMatch.id);
+
+	const { previousMatch, notices } = store.getState();
+	if (previousMatch && findMatchCountdown(previousMatch)) {
+		store.setState({ previousMatch: null, notices: expireNotices(notices, previousMatch.id) });
+	}
+	store.setState({ finishedRun: null });
 }

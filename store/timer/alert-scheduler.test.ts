@@ -1,3 +1,4 @@
+import { startCountdown } from "@/domain/timer/countdown";
 import { DEFAULT_SETTINGS, type Settings } from "@/models/settings";
 import {
 	controlQuickRun,
@@ -5,10 +6,12 @@ import {
 	startQuickRun,
 } from "@/store/quick-improv/quick-run-actions";
 import { updateSettings } from "@/store/settings/settings-actions";
-import { createTestCard, TEST_NOW_MS } from "@/test/factories";
+import { createTestCard, createTestMatch, TEST_NOW_MS } from "@/test/factories";
 import { returnToForeground, shiftSystemClock } from "@/test/fake-clock";
 import { createTestStore, launchStore, restartStore } from "@/test/launch-store";
 import { startAlertScheduler } from "./alert-scheduler";
+
+const HOUR_MS = 3_600_000;
 
 /** Starts a run. `soundLog` receives each sound with the milliseconds elapsed since that start. */
 async function startRun(durationSec: number, settings: Partial<Settings> = {}) {
@@ -172,9 +175,10 @@ describe("after the background", () => {
 	});
 
 	it("silences a stale timeout that fires before the foreground event", async () => {
-		const { soundLog } = await startRun(120);
+		const { device, soundLog } = await startRun(120);
 
 		jest.advanceTimersByTime(59_999);
+		device.isInForeground = false;
 		shiftSystemClock(30_000);
 		jest.advanceTimersByTime(1);
 
@@ -200,6 +204,85 @@ describe("after the background", () => {
 		jest.advanceTimersByTime(30_000);
 
 		expect(store.getState().finishedRun?.session).toMatchObject({ completed: true, actualSec: 30 });
+	});
+});
+
+describe("a correction of the clock in the foreground", () => {
+	/** Starts a 3:00 run, and corrects the clock by `offsetMs` when `remainingSec` are left. */
+	async function correctClock(remainingSec: number, offsetMs: number) {
+		const { store, device } = await launchStore();
+		startQuickRun(store, createTestCard({ durationsSec: [180] }), 0);
+		jest.advanceTimersByTime((180 - remainingSec) * 1000);
+		device.playedSounds = [];
+		shiftSystemClock(offsetMs);
+		return { store, device };
+	}
+
+	it("by +2 s at 0:08 plays the end sound 6 s later", async () => {
+		const { device } = await correctClock(8, 2000);
+
+		jest.advanceTimersByTime(6000);
+
+		expect(device.playedSounds).toEqual(["end"]);
+	});
+
+	it("by +5 s at 1:01 plays the warning that it crosses", async () => {
+		const { device } = await correctClock(61, 5000);
+
+		jest.advanceTimersByTime(1000);
+
+		expect(device.playedSounds).toEqual(["warn"]);
+	});
+
+	it("by +1 h at 1:20 ends the run within 1 s, with the end sound only", async () => {
+		const { store, device } = await correctClock(80, HOUR_MS);
+
+		jest.advanceTimersByTime(1000);
+
+		expect(store.getState().finishedRun?.session.completed).toBe(true);
+		expect(device.playedSounds).toEqual(["end"]);
+	});
+
+	it.each([
+		[79_999, ["warn", "warn"]],
+		[80_000, ["warn", "warn", "end"]],
+	])("by -1 h at 1:20 has played, %i ms later, %j", async (elapsedMs, expectedSounds) => {
+		const { device } = await correctClock(80, -HOUR_MS);
+
+		jest.advanceTimersByTime(elapsedMs);
+
+		expect(device.playedSounds).toEqual(expectedSounds);
+	});
+
+	it("by -1 h at 1:20 keeps the time played in the session", async () => {
+		const { store } = await correctClock(80, -HOUR_MS);
+		jest.advanceTimersByTime(1000);
+
+		finishQuickRun(store);
+
+		expect(store.getState().finishedRun?.session.actualSec).toBe(101);
+	});
+
+	it("by -1 h shifts a periodCountdown that runs alone", async () => {
+		const match = createTestMatch({ periodCountdown: startCountdown(null, TEST_NOW_MS) });
+		const { store } = await launchStore({ matchesById: { "match-1": match } });
+
+		shiftSystemClock(-HOUR_MS);
+		jest.advanceTimersByTime(1000);
+
+		expect(store.getState().matchesById["match-1"].periodCountdown?.resumedAtMs).toBe(
+			TEST_NOW_MS - HOUR_MS,
+		);
+	});
+
+	it("before the start does not shift the run", async () => {
+		const { store } = await launchStore();
+		shiftSystemClock(-HOUR_MS);
+
+		startQuickRun(store, createTestCard(), 0);
+		jest.advanceTimersByTime(1000);
+
+		expect(store.getState().quickRun?.countdown.resumedAtMs).toBe(TEST_NOW_MS - HOUR_MS);
 	});
 });
 

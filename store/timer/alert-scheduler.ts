@@ -1,77 +1,117 @@
-import { type CountdownAlert, getNextAlert } from "@/domain/timer/alerts";
-import type { SoundEvent } from "@/models/sound";
+import { findDueAlert, getNextAlert } from "@/domain/timer/alerts";
+import { resumeStalledCountdown, shiftCountdown } from "@/domain/timer/countdown";
 import type { AppState, AppStore } from "@/store/app-store";
 import { signalEvent } from "@/store/feedback";
 import { finishSavedQuickRun } from "@/store/quick-improv/quick-run-actions";
 import {
 	finishElapsedCountdown,
-	resumeStalledCountdown,
 	selectActiveCountdown,
-	selectIsCaucus,
+	selectIsPreparing,
 	selectTimedMatch,
 } from "./active-countdown";
+import { startBackgroundAlerts } from "./background-alerts";
+import { selectHasRunningCountdown, updateAllCountdowns } from "./running-countdowns";
 
-/** An alert later than this was due while the app was suspended, and stays silent. */
+/** The longest time for which a correction of the clock goes undetected. */
+const TICK_INTERVAL_MS = 250;
+/** A smaller difference between the wall clock and the monotonic clock is jitter. */
+const MIN_CORRECTION_MS = 100;
+/** In the background, a later alert was due while the process was suspended, and stays silent. */
 const MAX_ALERT_DELAY_MS = 1500;
 
-function getAlertEvent(state: AppState, alert: CountdownAlert): SoundEvent {
-	if (alert.remainingSec > 0) return "warn";
-	return selectIsCaucus(state) ? "caucus" : "end";
+interface ClockReading {
+	wallMs: number;
+	monotonicMs: number;
+}
+
+function readClocks(): ClockReading {
+	return { wallMs: Date.now(), monotonicMs: performance.now() };
 }
 
 /**
- * Keeps one timeout set to the next warning or deadline of the active countdown, whichever screen
- * is visible. Returns the function that stops it.
+ * Returns by how much the wall clock was set back between two readings, or 0. A forward correction
+ * cannot be told from sleep, during which the monotonic clock stops, so countdowns follow it.
+ */
+function getSetbackMs(previous: ClockReading, current: ClockReading): number {
+	const setbackMs = current.monotonicMs - previous.monotonicMs - (current.wallMs - previous.wallMs);
+	return setbackMs < MIN_CORRECTION_MS ? 0 : Math.round(setbackMs);
+}
+
+function selectWarnSec(state: AppState): readonly number[] {
+	return selectIsPreparing(state) ? [] : state.settings.warnSec;
+}
+
+/** Signals the latest alert since `sinceMs`. In the foreground, only the clock makes one late. */
+function signalDueAlert(
+	store: AppStore,
+	sinceMs: number,
+	nowMs: number,
+	wasInForeground: boolean,
+): void {
+	const state = store.getState();
+	const countdown = selectActiveCountdown(state);
+	const alert = countdown && findDueAlert(countdown, selectWarnSec(state), sinceMs, nowMs);
+	if (!alert || (!wasInForeground && nowMs - alert.atMs > MAX_ALERT_DELAY_MS)) return;
+
+	const endEvent = selectIsPreparing(state) ? "caucus" : "end";
+	const event = alert.remainingSec > 0 ? "warn" : endEvent;
+	signalEvent(store, event, selectTimedMatch(state) ? "match" : "quick");
+}
+
+/**
+ * Plays the alerts and ends the countdowns, whichever screen is visible. It advances on a timeout,
+ * and on the ticks of background playback, since Android freezes timeouts in the background.
+ * Returns the function that stops it.
  */
 export function startAlertScheduler(store: AppStore): () => void {
+	const { appHost } = store.services;
 	let timeoutId: ReturnType<typeof setTimeout> | undefined;
+	let previousReading = readClocks();
 
-	function scheduleNextAlert(): void {
+	function scheduleTick(): void {
 		clearTimeout(timeoutId);
 		const state = store.getState();
+		if (!selectHasRunningCountdown(state)) return;
 		const countdown = selectActiveCountdown(state);
-		const warnSec = selectIsCaucus(state) ? [] : state.settings.warnSec;
-		const alert = countdown && getNextAlert(countdown, warnSec, Date.now());
-		if (alert) scheduleAlert(alert);
+		const alert =
+			countdown && getNextAlert(countdown, selectWarnSec(state), previousReading.wallMs);
+		const alertDelayMs = alert ? alert.atMs - Date.now() : TICK_INTERVAL_MS;
+		timeoutId = setTimeout(handleTick, Math.min(alertDelayMs, TICK_INTERVAL_MS));
 	}
 
-	function scheduleAlert(alert: CountdownAlert): void {
-		timeoutId = setTimeout(() => fireAlert(alert), alert.atMs - Date.now());
+	function advanceCountdowns(wasInForeground: boolean): void {
+		const reading = readClocks();
+		const setbackMs = getSetbackMs(previousReading, reading);
+		const sinceMs = previousReading.wallMs - setbackMs;
+		if (setbackMs > 0) updateAllCountdowns(store, (value) => shiftCountdown(value, -setbackMs));
+		signalDueAlert(store, sinceMs, reading.wallMs, wasInForeground);
+		finishElapsedCountdown(store, reading.wallMs);
+		previousReading = reading;
+		scheduleTick();
 	}
 
-	function fireAlert(alert: CountdownAlert): void {
-		const delayMs = Date.now() - alert.atMs;
-		// Timeouts follow a monotonic clock, so one can fire before its wall-clock time.
-		if (delayMs < 0) {
-			scheduleAlert(alert);
-			return;
-		}
-		const state = store.getState();
-		if (delayMs <= MAX_ALERT_DELAY_MS) {
-			signalEvent(store, getAlertEvent(state, alert), selectTimedMatch(state) ? "match" : "quick");
-		}
-		synchronizeWithClock();
+	function handleTick(): void {
+		advanceCountdowns(appHost.isInForeground());
 	}
 
-	function synchronizeWithClock(): void {
-		resumeStalledCountdown(store);
-		finishElapsedCountdown(store);
-		scheduleNextAlert();
-	}
-
-	const unsubscribeFromStore = store.subscribe((state, previousState) => {
-		const hasCountdownChanged =
-			selectActiveCountdown(state) !== selectActiveCountdown(previousState);
-		if (hasCountdownChanged || state.settings.warnSec !== previousState.settings.warnSec)
-			scheduleNextAlert();
-	});
-	const unsubscribeFromHost = store.services.appHost.subscribeToForeground(synchronizeWithClock);
 	finishSavedQuickRun(store);
-	synchronizeWithClock();
+	updateAllCountdowns(store, (countdown) => resumeStalledCountdown(countdown, Date.now()));
+	advanceCountdowns(false);
 
+	const stopFunctions = [
+		store.subscribe((state, previousState) => {
+			const hasChanged =
+				selectActiveCountdown(state) !== selectActiveCountdown(previousState) ||
+				selectHasRunningCountdown(state) !== selectHasRunningCountdown(previousState);
+			if (!hasChanged) return;
+			previousReading = readClocks();
+			scheduleTick();
+		}),
+		appHost.subscribeToForeground(() => advanceCountdowns(false)),
+		startBackgroundAlerts(store, handleTick),
+		() => clearTimeout(timeoutId),
+	];
 	return () => {
-		unsubscribeFromStore();
-		unsubscribeFromHost();
-		clearTimeout(timeoutId);
+		for (const stopProcess of stopFunctions) stopProcess();
 	};
 }

@@ -26,7 +26,7 @@ export function MatchAudienceScreen({ match }: { match: Match }): ReactNode {
 			nextAction={nextAction}
 			scoreboard={<Scoreboard match={match} isFlexible />}
 			improvisation={card && <ImprovisationHeading improvisation={card} isForAudience />}
-			clock={card && phase && <PhaseDial card={card} phase={phase} />}
+			clock={phase && <PhaseDial match={match} />}
 		/>
 	);
 }

@@ -4,6 +4,7 @@ import { ProgrammeScreen } from "@/app/screens/programme/ProgrammeScreen";
 import { RecapScreen } from "@/app/screens/results/RecapScreen";
 import { findRevealedCard } from "@/domain/match-queries";
 import { calculateScores } from "@/domain/results/scores";
+import { useElapsedTurnDismissal } from "@/hooks/play/use-elapsed-turn-dismissal";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import type { Match } from "@/models/match";
 import { BoardScreen } from "./BoardScreen";
@@ -19,6 +20,7 @@ export function MatchScreen({ match }: { match: Match }): ReactNode {
 		({ team, totalPoints }) => `${team.name}, ${t("match.pointCount", { count: totalPoints })}`,
 	);
 	useAnnouncement(status === "in_progress" ? scoreLines.join(". ") : null);
+	useElapsedTurnDismissal(match.id);
 
 	if (status === "draft") return <ProgrammeScreen match={match} />;
 	if (status === "finished") return <RecapScreen match={match} />;

@@ -7,7 +7,8 @@ import { TurnControls } from "@/components/play/TurnControls";
 import { CompactScoreboard } from "@/components/results/scores/CompactScoreboard";
 import { Scoreboard } from "@/components/results/scores/Scoreboard";
 import { ImprovisationHeading } from "@/components/timer/ImprovisationHeading";
-import { formatPhaseSubtitle, formatPhaseTitle } from "@/domain/play/phase-labels";
+import { formatCurrentPeriod } from "@/domain/labels";
+import { formatPhaseTitle } from "@/domain/play/phase-labels";
 import { useLayout } from "@/hooks/use-layout";
 import type { Card } from "@/models/card";
 import type { Match, PlayPhase } from "@/models/match";
@@ -18,7 +19,7 @@ interface TurnScreenProps {
 	phase: PlayPhase;
 }
 
-/** The caucus, either turn, and the pause between two turns. */
+/** The caucus, each turn, and the wait between two turns. */
 export function TurnScreen({ match, card, phase }: TurnScreenProps): ReactNode {
 	const { t } = useTranslation();
 	const { isTablet, isShort } = useLayout();
@@ -26,9 +27,9 @@ export function TurnScreen({ match, card, phase }: TurnScreenProps): ReactNode {
 	return (
 		<MainPaneLayout
 			title={formatPhaseTitle(match, t)}
-			subtitle={formatPhaseSubtitle(match, t)}
+			subtitle={formatCurrentPeriod(match, t)}
 			headerActions={<MatchHeaderActions match={match} />}
-			showsCountdown={"countdown" in phase}
+			showsCountdown
 			above={
 				<>
 					{isTablet ? <Scoreboard match={match} /> : <CompactScoreboard match={match} />}
@@ -38,9 +39,9 @@ export function TurnScreen({ match, card, phase }: TurnScreenProps): ReactNode {
 			// On a short screen, a long theme above the dial would move it out of the viewport.
 			below={isShort && heading}
 			// The key cancels a press that began in the previous phase.
-			footer={<TurnControls key={phase.kind} match={match} phase={phase} />}
+			footer={<TurnControls key={phase.kind} match={match} />}
 		>
-			<PhaseDial card={card} phase={phase} />
+			<PhaseDial match={match} />
 		</MainPaneLayout>
 	);
 }

@@ -1,25 +1,26 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { MainPaneLayout } from "@/components/layout/MainPaneLayout";
+import { RunTurnIndicator } from "@/components/quick-improv/RunTurnIndicator";
 import { FinishedDial } from "@/components/timer/FinishedDial";
 import { ImprovisationHeading } from "@/components/timer/ImprovisationHeading";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { ButtonRow } from "@/components/ui/ButtonRow";
-import { useAppStore } from "@/contexts/store-context";
-import { listTurns } from "@/domain/timer/turns";
+import { useAppState, useAppStore } from "@/contexts/store-context";
+import { formatRunTurn } from "@/domain/quick-improv/run-labels";
+import { useNextQuickTurnAction } from "@/hooks/quick-improv/use-quick-run-actions";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import type { FinishedRun } from "@/store/app-store";
 import { drawQuickTheme } from "@/store/quick-improv/quick-draw-actions";
-import { startQuickRun } from "@/store/quick-improv/quick-run-actions";
 
-export function SummaryScreen({
-	finishedRun: { session, run },
-}: {
-	finishedRun: FinishedRun;
-}): ReactNode {
+export function SummaryScreen({ finishedRun }: { finishedRun: FinishedRun }): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const navigation = useAppNavigation();
+	const { run, isSaving } = finishedRun;
+	const nextTurnAction = useNextQuickTurnAction(run);
+	const hasSaveFailed = useAppState((state) => state.hasSaveFailed);
+	const saveOutcome = t(hasSaveFailed ? "summary.notSaved" : "summary.title");
 
 	function drawAgain(): void {
 		drawQuickTheme(store);
@@ -28,20 +29,13 @@ export function SummaryScreen({
 
 	return (
 		<MainPaneLayout
-			title={t("summary.title")}
-			subtitle={t(`card.natureTitle.${session.nature}`)}
+			title={isSaving ? t("timer.title") : saveOutcome}
+			subtitle={formatRunTurn(run, t)}
 			showsCountdown
-			above={<ImprovisationHeading improvisation={session} />}
+			above={<ImprovisationHeading improvisation={run} />}
 			footer={
 				<>
-					{run.turnIndex + 1 < listTurns(run).length && (
-						<ActionButton
-							variant="tonal"
-							icon="play"
-							label={t("summary.secondTeam")}
-							onPress={() => startQuickRun(store, run, run.turnIndex + 1)}
-						/>
-					)}
+					{nextTurnAction && <ActionButton variant="filled" {...nextTurnAction} />}
 					<ButtonRow
 						buttons={[
 							{
@@ -52,7 +46,7 @@ export function SummaryScreen({
 							{
 								label: t("summary.again"),
 								icon: "dice-multiple",
-								variant: "filled",
+								variant: nextTurnAction ? "neutral" : "filled",
 								onPress: drawAgain,
 							},
 						]}
@@ -60,7 +54,8 @@ export function SummaryScreen({
 				</>
 			}
 		>
-			<FinishedDial session={session} />
+			<FinishedDial finishedRun={finishedRun} />
+			<RunTurnIndicator run={run} />
 		</MainPaneLayout>
 	);
 }

@@ -5,28 +5,30 @@ import { CountdownDial } from "@/components/timer/CountdownDial";
 import { FinishedDial } from "@/components/timer/FinishedDial";
 import { ImprovisationHeading } from "@/components/timer/ImprovisationHeading";
 import { useAppState, useAppStore } from "@/contexts/store-context";
-import { usePauseAction } from "@/hooks/timer/use-pause-action";
+import { useCountdownActions } from "@/hooks/timer/use-countdown-actions";
 import { controlQuickRun } from "@/store/quick-improv/quick-run-actions";
 
 export function TimerAudienceScreen(): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const run = useAppState((state) => state.quickRun);
-	const session = useAppState((state) => state.finishedRun?.session);
-	const pauseAction = usePauseAction(run?.countdown, (command) => controlQuickRun(store, command));
-	const improvisation = run ?? session;
+	const finishedRun = useAppState((state) => state.finishedRun);
+	const { primary } = useCountdownActions(run?.countdown ?? null, (command) =>
+		controlQuickRun(store, command),
+	);
+	const improvisation = run ?? finishedRun?.run;
 
 	if (!improvisation) return null;
 	return (
 		<AudienceLayout
 			title={t(`card.natureTitle.${improvisation.nature}`)}
-			nextAction={run && pauseAction}
+			nextAction={run && primary}
 			improvisation={<ImprovisationHeading improvisation={improvisation} isForAudience />}
 			clock={
 				run ? (
 					<CountdownDial countdown={run.countdown} />
 				) : (
-					session && <FinishedDial session={session} />
+					finishedRun && <FinishedDial finishedRun={finishedRun} />
 				)
 			}
 		/>

@@ -114,3 +114,35 @@ describe("a category without a theme to draw", () => {
 		expect(screen.getByText("The library")).toBeOnTheScreen();
 	});
 });
+
+describe("the duration", () => {
+	const SUNG_BANK = {
+		categories: [createTestCategory({ defaultDurationsSec: [150] })],
+		themes: createTestThemes(1, { categoryId: "sung" }),
+	};
+
+	it("is Auto on a fresh install, and runs the category's default", async () => {
+		await renderApp(SUNG_BANK);
+		expect(screen.getByText(/Auto duration/)).toBeOnTheScreen();
+
+		await pressControls("Draw a theme", "Start");
+
+		expect(screen.getByRole("timer")).toHaveTextContent("2:30");
+	});
+
+	it("stays as chosen on the next visit, over the category's default", async () => {
+		await renderApp(SUNG_BANK);
+
+		await pressControls("Draw a theme", "1:00", "Back", "Draw a theme", "Start");
+
+		expect(screen.getByRole("timer")).toHaveTextContent("1:00");
+	});
+
+	it("returns to the category's default on Auto", async () => {
+		await renderApp(SUNG_BANK);
+
+		await pressControls("Draw a theme", "1:00", "Auto");
+
+		expect(screen.getByText("2:30")).toBeOnTheScreen();
+	});
+});

@@ -86,3 +86,60 @@ describe("Second team", () => {
 		expect(screen.queryByRole("button", { name: "Second team" })).toBeNull();
 	});
 });
+
+describe("the overrun", () => {
+	it.each([
+		["+0:12", 12_000],
+		["+5:00", 300_000],
+		["0:00", 301_000],
+	])("reads %s at %i ms after the deadline", async (expectedText, overrunMs) => {
+		const device = await startQuickTimer(60);
+
+		await suspendApp(device, 60_000 + overrunMs);
+
+		expect(screen.getByRole("timer")).toHaveTextContent(expectedText);
+	});
+});
+
+describe("a failed write", () => {
+	async function stopWithRejectedWrites() {
+		const device = await startQuickTimer(60);
+		device.storage.shouldRejectWrite = () => true;
+		await pressControls("Stop");
+		return device;
+	}
+
+	it("shows Not saved yet instead of Saved to history", async () => {
+		await stopWithRejectedWrites();
+
+		expect(screen.getByRole("heading", { name: "Not saved yet" })).toBeOnTheScreen();
+	});
+
+	it("shows Saved to history after a retry succeeds", async () => {
+		const device = await stopWithRejectedWrites();
+		device.storage.shouldRejectWrite = () => false;
+
+		await pressControls("Try again");
+
+		expect(screen.getByRole("heading", { name: "Saved to history" })).toBeOnTheScreen();
+	});
+});
+
+describe("a category with several durations", () => {
+	it("saves one session per turn", async () => {
+		const device = await renderApp({
+			categories: [createTestCategory({ defaultDurationsSec: [60, 10] })],
+			themes: createTestThemes(1),
+		});
+		await pressControls("Draw a theme", "Start");
+		await suspendApp(device, 60_000);
+
+		await pressControls("Start turn 2");
+		await suspendApp(device, 10_000);
+
+		expect((await readStoredData(device)).sessionsByMonth["2027-01"]).toMatchObject([
+			{ plannedSec: 10, completed: true },
+			{ plannedSec: 60, completed: true },
+		]);
+	});
+});

@@ -225,3 +225,36 @@ describe("keep-awake", () => {
 		expect(device.keepAwakeLockCount).toBe(0);
 	});
 });
+
+describe("a reset timer", () => {
+	it("returns to its time on Undo", async () => {
+		const device = await startQuickTimer(120);
+		await suspendApp(device, 10_000);
+
+		await pressControls("Reset", "Undo");
+
+		expect(screen.getByRole("timer")).toHaveTextContent("1:50");
+	});
+
+	it("returns to Quick improv on Discard", async () => {
+		await startQuickTimer(120);
+
+		await pressControls("Reset", "Discard");
+
+		expect(screen.getByRole("heading", { name: "Quick improv" })).toBeOnTheScreen();
+	});
+});
+
+describe("the colour of the digits", () => {
+	it.each([
+		["#121B1B", 59_000],
+		["#8F5200", 60_000],
+		["#FFFFFF", 110_000],
+	])("is %s after %i ms of 2:00", async (expectedColour, elapsedMs) => {
+		const device = await startQuickTimer(120);
+
+		await suspendApp(device, elapsedMs);
+
+		expect(screen.getByRole("timer")).toHaveStyle({ color: expectedColour });
+	});
+});

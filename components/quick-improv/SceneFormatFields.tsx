@@ -1,0 +1,72 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ChoiceChip } from "@/components/form/ChoiceChip";
+import { FieldRow } from "@/components/form/FieldRow";
+import { SegmentedControl } from "@/components/form/SegmentedControl";
+import { StepperField } from "@/components/form/StepperField";
+import { Row } from "@/components/ui/Row";
+import { useAppState, useAppStore } from "@/contexts/store-context";
+import { formatMinutesSeconds } from "@/domain/durations";
+import { getPickerDurationSec } from "@/domain/quick-improv/quick-durations";
+import { useLayout } from "@/hooks/use-layout";
+import { natureSchema } from "@/models/fields";
+import { RANGES } from "@/models/limits";
+import type { QuickOptions } from "@/models/session";
+import { updateQuickOptions } from "@/store/quick-improv/quick-draw-actions";
+import { SPACING } from "@/theme/tokens";
+
+/** null is Auto. A narrow screen has room for one chip fewer. */
+const PRESET_DURATIONS_SEC = [null, 60, 120, 180, 300, 480];
+
+/** The nature, the number of players and the duration of a quick improvisation. */
+export function SceneFormatFields({ options }: { options: QuickOptions }): ReactNode {
+	const { t } = useTranslation();
+	const store = useAppStore();
+	const { isNarrow } = useLayout();
+	const drawnCategory = useAppState((state) => state.quickDraw?.category);
+	const pickerDurationSec = getPickerDurationSec(options.durationSec, drawnCategory);
+	const presetsSec = isNarrow ? PRESET_DURATIONS_SEC.slice(0, -1) : PRESET_DURATIONS_SEC;
+	const formatDuration = (durationSec: number | null): string =>
+		durationSec === null ? t("quick.auto") : formatMinutesSeconds(durationSec);
+
+	return (
+		<>
+			<FieldRow label={t("card.natureLabel")}>
+				<SegmentedControl
+					label={t("card.natureLabel")}
+					options={natureSchema.options}
+					value={options.nature}
+					formatOption={(nature) => t(`card.nature.${nature}`)}
+					onChange={(nature) => updateQuickOptions(store, { nature })}
+				/>
+			</FieldRow>
+			<StepperField
+				label={t("card.players")}
+				value={options.players}
+				range={RANGES.players}
+				formatValue={(players) => (players === 0 ? t("card.unlimited") : String(players))}
+				onChange={(players) => updateQuickOptions(store, { players })}
+			/>
+			<StepperField
+				label={t("card.duration")}
+				value={pickerDurationSec}
+				range={RANGES.durationSec}
+				// A step leaves Auto, so every other value is a duration.
+				formatValue={(value) =>
+					formatDuration(value === pickerDurationSec ? options.durationSec : value)
+				}
+				onChange={(durationSec) => updateQuickOptions(store, { durationSec })}
+			/>
+			<Row role="radiogroup" aria-label={t("card.duration")} isWrapping style={{ gap: SPACING.xs }}>
+				{presetsSec.map((durationSec) => (
+					<ChoiceChip
+						key={durationSec}
+						label={formatDuration(durationSec)}
+						isSelected={durationSec === options.durationSec}
+						onPress={() => updateQuickOptions(store, { durationSec })}
+					/>
+				))}
+			</Row>
+		</>
+	);
+}

@@ -1,0 +1,35 @@
+import { createI18n } from "@/i18n/create-i18n";
+import { createTestCard, createTestSession } from "@/test/factories";
+import { formatRunTurn, formatSessionOutcome } from "./run-labels";
+
+const { t } = createI18n("en");
+
+describe("formatRunTurn", () => {
+	it.each([
+		["Mixed improvisation", "mixed", [60], 0],
+		["Turn 2 of 3", "mixed", [60, 30, 10], 1],
+		["Second team · turn\u00a02\u00a0of\u00a02", "compared", [60], 1],
+	] as const)(
+		"returns %j for a %s run of %j at turnIndex %i",
+		(expected, nature, durations, turnIndex) => {
+			const run = { ...createTestCard({ nature, durationsSec: [...durations] }), turnIndex };
+
+			expect(formatRunTurn(run, t)).toBe(expected);
+		},
+	);
+});
+
+describe("formatSessionOutcome", () => {
+	it.each([
+		["Time’s up", 90, true],
+		["Stopped early", 59, false],
+		["Stopped in extra time", 75, false],
+	])(
+		"returns %j when actualSec is %i of 60 and completed is %s",
+		(expected, actualSec, completed) => {
+			const session = createTestSession({ plannedSec: 60, actualSec, completed });
+
+			expect(formatSessionOutcome(session, t)).toBe(expected);
+		},
+	);
+});
