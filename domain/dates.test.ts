@@ -3,6 +3,7 @@ import {
 	formatRecentDate,
 	formatShortDate,
 	formatTimeOfDay,
+	formatWeekdayDate,
 	toCalendarDate,
 } from "./dates";
 
@@ -53,5 +54,17 @@ describe("formatTimeOfDay", () => {
 		["fr", "9\u00a0h\u00a005"],
 	] as const)("formats the local time in %s", (language, expectedText) => {
 		expect(formatTimeOfDay("2027-01-09T14:05:00.000Z", language)).toBe(expectedText);
+	});
+});
+
+describe("formatWeekdayDate in 2027", () => {
+	it.each([
+		["2027-01-16", "en", "Sat 16 Jan"],
+		["2027-08-01", "fr", "Dim. 1er août"],
+		["2028-01-15", "en", "15 Jan 2028"],
+	] as const)("formats %s in %s", (date, language, expectedText) => {
+		expect(formatWeekdayDate(date, Date.parse("2027-01-09T12:00:00Z"), language)).toBe(
+			expectedText,
+		);
 	});
 });

@@ -1,6 +1,7 @@
 import { differenceInCalendarMonths } from "date-fns/differenceInCalendarMonths";
 import { format } from "date-fns/format";
 import { formatISO } from "date-fns/formatISO";
+import { isSameYear } from "date-fns/isSameYear";
 import { enGB } from "date-fns/locale/en-GB";
 import { fr } from "date-fns/locale/fr";
 import { parseISO } from "date-fns/parseISO";
@@ -41,6 +42,13 @@ export function formatRecentDate(isoDate: string, nowMs: number, language: Langu
 	const date = parseISO(isoDate);
 	if (differenceInCalendarMonths(nowMs, date) >= 12) return formatShortDate(isoDate, language);
 	return formatDate(date, `${getDayPattern(date, language)} MMM`, language);
+}
+
+/** Formats a calendar date as "Sat 9 Jan" in the year of `nowMs`, else like `formatShortDate`. */
+export function formatWeekdayDate(isoDate: string, nowMs: number, language: Language): string {
+	const date = parseISO(isoDate);
+	if (!isSameYear(date, nowMs)) return formatShortDate(isoDate, language);
+	return formatDate(date, `EEE ${getDayPattern(date, language)} MMM`, language);
 }
 
 export function formatTimeOfDay(timestamp: string, language: Language): string {

@@ -1,4 +1,3 @@
-import { isSameYear } from "date-fns/isSameYear";
 import { parseISO } from "date-fns/parseISO";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
@@ -10,7 +9,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Touchable } from "@/components/ui/Touchable";
 import { useLanguage } from "@/contexts/language-context";
 import { useSheets } from "@/contexts/sheet-context";
-import { formatDate, formatLongDate, toCalendarDate } from "@/domain/dates";
+import { formatLongDate, formatWeekdayDate, toCalendarDate } from "@/domain/dates";
 import { usePalette } from "@/hooks/use-palette";
 import { CONTROL_HEIGHT, CORNER, ICON_SIZE, SPACING } from "@/theme/tokens";
 
@@ -91,11 +90,7 @@ export function DateField({ date, onChange }: DateFieldProps): ReactNode {
 		>
 			<AppIcon name="calendar" colour={palette.text} size={ICON_SIZE.sm} />
 			<AppText variant="labelLarge" style={{ flexShrink: 1 }}>
-				{formatDate(
-					parseISO(date),
-					isSameYear(parseISO(date), nowMs) ? "EEE d MMM" : "d MMM yyyy",
-					language,
-				)}
+				{formatWeekdayDate(date, nowMs, language)}
 			</AppText>
 		</Touchable>
 	);
