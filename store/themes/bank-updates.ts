@@ -29,7 +29,11 @@ function setThemeBank(
 
 /** Stores `bank`. When it exceeds a limit, names the limit in a notice and returns false. */
 export function replaceBank(store: AppStore, bank: ThemeBank): boolean {
-	const exceededLimit = findExceededLimit(bank);
+	const { categories, themes } = store.getState();
+	// The merge of pending documents can leave the bank over a limit, which only deletions mend.
+	const isDeletion =
+		bank.themes.length < themes.length || bank.categories.length < categories.length;
+	const exceededLimit = isDeletion ? null : findExceededLimit(bank);
 	if (exceededLimit) {
 		showNotice(store, { messages: [BANK_LIMIT_MESSAGES[exceededLimit]] });
 		return false;

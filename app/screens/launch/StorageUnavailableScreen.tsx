@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { LaunchMessage } from "@/components/launch/LaunchMessage";
-import { ActionButton } from "@/components/ui/ActionButton";
 
 export function StorageUnavailableScreen({ onRetry }: { onRetry: () => void }): ReactNode {
 	const { t } = useTranslation();
@@ -10,13 +9,7 @@ export function StorageUnavailableScreen({ onRetry }: { onRetry: () => void }): 
 			icon="database-alert-outline"
 			title={t("storage.unavailableTitle")}
 			body={t("storage.unavailableBody")}
-		>
-			<ActionButton
-				variant="filled"
-				icon="refresh"
-				label={t("actions.tryAgain")}
-				onPress={onRetry}
-			/>
-		</LaunchMessage>
+			mainAction={{ icon: "refresh", label: t("actions.tryAgain"), onPress: onRetry }}
+		/>
 	);
 }

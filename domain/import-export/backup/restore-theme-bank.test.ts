@@ -4,11 +4,11 @@ import { getDuplicateKey } from "@/domain/text";
 import { createCategoryIdMap, linkThemes } from "@/domain/themes/link-themes";
 import { createStarterBank } from "@/domain/themes/starter-bank";
 import {
-	assignCategory,
-	removeCategory,
-	removeThemes,
-	upsertCategory,
-	upsertTheme,
+	deleteCategory,
+	deleteThemes,
+	saveCategory,
+	saveTheme,
+	setThemesCategory,
 } from "@/domain/themes/theme-bank";
 import type { Language } from "@/i18n/language";
 import type { Category, Theme, ThemeBank } from "@/models/theme";
@@ -20,11 +20,11 @@ function createStarters(seed: number, language: Language = "en"): ThemeBank {
 }
 
 function editCategory(bank: ThemeBank, index: number, changes: Partial<Category>): ThemeBank {
-	return upsertCategory(bank, { ...bank.categories[index], ...changes });
+	return saveCategory(bank, { ...bank.categories[index], ...changes });
 }
 
 function editTheme(bank: ThemeBank, index: number, changes: Partial<Theme>): ThemeBank {
-	return upsertTheme(bank, { ...bank.themes[index], ...changes });
+	return saveTheme(bank, { ...bank.themes[index], ...changes });
 }
 
 /** Returns `bank` as a launch reads it after the loss of `categoryId`. */
@@ -36,8 +36,8 @@ function loseCategory(bank: ThemeBank, categoryId: string): ThemeBank {
 describe.each(["en", "fr"] as const)("a reorganised %s starter bank over a new one", (language) => {
 	const starters = createStarters(1, language);
 	const movedIds = new Set(starters.themes.slice(0, 173).map(({ id }) => id));
-	const backup = assignCategory(
-		upsertCategory(
+	const backup = setThemesCategory(
+		saveCategory(
 			editCategory(starters, 1, { rule: "Hum it.", defaultDurationsSec: [45] }),
 			createTestCategory({ id: "league", name: "League" }),
 		),
@@ -78,7 +78,7 @@ describe("a starter row", () => {
 	});
 
 	it("does not take a name that another row has", () => {
-		const local = upsertCategory(starters, createTestCategory({ id: "own", name: "Musical" }));
+		const local = saveCategory(starters, createTestCategory({ id: "own", name: "Musical" }));
 		const backup = editCategory(starters, 1, { name: "MUSICAL", rule: "Hum it." });
 
 		expect(restoreThemeBank(local, backup).bank.categories[1]).toMatchObject({
@@ -88,7 +88,7 @@ describe("a starter row", () => {
 	});
 
 	it("leaves its former name to a new row of the backup", () => {
-		const backup = upsertCategory(
+		const backup = saveCategory(
 			editCategory(starters, 1, { name: "Musical" }),
 			createTestCategory({ id: "new", name: "Sung" }),
 		);
@@ -133,7 +133,7 @@ describe("a theme without its category", () => {
 	const backup = { categories, themes: [createTestTheme({ categoryId: "sung" })] };
 
 	it.each([
-		["deleted", removeCategory],
+		["deleted", deleteCategory],
 		["lost", loseCategory],
 	])("returns to a %s category", (_cause, dropCategory) => {
 		const { bank, counts } = restoreThemeBank(dropCategory(backup, "sung"), backup);
@@ -149,13 +149,13 @@ describe("a theme without its category", () => {
 	});
 
 	it("joins the category that was created again under the lost one's name", () => {
-		const local = upsertCategory(loseCategory(backup, "sung"), createTestCategory({ id: "new" }));
+		const local = saveCategory(loseCategory(backup, "sung"), createTestCategory({ id: "new" }));
 
 		expect(restoreThemeBank(local, backup).bank.themes).toMatchObject([{ categoryId: "new" }]);
 	});
 
 	it("keeps its link while the backup has no category for it", () => {
-		const { bank } = restoreThemeBank(loseCategory(backup, "sung"), removeCategory(backup, "sung"));
+		const { bank } = restoreThemeBank(loseCategory(backup, "sung"), deleteCategory(backup, "sung"));
 
 		expect(bank.themes).toMatchObject([{ categoryId: null, missingCategoryId: "sung" }]);
 	});
@@ -187,15 +187,15 @@ describe("any backup over any bank", () => {
 	type Edit = (bank: ThemeBank, row: { index: number; id: string; text: string }) => ThemeBank;
 
 	const EDITS: Edit[] = [
-		(bank, { id, text }) => upsertCategory(bank, createTestCategory({ id, name: text })),
-		(bank, { id, text }) => upsertTheme(bank, createTestTheme({ id, text })),
+		(bank, { id, text }) => saveCategory(bank, createTestCategory({ id, name: text })),
+		(bank, { id, text }) => saveTheme(bank, createTestTheme({ id, text })),
 		(bank, { index, text }) => editCategory(bank, index, { name: text }),
 		(bank, { index, text }) => editCategory(bank, index, { rule: text }),
 		(bank, { index, text }) => editTheme(bank, index, { text }),
 		(bank, { index }) => editTheme(bank, index, { isHidden: true }),
 		(bank, { index }) => editTheme(bank, index, { categoryId: bank.categories.at(-1)?.id ?? null }),
-		(bank, { index }) => removeThemes(bank, new Set([bank.themes[index]?.id])),
-		(bank, { index }) => removeCategory(bank, bank.categories[index]?.id),
+		(bank, { index }) => deleteThemes(bank, new Set([bank.themes[index]?.id])),
+		(bank, { index }) => deleteCategory(bank, bank.categories[index]?.id),
 		(bank, { index }) => loseCategory(bank, bank.categories[index]?.id),
 	];
 

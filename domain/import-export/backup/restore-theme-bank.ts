@@ -19,10 +19,12 @@ const CATEGORY_RULES: RowRules<Category> = {
 };
 
 function selectThemeValues(localTheme: Theme, backupTheme: Theme, isStarter: boolean): Theme {
+	const isBackupCategoryMissing =
+		backupTheme.categoryId === null && backupTheme.missingCategoryId !== undefined;
 	const takesCategory =
 		localTheme.categoryId === null
 			? backupTheme.categoryId !== null
-			: isStarter && backupTheme.missingCategoryId === undefined;
+			: isStarter && !isBackupCategoryMissing;
 	const { categoryId, missingCategoryId } = takesCategory ? backupTheme : localTheme;
 	return { ...(isStarter ? backupTheme : localTheme), categoryId, missingCategoryId };
 }
