@@ -15,6 +15,7 @@ export const MAX_TEXT_LENGTH = {
 	playersLabel: 40,
 	suggestion: 60,
 	note: 300,
+	importLine: 20_000,
 } as const;
 
 export const MAX_COUNT = {
@@ -25,6 +26,9 @@ export const MAX_COUNT = {
 	durationsPerCard: 12,
 	warnings: 5,
 	recentThemes: 20,
+	importRows: 20_000,
+	importColumns: 100,
+	importSheets: 50,
 } as const;
 
 export const MAX_BYTES = {
@@ -32,6 +36,7 @@ export const MAX_BYTES = {
 	/** Android cannot read back an AsyncStorage value over 2 MB. */
 	document: 1_900_000,
 	themeFile: 5_000_000,
+	unpackedWorkbook: 20_000_000,
 	backupFile: 50_000_000,
 } as const;
 

@@ -1,4 +1,6 @@
 export interface PickedFile {
+	/** Absent when the system does not reveal it. */
+	name?: string;
 	sizeBytes: number;
 	readBytes(): Promise<Uint8Array>;
 }

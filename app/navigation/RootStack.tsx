@@ -3,8 +3,8 @@ import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactNode } from "react";
 import { useTheme } from "react-native-paper";
 import type { StackRoutes } from "@/app/navigation/routes";
+import { ImportScreen } from "@/app/screens/import-export/ImportScreen";
 import { RestoreScreen } from "@/app/screens/import-export/RestoreScreen";
-import { ThemeImportScreen } from "@/app/screens/import-export/ThemeImportScreen";
 import { MatchRulesScreen } from "@/app/screens/play/MatchRulesScreen";
 import { MatchScreen } from "@/app/screens/play/MatchScreen";
 import { CardEditorScreen } from "@/app/screens/programme/CardEditorScreen";
@@ -71,7 +71,7 @@ export function RootStack(): ReactNode {
 			/>
 			<Stack.Screen name="ThemeEditor" component={ThemeEditorScreen} />
 			<Stack.Screen name="CategoryEditor" component={CategoryEditorScreen} />
-			<Stack.Screen name="ThemeImport" component={ThemeImportScreen} />
+			<Stack.Screen name="Import" component={ImportScreen} />
 			<Stack.Screen name="Settings" component={SettingsScreen} />
 			<Stack.Screen name="MatchSettings" component={MatchSettingsScreen} />
 			<Stack.Screen name="Restore" component={RestoreScreen} />

@@ -1,5 +1,7 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
+import type { ImportedRoster } from "@/domain/import-export/import/parse-roster";
+import type { ImportTarget } from "@/store/import-export/import-actions";
 
 export type TabRoutes = {
 	Home: undefined;
@@ -15,11 +17,12 @@ export type StackRoutes = {
 	TimerAudience: undefined;
 	ThemeEditor: { themeId?: string; categoryId?: string | null; text?: string };
 	CategoryEditor: { categoryId?: string };
-	ThemeImport: undefined;
+	Import: ImportTarget;
 	Settings: undefined;
 	MatchSettings: undefined;
 	Restore: undefined;
-	MatchSetup: { matchId?: string };
+	/** The import of a roster returns here with `importedRoster`. */
+	MatchSetup: { matchId?: string; importedRoster?: ImportedRoster & { teamIndex: 0 | 1 } };
 	/** The programme of a draft, the board of a match in progress, or the recap of a finished one. */
 	Match: { matchId: string };
 	Programme: { matchId: string };

@@ -19,6 +19,8 @@ export interface SelectProps<Value> {
 	label: string;
 	options: SelectOption<Value>[];
 	value: Value;
+	/** Gives the button the accent tint. */
+	isHighlighted?: boolean;
 	onChange: (value: Value) => void;
 }
 
@@ -27,6 +29,7 @@ export function SelectButton<Value>({
 	label,
 	options,
 	value,
+	isHighlighted,
 	onChange,
 }: SelectProps<Value>): ReactNode {
 	const { t } = useTranslation();
@@ -51,7 +54,7 @@ export function SelectButton<Value>({
 			onPress={showOptions}
 			style={{
 				borderRadius: CORNER.md,
-				backgroundColor: palette.raised,
+				backgroundColor: isHighlighted ? palette.primaryContainer : palette.raised,
 				paddingLeft: SPACING.md,
 				paddingRight: SPACING.xs,
 				paddingVertical: SPACING.xs,

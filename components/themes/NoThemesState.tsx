@@ -18,8 +18,8 @@ export function NoThemesState(): ReactNode {
 			/>
 			<ActionButton
 				icon="tray-arrow-down"
-				label={t("import.title")}
-				onPress={() => navigation.navigate("ThemeImport")}
+				label={t("import.themes.title")}
+				onPress={() => navigation.navigate("Import", { kind: "themes" })}
 			/>
 		</EmptyState>
 	);

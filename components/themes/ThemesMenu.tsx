@@ -26,9 +26,9 @@ export function ThemesMenu({ onSelect }: { onSelect: () => void }): ReactNode {
 						onPress: onSelect,
 					},
 					{
-						label: t("import.title"),
+						label: t("import.themes.title"),
 						icon: "tray-arrow-down",
-						onPress: () => navigation.navigate("ThemeImport"),
+						onPress: () => navigation.navigate("Import", { kind: "themes" }),
 					},
 					hasThemes && {
 						label: t("themes.export"),

@@ -20,6 +20,7 @@ export function createBrowserFilePicker(): FilePicker {
 			const file = await chooseFile();
 			if (!file) return null;
 			return {
+				name: file.name,
 				sizeBytes: file.size,
 				readBytes: async () => new Uint8Array(await file.arrayBuffer()),
 			};

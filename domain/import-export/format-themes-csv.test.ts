@@ -1,27 +1,49 @@
 import fc from "fast-check";
-import { type ImportedTheme, parseThemeList } from "@/domain/import-export/import/parse-theme-list";
+import { createSeededRandomSource } from "@/dev/seeded-random-source";
+import { parseThemeList } from "@/domain/import-export/import/parse-theme-list";
+import { planThemeImport } from "@/domain/import-export/import/plan-theme-import";
 import { collapseWhitespace, getDuplicateKey } from "@/domain/text";
+import { createI18n } from "@/i18n/create-i18n";
 import type { ThemeBank } from "@/models/theme";
-import { createTestCategory, createTestTheme } from "@/test/factories";
+import { createTestCategory, createTestTheme, TEST_NOW_MS } from "@/test/factories";
 import { formatThemesCsv } from "./format-themes-csv";
 
-const ENGLISH_HEADERS = { theme: "Theme", category: "Category" };
-const FRENCH_HEADERS = { theme: "Thème", category: "Catégorie" };
+const TRANSLATORS = { en: createI18n("en").t, fr: createI18n("fr").t };
 const SYNTAX_TEXTS = [
 	...["Theme", "Category", "a;Thème;Catégorie;b", "# x", "- x", "1. x", "[x]", '["x"]', "sep=;"],
 	...["=1+1", "'=1+1", "''@x", "'Tis", '"', '"To be"', 'He said, "hi"', "```", "<html>"],
-	...["Mixtes", "Dear diary:", "Titre / Thème", "| a | b |", "|---|---|"],
+	...["Mixtes", "Dear diary:", "Titre / Thème", "| a | b |", "|---|---|", "None", "-", "L"],
 ];
 
-function createBank(pairs: ImportedTheme[]): ThemeBank {
+/** Returns a bank of one theme in one category, both named `text`. */
+function createBank(text: string): ThemeBank {
 	return {
-		categories: pairs.flatMap(({ categoryName }, index) =>
-			categoryName === null ? [] : createTestCategory({ id: `c-${index}`, name: categoryName }),
-		),
-		themes: pairs.map(({ text, categoryName }, index) =>
-			createTestTheme({ text, categoryId: categoryName === null ? null : `c-${index}` }),
-		),
+		categories: [createTestCategory({ id: "c", name: text, rule: "", defaultDurationsSec: [] })],
+		themes: [createTestTheme({ text, categoryId: "c" })],
 	};
+}
+
+/** Returns `bank` without its ids and timestamps, which an import creates anew. */
+function getContent({ categories, themes }: ThemeBank) {
+	return {
+		categories: categories.map(({ name, rule, defaultDurationsSec, minPlayerCount }) => ({
+			name,
+			rule,
+			defaultDurationsSec,
+			minPlayerCount,
+		})),
+		themes: themes.map(({ text, categoryId, isHidden = false }) => ({
+			text,
+			categoryName: categories.find(({ id }) => id === categoryId)?.name,
+			isHidden,
+		})),
+	};
+}
+
+function importCsv(csv: string): ThemeBank {
+	const emptyBank = { categories: [], themes: [] };
+	return planThemeImport(emptyBank, parseThemeList(csv), createSeededRandomSource(1), TEST_NOW_MS)
+		.bank;
 }
 
 function createTextArbitrary(maxLength: number): fc.Arbitrary<string> {
@@ -31,66 +53,106 @@ function createTextArbitrary(maxLength: number): fc.Arbitrary<string> {
 			fc.string({ unit: fc.constantFrom(..."'\"=+-@,; x"), maxLength }),
 			fc.string({ unit: "binary", maxLength, size: "max" }),
 		)
-		.map(collapseWhitespace)
+		.map((text) => collapseWhitespace(text.replaceAll("\u200b", "")))
 		.filter((text) => text !== "");
 }
 
 describe("formatThemesCsv", () => {
-	const bank = createBank([
-		{ text: "Marée basse", categoryName: "Chantée" },
-		{ text: 'The "best" day', categoryName: null },
-	]);
+	const bank = {
+		categories: [
+			createTestCategory({
+				id: "c",
+				name: "Sung",
+				rule: "Sing it.",
+				defaultDurationsSec: [60],
+				minPlayerCount: 2,
+			}),
+		],
+		themes: [
+			createTestTheme({ text: "Marée basse", categoryId: "c" }),
+			createTestTheme({ text: 'The "best" day', categoryId: null, isHidden: true }),
+		],
+	};
 
-	it("writes a byte-order mark, the header and CRLF line ends", () => {
-		expect(formatThemesCsv(bank, ENGLISH_HEADERS, "comma")).toBe(
-			'\ufeffTheme,Category\r\n"Marée basse","Chantée"\r\n"The ""best"" day",\r\n',
-		);
+	it("writes the header, the categories and then the themes", () => {
+		expect(formatThemesCsv(bank, "comma", TRANSLATORS.en).split("\r\n")).toEqual([
+			"\ufeffTheme,Category,Rule,Default duration,Minimum players,Hidden",
+			',"Sung","Sing it.","1:00","2",',
+			'"Marée basse","Sung",,,,',
+			'"The ""best"" day",,,,,"x"',
+			"",
+		]);
 	});
 
 	it("writes semicolons when separator is semicolon", () => {
-		expect(formatThemesCsv(bank, FRENCH_HEADERS, "semicolon")).toContain(
-			'Thème;Catégorie\r\n"Marée basse";"Chantée"\r\n',
+		expect(formatThemesCsv(bank, "semicolon", TRANSLATORS.fr)).toContain(
+			'\r\n"Marée basse";"Sung";',
 		);
 	});
 
 	it.each(["=1+1", "+1", "-40", "@home", "'=1+1"])("escapes %j in both columns", (text) => {
-		const csv = formatThemesCsv(
-			createBank([{ text, categoryName: text }]),
-			ENGLISH_HEADERS,
-			"comma",
+		expect(formatThemesCsv(createBank(text), "comma", TRANSLATORS.en)).toContain(
+			`\r\n"'${text}","'${text}",`,
 		);
-
-		expect(csv).toContain(`\r\n"'${text}","'${text}"\r\n`);
 	});
 });
 
-describe("formatThemesCsv then parseThemeList", () => {
-	it.each(SYNTAX_TEXTS)("returns the theme %j", (text) => {
-		const pairs = [{ text, categoryName: "Category" }];
+describe("an exported file, imported into an empty bank", () => {
+	it.each(SYNTAX_TEXTS)("returns the theme and the category %j", (text) => {
+		const bank = createBank(text);
 
-		const csv = formatThemesCsv(createBank(pairs), ENGLISH_HEADERS, "comma");
+		const importedBank = importCsv(formatThemesCsv(bank, "comma", TRANSLATORS.en));
 
-		expect(parseThemeList(csv).themes).toEqual(pairs);
+		expect(getContent(importedBank)).toEqual(getContent(bank));
 	});
 
-	it("returns the same pairs for arbitrary valid texts", () => {
+	it("returns the same bank for arbitrary valid content", () => {
+		const categoriesArbitrary = fc.uniqueArray(
+			fc.record({
+				name: createTextArbitrary(20),
+				rule: fc.array(createTextArbitrary(60), { maxLength: 3 }).map((lines) => lines.join("\n")),
+				defaultDurationsSec: fc.array(fc.integer({ min: 5, max: 1800 }), { maxLength: 12 }),
+				minPlayerCount: fc.integer({ min: 1, max: 4 }),
+			}),
+			{ selector: ({ name }) => getDuplicateKey(name), maxLength: 4 },
+		);
+		const themesArbitrary = fc.uniqueArray(
+			fc.record({
+				text: createTextArbitrary(100),
+				categoryId: fc.constantFrom(null, "0", "1"),
+				isHidden: fc.boolean(),
+			}),
+			{ selector: ({ text }) => getDuplicateKey(text) },
+		);
 		const property = fc.property(
-			fc.uniqueArray(
-				fc.record({
-					text: createTextArbitrary(200),
-					categoryName: fc.option(createTextArbitrary(40)),
-				}),
-				{ selector: (pair) => getDuplicateKey(pair.text) },
-			),
-			fc.constantFrom(ENGLISH_HEADERS, FRENCH_HEADERS),
+			categoriesArbitrary,
+			themesArbitrary,
+			fc.constantFrom("en", "fr"),
 			fc.constantFrom("comma", "semicolon"),
-			(pairs, headers, separator) => {
-				const csv = formatThemesCsv(createBank(pairs), headers, separator);
+			(categories, themes, language, separator) => {
+				const bank = {
+					categories: categories.map((row, index) =>
+						createTestCategory({ ...row, id: `${index}` }),
+					),
+					themes: themes.map((row) => createTestTheme(row)),
+				};
 
-				expect(parseThemeList(csv).themes).toEqual(pairs);
+				const importedBank = importCsv(formatThemesCsv(bank, separator, TRANSLATORS[language]));
+
+				expect(getContent(importedBank)).toEqual(getContent(bank));
 			},
 		);
 
 		fc.assert(property, { seed: 5, numRuns: 500 });
+	});
+
+	it("returns the pairs of an earlier export, which has two columns", () => {
+		const csv = '\ufeffTheme,Category\r\n"Theme","Category"\r\n"\'-40 degrees",\r\n"Mixtes",\r\n';
+
+		expect(parseThemeList(csv).themes).toEqual([
+			{ text: "Theme", categoryName: "Category" },
+			{ text: "-40 degrees", categoryName: null },
+			{ text: "Mixtes", categoryName: null },
+		]);
 	});
 });

@@ -1,25 +1,42 @@
-import Papa from "papaparse";
-import { FORMULA_START } from "@/domain/import-export/import/formula-escape";
-import { DELIMITERS } from "@/domain/import-export/import/table-rows";
-import type { ThemeBank } from "@/models/theme";
+import type { TFunction } from "i18next";
+import { COLUMN_ROLES } from "@/domain/import-export/import/table/column-roles";
+import { formatDurations } from "@/domain/labels";
+import { BLANK_CATEGORY_INPUT, type ThemeBank } from "@/models/theme";
+import { formatCsv } from "./format-csv";
 
-const LINE_END = "\r\n";
+type CsvRow = Partial<Record<(typeof COLUMN_ROLES.themes)[number], string>>;
 
+const HIDDEN_FLAG = "x";
+
+/** Returns one row for each category, with its details, and then one for each theme. */
+function listRows({ categories, themes }: ThemeBank): CsvRow[] {
+	const categoryNamesById = new Map<string | null, string>(
+		categories.map((category) => [category.id, category.name]),
+	);
+	const categoryRows = categories.map(({ name, rule, defaultDurationsSec, minPlayerCount }) => ({
+		category: name,
+		rule,
+		defaultDuration: defaultDurationsSec.length > 0 ? formatDurations(defaultDurationsSec) : "",
+		minPlayers: minPlayerCount > BLANK_CATEGORY_INPUT.minPlayerCount ? `${minPlayerCount}` : "",
+	}));
+	const themeRows = themes.map(({ text, categoryId, isHidden }) => ({
+		theme: text,
+		category: categoryNamesById.get(categoryId),
+		hidden: isHidden ? HIDDEN_FLAG : "",
+	}));
+	return [...categoryRows, ...themeRows];
+}
+
+/** Returns a CSV file that imports back as `bank`. */
 export function formatThemesCsv(
 	bank: ThemeBank,
-	headers: { theme: string; category: string },
 	separator: "comma" | "semicolon",
+	t: TFunction,
 ): string {
-	const delimiter = DELIMITERS[separator];
-	const categoryNamesById = new Map<string | null, string>(
-		bank.categories.map((category) => [category.id, category.name]),
+	const roles = COLUMN_ROLES.themes;
+	return formatCsv(
+		roles.map((role) => t(`import.roles.${role}`)),
+		listRows(bank).map((row) => roles.map((role) => row[role] || undefined)),
+		separator,
 	);
-	const headerLine = Papa.unparse([[headers.theme, headers.category]], { delimiter });
-	// Quotes distinguish a theme that has the text of the header from a repeated header.
-	const themeLines = Papa.unparse(
-		bank.themes.map((theme) => [theme.text, categoryNamesById.get(theme.categoryId)]),
-		{ delimiter, newline: LINE_END, quotes: true, escapeFormulae: FORMULA_START },
-	);
-	// Without the byte-order mark, Excel decodes the file in the system's legacy encoding.
-	return `${Papa.BYTE_ORDER_MARK}${headerLine}${LINE_END}${themeLines}${LINE_END}`;
 }

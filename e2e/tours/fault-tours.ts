@@ -30,7 +30,7 @@ const visitFileFaults: Tour = async ({ preview, sample, inspectState }) => {
 	await preview.press("actions.back");
 	await preview.openTab("Themes");
 	await preview.press("actions.more");
-	await preview.press("import.title");
+	await preview.press("import.themes.title");
 	await preview.press("import.chooseFile");
 	await inspectState("import-progress");
 

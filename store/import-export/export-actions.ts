@@ -99,11 +99,7 @@ export function exportThemes(store: AppStore, t: TFunction): Promise<void> {
 	return runDataExport(store, "themes", () => {
 		// Excel splits a CSV at the list separator of its locale.
 		const separator = getLanguage(store) === "fr" ? "semicolon" : "comma";
-		const csv = formatThemesCsv(
-			getThemeBank(store),
-			{ theme: t("card.theme"), category: t("card.category") },
-			separator,
-		);
+		const csv = formatThemesCsv(getThemeBank(store), separator, t);
 		return store.services.fileExporter.shareText(
 			t("export.themesFileName", { date: toCalendarDate(Date.now()) }),
 			"csv",

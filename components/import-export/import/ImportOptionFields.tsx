@@ -1,64 +1,63 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { SelectField } from "@/components/form/SelectField";
-import type {
-	Separator,
-	ThemeList,
-	ThemeListOptions,
-} from "@/domain/import-export/import/parse-theme-list";
-import { SPACING } from "@/theme/tokens";
+import { SelectButton } from "@/components/form/SelectButton";
+import { Row } from "@/components/ui/Row";
+import type { Separator } from "@/domain/import-export/import/grid/grid";
+import type { Table, TableOptions } from "@/domain/import-export/import/table/read-table";
 
-const SEPARATORS: Separator[] = ["none", "comma", "semicolon", "tab"];
+const SEPARATORS: Separator[] = ["none", "tab", "semicolon", "comma", "pipe", "dash"];
+const FIELD_STYLE = { flexGrow: 1, maxWidth: "100%" } as const;
 
 interface ImportOptionFieldsProps {
-	list: ThemeList;
-	onChange: (options: ThemeListOptions) => void;
+	table: Table;
+	/** What the user has chosen so far. */
+	options: TableOptions;
+	onChange: (options: TableOptions) => void;
 }
 
-export function ImportOptionFields({ list, onChange }: ImportOptionFieldsProps): ReactNode {
+/** Changing the sheet or the separator gives other columns, so it resets the later choices. */
+export function ImportOptionFields({
+	table,
+	options,
+	onChange,
+}: ImportOptionFieldsProps): ReactNode {
 	const { t } = useTranslation();
-	const { separator, themeColumnIndex, categoryColumnIndex } = list;
-	const columnOptions = list.columns.map(({ header, sample }, columnIndex) => ({
-		value: columnIndex,
-		label: header || t("import.column", { columnNumber: columnIndex + 1 }),
-		details: sample,
-	}));
-
-	function selectThemeColumn(columnIndex: number): void {
-		const keptCategoryIndex = columnIndex === categoryColumnIndex ? null : categoryColumnIndex;
-		onChange({ separator, themeColumnIndex: columnIndex, categoryColumnIndex: keptCategoryIndex });
-	}
-
 	return (
-		<View style={{ gap: SPACING.sm }}>
-			<SelectField
-				label={t("import.separator")}
-				options={SEPARATORS.map((value) => ({ value, label: t(`import.separators.${value}`) }))}
-				value={separator}
-				onChange={(value) => onChange({ separator: value })}
-			/>
-			{columnOptions.length > 0 && (
-				<>
-					<SelectField
-						label={t("import.themeColumn")}
-						options={columnOptions}
-						value={themeColumnIndex}
-						onChange={selectThemeColumn}
+		<Row isWrapping>
+			{table.sheetNames.length > 1 && (
+				<View style={FIELD_STYLE}>
+					<SelectButton
+						label={t("import.sheet")}
+						options={table.sheetNames.map((label, value) => ({ value, label, icon: "table" }))}
+						value={table.sheetIndex}
+						onChange={(sheetIndex) => onChange({ sheetIndex })}
 					/>
-					<SelectField
-						label={t("import.categoryColumn")}
-						options={[
-							{ value: null, label: t("card.none") },
-							...columnOptions.filter(({ value }) => value !== themeColumnIndex),
-						]}
-						value={categoryColumnIndex}
-						onChange={(value) =>
-							onChange({ separator, themeColumnIndex, categoryColumnIndex: value })
-						}
-					/>
-				</>
+				</View>
 			)}
-		</View>
+			{table.separator !== null && (
+				<View style={FIELD_STYLE}>
+					<SelectButton
+						label={t("import.separator")}
+						options={SEPARATORS.map((value) => ({ value, label: t(`import.separators.${value}`) }))}
+						value={table.separator}
+						onChange={(separator) => onChange({ separator })}
+					/>
+				</View>
+			)}
+			{table.hasHeader !== null && (
+				<View style={FIELD_STYLE}>
+					<SelectButton
+						label={t("import.firstRow")}
+						options={[
+							{ value: true, label: t("import.withHeader") },
+							{ value: false, label: t("import.withoutHeader") },
+						]}
+						value={table.hasHeader}
+						onChange={(hasHeader) => onChange({ ...options, hasHeader })}
+					/>
+				</View>
+			)}
+		</Row>
 	);
 }

@@ -1,113 +1,103 @@
+import { usePreventRemove } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { ScrollView, View } from "react-native";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
+import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
-import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Callout } from "@/components/ui/Callout";
-import { ListHeader } from "@/components/ui/ListHeader";
-import { ListRow } from "@/components/ui/ListRow";
-import { Panel } from "@/components/ui/Panel";
 import { VirtualList } from "@/components/ui/VirtualList";
-import type { ThemeListOptions } from "@/domain/import-export/import/parse-theme-list";
-import { joinDetails } from "@/domain/labels";
+import type { TableOptions } from "@/domain/import-export/import/table/read-table";
+import type { PreviewStep } from "@/hooks/import-export/use-import-preview";
+import { useAnnouncement } from "@/hooks/use-announcement";
 import { useLayout } from "@/hooks/use-layout";
 import { usePageStyle } from "@/hooks/use-page-style";
-import { usePalette } from "@/hooks/use-palette";
-import { translateMessage } from "@/i18n/message";
-import type { ImportPreview } from "@/store/import-export/import-actions";
-import { BANK_LIMIT_MESSAGES } from "@/store/themes/bank-updates";
 import { SPACING } from "@/theme/tokens";
+import { describePreview } from "./describe-preview";
+import { ImportGrid } from "./ImportGrid";
 import { ImportOptionFields } from "./ImportOptionFields";
-import { type ImportListItem, listPreviewRows } from "./preview-rows";
+import { PreviewListRow } from "./PreviewListRow";
 
 interface ImportPreviewStepProps {
-	preview: ImportPreview;
-	onChangeOptions: (options: ThemeListOptions) => void;
-	onCancel: () => void;
+	step: PreviewStep;
+	onChangeOptions: (options: TableOptions) => void;
+	onBack: () => void;
 	onConfirm: () => void;
 }
 
-function PreviewListRow({
-	row: { title, details, section, isHeader },
-}: {
-	row: ImportListItem;
-}): ReactNode {
-	const palette = usePalette();
-	if (isHeader) return <ListHeader title={title} />;
-	return (
-		<ListRow
-			title={title}
-			details={details}
-			isMuted={section === "duplicates"}
-			stripeColour={section === "refused" ? palette.error : undefined}
-		/>
-	);
-}
-
 export function ImportPreviewStep({
-	preview,
+	step: { input, preview, isStale },
 	onChangeOptions,
-	onCancel,
+	onBack,
 	onConfirm,
 }: ImportPreviewStepProps): ReactNode {
 	const { t } = useTranslation();
 	const { isTwoColumn } = useLayout();
 	const pageStyle = usePageStyle();
-	const { addedThemes, exceededLimit } = preview.plan;
-	const rows = listPreviewRows(preview, t);
-	const otherCounts = rows
-		.filter((row) => row.isHeader && row.section !== "themes")
-		.map((row) => row.title);
+	const { table } = preview.list;
+	const { headline, omissions, limitMessage, warning, confirmLabel, rows } = describePreview(
+		preview,
+		t,
+	);
+	useAnnouncement(headline);
+	// Back returns to the pasted text, by the header's button, a gesture or Android's key alike.
+	usePreventRemove(true, onBack);
 
 	const summary = (
-		<View style={{ gap: SPACING.md }}>
-			<Panel style={{ gap: 0 }}>
-				<AppText role="heading" variant="headlineMedium">
-					{addedThemes.length === 0
-						? t("import.nothingNew")
-						: t("import.toAdd", { count: addedThemes.length })}
+		<View style={{ gap: SPACING.sm, paddingBottom: SPACING.xs }}>
+			<View>
+				<AppText role="heading" variant="headlineLarge">
+					{headline}
 				</AppText>
-				{otherCounts.length > 0 && <AppText isMuted>{joinDetails(otherCounts)}</AppText>}
-			</Panel>
-			{exceededLimit && (
-				<Callout
-					severity="error"
-					message={translateMessage(BANK_LIMIT_MESSAGES[exceededLimit], t)}
-				/>
-			)}
-			{preview.list.format !== "json" && (
-				<ImportOptionFields list={preview.list} onChange={onChangeOptions} />
+				<AppText variant="bodyMedium" isMuted>
+					{t("import.checkColumns")}
+				</AppText>
+			</View>
+			{limitMessage && <Callout severity="error" message={limitMessage} />}
+			<ImportGrid
+				kind={preview.kind}
+				table={table}
+				onChangeRoles={(roles) => onChangeOptions({ ...input.options, roles })}
+			/>
+			<ImportOptionFields table={table} options={input.options} onChange={onChangeOptions} />
+			{warning && <Callout severity="warning" message={warning} />}
+			{omissions !== "" && (
+				<AppText variant="bodyMedium" isMuted>
+					{omissions}
+				</AppText>
 			)}
 		</View>
 	);
 
 	return (
 		<ScreenLayout
-			title={t("import.title")}
-			subtitle={t("import.nothingStored")}
-			sidePanel={isTwoColumn && summary}
+			title={t(`import.${preview.kind}.title`)}
+			subtitle={input.fileName ?? t("import.pastedList")}
 			footer={
-				<ButtonRow
-					buttons={[
-						{ label: t("actions.cancel"), onPress: onCancel },
-						{
-							label: t("import.confirm"),
-							icon: "tray-arrow-down",
-							variant: "filled",
-							isDisabled: addedThemes.length === 0 || exceededLimit !== null,
-							onPress: onConfirm,
-						},
-					]}
+				<ActionButton
+					variant="filled"
+					icon="check"
+					label={confirmLabel ?? t("import.nothingToAdd")}
+					isDisabled={isStale || confirmLabel === null || limitMessage !== null}
+					isLoading={isStale}
+					onPress={onConfirm}
 				/>
 			}
 		>
-			<VirtualList
-				data={rows}
-				contentContainerStyle={pageStyle}
-				ListHeaderComponent={isTwoColumn ? undefined : summary}
-				renderItem={({ item }) => <PreviewListRow row={item} />}
-			/>
+			<View style={{ flex: 1, flexDirection: "row" }}>
+				{isTwoColumn && (
+					<ScrollView style={{ flex: 1 }} contentContainerStyle={[pageStyle, { paddingRight: 0 }]}>
+						{summary}
+					</ScrollView>
+				)}
+				<VirtualList
+					data={rows}
+					style={{ flex: 1 }}
+					contentContainerStyle={pageStyle}
+					ListHeaderComponent={isTwoColumn ? undefined : summary}
+					renderItem={({ item }) => <PreviewListRow row={item} />}
+				/>
+			</View>
 		</ScreenLayout>
 	);
 }

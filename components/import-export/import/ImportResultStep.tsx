@@ -9,6 +9,7 @@ import { useAnnouncement } from "@/hooks/use-announcement";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { showNotice } from "@/store/notices";
 import { undoBankChange } from "@/store/themes/bank-updates";
+import { getMainChange } from "./describe-preview";
 
 export function ImportResultStep({
 	plan,
@@ -21,7 +22,14 @@ export function ImportResultStep({
 	const store = useAppStore();
 	const navigation = useAppNavigation();
 	const isLatestChange = useAppState((state) => state.themes === plan.bank.themes);
-	const title = t("import.imported", { count: plan.addedThemes.length });
+	const hasSaveFailed = useAppState((state) => state.hasSaveFailed);
+	const { change, count } = getMainChange(plan) ?? { change: "addedThemes", count: 0 };
+	const title = hasSaveFailed
+		? t("import.themes.notSaved")
+		: t(`import.themes.result.${change}`, { count });
+	const body = hasSaveFailed
+		? t("import.themes.notSavedBody")
+		: t("import.themes.bankSize", { count: plan.bank.themes.length });
 	useAnnouncement(title);
 
 	function undoImport(): void {
@@ -32,7 +40,7 @@ export function ImportResultStep({
 
 	return (
 		<ScreenLayout
-			title={t("import.title")}
+			title={t("import.themes.title")}
 			footer={
 				<ButtonRow
 					buttons={[
@@ -53,9 +61,9 @@ export function ImportResultStep({
 			}
 		>
 			<EmptyState
-				icon="check-bold"
+				icon={hasSaveFailed ? "content-save-alert-outline" : "check-bold"}
 				title={title}
-				body={t("import.bankSize", { count: plan.bank.themes.length })}
+				body={body}
 			/>
 		</ScreenLayout>
 	);

@@ -1,31 +1,22 @@
 import fc from "fast-check";
 import { themeTextSchema } from "@/models/fields";
-import { parseThemeList, type ThemeListOptions } from "./parse-theme-list";
+import { parseThemeList } from "./parse-theme-list";
+import type { TableOptions } from "./table/read-table";
 
-function parseTexts(text: string, options?: ThemeListOptions): string[] {
+function parseTexts(text: string, options?: TableOptions): string[] {
 	return parseThemeList(text, options).themes.map((theme) => theme.text);
 }
 
-function parsePairs(text: string, options?: ThemeListOptions): (string | null)[][] {
+function parsePairs(text: string, options?: TableOptions): (string | null)[][] {
 	return parseThemeList(text, options).themes.map((theme) => [theme.text, theme.categoryName]);
 }
 
 describe("parseThemeList with plain lines", () => {
-	it("returns one theme per line, without columns", () => {
-		expect(parseThemeList("Low tide\nRoom 13")).toStrictEqual({
-			format: "lines",
-			themes: [
-				{ text: "Low tide", categoryName: null },
-				{ text: "Room 13", categoryName: null },
-			],
-			duplicateTexts: [],
-			refusedRows: [],
-			separator: "none",
-			columns: [],
-			themeColumnIndex: 0,
-			categoryColumnIndex: null,
-			error: null,
-		});
+	it("returns one theme per line", () => {
+		expect(parseThemeList("Low tide\nRoom 13").themes).toStrictEqual([
+			{ text: "Low tide", categoryName: null },
+			{ text: "Room 13", categoryName: null },
+		]);
 	});
 
 	it.each([
@@ -48,7 +39,7 @@ describe("parseThemeList with plain lines", () => {
 
 	it.each([
 		...["- ", "* ", "– ", "• ", "•", "3. ", "12) ", "(4) ", "☐ ", "[x] ", "- [ ] "],
-		...["1.\t", "•\t", "\uf0b7\t", "o\t", "iv.\t", "1.2.\t"],
+		...["1.\t", "•\t", "\uf0b7\t", "o\t", "iv.\t", "1.2.\t", "[01]  ► ", "7. ➤ "],
 	])("removes the list marker %j", (marker) => {
 		expect(parseTexts(`${marker}Low tide\nRoom 13`)).toEqual(["Low tide", "Room 13"]);
 	});
@@ -59,6 +50,8 @@ describe("parseThemeList with plain lines", () => {
 		"1 - Low tide\n2 - Room 13",
 		"999. Low tide\n1000. Room 13",
 		"a) Low tide\nb) Room 13",
+		"#1 Low tide\n#2 Room 13",
+		"01 ► Low tide\n02 ► Room 13",
 	])("removes an ambiguous marker that most lines have: %j", (text) => {
 		expect(parseTexts(text)).toEqual(["Low tide", "Room 13"]);
 	});
@@ -97,6 +90,27 @@ describe("parseThemeList with plain lines", () => {
 		expect(parseTexts(`${title}\nLow tide`)).toEqual([title, "Low tide"]);
 	});
 
+	it.each(["Qui est là\u00a0?", "«\u00a0Bonjour\u00a0»", "Au feu\u202f!"])(
+		"keeps the no-break spaces of the punctuation in %j",
+		(title) => {
+			expect(parseTexts(title)).toEqual([title]);
+		},
+	);
+
+	it.each([
+		'- "Fog", "Yes, and",\n- "Low tide"',
+		'"Fog", "Yes, and",\n"Low tide",',
+		"« Fog », « Yes, and », « Low tide »",
+	])("splits the quoted items of %j", (text) => {
+		expect(parseTexts(text)).toEqual(["Fog", "Yes, and", "Low tide"]);
+	});
+
+	it("lists a Markdown heading as skipped", () => {
+		expect(parseThemeList("# Spring\nLow tide").skippedRows).toEqual([
+			{ rowNumber: 1, text: "# Spring" },
+		]);
+	});
+
 	it("removes only the first marker of a line", () => {
 		expect(parseTexts("- 3. Low tide")).toEqual(["3. Low tide"]);
 	});
@@ -105,7 +119,7 @@ describe("parseThemeList with plain lines", () => {
 		expect(parseTexts("- Marée basse ;\n- Brume ;")).toEqual(["Marée basse ;", "Brume ;"]);
 	});
 
-	it("does not split at commas without a header", () => {
+	it("does not split at commas unless every row has one without a space after it", () => {
 		expect(parseTexts("Yes, and\nNo,but")).toEqual(["Yes, and", "No,but"]);
 	});
 
@@ -182,20 +196,14 @@ describe("parseThemeList with a table", () => {
 		["Room 13", null],
 	];
 
-	it("describes the columns and the selection", () => {
+	it("gives each column its header and its role", () => {
 		expect(
-			parseThemeList("Type;Title;;Category;;\nM;Low tide;;;;\nC;Room 13;;Sung;;"),
+			parseThemeList("Type;Title;;Category;;\nM;Low tide;;;;\nC;Room 13;;Sung;;").table,
 		).toMatchObject({
-			format: "table",
 			separator: "semicolon",
-			columns: [
-				{ header: "Type", sample: "M" },
-				{ header: "Title", sample: "Low tide" },
-				{ header: null, sample: "" },
-				{ header: "Category", sample: "Sung" },
-			],
-			themeColumnIndex: 1,
-			categoryColumnIndex: 3,
+			hasHeader: true,
+			headers: ["Type", "Title", "", "Category"],
+			roles: [null, "theme", null, "category"],
 		});
 	});
 
@@ -223,12 +231,40 @@ describe("parseThemeList with a table", () => {
 		["a generic theme header", "Notes,Name,Genre\nA good one,Low tide,Sung\nToo hard,Room 13,"],
 		["an unknown theme header", "Category,Idea\nSung,Low tide\n,Room 13"],
 		["a line break in a cell", 'Theme,Category\n"Low\r\ntide",Sung\nRoom 13,'],
+		["commas and no header", "Low tide,Sung\nRoom 13,"],
+		["the card columns and no header", "M;Low tide;ill.;Sung;3 min\nC;Room 13;tous;L;2x2 min"],
 		["semicolons and no header", "Low tide;Sung\nRoom 13;"],
 		["a numbered first column", "1\tLow tide\tSung\n2\tRoom 13\t"],
 		["natures and no header", "Mixte\tLow tide\t2 joueurs\tSung\nComparée\tRoom 13\tIllimité\t"],
 	])("reads a table with %s", (_description, text) => {
 		expect(parsePairs(text)).toEqual(EXPECTED_PAIRS);
 		expect(parseThemeList(text).refusedRows).toEqual([]);
+	});
+
+	it.each(["-", "/", "L", "Aucune", "none", "N/A"])("reads the category %j as none", (cell) => {
+		expect(parsePairs(`Theme;Category\nLow tide;${cell}`)).toEqual([["Low tide", null]]);
+	});
+
+	it("keeps Libre as the category of a theme", () => {
+		expect(parsePairs("Thème;Catégorie\nBrume;Libre")).toEqual([["Brume", "Libre"]]);
+	});
+
+	it("skips a header of unknown labels above a column of numbers", () => {
+		expect(parseTexts("Pitch,Level\nLow tide,2\nRoom 13,1")).toEqual(["Low tide", "Room 13"]);
+	});
+
+	it("reads the themes of a column for each nature", () => {
+		expect(parsePairs("Mixed\tCompared\nFog\tLow tide\n\tRoom 13")).toEqual([
+			["Fog", null],
+			["Low tide", null],
+			["Room 13", null],
+		]);
+	});
+
+	it("reads the themes of MonPacing's shared text", () => {
+		expect(parsePairs("Final\n#1 - Mixed - 2 - 3:00 - Sung - Low tide")).toEqual([
+			["Low tide", "Sung"],
+		]);
 	});
 
 	it("reads a first column of list numbers when few rows have a category", () => {
@@ -398,9 +434,10 @@ describe("parseThemeList with a Markdown table", () => {
 
 	it("applies a column choice that is passed with the detected separator", () => {
 		const text = `${HEADER}\n| Low tide | Sung |`;
-		const { separator } = parseThemeList(text);
 
-		expect(parsePairs(text, { separator, themeColumnIndex: 1 })).toEqual([["Sung", null]]);
+		expect(parsePairs(text, { separator: "pipe", roles: [null, "theme"] })).toEqual([
+			["Sung", null],
+		]);
 	});
 });
 
@@ -485,20 +522,68 @@ describe("parseThemeList with options", () => {
 		expect(parseTexts("Title\nLow tide", { separator: "none" })).toEqual(["Title", "Low tide"]);
 	});
 
-	it.each([
-		[{ themeColumnIndex: 2 }, ["Slow", "Sung"]],
-		[{ themeColumnIndex: 1 }, ["Sung", null]],
-		[{ categoryColumnIndex: 2 }, ["Low tide", "Slow"]],
-		[{ categoryColumnIndex: null }, ["Low tide", null]],
-		[{ themeColumnIndex: 1, categoryColumnIndex: 1 }, ["Sung", null]],
-	])("applies %j", (options, expectedPair) => {
-		expect(parsePairs(TABLE, options)).toEqual([expectedPair]);
+	it("reads the first row as data when hasHeader is false", () => {
+		expect(parseTexts(TABLE, { hasHeader: false, roles: ["theme"] })).toEqual([
+			"Theme",
+			"Low tide",
+		]);
 	});
 
-	it("detects a column whose index is out of range", () => {
-		expect(parsePairs(TABLE, { themeColumnIndex: 7, categoryColumnIndex: 8 })).toEqual([
-			["Low tide", "Sung"],
+	it("skips the first line when hasHeader is true", () => {
+		expect(parseTexts("My ideas\nLow tide", { hasHeader: true })).toEqual(["Low tide"]);
+	});
+
+	it.each<[TableOptions["roles"], (string | null)[]]>([
+		[
+			[null, "category", "theme"],
+			["Slow", "Sung"],
+		],
+		[
+			["theme", null, "category"],
+			["Low tide", "Slow"],
+		],
+		[
+			["theme", null, null],
+			["Low tide", null],
+		],
+	])("applies the roles %j", (roles, expectedPair) => {
+		expect(parsePairs(TABLE, { roles })).toEqual([expectedPair]);
+	});
+});
+
+describe("parseThemeList with categories", () => {
+	const SUNG = { name: "Sung", rule: "Sing it.", defaultDurationsSec: [], minPlayerCount: 1 };
+
+	it.each([
+		'[{"name": "Sung", "description": "Sing it."}]',
+		"Name,Rule\nSung,Sing it.",
+		"Catégorie;Description\nSung;Sing it.",
+	])("reads %j as categories and no theme", (text) => {
+		expect(parseThemeList(text)).toMatchObject({ categories: [SUNG], themes: [] });
+	});
+
+	it("reads the default durations and the minimum of players", () => {
+		const text = "Category;Duration;Minimum players\nSung;1:00 + 0:30;2";
+
+		expect(parseThemeList(text).categories).toMatchObject([
+			{ defaultDurationsSec: [60, 30], minPlayerCount: 2 },
 		]);
+	});
+
+	it("takes neither the description nor the duration of a theme for its category", () => {
+		expect(
+			parseThemeList("Theme,Category,Description,Duration\nFog,Sung,Slow,3").categories,
+		).toEqual([]);
+	});
+
+	it.each([
+		["rule_too_long", `Sung;${"r".repeat(1501)};;`],
+		["invalid_duration", "Sung;;a while;"],
+		["invalid_player_count", "Sung;;;5"],
+	])("refuses a category as %s", (reason, row) => {
+		const text = `Category;Rule;Default duration;Minimum players\n${row}`;
+
+		expect(parseThemeList(text).refusedRows).toMatchObject([{ rowNumber: 2, reason }]);
 	});
 });
 
@@ -512,10 +597,46 @@ describe("parseThemeList with JSON", () => {
 		expect(parseTexts(text)).toEqual(["- Low tide", "Room 13"]);
 	});
 
-	it("numbers a refused string by its line", () => {
-		const json = JSON.stringify(['The "best" day', "a".repeat(201)], null, 2);
+	it.each([
+		'[{"text": "Low tide", "category": "Sung"}]',
+		'{"scenes": [{"id": 1, "sceneTitle": "Low tide", "category_name": "Sung"}]}',
+		'{"data": {"values": [["Theme", "Category"], ["Low tide", "Sung"]]}}',
+	])("reads the theme and the category of %j", (text) => {
+		expect(parsePairs(text)).toEqual([["Low tide", "Sung"]]);
+	});
 
-		expect(parseThemeList(json).refusedRows).toMatchObject([{ rowNumber: 3 }]);
+	it("reads the list that sheetIndex selects", () => {
+		expect(parseTexts('{"places": ["A pier"], "jobs": ["A vet"]}', { sheetIndex: 1 })).toEqual([
+			"A vet",
+		]);
+	});
+
+	it("keeps a string that resembles a heading", () => {
+		expect(parseTexts('["Dear diary:"]')).toEqual(["Dear diary:"]);
+	});
+
+	it("numbers a refused string by its position in the list", () => {
+		const json = JSON.stringify(['The "best" day', "a".repeat(201)]);
+
+		expect(parseThemeList(json).refusedRows).toMatchObject([{ rowNumber: 2 }]);
+	});
+});
+
+describe("parseThemeList at the limits", () => {
+	it.each([
+		["too_many_rows", "20,001 lines", "a\n".repeat(20_001)],
+		["too_many_rows", "980,000 lines", "abcd\n".repeat(980_000)],
+		["too_many_rows", "20,001 JSON items", JSON.stringify(new Array(20_001).fill("a"))],
+		["too_wide", "a row of 101 cells", `Theme\tCategory\n${"a\t".repeat(101)}`],
+		["too_wide", "a row of a million cells", `Theme,Category\n${"a,".repeat(1_000_000)}`],
+	])("returns %s for %s", (error, _description, text) => {
+		expect(parseThemeList(text)).toMatchObject({ error, themes: [], refusedRows: [] });
+	});
+
+	it("does not count the empty rows at the end of a spreadsheet's export", () => {
+		expect(parseTexts(`Theme;Category\r\nLow tide;\r\n${";\r\n".repeat(30_000)}`)).toEqual([
+			"Low tide",
+		]);
 	});
 });
 
@@ -524,9 +645,8 @@ describe("parseThemeList with input that is not a list", () => {
 		["invalid_json", '["Low tide", "Room'],
 		["invalid_json", '["Low tide",]'],
 		["invalid_json", "[“Low tide”]"],
-		["not_string_array", '["Low tide", 13]'],
-		["not_string_array", '[{"text": "Low tide"}]'],
-		["not_string_array", '{"themes": ["Low tide"]}'],
+		["no_json_list", '{"title": "Low tide"}'],
+		["match_file", '{"format":"kazoo-match","formatVersion":1}'],
 		["backup_file", '{"format":"kazoo-backup","formatVersion":1,"crea'],
 		["html_page", "<!DOCTYPE html>\n<li>Low tide</li>"],
 		["html_page", '<?xml version="1.0"?>\n<Workbook/>'],
@@ -556,8 +676,32 @@ describe("parseThemeList with arbitrary text", () => {
 	it("returns the same list when the detected values are passed as options", () => {
 		const property = fc.property(textArbitrary, (text) => {
 			const list = parseThemeList(text);
+			const { separator, hasHeader, roles } = list.table;
+			const options = {
+				separator: separator ?? undefined,
+				hasHeader: hasHeader ?? undefined,
+				roles,
+			};
 
-			expect(parseThemeList(text, list)).toEqual(list);
+			expect(parseThemeList(text, options)).toEqual(list);
+		});
+
+		fc.assert(property, PARAMETERS);
+	});
+
+	it("lists each row once: as a theme, a duplicate, skipped or refused", () => {
+		const property = fc.property(textArbitrary, (text) => {
+			const { table, themes, categories, duplicateTexts, skippedRows, refusedRows } =
+				parseThemeList(text);
+
+			const listedRows = [
+				...themes,
+				...categories,
+				...duplicateTexts,
+				...skippedRows,
+				...refusedRows,
+			];
+			expect(listedRows).toHaveLength(table.rows.length);
 		});
 
 		fc.assert(property, PARAMETERS);

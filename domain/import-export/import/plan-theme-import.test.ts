@@ -12,7 +12,12 @@ import { planThemeImport, type ThemeImportPlan } from "./plan-theme-import";
 const BANK: ThemeBank = { categories: [createTestCategory()], themes: [createTestTheme()] };
 
 function planImport(themes: ImportedTheme[], bank: ThemeBank = BANK): ThemeImportPlan {
-	return planThemeImport(bank, themes, createSeededRandomSource(1), TEST_NOW_MS);
+	return planThemeImport(
+		bank,
+		{ themes, categories: [] },
+		createSeededRandomSource(1),
+		TEST_NOW_MS,
+	);
 }
 
 describe("planThemeImport", () => {
@@ -52,20 +57,42 @@ describe("planThemeImport", () => {
 		expect(addedThemes).toMatchObject([{ categoryId }, { categoryId }]);
 	});
 
-	it("lists the texts that the bank or an earlier entry has as duplicates", () => {
-		const plan = planImport([
-			{ text: "THE SPARE KEY", categoryName: null },
-			{ text: "Fog", categoryName: null },
-			{ text: "fog", categoryName: null },
-		]);
+	it("lists a text that the bank has as a duplicate", () => {
+		const plan = planImport([{ text: "THE SPARE KEY", categoryName: null }]);
 
-		expect(plan.duplicateTexts).toEqual(["THE SPARE KEY", "fog"]);
+		expect(plan.duplicateTexts).toEqual(["THE SPARE KEY"]);
 	});
 
-	it("does not create the category of a duplicate", () => {
-		const plan = planImport([{ text: "The spare key", categoryName: "Western" }]);
+	it("categorises a known theme that has no category", () => {
+		const bank = { ...BANK, themes: [createTestTheme({ categoryId: null })] };
 
-		expect(plan.bank).toEqual(BANK);
+		const plan = planImport([{ text: "The spare key", categoryName: "Sung" }], bank);
+
+		expect(plan.bank.themes).toMatchObject([{ text: "The spare key", categoryId: "sung" }]);
+	});
+
+	it("keeps the category of a known theme, and does not create the list's", () => {
+		const bank = { ...BANK, themes: [createTestTheme({ categoryId: "sung" })] };
+
+		expect(planImport([{ text: "The spare key", categoryName: "Western" }], bank).bank).toEqual(
+			bank,
+		);
+	});
+
+	it("gives a known category only the details that it lacks", () => {
+		const category = createTestCategory({ rule: "Sing it.", defaultDurationsSec: [] });
+		const input = { name: "SUNG", rule: "Hum it.", defaultDurationsSec: [60], minPlayerCount: 2 };
+
+		const plan = planThemeImport(
+			{ categories: [category], themes: [] },
+			{ categories: [input], themes: [] },
+			createSeededRandomSource(1),
+			TEST_NOW_MS,
+		);
+
+		expect(plan.bank.categories).toMatchObject([
+			{ name: "Sung", rule: "Sing it.", defaultDurationsSec: [60], minPlayerCount: 2 },
+		]);
 	});
 
 	it.each([

@@ -34,20 +34,19 @@ async function readThemePairs(device: FakeDevice) {
 }
 
 describe("the preview", () => {
-	it("shows the new themes, the new categories and the duplicates", async () => {
+	it("lists each row as added, duplicate or skipped", async () => {
 		await previewText("Theme\tCategory\nLow tide\tSung\ntheme 1\t", {
 			themes: createTestThemes(1),
 		});
 
-		for (const text of [
-			"1 theme to add",
-			"Low tide",
+		expect(screen.getAllByRole("heading").map((heading) => heading.children.join(""))).toEqual([
+			"Import themes",
+			"1 new theme",
 			"1 new category",
-			"1 duplicate skipped",
-			"theme 1",
-		]) {
-			expect(screen.getByText(text)).toBeOnTheScreen();
-		}
+			"1 new theme",
+			"1 duplicate",
+			"1 heading skipped",
+		]);
 	});
 
 	it("gives the number and the reason of a refused row", async () => {
@@ -56,20 +55,20 @@ describe("the preview", () => {
 		expect(screen.getByText("Row 3: the theme is over 200 characters")).toBeOnTheScreen();
 	});
 
-	it("stores nothing and keeps the pasted text on Cancel", async () => {
+	it("stores nothing and keeps the pasted text on Back", async () => {
 		const device = await previewText("Low tide");
 
-		await pressControls("Cancel");
+		await pressControls("Back");
 
 		expect(device.storage.writes).toEqual([]);
 		expect(screen.getByLabelText("Your list")).toHaveDisplayValue("Low tide");
 	});
 
-	it("names the bank limit and disables Import when the list does not fit", async () => {
+	it("names the bank limit and disables the button when the list does not fit", async () => {
 		await previewText("Low tide\nLast bus", { themes: createTestThemes(7499) });
 
 		expect(screen.getByText(/^The bank holds up to 7,?500 themes/)).toBeOnTheScreen();
-		expect(getControl("Import")).toBeDisabled();
+		expect(getControl("Add 2 themes")).toBeDisabled();
 	});
 });
 
@@ -77,7 +76,7 @@ describe("a confirmed import", () => {
 	it("shows the pasted themes in the list", async () => {
 		await previewText("- Low tide\n- Last bus");
 
-		await runProgressStep("Import");
+		await runProgressStep(/^Add \d/);
 		await pressControls("Done");
 
 		expect(getControl("Low tide")).toBeOnTheScreen();
@@ -89,7 +88,7 @@ describe("a confirmed import", () => {
 			createPickedFile("\ufeffDurée;Catégorie;Thème\r\n3;Chantée;Marée basse\r\n2;;L’été\r\n"),
 		);
 
-		await runProgressStep("Import");
+		await runProgressStep(/^Add \d/);
 
 		expect(await readThemePairs(device)).toEqual([
 			["Marée basse", "Chantée"],
@@ -97,15 +96,16 @@ describe("a confirmed import", () => {
 		]);
 	});
 
-	it("reads the separator and the columns that the user chose", async () => {
+	it("reads the separator, the header and the roles that the user chose", async () => {
 		const device = await previewText(
-			"An opening scene for everyone,Tide,Sung\nA closing scene for two,Bus,Silent",
+			"Pitch, Manner, Short\nAn opening scene, Sung, Tide\nA closing scene, Silent, Bus",
 		);
 
-		await runProgressStep(/^Separator:/, "Comma");
-		await runProgressStep(/^Theme column:/, "Column 2");
-		await runProgressStep(/^Category column:/, "Column 3");
-		await runProgressStep("Import");
+		await runProgressStep(/^Separator:/, "Split at commas");
+		await runProgressStep(/^First row:/, "With a header");
+		await runProgressStep(/^Column 3:/, "Theme");
+		await runProgressStep(/^Column 1:/, "Ignored");
+		await runProgressStep(/^Add \d/);
 
 		expect(await readThemePairs(device)).toEqual([
 			["Tide", "Sung"],
@@ -113,11 +113,32 @@ describe("a confirmed import", () => {
 		]);
 	});
 
+	it("does not report success when the save fails", async () => {
+		const device = await previewText("Low tide");
+		device.storage.shouldRejectWrite = () => true;
+
+		await runProgressStep("Add 1 theme");
+
+		expect(screen.getByText("Not saved yet")).toBeOnTheScreen();
+		expect(screen.queryByText("1 theme imported")).not.toBeOnTheScreen();
+	});
+
+	it("reports success once a retry has saved the themes", async () => {
+		const device = await previewText("Low tide");
+		device.storage.shouldRejectWrite = () => true;
+		await runProgressStep("Add 1 theme");
+		device.storage.shouldRejectWrite = () => false;
+
+		await pressControls("Try again");
+
+		expect(screen.getByText("1 theme imported")).toBeOnTheScreen();
+	});
+
 	it("is removed, with its categories, by Undo", async () => {
 		const device = await previewText("Theme;Category\nLow tide;Sung", {
 			themes: createTestThemes(1),
 		});
-		await runProgressStep("Import");
+		await runProgressStep(/^Add \d/);
 
 		await pressControls("Undo");
 
@@ -137,12 +158,8 @@ describe("a refused file", () => {
 			{ sizeBytes: 1, readBytes: () => Promise.reject(new Error("read rejected")) },
 		],
 		[/^This file is not in UTF-8/, createPickedFile("Marée basse", "latin1")],
-		[/^This is a workbook/, createPickedFile("PK\x03\x04")],
-		[/^This is not a plain text file/, createPickedFile("%PDF-1.7")],
-		[/^This is the code of a web page/, createPickedFile("<!DOCTYPE html><li>Low tide")],
-		[/^This JSON is incomplete/, createPickedFile('["Low tide", "Last b')],
-		[/^This JSON is not a list of texts/, createPickedFile('[{"title":"Low tide"}]')],
-		[/^This is a Kazoo backup/, createPickedFile('{"format":"kazoo-backup","formatVersion":1}')],
+		[/^This document could not be read as a spreadsheet/, createPickedFile("PK\x03\x04")],
+		[/^This list is over 20,000 rows/, createPickedFile("a\n".repeat(20_001))],
 	])("shows the cause %s", async (expectedMessage, file) => {
 		await previewFile(file);
 

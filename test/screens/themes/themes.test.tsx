@@ -189,7 +189,9 @@ describe("Export themes", () => {
 		expect(device.sharedFiles).toEqual([
 			{
 				fileName: "kazoo-themes-2027-01-09.csv",
-				content: '\ufeffTheme,Category\r\n"Last aria","Sung"\r\n"L’été indien",\r\n"Last bus",\r\n',
+				content: expect.stringContaining(
+					'"Last aria","Sung",,,,\r\n"L’été indien",,,,,\r\n"Last bus"',
+				),
 			},
 		]);
 	});

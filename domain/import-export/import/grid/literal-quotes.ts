@@ -1,5 +1,5 @@
 import Papa from "papaparse";
-import { hasMajority } from "./majority";
+import { hasMajority } from "../majority";
 
 const SPACES = "[^\\S\\t\\n]*";
 const CSV_QUOTED_TEXT = '"[^"]*(?:""[^"]*)*"';

@@ -1,0 +1,100 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { SelectButton } from "@/components/form/SelectButton";
+import { AppText } from "@/components/ui/AppText";
+import { parsePeriodHeading } from "@/domain/import-export/import/cells/headings";
+import { parseText, truncateText } from "@/domain/import-export/import/cells/parse-cells";
+import {
+	countFilledCells,
+	type ImportKind,
+	listDataRows,
+} from "@/domain/import-export/import/grid/grid";
+import {
+	assignRole,
+	COLUMN_ROLES,
+	type ColumnRole,
+	type ColumnRoles,
+} from "@/domain/import-export/import/table/column-roles";
+import type { Table } from "@/domain/import-export/import/table/read-table";
+import { useLayout } from "@/hooks/use-layout";
+import { usePalette } from "@/hooks/use-palette";
+import { SPACING, STROKE } from "@/theme/tokens";
+
+const SAMPLE_ROW_COUNT = { phone: 3, tablet: 8 };
+const MAX_CELL_LENGTH = 28;
+
+interface ImportGridProps {
+	kind: ImportKind;
+	table: Table;
+	onChangeRoles: (roles: ColumnRoles) => void;
+}
+
+function GridCell({
+	text,
+	isHeader,
+	isMuted,
+}: {
+	text: string;
+	isHeader?: boolean;
+	isMuted: boolean;
+}): ReactNode {
+	const palette = usePalette();
+	return (
+		<View
+			style={{
+				paddingVertical: SPACING.sm,
+				paddingHorizontal: SPACING.md,
+				borderTopWidth: STROKE.hairline,
+				borderColor: palette.divider,
+			}}
+		>
+			<AppText variant={isHeader ? "labelLarge" : "bodyMedium"} isMuted={isMuted} numberOfLines={1}>
+				{/* An empty text has no height, which would misalign the columns. */}
+				{truncateText(parseText(text), MAX_CELL_LENGTH) || "\u00a0"}
+			</AppText>
+		</View>
+	);
+}
+
+/** The first rows of the table, with a selector for the role of each column. */
+export function ImportGrid({ kind, table, onChangeRoles }: ImportGridProps): ReactNode {
+	const { t } = useTranslation();
+	const { isTablet } = useLayout();
+	const sampleRows = listDataRows(table.rows)
+		.filter((row) => countFilledCells(row) > 1 || parsePeriodHeading(row.text) === null)
+		.slice(0, isTablet ? SAMPLE_ROW_COUNT.tablet : SAMPLE_ROW_COUNT.phone);
+	const hasHeaders = table.headers.some(Boolean);
+	const roleOptions = [
+		...COLUMN_ROLES[kind].map((role) => ({ value: role, label: t(`import.roles.${role}`) })),
+		{ value: null, label: t("import.ignoredColumn") },
+	];
+
+	return (
+		<ScrollView horizontal style={{ flexGrow: 0 }} contentContainerStyle={{ flexGrow: 1 }}>
+			{table.roles.map((role, columnIndex) => (
+				<View key={columnIndex} style={{ flexGrow: 1 }}>
+					<View
+						style={{ paddingLeft: columnIndex === 0 ? 0 : SPACING.xs, paddingBottom: SPACING.sm }}
+					>
+						<SelectButton<ColumnRole | null>
+							label={t("import.column", { columnNumber: columnIndex + 1 })}
+							options={roleOptions}
+							value={role}
+							isHighlighted={role !== null}
+							onChange={(value) => onChangeRoles(assignRole(table.roles, columnIndex, value))}
+						/>
+					</View>
+					{hasHeaders && <GridCell text={table.headers[columnIndex] ?? ""} isHeader isMuted />}
+					{sampleRows.map(({ rowNumber, cells }) => (
+						<GridCell
+							key={`${rowNumber}:${cells[0]}`}
+							text={cells[columnIndex] ?? ""}
+							isMuted={role === null}
+						/>
+					))}
+				</View>
+			))}
+		</ScrollView>
+	);
+}

@@ -1,0 +1,82 @@
+import { writeOds } from "hucre/ods";
+import { type WriteSheet, writeXlsx } from "hucre/xlsx";
+import { parseCardList } from "../parse-card-list";
+import type { Grid } from "./grid";
+import { readWorkbook } from "./read-workbook";
+
+const CARD_SHEET = {
+	name: "Cards",
+	rows: [["Spring final"], [], ["Nature", "Title", "Players"], ["Compared", 1984, 2]],
+};
+
+async function readSheets(sheets: WriteSheet[], write = writeXlsx): Promise<Grid[]> {
+	const grids = await readWorkbook(await write({ sheets }));
+	if (typeof grids === "string") throw new Error(`readWorkbook returned ${grids}`);
+	return grids;
+}
+
+describe("readWorkbook", () => {
+	it.each([
+		[".xlsx", writeXlsx],
+		[".ods", writeOds],
+	])("reads the cards of an %s file, with their row numbers", async (_extension, write) => {
+		const grids = await readSheets([CARD_SHEET], write);
+
+		expect(parseCardList(grids, []).cards).toMatchObject([
+			{ rowNumber: 4, content: { nature: "compared", themeText: "1984", players: 2 } },
+		]);
+	});
+
+	it.each([
+		[3 / 24, "3:00:00"],
+		[150 / 86_400, "0:02:30"],
+		[30 / 24, "30:00:00"],
+	])("writes the time cell %d as %s", async (value, expectedCell) => {
+		const cells = new Map([["0,0", { value, style: { numFmt: "[h]:mm:ss" } }]]);
+
+		const [grid] = await readSheets([{ name: "Times", rows: [[value]], cells }]);
+
+		expect(grid.rows[0].cells).toEqual([expectedCell]);
+	});
+
+	it("writes an OpenDocument time as hours, minutes and seconds", async () => {
+		const [grid] = await readSheets([{ name: "Times", rows: [["PT00H02M30S"]] }], writeOds);
+
+		expect(grid.rows[0].cells).toEqual(["00:02:30"]);
+	});
+
+	it("leaves out hidden and empty sheets", async () => {
+		const hiddenSheet = { name: "Lists", rows: [["M"]], hidden: true };
+
+		const grids = await readSheets([CARD_SHEET, hiddenSheet, { name: "Empty", rows: [] }]);
+
+		expect(grids).toMatchObject([{ sheetName: "Cards" }]);
+	});
+
+	it("lets the import start on the first sheet that has a header", async () => {
+		const grids = await readSheets([
+			{ name: "Help", rows: [["Fill in the next sheet"]] },
+			CARD_SHEET,
+		]);
+
+		expect(parseCardList(grids, []).table).toMatchObject({
+			sheetNames: ["Help", "Cards"],
+			sheetIndex: 1,
+		});
+	});
+
+	it("returns workbook_too_large when the sheets together unpack to over 20 MB", async () => {
+		const rows = new Array(250).fill(["a".repeat(30_000)]);
+		const sheets = ["A", "B", "C"].map((name) => ({ name, rows }));
+
+		const bytes = await writeXlsx({ sheets, stringMode: "inline" });
+
+		expect(await readWorkbook(bytes)).toBe("workbook_too_large");
+	});
+
+	it("returns workbook for a truncated file", async () => {
+		const bytes = await writeXlsx({ sheets: [CARD_SHEET] });
+
+		expect(await readWorkbook(bytes.subarray(0, 500))).toBe("workbook");
+	});
+});

@@ -1,0 +1,81 @@
+import { readOds } from "hucre/ods";
+import { type CellValue, type ReadOptions, readXlsx } from "hucre/xlsx";
+import { formatMinutesSeconds } from "@/domain/durations";
+import { MAX_BYTES, MAX_COUNT } from "@/models/limits";
+import { createRows, type Grid } from "./grid";
+
+export type WorkbookError = "workbook" | "workbook_too_large" | "too_many_rows";
+
+const READ_OPTIONS: ReadOptions = {
+	sheets: (sheet, sheetIndex) =>
+		!sheet.hidden && !sheet.veryHidden && sheetIndex < MAX_COUNT.importSheets,
+	maxDecompressedBytes: MAX_BYTES.unpackedWorkbook,
+	maxTotalCells: MAX_COUNT.importRows * MAX_COUNT.importColumns,
+};
+
+/** An OpenDocument file starts with the uncompressed entry "mimetype". */
+const ODS_SIGNATURE = "mimetypeapplication/vnd.oasis";
+const ODS_TIME = /^PT(\d+)H(\d+)M(\d+)(?:\.\d+)?S$/;
+/** An .xlsx time cell is a date that counts from this day. */
+const XLSX_EPOCH_MS = Date.UTC(1899, 11, 31);
+/** A typed 30:00 is stored as 30 hours. A later value is a calendar date. */
+const MAX_TIME_SEC = 100 * 3600;
+
+const END_OF_DIRECTORY = { signature: 0x06054b50, byteLength: 22 };
+const DIRECTORY_ENTRY_BYTE_LENGTH = 46;
+
+/**
+ * Returns the sum of the sizes in the ZIP directory of `bytes`, and throws a RangeError without one.
+ * hucre stops an entry at the size it declares, but has no limit for all entries together.
+ */
+function getUnpackedByteLength(bytes: Uint8Array): number {
+	const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
+	let endOffset = bytes.length - END_OF_DIRECTORY.byteLength;
+	while (view.getUint32(endOffset, true) !== END_OF_DIRECTORY.signature) endOffset -= 1;
+
+	const entryCount = view.getUint16(endOffset + 10, true);
+	let entryOffset = view.getUint32(endOffset + 16, true);
+	let byteLength = 0;
+	for (let entryIndex = 0; entryIndex < entryCount; entryIndex += 1) {
+		byteLength += view.getUint32(entryOffset + 24, true);
+		const nameLength = view.getUint16(entryOffset + 28, true);
+		const extraLength = view.getUint16(entryOffset + 30, true);
+		const commentLength = view.getUint16(entryOffset + 32, true);
+		entryOffset += DIRECTORY_ENTRY_BYTE_LENGTH + nameLength + extraLength + commentLength;
+	}
+	return byteLength;
+}
+
+/** Formats a time cell as a spreadsheet exports it: "0:02:30". */
+function formatTime(totalSec: number): string {
+	return `${Math.floor(totalSec / 3600)}:${formatMinutesSeconds(totalSec % 3600).padStart(5, "0")}`;
+}
+
+function formatCell(value: CellValue): string {
+	if (value instanceof Date) {
+		const totalSec = Math.round((value.getTime() - XLSX_EPOCH_MS) / 1000);
+		const isTime = totalSec >= 0 && totalSec < MAX_TIME_SEC;
+		return isTime ? formatTime(totalSec) : value.toISOString().slice(0, 10);
+	}
+	return String(value ?? "").replace(ODS_TIME, "$1:$2:$3");
+}
+
+/** Returns one grid for each visible sheet of an .xlsx or .ods file that has content. */
+export async function readWorkbook(bytes: Uint8Array): Promise<Grid[] | WorkbookError> {
+	try {
+		if (getUnpackedByteLength(bytes) > MAX_BYTES.unpackedWorkbook) return "workbook_too_large";
+		const isOds = String.fromCharCode(...bytes.subarray(0, 100)).includes(ODS_SIGNATURE);
+		const { sheets } = await (isOds ? readOds : readXlsx)(bytes, READ_OPTIONS);
+		const grids = sheets.map(
+			({ name, rows }): Grid => ({
+				rows: createRows(rows.map((cells) => cells.map(formatCell))),
+				separator: null,
+				sheetName: name,
+			}),
+		);
+		if (grids.some((grid) => grid.rows.length > MAX_COUNT.importRows)) return "too_many_rows";
+		return grids.filter((grid) => grid.rows.length > 0);
+	} catch {
+		return "workbook";
+	}
+}

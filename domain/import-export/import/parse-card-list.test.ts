@@ -1,0 +1,287 @@
+import fc from "fast-check";
+import Papa from "papaparse";
+import { formatDurations } from "@/domain/labels";
+import { cardContentSchema } from "@/models/card";
+import { createTestCategory } from "@/test/factories";
+import { parseCardList } from "./parse-card-list";
+
+const HEADER = "Nature;Theme;Players;Category;Duration;Notes";
+const CATEGORIES = [createTestCategory({ name: "Chantée", defaultDurationsSec: [60, 30] })];
+
+const EXPECTED_CARDS = [
+	{ nature: "mixed", themeText: "Low tide", players: 0, categoryName: null, durationsSec: [180] },
+	{
+		nature: "compared",
+		themeText: "Room 13",
+		players: 2,
+		categoryName: "Sung",
+		durationsSec: [150],
+	},
+];
+
+function parseContents(text: string) {
+	return parseCardList(text, CATEGORIES).cards.map((card) => card.content);
+}
+
+function parseRow(row: string) {
+	return parseCardList(`${HEADER}\n${row}`, CATEGORIES).cards[0];
+}
+
+function parsePeriods(text: string) {
+	return parseCardList(text, []).cards.map((card) => card.period);
+}
+
+describe("parseCardList with each kind of source", () => {
+	const PACING = JSON.stringify({
+		name: "Final",
+		tags: ["league"],
+		improvisations: [
+			{
+				id: 1,
+				type: "mixed",
+				category: "",
+				theme: "Low tide",
+				durationsInSeconds: [180],
+				performers: "",
+				timeBufferInSeconds: 30,
+			},
+			{
+				id: 2,
+				type: "compared",
+				category: "Sung",
+				theme: "Room 13",
+				durationsInSeconds: [150],
+				performers: "2",
+				timeBufferInSeconds: 30,
+			},
+		],
+	});
+
+	it.each([
+		[
+			"a French header",
+			"Nature\tTitre\tNb de joueurs\tCatégorie\tDurée\nMixte\tLow tide\tIllimité\tLibre\t3 min\nComparée\tRoom 13\t2 par équipe\tSung\t2'30",
+		],
+		[
+			"columns in another order",
+			"Length,Style,Title,Players,Type\n3,Free,Low tide,Any,Mixed\n150,Sung,Room 13,2,Compared",
+		],
+		[
+			"a numbered first column",
+			"Theme #,Type,Title,Participation,Category,Duration\n1,M,Low tide,,,3:00\n2,C,Room 13,2,Sung,2:30",
+		],
+		[
+			"unknown labels",
+			"Quoi;Pitch;Qui;Comment jouer;Chrono\nM;Low tide;ill.;L;3 min\nC;Room 13;2;Sung;2:30",
+		],
+		["no header", "M;Low tide;ill.;L;3 min\nC;Room 13;2 / éq.;Sung;2x2 min 30"],
+		["no header and bare numbers", "1\tM\tLow tide\t0\t\t3\n2\tC\tRoom 13\t2\tSung\t150"],
+		[
+			"lines typed with dashes",
+			"1. Mixte - Low tide - illimité - Libre - 3 min\n2. Comparée – Room 13 – 2 – Sung – 2 min 30",
+		],
+		[
+			"a Markdown table",
+			"| Type | Title | Players | Style | Time |\n|-|-|-|-|-|\n| M | Low tide | | | 3:00 |\n| C | Room 13 | 2 | Sung | 2:30 |",
+		],
+		["a MonPacing pacing", PACING],
+		["a MonPacing pacing inside a JSON string", JSON.stringify(PACING)],
+		[
+			"MonPacing's shared text",
+			"Final\n#1 - Mixed - Unlimited - 3:00 - Free - Low tide\n#2 - Compared - 2 - 2:30 - Sung - Room 13",
+		],
+	])("reads %s", (_description, text) => {
+		const { cards, refusedRows } = parseCardList(text, []);
+
+		expect(cards).toMatchObject(EXPECTED_CARDS.map((content) => ({ content, warnings: [] })));
+		expect(refusedRows).toEqual([]);
+	});
+
+	it("returns no card for a header alone", () => {
+		expect(parseContents("Type,Title,Players")).toEqual([]);
+	});
+
+	it("does not split at the one tab in a file of semicolons", () => {
+		expect(parseContents("M;Low\ttide\nC;Room 13\nM;Fog")).toMatchObject([
+			{ themeText: "Low tide" },
+			{ themeText: "Room 13" },
+			{ themeText: "Fog" },
+		]);
+	});
+
+	it("keeps the dashes of a note in MonPacing's shared text", () => {
+		expect(parseContents("#1 - Mixed - 2 - 3:00 - Free - Fog - Slow - and quiet")).toMatchObject([
+			{ themeText: "Fog", note: "Slow - and quiet" },
+		]);
+	});
+
+	it("has no column for MonPacing's integration fields", () => {
+		const text = '{"improvisations": [{"theme": "Fog", "integrationAdditionalData": "token"}]}';
+
+		expect(JSON.stringify(parseCardList(text, []))).not.toContain("token");
+	});
+
+	it.each(["Mixtes :\nFog\nComparées :\nLow tide", "Mixtes\tComparées\nFog\tLow tide"])(
+		"takes the natures from the headings of %j",
+		(text) => {
+			expect(parseContents(text)).toMatchObject([
+				{ themeText: "Fog", nature: "mixed" },
+				{ themeText: "Low tide", nature: "compared" },
+			]);
+		},
+	);
+});
+
+describe("parseCardList with one row", () => {
+	it.each([
+		["words for the players", "M;Fog;Capitaines;;3;", { players: 0, playersLabel: "Capitaines" }],
+		["the bank's spelling of a category", "M;Fog;;CHANTEE;3;", { categoryName: "Chantée" }],
+		["the category's default durations", "M;Fog;;Chantée;;", { durationsSec: [60, 30] }],
+		["3:00 without a duration or a default", "M;Fog;;;;", { durationsSec: [180] }],
+		["a number with a decimal point", "M;Fog;2.0;;3.0;", { players: 2, durationsSec: [180] }],
+		["an open duration", "M;Fog;;;Open;", { durationsSec: [], note: "" }],
+		["alternating teams for equal durations", "C;Fog;;;4x30 s;", { alternatesTeams: true }],
+		["no alternation for unequal durations", "C;Fog;;;1:00 + 0:30;", { alternatesTeams: false }],
+		["an empty title", "C;;2;;3;From the audience", { themeText: "", note: "From the audience" }],
+		["only a nature", "Comparée;;;;;", { nature: "compared", themeText: "" }],
+	])("reads %s", (_description, row, expectedContent) => {
+		expect(parseRow(row)).toMatchObject({ content: expectedContent, warnings: [] });
+	});
+
+	it.each([
+		["nature", "Solo", "Solo;Fog;;;3;Slow", { nature: "mixed" }],
+		["duration", "a while", "M;Fog;;;a while;Slow", { durationsSec: [] }],
+		["players", "p".repeat(41), `M;Fog;${"p".repeat(41)};;3;Slow`, { playersLabel: "" }],
+		["category", "c".repeat(41), `M;Fog;;${"c".repeat(41)};3;Slow`, { categoryName: null }],
+	])("flags the %s %j and keeps it in the note", (role, text, row, expectedContent) => {
+		expect(parseRow(row)).toMatchObject({
+			content: { ...expectedContent, note: `${text} · Slow` },
+			warnings: [{ role, text }],
+		});
+	});
+
+	it("flags a missing nature", () => {
+		expect(parseRow(";Fog;;;3;").warnings).toEqual([{ role: "nature", text: "" }]);
+	});
+
+	it("flags a note that it cuts at 300 characters", () => {
+		expect(parseRow(`M;Fog;;;3;${"n".repeat(301)}`)).toMatchObject({
+			content: { note: `${"n".repeat(299)}…` },
+			warnings: [{ role: "note" }],
+		});
+	});
+
+	it.each([
+		["theme_too_long", `M;${"t".repeat(201)};;;3;`],
+		["missing_theme", "Total;;;;25 min;"],
+	])("refuses a row as %s", (reason, row) => {
+		expect(parseCardList(`${HEADER}\n${row}`, [])).toMatchObject({
+			cards: [],
+			refusedRows: [{ rowNumber: 2, reason }],
+		});
+	});
+});
+
+describe("parseCardList with periods", () => {
+	it("returns null periods for a list that names none", () => {
+		expect(parsePeriods("Fog\nLow tide")).toEqual([null, null]);
+	});
+
+	it.each([
+		["Période 1", "PÉRIODE 2 :"],
+		["## Period 1", "-- Period 2 (30 min) --"],
+		["1re période", "Deuxième période"],
+		["First half", "2nd half"],
+		["Pe\u0301riode 1", "Pe\u0301riode 2"],
+		["Period 1\t\t25 min", "Period 2\t\t20 min"],
+	])("reads the headings %j and %j", (firstHeading, secondHeading) => {
+		const text = `${firstHeading}\nM\tFog\t3:00\nC\tLow tide\t2:00\n${secondHeading}\nM\tRoom 13\t1:00`;
+
+		expect(parsePeriods(text)).toEqual([1, 1, 2]);
+	});
+
+	it("reads a heading above each repetition of the header", () => {
+		expect(parsePeriods(`Période 1\n${HEADER}\nM;Fog\nPériode 2\n${HEADER}\nM;Low tide`)).toEqual([
+			1, 2,
+		]);
+	});
+
+	it("applies a period cell to the empty cells under it", () => {
+		expect(parsePeriods("Period,Theme\n1,Fog\n,Low tide\nP2,Room 13\n,Dawn")).toEqual([1, 1, 2, 2]);
+	});
+
+	it("reads a first column of periods without a header", () => {
+		expect(parsePeriods("1;M;Fog\n1;C;Low tide\n2;M;Room 13")).toEqual([1, 1, 2]);
+	});
+
+	it.each(["5", "Overtime"])("flags the period %j and keeps the previous one", (text) => {
+		const { cards } = parseCardList(`Period,Nature,Theme\n2,M,Fog\n${text},M,Low tide`, []);
+
+		expect(cards[1]).toMatchObject({ period: 2, warnings: [{ role: "period", text }] });
+	});
+});
+
+describe("parseCardList with arbitrary input", () => {
+	const PARAMETERS = { seed: 13, numRuns: 300 };
+
+	it("reads back a table of cards, whatever its delimiter and its column order", () => {
+		const cardArbitrary = fc.record({
+			nature: fc.constantFrom("mixed", "compared"),
+			themeText: fc.constantFrom("Fog", "Yes, and", "Un œuf; deux", 'The "best" day', "1984", ""),
+			players: fc.nat(6),
+			durationsSec: fc.array(fc.integer({ min: 5, max: 1800 }), { minLength: 1, maxLength: 3 }),
+		});
+		const property = fc.property(
+			fc.array(cardArbitrary, { minLength: 1 }),
+			fc.constantFrom(",", ";", "\t"),
+			fc.shuffledSubarray(["Nature", "Theme", "Players", "Duration"], { minLength: 4 }),
+			(cards, delimiter, columns) => {
+				const rows = cards.map(({ nature, themeText, players, durationsSec }) => ({
+					Nature: nature,
+					Theme: themeText,
+					Players: players,
+					Duration: formatDurations(durationsSec, nature === "compared" ? 2 : 1),
+				}));
+
+				expect(parseContents(Papa.unparse(rows, { delimiter, columns }))).toMatchObject(cards);
+			},
+		);
+
+		fc.assert(property, PARAMETERS);
+	});
+
+	const textArbitrary = fc.string({
+		unit: fc.constantFrom(
+			...'";;;\t\n\n M2',
+			"Theme",
+			"Nature",
+			"Fog",
+			"3:00",
+			"Période 2",
+			" - ",
+			"x".repeat(150),
+		),
+		maxLength: 40,
+		size: "max",
+	});
+
+	it("returns only cards that can be stored", () => {
+		const property = fc.property(textArbitrary, (text) => {
+			const contents = parseContents(text);
+
+			expect(contents.map((content) => cardContentSchema.parse(content))).toEqual(contents);
+		});
+
+		fc.assert(property, PARAMETERS);
+	});
+
+	it("lists each row once: as a card, skipped or refused", () => {
+		const property = fc.property(textArbitrary, (text) => {
+			const { table, cards, skippedRows, refusedRows } = parseCardList(text, []);
+
+			expect([...cards, ...skippedRows, ...refusedRows]).toHaveLength(table.rows.length);
+		});
+
+		fc.assert(property, PARAMETERS);
+	});
+});

@@ -1,0 +1,203 @@
+import { collapseWhitespace } from "@/domain/text";
+import { MAX_COUNT } from "@/models/limits";
+import { isSectionHeading } from "../cells/headings";
+import { type DurationFormat, detectDurationFormat } from "../cells/parse-durations";
+import {
+	countFilledCells,
+	DELIMITERS,
+	type Exclusion,
+	type Grid,
+	type GridError,
+	type GridRow,
+	type ImportKind,
+	listDataRows,
+	type RefusalReason,
+	type Separator,
+} from "../grid/grid";
+import { readText } from "../grid/read-text";
+import { hasMajority } from "../majority";
+import type { ColumnRole, ColumnRoles } from "./column-roles";
+import { guessRoles } from "./guess-roles";
+import {
+	countSeparatedTitleRows,
+	findFirstWideRow,
+	findLabelledHeader,
+	findUnlabelledHeader,
+	isRepeatedHeader,
+	isTitleRow,
+} from "./header-row";
+
+/** Pasted text, a decoded file, or the sheets of a workbook. */
+export type ImportSource = string | Grid[];
+
+/** The user's choices in the preview. An undefined option is detected. */
+export interface TableOptions {
+	sheetIndex?: number;
+	separator?: Separator;
+	hasHeader?: boolean;
+	roles?: ColumnRoles;
+}
+
+export interface Table extends Pick<Grid, "rows" | "separator" | "owner"> {
+	sheetNames: string[];
+	sheetIndex: number;
+	/** null when the format names the columns itself. */
+	hasHeader: boolean | null;
+	/** One for each column; empty without a header. */
+	headers: string[];
+	roles: ColumnRoles;
+}
+
+interface ListedRow {
+	rowNumber: number;
+	text: string;
+}
+
+/** What every import reports beside the values that it read. */
+export interface ImportReport {
+	table: Table;
+	skippedRows: ListedRow[];
+	refusedRows: (ListedRow & { reason: RefusalReason })[];
+	/** Set when the whole input is refused. */
+	error: GridError | null;
+}
+
+const EMPTY_GRID: Grid = { rows: [], separator: "none" };
+const QUOTED_FIRST_CELL = /^[\s,;]*"/;
+
+function detectHeader(grid: Grid, kind: ImportKind): GridRow | undefined {
+	if (grid.labels || grid.separator === "none") return undefined;
+	const rows = listDataRows(grid.rows);
+	return grid.header ?? findLabelledHeader(rows, kind) ?? findUnlabelledHeader(rows);
+}
+
+function selectHeader(grid: Grid, kind: ImportKind, hasHeader?: boolean): GridRow | undefined {
+	if (grid.labels || hasHeader === false) return undefined;
+	const rows = listDataRows(grid.rows);
+	return detectHeader(grid, kind) ?? (hasHeader ? (findFirstWideRow(rows) ?? rows[0]) : undefined);
+}
+
+/** Returns true when an unquoted delimiter in a title has shifted the cells of `row`. */
+function hasExtraCells(row: GridRow, cellCount: number, separator: Grid["separator"]): boolean {
+	const canOccurInTitle =
+		separator === "comma" || separator === "semicolon" || separator === "pipe";
+	// A first row of one cell does not give the width of the table.
+	if (!canOccurInTitle || cellCount === 1) return false;
+	// An empty extra cell is a trailing delimiter in "Fog,Sung," but a shift in "Yes, and,".
+	const hasSpacedDelimiter = row.text.trim().includes(`${DELIMITERS[separator]} `);
+	return row.cells.slice(cellCount).some((cell) => cell !== "" || hasSpacedDelimiter);
+}
+
+/** A quoted row is data, so that an exported "Mixtes" imports back. */
+function isHeadingRow(row: GridRow): boolean {
+	return (
+		countFilledCells(row) === 1 && !QUOTED_FIRST_CELL.test(row.text) && isSectionHeading(row.text)
+	);
+}
+
+/** Sets `exclusion` on the header, the rows above the table, headings and shifted rows. */
+function excludeRows(grid: Grid, header: GridRow | undefined): GridRow[] {
+	const rows = listDataRows(grid.rows);
+	const isWide = !grid.labels && hasMajority(rows.slice(1), (row) => countFilledCells(row) > 1);
+	const firstRow = header ?? rows[isWide ? countSeparatedTitleRows(rows) : 0];
+
+	function getExclusion(row: GridRow): Exclusion | undefined {
+		if (row.exclusion === "skipped" || !firstRow) return row.exclusion;
+		if (row.rowNumber < firstRow.rowNumber) {
+			// Without a header a title may be a theme that lacks a category, so it is refused.
+			const isTitle = header && !row.exclusion && isTitleRow(row, rows.indexOf(row));
+			return isTitle ? "skipped" : "above_table";
+		}
+		if (row.exclusion) return row.exclusion;
+		if (header && isRepeatedHeader(row, header)) return "skipped";
+		if (hasExtraCells(row, firstRow.cells.length, grid.separator)) return "extra_cells";
+		return isHeadingRow(row) ? "missing_theme" : undefined;
+	}
+	return grid.rows.map((row) => ({ ...row, exclusion: getExclusion(row) }));
+}
+
+/** Returns the number of cells up to the last one that is filled. */
+function measureWidth(cells: readonly string[]): number {
+	return cells.reduce((width, cell, index) => (cell === "" ? width : index + 1), 0);
+}
+
+/** Reads `source` as rows of cells, and gives each column a role. */
+function readTable(
+	source: ImportSource,
+	kind: ImportKind,
+	options: TableOptions,
+): Pick<ImportReport, "table" | "error"> {
+	const grids = typeof source === "string" ? readText(source, kind, options.separator) : source;
+	if (typeof grids === "string") return { ...readTable([], kind, {}), error: grids };
+
+	// A workbook often starts with a sheet of instructions, which has no header.
+	const headedIndex = grids.length > 1 ? grids.findIndex((grid) => detectHeader(grid, kind)) : 0;
+	const sheetIndex = options.sheetIndex ?? Math.max(0, headedIndex);
+	const grid = grids[sheetIndex] ?? EMPTY_GRID;
+	const header = selectHeader(grid, kind, options.hasHeader);
+	const labels = grid.labels ?? header?.cells ?? [];
+	const rows = excludeRows(grid, header);
+	const dataRows = listDataRows(rows);
+
+	const columnCount = dataRows.reduce(
+		(width, row) => Math.max(width, measureWidth(row.cells)),
+		measureWidth(labels),
+	);
+	if (columnCount > MAX_COUNT.importColumns)
+		return { ...readTable([], kind, {}), error: "too_wide" };
+	const columns = Array.from({ length: columnCount }, (_value, index) => ({
+		header: collapseWhitespace(labels[index] ?? ""),
+		values: dataRows.map((row) => row.cells[index] ?? "").filter(Boolean),
+	}));
+	const table: Table = {
+		rows,
+		separator: grid.separator,
+		owner: grid.owner,
+		sheetNames: grids.map(({ sheetName = "" }) => sheetName),
+		sheetIndex,
+		hasHeader: grid.labels ? null : header !== undefined,
+		headers: columns.map((column) => column.header),
+		roles: options.roles ?? guessRoles(columns, kind),
+	};
+	return { table, error: null };
+}
+
+/** Returns the report of `source` before its rows are read. */
+export function createReport(
+	source: ImportSource,
+	kind: ImportKind,
+	options: TableOptions,
+): ImportReport {
+	return { ...readTable(source, kind, options), skippedRows: [], refusedRows: [] };
+}
+
+/** Returns the cell of `row` in the column that has `role`, or the empty string. */
+export function getCell(table: Table, row: GridRow, role: ColumnRole): string {
+	return row.cells[table.roles.indexOf(role)] ?? "";
+}
+
+/** Returns the filled cells of `row` in every column that has `role`, each with its header. */
+export function listCells(
+	table: Table,
+	row: GridRow,
+	role: ColumnRole,
+): { cell: string; header: string }[] {
+	return table.roles.flatMap((columnRole, index) => {
+		const cell = row.cells[index];
+		return columnRole === role && cell ? [{ cell, header: table.headers[index] ?? "" }] : [];
+	});
+}
+
+/** Returns what the column that has `role`, as a whole, says about each of its durations. */
+export function getDurationFormat(table: Table, role: ColumnRole): DurationFormat {
+	const header = table.headers[table.roles.indexOf(role)] ?? "";
+	const cells = listDataRows(table.rows).map((row) => getCell(table, row, role));
+	return detectDurationFormat(header, cells);
+}
+
+/** Adds `row` to the skipped or the refused rows of `report`. */
+export function reportRow(report: ImportReport, row: ListedRow, exclusion: Exclusion): void {
+	const listedRow = { rowNumber: row.rowNumber, text: collapseWhitespace(row.text) };
+	if (exclusion === "skipped") report.skippedRows.push(listedRow);
+	else report.refusedRows.push({ ...listedRow, reason: exclusion });
+}
