@@ -77,8 +77,7 @@ export function CategoryList(filterProps: CategoryListProps): ReactNode {
 	const palette = usePalette();
 	const { isTwoColumn } = useLayout();
 	const categories = useAppState((state) => state.categories);
-	const themes = useFocusedAppState((state) => state.themes);
-	const themeCounts = countThemesByCategory({ categories, themes });
+	const themeCounts = countThemesByCategory(useFocusedAppState((state) => state.themes));
 	const addAction = {
 		label: t("categories.add"),
 		onPress: () => navigation.navigate("CategoryEditor", {}),

@@ -2,8 +2,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native-paper";
 import { MenuButton } from "@/components/ui/MenuButton";
+import { useLanguage } from "@/contexts/language-context";
 import { useAppState, useAppStore } from "@/contexts/store-context";
+import { countStarterThemesToAdd } from "@/domain/themes/add-starter-themes";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { useFocusedAppState } from "@/hooks/use-focused-app-state";
 import { exportThemes } from "@/store/import-export/export-actions";
 import { addStarterThemes } from "@/store/themes/theme-actions";
 
@@ -11,8 +14,13 @@ export function ThemesMenu({ onSelect }: { onSelect: () => void }): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const navigation = useAppNavigation();
-	const hasThemes = useAppState((state) => state.themes.length > 0);
+	const language = useLanguage();
+	const themes = useFocusedAppState((state) => state.themes);
+	const categories = useAppState((state) => state.categories);
 	const isExporting = useAppState((state) => state.activeExport === "themes");
+	const hasThemes = themes.length > 0;
+	const newCount = countStarterThemesToAdd({ categories, themes }, language, "new");
+	const missingCount = countStarterThemesToAdd({ categories, themes }, language, "all");
 
 	return (
 		<>
@@ -37,8 +45,16 @@ export function ThemesMenu({ onSelect }: { onSelect: () => void }): ReactNode {
 					},
 					{
 						label: t("themes.addStarter"),
+						details:
+							hasThemes && newCount > 0 ? t("themes.newStarters", { count: newCount }) : undefined,
 						icon: "creation",
-						onPress: () => addStarterThemes(store),
+						onPress: () => addStarterThemes(store, "new"),
+					},
+					missingCount > newCount && {
+						label: t("themes.addMissingStarters"),
+						details: t("themes.missingStarters", { count: missingCount }),
+						icon: "backup-restore",
+						onPress: () => addStarterThemes(store, "all"),
 					},
 				]}
 			/>

@@ -4,7 +4,7 @@ import { NO_THEME_FILTER, searchThemes, type ThemeFilter } from "./search-themes
 const themes = [
 	createTestTheme({ text: "L’œuf de Noël", categoryId: "sung" }),
 	createTestTheme({ text: "Who moved the ladder?", categoryId: "sung", isHidden: true }),
-	createTestTheme({ text: "The wrong coat", categoryId: "missing" }),
+	createTestTheme({ text: "The wrong coat" }),
 ];
 
 const bank = { categories: [createTestCategory({ name: "Chantée" })], themes };
@@ -46,7 +46,7 @@ describe("searchThemes", () => {
 		]);
 	});
 
-	it("treats a theme whose category is missing as uncategorised", () => {
+	it("filters the themes without a category", () => {
 		expect(searchTexts("", { category: { kind: "uncategorised" } })).toEqual(["The wrong coat"]);
 	});
 

@@ -54,9 +54,8 @@ export function searchThemes(
 	return sortThemes(bank.themes).filter((theme) => {
 		const textKey = getCachedSearchKey(theme.text);
 		const nameKey = nameKeysById.get(theme.categoryId);
-		const categoryId = nameKey === undefined ? null : theme.categoryId;
 		return (
-			(filter.category.kind === "all" || isFilteredBy(filter.category, categoryId)) &&
+			(filter.category.kind === "all" || isFilteredBy(filter.category, theme.categoryId)) &&
 			words.every((word) => textKey.includes(word) || nameKey?.includes(word)) &&
 			hasStatus(theme, filter.status, history)
 		);

@@ -65,12 +65,11 @@ export function setThemesCategory(
 	return { ...bank, themes };
 }
 
+/** false is stored too, so that a restore treats it as an edit and does not hide the theme again. */
 export function setThemeHidden(bank: ThemeBank, themeId: string, isHidden: boolean): ThemeBank {
-	const themes = bank.themes.map((theme) => {
-		if (theme.id !== themeId) return theme;
-		const { isHidden: _previousValue, ...visibleTheme } = theme;
-		return isHidden ? { ...visibleTheme, isHidden } : visibleTheme;
-	});
+	const themes = bank.themes.map((theme) =>
+		theme.id === themeId ? { ...theme, isHidden } : theme,
+	);
 	return { ...bank, themes };
 }
 
@@ -84,13 +83,11 @@ export function deleteCategory(bank: ThemeBank, categoryId: string): ThemeBank {
 	};
 }
 
-/** The null key counts the themes whose category is null or missing. */
-export function countThemesByCategory(bank: ThemeBank): Map<string | null, number> {
-	const categoryIds = new Set<string | null>(bank.categories.map(({ id }) => id));
+/** The null key counts the themes without a category. */
+export function countThemesByCategory(themes: readonly Theme[]): Map<string | null, number> {
 	const themeCounts = new Map<string | null, number>();
-	for (const { categoryId } of bank.themes) {
-		const key = categoryIds.has(categoryId) ? categoryId : null;
-		themeCounts.set(key, (themeCounts.get(key) ?? 0) + 1);
+	for (const { categoryId } of themes) {
+		themeCounts.set(categoryId, (themeCounts.get(categoryId) ?? 0) + 1);
 	}
 	return themeCounts;
 }

@@ -32,6 +32,9 @@ const visitThemes: Tour = async ({ preview, sample, inspectState }) => {
 	await inspectState("delete-themes");
 	await preview.press("actions.delete");
 	await preview.press("themes.endSelection");
+	await preview.press("actions.more");
+	await inspectState("missing-starters");
+	await preview.closeSheet();
 	await preview.showPane("themes.pane.categories");
 	await inspectState("categories");
 	await preview

@@ -1,6 +1,5 @@
 import { collapseWhitespace } from "@/domain/text";
-import { mergeThemeBanks } from "@/domain/themes/merge-theme-banks";
-import { createStarterBank } from "@/domain/themes/starter-bank";
+import * as starters from "@/domain/themes/add-starter-themes";
 import * as themeBank from "@/domain/themes/theme-bank";
 import type { Category, CategoryInput, Theme, ThemeInput } from "@/models/theme";
 import type { AppStore } from "@/store/app-store";
@@ -64,12 +63,17 @@ export function deleteCategory(store: AppStore, categoryId: string): void {
 	});
 }
 
-/** Adds the starter themes, in the interface language, that the bank lacks. */
-export function addStarterThemes(store: AppStore): void {
-	const { randomSource } = store.services;
-	const starterBank = createStarterBank(getLanguage(store), randomSource, Date.now());
-	const { bank, addedThemes } = mergeThemeBanks(getThemeBank(store), starterBank, randomSource);
-	const count = addedThemes.length;
+/** Adds from the list of the interface language. */
+export function addStarterThemes(store: AppStore, scope: starters.StarterScope = "new"): void {
+	const previousBank = getThemeBank(store);
+	const bank = starters.addStarterThemes(
+		previousBank,
+		getLanguage(store),
+		scope,
+		store.services.randomSource,
+		Date.now(),
+	);
+	const count = bank.themes.length - previousBank.themes.length;
 
 	if (count === 0) showNotice(store, { messages: [{ key: "themes.starterPresent" }] });
 	// An empty bank gets no notice: the list shows the result, and Undo has nothing to restore.

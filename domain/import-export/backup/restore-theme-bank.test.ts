@@ -13,6 +13,7 @@ import {
 import type { Language } from "@/i18n/language";
 import type { Category, Theme, ThemeBank } from "@/models/theme";
 import { createTestCategory, createTestTheme, TEST_NOW_MS } from "@/test/factories";
+import { createVersion1StarterBank } from "@/test/starter-bank-v1";
 import { restoreThemeBank } from "./restore-theme-bank";
 
 function createStarters(seed: number, language: Language = "en"): ThemeBank {
@@ -59,6 +60,17 @@ describe.each(["en", "fr"] as const)("a reorganised %s starter bank over a new o
 			categories: { added: 1, changed: 1, kept: 0 },
 			themes: { added: 0, changed: 173, kept: 0 },
 		});
+	});
+});
+
+describe("banks from two versions of the starter list", () => {
+	const earlierBank = createVersion1StarterBank("en");
+
+	it.each([
+		["version 1 over version 2", createStarters(1), earlierBank],
+		["version 2 over version 1", earlierBank, createStarters(1)],
+	])("have 800 themes after restoring %s", (_description, local, backup) => {
+		expect(restoreThemeBank(local, backup).bank.themes).toHaveLength(800);
 	});
 });
 

@@ -1,5 +1,9 @@
 import { createCategoryIdMap, linkThemes } from "@/domain/themes/link-themes";
-import { isStarterCategory, isStarterTheme } from "@/domain/themes/starter-bank";
+import {
+	alignStarterWordings,
+	isStarterCategory,
+	isStarterTheme,
+} from "@/domain/themes/starter-bank";
 import type { Category, Theme, ThemeBank } from "@/models/theme";
 import { type RestoreCounts, type RowRules, restoreRows } from "./restore-rows";
 
@@ -61,7 +65,7 @@ export function restoreThemeBank(local: ThemeBank, backup: ThemeBank): RestoredB
 	const linkedThemes = linkThemes(local.themes, categoryIds);
 	const themes = restoreRows(
 		linkedThemes,
-		linkThemes(backup.themes, categoryIds),
+		linkThemes(alignStarterWordings(backup.themes, local.themes), categoryIds),
 		createThemeRules([...local.categories, ...categories.addedRows]),
 	);
 	// Counted again, to include the themes whose missing category has returned.

@@ -3,6 +3,7 @@ import { createTestCategory, createTestSession, createTestTheme } from "@/test/f
 import { fillField, pressControls } from "@/test/interactions";
 import { renderTab } from "@/test/open-screens";
 import { readStoredData } from "@/test/render-app";
+import { createVersion1StarterBank } from "@/test/starter-bank-v1";
 
 const BANK = {
 	categories: [createTestCategory()],
@@ -85,12 +86,12 @@ describe("a hidden theme", () => {
 		expect(screen.getByText("Hidden from draws")).toBeOnTheScreen();
 	});
 
-	it("is stored without isHidden after Bring back", async () => {
+	it("is no longer hidden after Bring back", async () => {
 		const device = await renderTab("Themes", { themes });
 
 		await pressControls("Bring back The spare key");
 
-		expect((await readStoredData(device)).themes[0]).toEqual(createTestTheme());
+		expect((await readStoredData(device)).themes[0]?.isHidden).toBe(false);
 	});
 
 	it("ends the Hidden filter when it was the last one", async () => {
@@ -176,6 +177,21 @@ describe("starter themes added to a bank that has themes", () => {
 		await pressControls("Undo");
 
 		expect(await readStoredData(device)).toMatchObject(BANK);
+	});
+});
+
+describe("version 1 of the starter list without one theme", () => {
+	const { categories, themes } = createVersion1StarterBank("en");
+
+	it.each([
+		["Add starter themes", "376 starter themes added"],
+		["Add all missing starter themes", "377 starter themes added"],
+	])("is completed by %s", async (itemName, expectedNotice) => {
+		await renderTab("Themes", { categories, themes: themes.slice(1) });
+
+		await pressControls("More actions", itemName);
+
+		expect(screen.getByText(expectedNotice)).toBeOnTheScreen();
 	});
 });
 
