@@ -32,7 +32,7 @@ export interface ElapsedTurn {
 }
 
 export type ExportKind =
-	"recapPdf" | "recapText" | "programmePdf" | "programmeText" | "themes" | "backup";
+	"recapPdf" | "recapText" | "programmePdf" | "programmeText" | "themes" | "season" | "backup";
 
 /** State that a restart discards. */
 interface TransientState {

@@ -13,6 +13,8 @@ import { ProgrammeScreen } from "@/app/screens/programme/ProgrammeScreen";
 import { QuickImprovScreen } from "@/app/screens/quick-improv/QuickImprovScreen";
 import { TimerAudienceScreen } from "@/app/screens/quick-improv/TimerAudienceScreen";
 import { TimerScreen } from "@/app/screens/quick-improv/TimerScreen";
+import { SeasonPlayersScreen } from "@/app/screens/results/SeasonPlayersScreen";
+import { SeasonTeamScreen } from "@/app/screens/results/SeasonTeamScreen";
 import { PressGuard } from "@/components/ui/PressGuard";
 import { FoulScreen } from "../screens/play/FoulScreen";
 import { MatchAudienceScreen } from "../screens/play/MatchAudienceScreen";
@@ -88,6 +90,8 @@ export function RootStack(): ReactNode {
 				component={MatchAudienceRoute}
 				options={AUDIENCE_OPTIONS}
 			/>
+			<Stack.Screen name="SeasonTeam" component={SeasonTeamScreen} />
+			<Stack.Screen name="SeasonPlayers" component={SeasonPlayersScreen} />
 		</Stack.Navigator>
 	);
 }

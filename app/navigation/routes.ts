@@ -1,6 +1,8 @@
 import type { NavigatorScreenParams } from "@react-navigation/native";
 import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { ImportedRoster } from "@/domain/import-export/import/parse-roster";
+import type { PlayerOrder } from "@/domain/results/season/player-totals";
+import type { Season } from "@/domain/results/season/seasons";
 import type { ImportTarget } from "@/store/import-export/import-actions";
 
 export type TabRoutes = {
@@ -32,6 +34,8 @@ export type StackRoutes = {
 	MatchLog: { matchId: string };
 	MatchRules: { matchId: string };
 	MatchAudience: { matchId: string };
+	SeasonTeam: { season: Season; teamKey: string };
+	SeasonPlayers: { season: Season; order: PlayerOrder };
 };
 
 export type ScreenProps<RouteName extends keyof StackRoutes> = NativeStackScreenProps<

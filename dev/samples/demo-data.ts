@@ -26,28 +26,76 @@ const SEASON: (Omit<Fixture, "startMs"> & { daysAgo: number; script?: string })[
 		script: "ABAbB=AaBABbA=A.",
 	},
 	{
-		title: { en: "League night 4", fr: "Soirée de ligue 4" },
+		title: { en: "League night 8", fr: "Soirée de ligue 8" },
 		teamKeys: ["blue", "green"],
 		daysAgo: 21,
 		script: "ABaBAAB=bBA=AB.",
 	},
 	{
-		title: { en: "League night 3", fr: "Soirée de ligue 3" },
+		title: { en: "League night 7", fr: "Soirée de ligue 7" },
 		teamKeys: ["yellow", "red"],
 		daysAgo: 35,
 		script: "BaABaBABaAABB=A.",
 	},
 	{
+		title: { en: "League night 6", fr: "Soirée de ligue 6" },
+		teamKeys: ["red", "purple"],
+		daysAgo: 49,
+		script: "AABaA=BAbABAAB.",
+	},
+	{
+		title: { en: "League night 5", fr: "Soirée de ligue 5" },
+		teamKeys: ["yellow", "blue"],
+		daysAgo: 63,
+		script: "BAaBBaAB=AaBaBA=.",
+	},
+	{
+		title: { en: "League night 4", fr: "Soirée de ligue 4" },
+		teamKeys: ["green", "red"],
+		daysAgo: 77,
+		script: "AB=BAaABbBA=AB.",
+	},
+	{
+		title: { en: "League night 3", fr: "Soirée de ligue 3" },
+		teamKeys: ["purple", "blue"],
+		daysAgo: 91,
+		script: "ABAAbBAbBAaABAB.",
+	},
+	{
+		title: { en: "League night 2", fr: "Soirée de ligue 2" },
+		teamKeys: ["green", "yellow"],
+		daysAgo: 98,
+		script: "BABbBAaABBA=BA.",
+	},
+	{
+		title: { en: "League night 1", fr: "Soirée de ligue 1" },
+		teamKeys: ["blue", "red"],
+		daysAgo: 105,
+		script: "BAaBABB=AaBABB.",
+	},
+	{
 		title: { en: "Season opener", fr: "Match d’ouverture" },
 		teamKeys: ["green", "purple"],
-		daysAgo: 63,
+		daysAgo: 119,
 		script: "AABAbBAABABAB.",
+	},
+	{
+		title: { en: "Spring cup final", fr: "Finale de printemps" },
+		teamKeys: ["purple", "red"],
+		daysAgo: 240,
+		script: "ABAbBAAB=aABAB.",
+	},
+	{
+		title: { en: "Spring friendly", fr: "Amical de printemps" },
+		teamKeys: ["blue", "yellow"],
+		daysAgo: 280,
+		script: "AB=BAbAABBaABA.",
 	},
 ];
 
 const HIDDEN_THEME_TEXTS = ["A bad line", "À dormir debout"];
 
-/** A troupe in mid-season: the starter themes, some workshops, a draft, a match in progress and results. */
+/** A league in mid-season: the starter themes, workshops, a draft, a match in progress and results. */
 export function createDemoData(language: Language): StoredData {
 	const nowMs = Date.now();
 	const random = createSeededRandomSource(7);

@@ -11,6 +11,35 @@ const visitHistory: Tour = async ({ preview, sample, inspectState }) => {
 	await inspectState("matches");
 };
 
+const visitSeason: Tour = async ({ preview, sample, inspectState }) => {
+	await preview.open({ sample });
+	await preview.openTab("History");
+	await preview.press("history.pane.season");
+	await inspectState("standings");
+	await preview.press("season.share");
+	await inspectState("share-menu");
+	await preview.closeSheet();
+	await preview.openField("history.pane.season");
+	await inspectState("season-menu");
+	await preview.press("season.allTime");
+	await preview.getText(preview.t("season.column.fouls.label")).scrollIntoViewIfNeeded();
+	await inspectState("leaders");
+	await preview.openField("season.allPlayers");
+	await inspectState("players");
+	await preview.press("actions.back");
+	await preview.getControl(/Red Herrings|Les Coquelicots/).click();
+	await inspectState("team-matches");
+	await preview.showPane("season.pane.players");
+	await inspectState("team-players");
+};
+
+const visitEmptySeason: Tour = async ({ preview, inspectState }) => {
+	await preview.open({ sample: "starter" });
+	await preview.openTab("History");
+	await preview.press("history.pane.season");
+	await inspectState("no-standings");
+};
+
 const visitRecap: Tour = async ({ preview, sample, inspectState }) => {
 	await preview.open({ sample });
 	await preview.openTab("Matches");
@@ -28,4 +57,9 @@ const visitRecap: Tour = async ({ preview, sample, inspectState }) => {
 	await inspectState("delete-match");
 };
 
-export const RESULTS_TOURS = { history: visitHistory, recap: visitRecap };
+export const RESULTS_TOURS = {
+	history: visitHistory,
+	season: visitSeason,
+	"empty-season": visitEmptySeason,
+	recap: visitRecap,
+};

@@ -3,12 +3,16 @@ import { toCalendarDate } from "@/domain/dates";
 import type { BackupOmissions } from "@/domain/import-export/backup/backup-format";
 import { formatBackup } from "@/domain/import-export/backup/format-backup";
 import type { DocumentContext } from "@/domain/import-export/documents/document-context";
-import { buildMatchFileName } from "@/domain/import-export/documents/file-name";
+import { buildMatchFileName, createSlug } from "@/domain/import-export/documents/file-name";
 import { buildProgrammeHtml } from "@/domain/import-export/documents/programme-html";
 import { buildProgrammeText } from "@/domain/import-export/documents/programme-text";
 import { buildRecapHtml } from "@/domain/import-export/documents/recap-html";
 import { buildRecapText } from "@/domain/import-export/documents/recap-text";
+import { formatSeasonCsv } from "@/domain/import-export/documents/season-csv";
+import { buildStandingsText } from "@/domain/import-export/documents/standings-text";
 import { formatThemesCsv } from "@/domain/import-export/format-themes-csv";
+import { formatSeason } from "@/domain/results/season/season-labels";
+import { listSeasonMatches, type Season } from "@/domain/results/season/seasons";
 import { getByteLength } from "@/domain/text";
 import { MAX_BYTES } from "@/models/limits";
 import type { Match } from "@/models/match";
@@ -95,16 +99,37 @@ export function exportMatch(
 	});
 }
 
+/** Excel splits a CSV at the list separator of its locale. */
+function getCsvSeparator(store: AppStore): "comma" | "semicolon" {
+	return getLanguage(store) === "fr" ? "semicolon" : "comma";
+}
+
 export function exportThemes(store: AppStore, t: TFunction): Promise<void> {
 	return runDataExport(store, "themes", () => {
-		// Excel splits a CSV at the list separator of its locale.
-		const separator = getLanguage(store) === "fr" ? "semicolon" : "comma";
-		const csv = formatThemesCsv(getThemeBank(store), separator, t);
+		const csv = formatThemesCsv(getThemeBank(store), getCsvSeparator(store), t);
 		return store.services.fileExporter.shareText(
 			t("export.themesFileName", { date: toCalendarDate(Date.now()) }),
 			"csv",
 			csv,
 		);
+	});
+}
+
+/** Shares the standings as text, or the season's matches as CSV. */
+export function exportSeason(
+	store: AppStore,
+	season: Season,
+	fileType: "txt" | "csv",
+	t: TFunction,
+): Promise<void> {
+	return runDataExport(store, "season", () => {
+		const matches = listSeasonMatches(store.getState().matchesById, season);
+		const text =
+			fileType === "csv"
+				? formatSeasonCsv(matches, getCsvSeparator(store), t)
+				: buildStandingsText(season, matches, t);
+		const baseName = createSlug(t("season.fileName", { season: formatSeason(season, t) }));
+		return store.services.fileExporter.shareText(baseName, fileType, text);
 	});
 }
 

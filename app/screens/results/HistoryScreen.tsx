@@ -1,15 +1,23 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { SegmentedControl } from "@/components/form/SegmentedControl";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { SplitPanes } from "@/components/layout/SplitPanes";
 import { MatchHistory } from "@/components/results/history/MatchHistory";
 import { SessionHistory } from "@/components/results/history/SessionHistory";
+import { SeasonPane } from "@/components/results/season/SeasonPane";
+import { SeasonShareButton } from "@/components/results/season/SeasonShareButton";
 import { ActionButton } from "@/components/ui/ActionButton";
+import { Row } from "@/components/ui/Row";
 import { useSheets } from "@/contexts/sheet-context";
 import { useAppStore } from "@/contexts/store-context";
+import { useSeasonState } from "@/hooks/results/use-season-state";
 import { useFocusedAppState } from "@/hooks/use-focused-app-state";
 import { useLayout } from "@/hooks/use-layout";
 import { clearSessions, selectSessionCount } from "@/store/results/session-actions";
+import { SPACING } from "@/theme/tokens";
+
+type PaneId = "sessions" | "matches" | "season";
 
 export function HistoryScreen(): ReactNode {
 	const { t } = useTranslation();
@@ -17,8 +25,18 @@ export function HistoryScreen(): ReactNode {
 	const { showDialog } = useSheets();
 	const { isTwoColumn } = useLayout();
 	const sessionCount = useFocusedAppState(selectSessionCount);
-	const [paneId, setPaneId] = useState<"sessions" | "matches">("sessions");
-	const canClear = sessionCount > 0 && (isTwoColumn || paneId === "sessions");
+	const seasonState = useSeasonState();
+	const [paneId, setPaneId] = useState<PaneId>("sessions");
+	const isSeason = paneId === "season";
+	const showsSessions = isTwoColumn ? !isSeason : paneId === "sessions";
+
+	const panes: { id: PaneId; widthShare: number; content: ReactNode }[] = [
+		{ id: "sessions", widthShare: 1, content: <SessionHistory /> },
+		{ id: "matches", widthShare: 1, content: <MatchHistory /> },
+		{ id: "season", widthShare: 1, content: <SeasonPane seasonState={seasonState} /> },
+	];
+	// Two columns hold either both lists or the season, and the header switches between them.
+	const twoColumnPanes = panes.filter(({ id }) => (id === "season") === isSeason);
 
 	function confirmClear(): void {
 		showDialog({
@@ -35,17 +53,30 @@ export function HistoryScreen(): ReactNode {
 			isTab
 			title={t("tabs.History")}
 			headerActions={
-				canClear && (
-					<ActionButton variant="text" label={t("history.clear")} onPress={confirmClear} />
-				)
+				<Row style={{ paddingRight: isTwoColumn ? SPACING.md : 0 }}>
+					{showsSessions && sessionCount > 0 && (
+						<ActionButton variant="text" label={t("history.clear")} onPress={confirmClear} />
+					)}
+					{isSeason && seasonState.matches.length > 0 && (
+						<SeasonShareButton season={seasonState.season} />
+					)}
+					{isTwoColumn && (
+						<SegmentedControl
+							label={t("tabs.History")}
+							options={["sessions", "season"]}
+							value={isSeason ? "season" : "sessions"}
+							formatOption={(id) =>
+								t(id === "season" ? "history.pane.season" : "history.pane.lists")
+							}
+							onChange={setPaneId}
+						/>
+					)}
+				</Row>
 			}
 		>
 			<SplitPanes
 				label={t("tabs.History")}
-				panes={[
-					{ id: "sessions", widthShare: 1, content: <SessionHistory /> },
-					{ id: "matches", widthShare: 1, content: <MatchHistory /> },
-				]}
+				panes={isTwoColumn ? twoColumnPanes : panes}
 				activePaneId={paneId}
 				formatPaneId={(id) => t(`history.pane.${id}`)}
 				onChange={setPaneId}

@@ -17,7 +17,7 @@ function truncateToBytes(text: string, maxBytes: number): string {
 	return truncatedText;
 }
 
-function createSlug(text: string): string {
+export function createSlug(text: string): string {
 	const words = text.normalize("NFC").match(WORDS) ?? [];
 	return truncateToBytes(words.join("-"), MAX_PART_BYTES).replace(/-$/, "");
 }

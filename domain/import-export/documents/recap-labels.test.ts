@@ -38,7 +38,7 @@ describe("listRuleLabels", () => {
 			"1 point for a win",
 			"No points for a draw",
 			"1 point to the opponent every 3 fouls",
-			"Expulsion after 2 personal fouls",
+			"Expulsion after 2 personal fouls or a match penalty",
 		]);
 	});
 

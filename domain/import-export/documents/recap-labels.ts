@@ -42,6 +42,11 @@ export function listFoulPenalties(match: Match, outcome: FoulOutcome, t: TFuncti
 	return penalties;
 }
 
+/** Names `TeamScore.foulTotal`, which differs from the number of fouls when major fouls are on. */
+export function formatFoulTotalLabel(rules: MatchRules, t: TFunction): string {
+	return t(rules.majorFoulsOn ? "foul.points" : "match.fouls");
+}
+
 export function listRuleLabels(rules: MatchRules, t: TFunction): string[] {
 	const labels = [
 		t("documents.rules.win", { count: rules.pointsPerWin }),

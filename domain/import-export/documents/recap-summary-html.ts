@@ -5,7 +5,7 @@ import { calculateScores, type TeamScore } from "@/domain/results/scores";
 import type { Match } from "@/models/match";
 import type { Team, TeamPlayer } from "@/models/team";
 import { type Html, html } from "./html";
-import { formatMatchResult, listAwardedStars } from "./recap-labels";
+import { formatFoulTotalLabel, formatMatchResult, listAwardedStars } from "./recap-labels";
 import { getTeamStyle, renderTeamLabel } from "./team-html";
 
 function renderTeamScore({ team, totalPoints }: TeamScore): Html {
@@ -42,7 +42,7 @@ function renderPointsTable(match: Match, t: TFunction): Html {
 			<th><h2>${t("documents.periodPoints")}</h2></th>
 			${periodLabels.map((label) => html`<th class="period-points">${label}</th>`)}
 			<th class="total">${t("match.total")}</th>
-			<th class="total">${t("match.fouls")}</th>
+			<th class="total">${formatFoulTotalLabel(match.rules, t)}</th>
 		</tr>
 		${calculateScores(match).map(renderPointsRow)}
 	</table></div>`;

@@ -96,7 +96,7 @@ describe("buildRecapText", () => {
 		const fouls = [createTestFoul({ type: "obstruction", isMajor: true, playerName: "Noor" })];
 
 		expect(buildParagraphs({ rules, fouls })).toContain(
-			"Fouls: 2 – 0\n• Obstruction (major)\nPeriod 1 · Red Herrings · Noor\n→ +1 Blue Moons\n→ Expulsion",
+			"Foul points: 2 – 0\n• Obstruction (major)\nPeriod 1 · Red Herrings · Noor\n→ +1 Blue Moons\n→ Expulsion",
 		);
 	});
 

@@ -10,6 +10,7 @@ import { getRecapCards } from "./document-cards";
 import type { DocumentContext } from "./document-context";
 import { formatField, listMatchDetails } from "./document-labels";
 import {
+	formatFoulTotalLabel,
 	formatFoulType,
 	formatMatchResult,
 	listAwardedStars,
@@ -65,7 +66,7 @@ function buildFoulSection(match: Match, t: TFunction): string[] {
 	if (match.fouls.length === 0) return [t("documents.noFouls")];
 	const foulTotals = calculateScores(match).map((score) => score.foulTotal);
 	return [
-		formatField(t("match.fouls"), foulTotals.join(" – "), t),
+		formatField(formatFoulTotalLabel(match.rules, t), foulTotals.join(" – "), t),
 		...listFoulOutcomes(match).flatMap((outcome) => listFoulLines(match, outcome, t)),
 	];
 }

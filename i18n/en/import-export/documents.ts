@@ -34,7 +34,7 @@ export const documents = {
 			foulThreshold_other: "1 point to the opponent every {{count}} fouls",
 			majorFouls: "A major foul counts twice",
 			expulsion_one: "Expulsion after {{count}} personal foul",
-			expulsion_other: "Expulsion after {{count}} personal fouls",
+			expulsion_other: "Expulsion after {{count}} personal fouls or a match penalty",
 		},
 	},
 };

@@ -36,7 +36,8 @@ export const documents: typeof english = {
 			foulThreshold_other: "1\u00a0point à l’adversaire toutes les {{count}}\u00a0fautes",
 			majorFouls: "Une faute majeure compte double",
 			expulsion_one: "Expulsion après {{count}}\u00a0faute personnelle",
-			expulsion_other: "Expulsion après {{count}}\u00a0fautes personnelles",
+			expulsion_other:
+				"Expulsion après {{count}}\u00a0fautes personnelles ou une punition de match",
 		},
 	},
 };

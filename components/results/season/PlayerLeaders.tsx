@@ -1,0 +1,109 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { AppIcon } from "@/components/ui/AppIcon";
+import { AppText } from "@/components/ui/AppText";
+import { ListHeader } from "@/components/ui/ListHeader";
+import { ListRow } from "@/components/ui/ListRow";
+import { Row } from "@/components/ui/Row";
+import {
+	type PlayerOrder,
+	type PlayerTotals,
+	sortPlayers,
+} from "@/domain/results/season/player-totals";
+import type { Season } from "@/domain/results/season/seasons";
+import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { useLayout } from "@/hooks/use-layout";
+import { usePalette } from "@/hooks/use-palette";
+import { ICON_SIZE, SPACING } from "@/theme/tokens";
+
+const LEADER_COUNT = { phone: 3, tablet: 4 };
+/** A higher count is a number and one icon. */
+const MAX_STAR_ICON_COUNT = 5;
+
+function StarCount({ player: { starCount } }: { player: PlayerTotals }): ReactNode {
+	const { t } = useTranslation();
+	const palette = usePalette();
+	const iconCount = starCount > MAX_STAR_ICON_COUNT ? 1 : starCount;
+	const iconNumbers = Array.from({ length: iconCount }, (_value, index) => index + 1);
+	return (
+		<Row
+			role="img"
+			aria-label={t("season.starCount", { count: starCount })}
+			style={{ gap: SPACING.hair }}
+		>
+			{iconCount < starCount && <AppText variant="titleSmall">{starCount}</AppText>}
+			{iconNumbers.map((iconNumber) => (
+				<AppIcon key={iconNumber} name="star" colour={palette.warning} size={ICON_SIZE.sm} />
+			))}
+		</Row>
+	);
+}
+
+function FoulCount({ player }: { player: PlayerTotals }): ReactNode {
+	const { t } = useTranslation();
+	const palette = usePalette();
+	return (
+		<View style={{ alignItems: "flex-end" }}>
+			<AppText variant="titleSmall">{t("match.foulCount", { count: player.foulCount })}</AppText>
+			{player.expulsionCount > 0 && (
+				<AppText variant="bodyMedium" colour={palette.error}>
+					{t("season.expulsionCount", { count: player.expulsionCount })}
+				</AppText>
+			)}
+		</View>
+	);
+}
+
+interface PlayerLeadersProps {
+	season: Season;
+	players: readonly PlayerTotals[];
+	order: PlayerOrder;
+}
+
+/** The players with the most stars or fouls, and the link to all players in that order. */
+export function PlayerLeaders({ season, players, order }: PlayerLeadersProps): ReactNode {
+	const { t } = useTranslation();
+	const navigation = useAppNavigation();
+	const { isTablet } = useLayout();
+	const title = t(`season.column.${order}.label`);
+	const leaders = sortPlayers(players, order)
+		.slice(0, isTablet ? LEADER_COUNT.tablet : LEADER_COUNT.phone)
+		.filter((player) => (order === "stars" ? player.starCount : player.foulCount) > 0);
+
+	return (
+		<View>
+			<ListHeader
+				title={title}
+				action={
+					leaders.length > 0 && (
+						<ActionButton
+							variant="text"
+							label={t("season.allPlayers")}
+							accessibleName={t("documents.field", { label: t("season.allPlayers"), value: title })}
+							onPress={() => navigation.navigate("SeasonPlayers", { season, order })}
+							style={{ paddingHorizontal: 0 }}
+						/>
+					)
+				}
+			/>
+			{leaders.map((player) => (
+				<ListRow
+					key={player.id}
+					title={player.playerName}
+					details={player.team.name}
+					stripeColour={player.team.colour}
+					trailing={
+						order === "stars" ? <StarCount player={player} /> : <FoulCount player={player} />
+					}
+				/>
+			))}
+			{leaders.length === 0 && (
+				<AppText variant="bodyMedium" isMuted style={{ paddingVertical: SPACING.md }}>
+					{t(`season.noLeaders.${order}`)}
+				</AppText>
+			)}
+		</View>
+	);
+}

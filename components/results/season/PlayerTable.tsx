@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { ListRow } from "@/components/ui/ListRow";
+import { VirtualList } from "@/components/ui/VirtualList";
+import {
+	type PlayerOrder,
+	type PlayerTotals,
+	sortPlayers,
+} from "@/domain/results/season/player-totals";
+import { listPlayerColumns } from "@/domain/results/season/stat-columns";
+import { useSizedColumns } from "@/hooks/results/use-sized-columns";
+import { StatCells, StatHeader } from "./StatCells";
+
+interface PlayerTableProps {
+	players: readonly PlayerTotals[];
+	order: PlayerOrder;
+	showsTeams?: boolean;
+}
+
+export function PlayerTable({ players, order, showsTeams }: PlayerTableProps): ReactNode {
+	const { t } = useTranslation();
+	const columns = useSizedColumns(listPlayerColumns(order, t), players);
+
+	if (players.length === 0) {
+		return (
+			<EmptyState
+				icon="account-group-outline"
+				title={t("season.noPlayersTitle")}
+				body={t("season.noPlayersBody")}
+			/>
+		);
+	}
+	return (
+		<>
+			<StatHeader title={t("documents.player")} columns={columns} />
+			<VirtualList
+				// A new order resets the scroll offset.
+				key={order}
+				data={sortPlayers(players, order)}
+				renderItem={({ item }) => (
+					<ListRow
+						title={item.playerName}
+						details={showsTeams ? item.team.name : undefined}
+						stripeColour={showsTeams ? item.team.colour : undefined}
+						trailing={<StatCells item={item} columns={columns} />}
+					/>
+				)}
+			/>
+		</>
+	);
+}

@@ -1,0 +1,59 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { ScrollView, View } from "react-native";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { EmptyState } from "@/components/ui/EmptyState";
+import { calculatePlayerTotals } from "@/domain/results/season/player-totals";
+import { calculateStandings } from "@/domain/results/season/standings";
+import type { SeasonState } from "@/hooks/results/use-season-state";
+import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { useLayout } from "@/hooks/use-layout";
+import { SPACING } from "@/theme/tokens";
+import { PlayerLeaders } from "./PlayerLeaders";
+import { SeasonHeader } from "./SeasonHeader";
+import { StandingsTable } from "./StandingsTable";
+
+export function SeasonPane({ seasonState }: { seasonState: SeasonState }): ReactNode {
+	const { t } = useTranslation();
+	const navigation = useAppNavigation();
+	const { isTwoColumn, gutter } = useLayout();
+	const { season, matches } = seasonState;
+
+	if (matches.length === 0) {
+		return (
+			<EmptyState icon="podium" title={t("season.emptyTitle")} body={t("season.emptyBody")}>
+				<ActionButton
+					variant="tonal"
+					icon="plus"
+					label={t("matches.new")}
+					onPress={() => navigation.navigate("MatchSetup", {})}
+				/>
+			</EmptyState>
+		);
+	}
+
+	const players = calculatePlayerTotals(matches);
+	const leaders = (
+		<>
+			<PlayerLeaders season={season} players={players} order="stars" />
+			<PlayerLeaders season={season} players={players} order="fouls" />
+		</>
+	);
+	return (
+		<View style={{ flex: 1, flexDirection: "row", gap: gutter + SPACING.sm }}>
+			<View style={{ flex: 3 }}>
+				<StandingsTable
+					season={season}
+					standings={calculateStandings(matches)}
+					header={<SeasonHeader seasonState={seasonState} />}
+					footer={!isTwoColumn && leaders}
+				/>
+			</View>
+			{isTwoColumn && (
+				<View style={{ flex: 2 }}>
+					<ScrollView contentContainerStyle={{ paddingBottom: SPACING.lg }}>{leaders}</ScrollView>
+				</View>
+			)}
+		</View>
+	);
+}

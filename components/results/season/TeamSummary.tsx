@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppText } from "@/components/ui/AppText";
+import { DisplayText } from "@/components/ui/DisplayText";
+import { Row } from "@/components/ui/Row";
+import type { Standing } from "@/domain/results/season/standings";
+import { listStandingColumns } from "@/domain/results/season/stat-columns";
+import { useLayout } from "@/hooks/use-layout";
+import { useTeamFill } from "@/hooks/use-team-fill";
+import { getTeamTextColour } from "@/theme/team-colours";
+import { CORNER, DISPLAY_SIZE, SPACING } from "@/theme/tokens";
+
+/** A team's row of the standings, in its colour. */
+export function TeamSummary({ standing }: { standing: Standing }): ReactNode {
+	const { t } = useTranslation();
+	const { isShort } = useLayout();
+	const fillStyle = useTeamFill(standing.team.colour);
+	const colour = getTeamTextColour(standing.team.colour);
+
+	return (
+		<Row
+			isWrapping
+			style={[
+				fillStyle,
+				{
+					justifyContent: "space-evenly",
+					columnGap: SPACING.xs,
+					paddingVertical: isShort ? SPACING.sm : SPACING.lg,
+					borderRadius: CORNER.lg,
+				},
+			]}
+		>
+			{listStandingColumns(t).map(({ label, formatValue }) => (
+				<View key={label} accessible style={{ alignItems: "center" }}>
+					<DisplayText fontSize={isShort ? DISPLAY_SIZE.md : DISPLAY_SIZE.lg} colour={colour}>
+						{formatValue(standing)}
+					</DisplayText>
+					<AppText variant="labelSmall" colour={colour}>
+						{label}
+					</AppText>
+				</View>
+			))}
+		</Row>
+	);
+}

@@ -1,0 +1,67 @@
+import { compareIsoDates } from "@/domain/compare-iso-dates";
+import { memoizeByReference } from "@/domain/memoize";
+import { listMatches } from "@/domain/programme/match-list";
+import type { Match, MatchesById } from "@/models/match";
+
+/** The year in which a season starts, or every season. */
+export type Season = number | "all_time";
+
+/** September. */
+const FIRST_MONTH = 9;
+
+/** Returns the year in which the season of `calendarDate` (YYYY-MM-DD) starts. */
+function getSeasonStartYear(calendarDate: string): number {
+	const year = Number(calendarDate.slice(0, 4));
+	const month = Number(calendarDate.slice(5, 7));
+	return month >= FIRST_MONTH ? year : year - 1;
+}
+
+/** Returns the id that `match` and its copies have in common, also after the original is deleted. */
+function getOriginalId(match: Match, matchesById: MatchesById): string {
+	const visitedIds = new Set([match.id]);
+	let originalId = match.id;
+	let parentId = match.copiedFromId;
+	while (parentId !== null && !visitedIds.has(parentId)) {
+		visitedIds.add(parentId);
+		originalId = parentId;
+		parentId = matchesById[parentId]?.copiedFromId ?? null;
+	}
+	return originalId;
+}
+
+/** Orders the versions of one match by `updatedAt`. With equal values, the original is last. */
+function compareVersions(first: Match, second: Match): number {
+	return (
+		compareIsoDates(first.updatedAt, second.updatedAt) ||
+		Number(first.copiedFromId === null) - Number(second.copiedFromId === null)
+	);
+}
+
+/** Returns the finished matches, newest first. Of a match and its copies, only the last updated. */
+const listCountedMatches = memoizeByReference((matchesById: MatchesById): Match[] => {
+	const finishedMatches = listMatches(matchesById).filter(({ status }) => status === "finished");
+	const latestVersions = new Map(
+		[...finishedMatches]
+			.sort(compareVersions)
+			.map((match) => [getOriginalId(match, matchesById), match]),
+	);
+	const countedMatches = new Set(latestVersions.values());
+	return finishedMatches.filter((match) => countedMatches.has(match));
+});
+
+/** Returns the seasons that have a finished match, newest first. */
+export function listSeasonStartYears(matchesById: MatchesById): number[] {
+	const startYears = listCountedMatches(matchesById).map(({ date }) => getSeasonStartYear(date));
+	return [...new Set(startYears)];
+}
+
+/** Returns the matches that count in `season`, newest first. */
+export function listSeasonMatches(matchesById: MatchesById, season: Season): Match[] {
+	return listCountedMatches(matchesById).filter(
+		({ date }) => season === "all_time" || getSeasonStartYear(date) === season,
+	);
+}
+
+export function countPlayedCards(matches: readonly Match[]): number {
+	return matches.flatMap((match) => match.cards).filter(({ state }) => state === "played").length;
+}
