@@ -44,5 +44,7 @@ module.exports = {
 		createProject("ios", ["**/*.test.{ts,tsx}", "!**/*.android.test.tsx"]),
 		createProject("android", ["**/test/acceptance/*.test.tsx", "**/*.android.test.tsx"]),
 	],
+	// The default leaves a core to the main process, which is mostly idle.
+	maxWorkers: "100%",
 	testTimeout: 120_000,
 };
