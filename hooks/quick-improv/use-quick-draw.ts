@@ -19,7 +19,7 @@ interface QuickDraw {
 	improvisation: Improvisation | null;
 }
 
-/** Runs one visit to Quick Improv: draws on arrival, and again once an empty pool gains a theme. */
+/** Draws a theme when Quick Improv mounts, and again once an empty pool gains a theme. */
 export function useQuickDraw(): QuickDraw {
 	const store = useAppStore();
 	const draw = useAppState((state) => state.quickDraw);

@@ -14,7 +14,7 @@ export interface DocumentType<Value> {
 }
 
 interface DocumentReader {
-	/** The problems met by the reads so far. */
+	/** The problems that previous reads found. */
 	problems: StorageProblem[];
 	/** Resolves to null when the document is absent or has no usable content. */
 	readDocument<Value>(collection: CollectionName, type: DocumentType<Value>): Promise<Value | null>;

@@ -65,7 +65,7 @@ export function finishQuickRun(store: AppStore): void {
 	void confirmSave(store, session.id);
 }
 
-/** Ends a run that a kill left behind, after its SessionRecord was written and before it was cleared. */
+/** Clears a run whose SessionRecord was written just before the process was killed. */
 export function finishSavedQuickRun(store: AppStore): void {
 	const { quickRun: run, sessionsByMonth } = store.getState();
 	const session = run && listSessions(sessionsByMonth).find(({ id }) => id === run.id);

@@ -33,7 +33,7 @@ export function FoulScreen({ match, foulId }: StackRoutes["Foul"] & { match: Mat
 	const form = useForm<FoulValues, FoulCorrection>({
 		schema: foulCorrectionSchema,
 		initialValues: foul ?? { ...BLANK_FOUL, period: match.currentPeriod },
-		// Over a running clock, only typed text is worth a question.
+		// A countdown may be running, so only a typed note requires the discard confirmation.
 		hasChanges: foul ? undefined : ({ note }) => note !== "",
 		onSubmit: (input) => {
 			if (foul) editFoul(store, match.id, foul.id, input);
