@@ -98,6 +98,12 @@ describe("the Android project", () => {
 		expect(readBuildFile(MAIN_MANIFEST)).toContain('android:screenOrientation="unspecified"');
 	});
 
+	it("has an R8 keep rule for the classes that expo-print declares in android.print", () => {
+		expect(readBuildFile("android/app/proguard-rules.pro")).toContain(
+			"-keep class android.print.** { *; }",
+		);
+	});
+
 	it("raises the AsyncStorage database limit to 200 MB", () => {
 		expect(readBuildFile("android/gradle.properties")).toMatch(/^AsyncStorage_db_size_in_MB=200$/m);
 	});
@@ -119,6 +125,12 @@ describe("the iOS project", () => {
 	it("targets iPhone and iPad", () => {
 		expect(readBuildFile("ios/Kazoo.xcodeproj/project.pbxproj")).toContain(
 			'TARGETED_DEVICE_FAMILY = "1,2";',
+		);
+	});
+
+	it("lets a screen set the status bar, as react-native-screens requires", () => {
+		expect(readBuildFile("ios/Kazoo/Info.plist")).toMatch(
+			/UIViewControllerBasedStatusBarAppearance<\/key>\s*<true\/>/,
 		);
 	});
 
