@@ -2,17 +2,20 @@ import type { Tour } from "./tour";
 
 const visitThemes: Tour = async ({ preview, sample, inspectState }) => {
 	const { page } = preview;
+	const pressChip = (name: "all" | "never_played" | "hidden"): Promise<void> =>
+		page.getByRole("checkbox", { name: preview.t(`themes.filter.${name}`), exact: true }).click();
+
 	await preview.open({ sample });
 	await preview.openTab("Themes");
 	await inspectState("list");
 	await page.getByRole("searchbox").fill("zzz");
 	await inspectState("no-result");
 	await preview.press("themes.clearSearch");
-	await preview.press("themes.filter.never_played");
+	await pressChip("never_played");
 	await inspectState("never-played");
-	await preview.press("themes.filter.hidden");
+	await pressChip("hidden");
 	await inspectState("hidden");
-	await preview.press("themes.filter.all");
+	await pressChip("all");
 	await preview.press("themes.add");
 	await inspectState("editor");
 	await preview.fillField("card.theme", "Too long ".repeat(25));

@@ -4,7 +4,7 @@ import { useLayout } from "@/hooks/use-layout";
 import { SPACING } from "@/theme/tokens";
 
 /** Upper estimates, in points. A column has room for at least two digits. */
-const CHARACTER_WIDTH = { value: 9.5, label: 7 };
+const CHARACTER_WIDTH = { value: 9.5, label: 7.5 };
 const MIN_VALUE_LENGTH = 2;
 
 export interface SizedColumn<Item> extends StatColumn<Item> {
@@ -17,7 +17,9 @@ export function useSizedColumns<Item>(
 	items: readonly Item[],
 ): SizedColumn<Item>[] {
 	const { fontScale } = useWindowDimensions();
-	const padding = useLayout().isNarrow ? SPACING.xs : SPACING.sm;
+	const { isNarrow, isTablet, isLandscape } = useLayout();
+	const compactPadding = isNarrow ? SPACING.xs : SPACING.sm;
+	const padding = isTablet && isLandscape ? SPACING.xl : compactPadding;
 	return columns.map((column) => {
 		const valueLengths = items.map((item) => column.formatValue(item).length);
 		const textWidth = Math.max(

@@ -49,7 +49,7 @@ export const results = {
 			expulsions: { label: "Expulsions", shortLabel: "Expelled" },
 		},
 		outcome: { won: "Win", drawn: "Draw", lost: "Loss" },
-		ranking: "Ranked by wins, then draws, points difference and fewest fouls (F).",
+		ranking: "Ranked by wins, draws, difference, then fewest fouls.",
 		rank: "Rank {{rank}} of {{teamCount}}",
 		pane: { matches: "Matches", players: "Players" },
 		opponent: "Opponent",

@@ -53,7 +53,7 @@ export const results: typeof english = {
 			expulsions: { label: "Expulsions", shortLabel: "Exp." },
 		},
 		outcome: { won: "Victoire", drawn: "Match nul", lost: "Défaite" },
-		ranking: "Classement par matchs gagnés, puis nuls, écart de points et moins de fautes (F).",
+		ranking: "Ordre\u00a0: matchs gagnés, nuls, écart, puis le moins de fautes.",
 		rank: "Rang {{rank}} sur {{teamCount}}",
 		pane: { matches: "Matchs", players: "Joueurs" },
 		opponent: "Adversaire",

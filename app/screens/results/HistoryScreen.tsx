@@ -1,5 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { SegmentedControl } from "@/components/form/SegmentedControl";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { SplitPanes } from "@/components/layout/SplitPanes";
@@ -17,13 +18,15 @@ import { useLayout } from "@/hooks/use-layout";
 import { clearSessions, selectSessionCount } from "@/store/results/session-actions";
 import { SPACING } from "@/theme/tokens";
 
+const WIDE_SWITCH_WIDTH = 320;
+
 type PaneId = "sessions" | "matches" | "season";
 
 export function HistoryScreen(): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const { showDialog } = useSheets();
-	const { isTwoColumn } = useLayout();
+	const { isTwoColumn, isTablet, isLandscape } = useLayout();
 	const sessionCount = useFocusedAppState(selectSessionCount);
 	const seasonState = useSeasonState();
 	const [paneId, setPaneId] = useState<PaneId>("sessions");
@@ -61,15 +64,17 @@ export function HistoryScreen(): ReactNode {
 						<SeasonShareButton season={seasonState.season} />
 					)}
 					{isTwoColumn && (
-						<SegmentedControl
-							label={t("tabs.History")}
-							options={["sessions", "season"]}
-							value={isSeason ? "season" : "sessions"}
-							formatOption={(id) =>
-								t(id === "season" ? "history.pane.season" : "history.pane.lists")
-							}
-							onChange={setPaneId}
-						/>
+						<View style={isTablet && isLandscape && { minWidth: WIDE_SWITCH_WIDTH }}>
+							<SegmentedControl
+								label={t("tabs.History")}
+								options={["sessions", "season"]}
+								value={isSeason ? "season" : "sessions"}
+								formatOption={(id) =>
+									t(id === "season" ? "history.pane.season" : "history.pane.lists")
+								}
+								onChange={setPaneId}
+							/>
+						</View>
 					)}
 				</Row>
 			}

@@ -4,7 +4,7 @@ import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/Row";
 import type { SizedColumn } from "@/hooks/results/use-sized-columns";
 import { usePalette } from "@/hooks/use-palette";
-import { SPACING, STROKE } from "@/theme/tokens";
+import { FONT_FAMILY, SPACING, STROKE } from "@/theme/tokens";
 
 interface StatHeaderProps<Item> {
 	title: string;
@@ -48,10 +48,12 @@ export function StatCells<Item>({ item, columns }: StatCellsProps<Item>): ReactN
 			{columns.map(({ label, formatValue, isEmphasised, width }) => (
 				<AppText
 					key={label}
-					variant={isEmphasised ? "titleSmall" : "bodyLarge"}
 					isCentred
 					aria-label={t("documents.field", { label, value: formatValue(item) })}
-					style={{ width, fontVariant: ["tabular-nums"] }}
+					style={[
+						{ width, fontVariant: ["tabular-nums"] },
+						isEmphasised && { fontFamily: FONT_FAMILY.semibold },
+					]}
 				>
 					{formatValue(item)}
 				</AppText>
