@@ -253,6 +253,14 @@ describe("parseThemeList with a table", () => {
 		expect(parseTexts("Pitch,Level\nLow tide,2\nRoom 13,1")).toEqual(["Low tide", "Room 13"]);
 	});
 
+	it("keeps a first row of long texts above a column of numbers", () => {
+		expect(parseTexts("The spare key;long\nLow tide;2\nRoom 13;1")).toHaveLength(3);
+	});
+
+	it("skips a header whose only label is a generic one", () => {
+		expect(parsePairs("Idea,Who\nLow tide,Noor")).toEqual([["Low tide", null]]);
+	});
+
 	it("reads the themes of a column for each nature", () => {
 		expect(parsePairs("Mixed\tCompared\nFog\tLow tide\n\tRoom 13")).toEqual([
 			["Fog", null],
@@ -627,6 +635,7 @@ describe("parseThemeList at the limits", () => {
 		["too_many_rows", "20,001 lines", "a\n".repeat(20_001)],
 		["too_many_rows", "980,000 lines", "abcd\n".repeat(980_000)],
 		["too_many_rows", "20,001 JSON items", JSON.stringify(new Array(20_001).fill("a"))],
+		["too_many_rows", "30,000 quoted items", '"a", "b", "c",\n'.repeat(10_000)],
 		["too_wide", "a row of 101 cells", `Theme\tCategory\n${"a\t".repeat(101)}`],
 		["too_wide", "a row of a million cells", `Theme,Category\n${"a,".repeat(1_000_000)}`],
 	])("returns %s for %s", (error, _description, text) => {

@@ -1,4 +1,4 @@
-import { getDuplicateKey } from "@/domain/text";
+import { getCachedDuplicateKey, getDuplicateKey } from "@/domain/text";
 import { type BankLimit, findExceededLimit } from "@/domain/themes/theme-bank";
 import type { RandomSource } from "@/models/random-source";
 import {
@@ -51,7 +51,9 @@ export function planThemeImport(
 	nowMs: number,
 ): ThemeImportPlan {
 	const createdAt = new Date(nowMs).toISOString();
-	const themesByKey = new Map(bank.themes.map((theme) => [getDuplicateKey(theme.text), theme]));
+	const themesByKey = new Map(
+		bank.themes.map((theme) => [getCachedDuplicateKey(theme.text), theme]),
+	);
 	const categoriesByKey = new Map(bank.categories.map((row) => [getDuplicateKey(row.name), row]));
 	const categoryIds = new Set<string | null>(bank.categories.map(({ id }) => id));
 	const addedThemes: Theme[] = [];

@@ -6,8 +6,8 @@ import { parseNatureHeading, parsePeriodHeading } from "./headings";
 /** A no-break space that keeps French punctuation with its word, or any other run of white space. */
 const SPACING = /((?<=«)[\u00a0\u202f](?=\S)|[\u00a0\u202f](?=[?!:;»%]))|\s+/g;
 
-const NO_CATEGORY = /^(l|aucune?|none|n\/a|[-–—/])?$/;
-const UNLIMITED_PLAYERS = /^(ill\.?|illim\.?|illimitee?s?|unlimited|any|∞|[-–—/])?$/;
+const NO_CATEGORY = /^(l|aucune?|none|n\/a|[-–—/])?$/i;
+const UNLIMITED_PLAYERS = /^(ill\.?|illim\.?|illimitee?s?|unlimited|any|∞|[-–—/])$/;
 const PLAYER_COUNT =
 	/^(\d{1,2})(?:[.,]0+)?(?: ?(?:j\.?|joueu(?:r|se)s?|players?))?(?: ?(?:\/|par|per) ?(?:eq\.?|equipe|team))?$/;
 const PERIOD_NUMBER = /^p? ?(\d)(?:[.,]0+|st|nd|rd|th|e|re|ere|eme)?$/;
@@ -25,11 +25,12 @@ export function parseNature(cell: string): Nature | null {
 
 /** Returns true for an empty cell, and for one such as "-" or "N/A" that stands for no category. */
 export function isCategoryPlaceholder(cell: string): boolean {
-	return NO_CATEGORY.test(getSearchKey(cell));
+	return NO_CATEGORY.test(cell);
 }
 
 /** Returns the players per team, where 0 is unlimited, or null when `cell` has other words. */
 export function parsePlayerCount(cell: string): number | null {
+	if (cell === "") return 0;
 	const key = getSearchKey(cell);
 	if (UNLIMITED_PLAYERS.test(key)) return 0;
 	const playerCount = Number(PLAYER_COUNT.exec(key)?.[1]);

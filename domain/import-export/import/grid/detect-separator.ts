@@ -16,7 +16,7 @@ import { isMarkdownTable, listLines, MONPACING_LINE, SPACED_DASH } from "./split
 
 /** Ordered from the least to the most likely to occur in a title. */
 const CSV_SEPARATORS = ["tab", "semicolon", "comma"] as const;
-const SAMPLE_LINE_COUNT = 200;
+const SAMPLE_LENGTH = 10_000;
 const UNSPACED_SEMICOLON = /;(?!\s)/;
 /** Excludes a line of quoted items, which may end with a comma. */
 const UNSPACED_COMMA = /^(?!.*["”»], ).*,(?!\s)/;
@@ -75,9 +75,9 @@ function isSingleColumnTable(text: string, { separator, rows, header }: Sample):
 	// A CSV writer puts quotes around "Yes, and", but not around "To be".
 	const isAsWritten = (row: GridRow): boolean =>
 		!row.text.includes('"') || Papa.unparse(Papa.parse(row.text, config).data, config) === row.text;
-	return splitCsv(text, config.delimiter).every(
-		(row) => row.cells[0] !== "" && countFilledCells(row) === 1 && (hasHeader || isAsWritten(row)),
-	);
+	const isSingleCell = (row: GridRow): boolean =>
+		row.cells[0] !== "" && countFilledCells(row) === 1 && (hasHeader || isAsWritten(row));
+	return rows.every(isSingleCell) && splitCsv(text, config.delimiter).every(isSingleCell);
 }
 
 /** Returns the separator of a Markdown table, of MonPacing's text, or of cards typed in a note. */
@@ -91,7 +91,8 @@ function findLineSeparator(lines: readonly GridRow[], kind: ImportKind): Separat
 
 /** Papa Parse's own detection is not used: it splits a plain list at the commas of its titles. */
 export function detectSeparator(text: string, kind: ImportKind): Separator {
-	const sampleText = text.split("\n", SAMPLE_LINE_COUNT).join("\n");
+	const sampleEndIndex = text.indexOf("\n", SAMPLE_LENGTH);
+	const sampleText = sampleEndIndex === -1 ? text : text.slice(0, sampleEndIndex);
 	const samples = CSV_SEPARATORS.map((separator): Sample => {
 		const rows = listDataRows(splitCsv(sampleText, DELIMITERS[separator]));
 		return { separator, rows, header: findLabelledHeader(rows, kind) };

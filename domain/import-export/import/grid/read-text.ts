@@ -47,5 +47,6 @@ export function readText(
 	const lines = text.trimEnd().split(LINE_BREAK, MAX_COUNT.importRows + 1);
 	if (lines.length > MAX_COUNT.importRows) return "too_many_rows";
 	if (lines.some((line) => line.length > MAX_TEXT_LENGTH.importLine)) return "too_wide";
-	return [splitText(text, separator ?? detectSeparator(text, kind))];
+	const grid = splitText(text, separator ?? detectSeparator(text, kind));
+	return grid.rows.length > MAX_COUNT.importRows ? "too_many_rows" : [grid];
 }

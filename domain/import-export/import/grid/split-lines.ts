@@ -1,3 +1,4 @@
+import { MAX_COUNT } from "@/models/limits";
 import { isSectionHeading } from "../cells/headings";
 import { hasMajority } from "../majority";
 import { getHeaderLabel } from "../table/header-labels";
@@ -21,7 +22,7 @@ const UNESCAPED_PIPE = /(?<!\\)\|/;
 const LINE_BREAK_TAG = /<br ?\/?>/gi;
 const BOLD_TEXT = /\*\*([^*]+)\*\*/g;
 
-export const MONPACING_LINE = /^#\d+ - .+? - .+? - \d+:\d\d/;
+export const MONPACING_LINE = /^#\d+ - [^-]+ - .{1,100}? - \d+:\d\d/;
 const MONPACING_LABELS = ["No", "Nature", "Players", "Duration", "Category", "Theme", "Notes"];
 /** Phones and word processors replace a typed hyphen with a dash. */
 export const SPACED_DASH = / [-–—](?: |$)/;
@@ -62,10 +63,13 @@ export function splitList(text: string): Grid {
 		QUOTED_ITEMS.test(line) ? Array.from(line.matchAll(QUOTED_ITEM), ([, item = ""]) => item) : [];
 	if (!rows.some((row) => listQuotedItems(row).length > 1)) return { rows, separator: "none" };
 
-	const itemRows = rows.flatMap((row) => {
-		const items = listQuotedItems(row);
-		return items.length === 0 ? [row] : items.map((item) => ({ ...row, cells: [item.trim()] }));
-	});
+	const itemRows: GridRow[] = [];
+	for (const row of rows) {
+		const items = listQuotedItems(row).map((item) => ({ ...row, cells: [item.trim()] }));
+		itemRows.push(...(items.length === 0 ? [row] : items));
+		// The caller refuses such a grid, so the rest is not worth its memory.
+		if (itemRows.length > MAX_COUNT.importRows) break;
+	}
 	return { rows: itemRows, separator: "none" };
 }
 

@@ -7,6 +7,7 @@ import { getHeaderLabel, type HeaderLabel } from "./header-labels";
 const MAX_TITLE_ROW_COUNT = 3;
 const HEADER_SEARCH_ROW_COUNT = 20;
 const SAMPLE_ROW_COUNT = 200;
+const SHORT_LABEL = /^\S*( \S+)?$/;
 
 /** One of these labels alone makes a header of the first row. */
 const MAIN_LABELS: Record<ImportKind, HeaderLabel[]> = {
@@ -53,9 +54,9 @@ function isCertainHeader(row: GridRow): boolean {
 function isLikelyHeader(row: GridRow, rows: readonly GridRow[], kind: ImportKind): boolean {
 	const labels = listLabels(row);
 	const hasLabels =
-		labels.length > 1 ||
+		(labels.length > 1 && !row.cells.some(isCardValue)) ||
 		labels.some((label) => MAIN_LABELS[kind].includes(label)) ||
-		(labels.includes("category") && countFilledCells(row) > 1);
+		((labels.includes("category") || labels.includes("text")) && countFilledCells(row) > 1);
 	const sharesCell = (otherRow: GridRow): boolean =>
 		otherRow.cells.some((cell, columnIndex) => cell !== "" && cell === row.cells[columnIndex]);
 	return hasLabels && !rows.some((other) => sharesCell(other) && listLabels(other).length === 0);
@@ -75,10 +76,10 @@ export function findLabelledHeader(
 	);
 }
 
-/** Returns the first row when it has only words, above a column of numbers, natures or durations. */
+/** Returns the first row when it has only short labels, above a column of numbers, natures or durations. */
 export function findUnlabelledHeader(rows: readonly GridRow[]): GridRow | undefined {
 	const row = findFirstWideRow(rows);
-	if (!row || row.cells.some(isCardValue)) return undefined;
+	if (!row?.cells.every((cell) => SHORT_LABEL.test(cell) && !isCardValue(cell))) return undefined;
 	const rowsBelow = rows.slice(rows.indexOf(row) + 1, SAMPLE_ROW_COUNT);
 	const headsValues = row.cells.some((cell, columnIndex) => {
 		const values = rowsBelow.flatMap(({ cells }) => cells[columnIndex] || []);
