@@ -5,6 +5,7 @@ import { test } from "./support/preview";
 test("a picked photo is the deck's card back after a reload", async ({ preview, page }) => {
 	await preview.open({ sample: "starter" });
 	await preview.press("matches.new");
+	await preview.press("setup.more");
 	await preview.chooseFile(
 		"cardBacks.add",
 		"photo.png",

@@ -5,7 +5,8 @@ import { MAX_COUNT, RANGES } from "./limits";
 import { DEFAULT_MATCH_RULES, matchRulesSchema } from "./match-rules";
 import { SOUND_EVENTS } from "./sound";
 
-const FREE_CARD_SHARES = ["third", "half", "two_thirds"] as const;
+export const FREE_CARD_SHARES = ["third", "half", "two_thirds"] as const;
+export type FreeCardShare = (typeof FREE_CARD_SHARES)[number];
 
 export const settingsSchema = matchRulesSchema.extend({
 	warnSec: z.array(createIntegerSchema(RANGES.warnSec)).max(MAX_COUNT.warnings),

@@ -107,7 +107,7 @@ function* runMatchActions(store: AppStore): Generator<void> {
 	yield* voteWithoutTimer(redId);
 	yield foulActions.recordFoul(store, matchId, blueFoul);
 	yield foulActions.deleteFoul(store, matchId, getLastFoulId());
-	yield matchActions.editMatchSetup(store, matchId, { ...SETUP, venue: "The Attic" });
+	yield matchActions.applySetup(store, matchId, { ...SETUP, venue: "The Attic" }, [[], []]);
 	yield lifecycleActions.editMatchRules(store, matchId, {
 		...DEFAULT_MATCH_RULES,
 		majorFoulsOn: true,

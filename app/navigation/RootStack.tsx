@@ -10,6 +10,7 @@ import { MatchScreen } from "@/app/screens/play/MatchScreen";
 import { CardEditorScreen } from "@/app/screens/programme/CardEditorScreen";
 import { MatchSetupScreen } from "@/app/screens/programme/MatchSetupScreen";
 import { ProgrammeScreen } from "@/app/screens/programme/ProgrammeScreen";
+import { ThemePickerScreen } from "@/app/screens/programme/ThemePickerScreen";
 import { QuickImprovScreen } from "@/app/screens/quick-improv/QuickImprovScreen";
 import { TimerAudienceScreen } from "@/app/screens/quick-improv/TimerAudienceScreen";
 import { TimerScreen } from "@/app/screens/quick-improv/TimerScreen";
@@ -32,6 +33,7 @@ const Stack = createNativeStackNavigator<StackRoutes>();
 const MatchRoute = withMatch(MatchScreen);
 const ProgrammeRoute = withMatch(ProgrammeScreen);
 const CardEditorRoute = withMatch<StackRoutes["CardEditor"]>(CardEditorScreen);
+const ThemePickerRoute = withMatch<StackRoutes["ThemePicker"]>(ThemePickerScreen);
 const PuckTossRoute = withMatch(PuckTossScreen);
 const FoulRoute = withMatch<StackRoutes["Foul"]>(FoulScreen);
 const MatchLogRoute = withMatch(MatchLogScreen);
@@ -81,6 +83,7 @@ export function RootStack(): ReactNode {
 			<Stack.Screen name="Match" component={MatchRoute} />
 			<Stack.Screen name="Programme" component={ProgrammeRoute} />
 			<Stack.Screen name="CardEditor" component={CardEditorRoute} />
+			<Stack.Screen name="ThemePicker" component={ThemePickerRoute} />
 			<Stack.Screen name="PuckToss" component={PuckTossRoute} />
 			<Stack.Screen name="Foul" component={FoulRoute} />
 			<Stack.Screen name="MatchLog" component={MatchLogRoute} />

@@ -3,6 +3,7 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { ImportedRoster } from "@/domain/import-export/import/parse-roster";
 import type { PlayerOrder } from "@/domain/results/season/player-totals";
 import type { Season } from "@/domain/results/season/seasons";
+import type { Theme } from "@/models/theme";
 import type { ImportTarget } from "@/store/import-export/import-actions";
 
 export type TabRoutes = {
@@ -28,7 +29,9 @@ export type StackRoutes = {
 	/** The programme of a draft, the board of a match in progress, or the recap of a finished one. */
 	Match: { matchId: string };
 	Programme: { matchId: string };
-	CardEditor: { matchId: string; period: number; cardId?: string };
+	/** ThemePicker returns here with `selection`, a new object even when the theme is the same. */
+	CardEditor: { matchId: string; period: number; cardId?: string; selection?: { theme: Theme } };
+	ThemePicker: { matchId: string; period: number; cardId?: string; categoryId?: string };
 	PuckToss: { matchId: string };
 	Foul: { matchId: string; foulId?: string };
 	MatchLog: { matchId: string };

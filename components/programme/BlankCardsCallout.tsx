@@ -4,10 +4,10 @@ import { View } from "react-native";
 import { Callout } from "@/components/ui/Callout";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { isBlankCard, isUnplayed } from "@/domain/match-queries";
-import { hasUnusedTheme } from "@/domain/programme/generate";
+import { hasUnusedTheme } from "@/domain/programme/generation/theme-pool";
 import { usePageStyle } from "@/hooks/use-page-style";
 import type { Match } from "@/models/match";
-import { drawBlankCardThemes } from "@/store/programme/programme-actions";
+import { fillBlankCards } from "@/store/programme/programme-actions";
 import { addStarterThemes } from "@/store/themes/theme-actions";
 
 export function BlankCardsCallout({ match }: { match: Match }): ReactNode {
@@ -22,7 +22,7 @@ export function BlankCardsCallout({ match }: { match: Match }): ReactNode {
 
 	function fillCards(): void {
 		if (!canDraw) addStarterThemes(store);
-		drawBlankCardThemes(store, match.id);
+		fillBlankCards(store, match.id);
 	}
 
 	return (

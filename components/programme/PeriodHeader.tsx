@@ -1,35 +1,78 @@
+import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
-import { ListHeader } from "@/components/ui/ListHeader";
-import { formatCardTotals, formatPeriodName } from "@/domain/labels";
-import { listPeriodCards } from "@/domain/match-queries";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import { useAppState } from "@/contexts/store-context";
+import { formatRoundedDuration } from "@/domain/durations";
+import { formatPeriodName, joinDetails } from "@/domain/labels";
+import { isOvertime } from "@/domain/match-queries";
+import {
+	estimatePeriod,
+	listPeriodEstimatesSec,
+	type PeriodEstimate,
+} from "@/domain/programme/estimate";
 import { listOpenPeriods } from "@/domain/programme/programme";
 import { useCardEditor } from "@/hooks/programme/use-card-editor";
 import { usePalette } from "@/hooks/use-palette";
 import type { Match } from "@/models/match";
+import { CONTROL_HEIGHT, SPACING, STROKE } from "@/theme/tokens";
+import { EstimateBar } from "./EstimateBar";
+
+/** Returns "about 27 of 30 min", or "4 cards · about 27 min" when `limitSec` is null. */
+function formatEstimate(
+	{ cards, roundedSec }: PeriodEstimate,
+	limitSec: number | null,
+	t: TFunction,
+): string {
+	if (cards.length === 0) return t("documents.noCards");
+	if (limitSec !== null) {
+		return t("programme.estimateOf", { minutes: roundedSec / 60, limitMinutes: limitSec / 60 });
+	}
+	return joinDetails([
+		t("card.count", { count: cards.length }),
+		t("programme.estimate", { duration: formatRoundedDuration(roundedSec, t) }),
+	]);
+}
 
 export function PeriodHeader({ match, period }: { match: Match; period: number }): ReactNode {
 	const { t } = useTranslation();
 	const palette = usePalette();
 	const { openNewCard } = useCardEditor(match);
-	const cards = listPeriodCards(match, period);
+	const caucusSec = useAppState((state) => state.settings.caucusSec);
 	const title = formatPeriodName(match, period, t);
+	const estimate = estimatePeriod(match, period, caucusSec);
+	const limitSec = isOvertime(match, period) ? null : match.periodDurationSec;
 
 	return (
-		<ListHeader
-			title={title}
-			details={formatCardTotals(cards, t)}
-			action={
-				listOpenPeriods(match).includes(period) && (
-					<IconButton
-						icon="plus"
-						label={t("programme.addTo", { period: title })}
-						colour={palette.primary}
-						onPress={() => openNewCard(period)}
-					/>
-				)
-			}
-		/>
+		<View
+			style={{
+				paddingBottom: SPACING.sm,
+				borderBottomWidth: STROKE.hairline,
+				borderColor: palette.divider,
+			}}
+		>
+			<View style={{ minHeight: CONTROL_HEIGHT.regular, justifyContent: "center" }}>
+				<SectionHeader
+					title={title}
+					details={formatEstimate(estimate, limitSec, t)}
+					action={
+						listOpenPeriods(match).includes(period) && (
+							<IconButton
+								icon="plus"
+								label={t("programme.addTo", { period: title })}
+								colour={palette.primary}
+								onPress={() => openNewCard(period)}
+							/>
+						)
+					}
+				/>
+			</View>
+			<EstimateBar
+				estimate={estimate}
+				fullSec={limitSec ?? Math.max(...listPeriodEstimatesSec(match, caucusSec))}
+			/>
+		</View>
 	);
 }

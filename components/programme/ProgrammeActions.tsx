@@ -1,14 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native-paper";
-import { IconButton } from "@/components/ui/IconButton";
 import { MenuButton } from "@/components/ui/MenuButton";
 import { useSheets } from "@/contexts/sheet-context";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { useMatchExport } from "@/hooks/import-export/use-match-export";
 import { useMatchMenuItems } from "@/hooks/programme/use-match-menu-items";
 import type { Match } from "@/models/match";
-import { regenerateProgramme } from "@/store/programme/programme-actions";
+import { generateProgramme } from "@/store/programme/programme-actions";
 
 export function ProgrammeActions({ match }: { match: Match }): ReactNode {
 	const { t } = useTranslation();
@@ -19,6 +18,7 @@ export function ProgrammeActions({ match }: { match: Match }): ReactNode {
 	const { setupItem, duplicateItem, deleteItem } = useMatchMenuItems(match);
 	const isDraft = match.status === "draft";
 
+	// Undo lasts only until the next change, and the cards can be the referee's own.
 	function confirmRegenerate(): void {
 		showDialog({
 			title: t("programme.regenerateTitle"),
@@ -27,7 +27,7 @@ export function ProgrammeActions({ match }: { match: Match }): ReactNode {
 				{
 					label: t("programme.regenerate"),
 					variant: "filled",
-					onPress: () => regenerateProgramme(store, match.id),
+					onPress: () => generateProgramme(store, match.id),
 				},
 			],
 		});
@@ -36,12 +36,14 @@ export function ProgrammeActions({ match }: { match: Match }): ReactNode {
 	return (
 		<>
 			{isExporting && <ActivityIndicator aria-label={t("export.inProgress")} />}
-			{isDraft && (
-				<IconButton icon="refresh" label={t("programme.regenerate")} onPress={confirmRegenerate} />
-			)}
 			<MenuButton
 				title={match.title}
 				items={[
+					isDraft && {
+						label: t("programme.regenerate"),
+						icon: "refresh",
+						onPress: confirmRegenerate,
+					},
 					{
 						label: t("programme.printCards"),
 						icon: "printer-outline",

@@ -2,23 +2,15 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { AppIcon } from "@/components/ui/AppIcon";
-import { DisplayText } from "@/components/ui/DisplayText";
-import { ListRow } from "@/components/ui/ListRow";
 import { useStartDrag } from "@/components/ui/SortableList";
-import {
-	formatCardDetails,
-	formatCardDuration,
-	formatCardResult,
-	formatCardTheme,
-	joinDetails,
-} from "@/domain/labels";
-import { isBlankCard, isEditable, isInPlay } from "@/domain/match-queries";
+import { formatCardResult } from "@/domain/labels";
+import { isEditable, isInPlay } from "@/domain/match-queries";
 import { useCardMenus } from "@/hooks/programme/use-card-menus";
-import { useLayout } from "@/hooks/use-layout";
 import { usePalette } from "@/hooks/use-palette";
 import type { Card } from "@/models/card";
 import type { Match } from "@/models/match";
-import { CONTROL_HEIGHT, DISPLAY_SIZE, ICON_SIZE } from "@/theme/tokens";
+import { CONTROL_HEIGHT } from "@/theme/tokens";
+import { CardRow } from "./CardRow";
 
 interface ProgrammeCardRowProps {
 	match: Match;
@@ -29,24 +21,14 @@ interface ProgrammeCardRowProps {
 export function ProgrammeCardRow({ match, card, cardNumber }: ProgrammeCardRowProps): ReactNode {
 	const { t } = useTranslation();
 	const palette = usePalette();
-	const { isNarrow } = useLayout();
 	const startDrag = useStartDrag();
 	const { stepItems, showCardMenu } = useCardMenus(match, card);
-	const rowContent = {
-		title: formatCardTheme(card, t),
-		details: joinDetails([formatCardDetails(card, t), isNarrow && formatCardDuration(card, t)]),
-		note: card.note,
-		leading: (
-			<DisplayText fontSize={DISPLAY_SIZE.sm} isMuted style={{ minWidth: ICON_SIZE.sm }}>
-				{cardNumber}
-			</DisplayText>
-		),
-	};
 
 	if (!isEditable(match, card)) {
 		return (
-			<ListRow
-				{...rowContent}
+			<CardRow
+				card={card}
+				cardNumber={cardNumber}
 				isMuted
 				status={isInPlay(match, card) ? t("programme.inPlay") : formatCardResult(match, card, t)}
 			/>
@@ -54,14 +36,9 @@ export function ProgrammeCardRow({ match, card, cardNumber }: ProgrammeCardRowPr
 	}
 	return (
 		<View style={{ backgroundColor: palette.background }}>
-			<ListRow
-				{...rowContent}
-				isMuted={isBlankCard(card)}
-				trailing={
-					!isNarrow && (
-						<DisplayText fontSize={DISPLAY_SIZE.sm}>{formatCardDuration(card, t)}</DisplayText>
-					)
-				}
+			<CardRow
+				card={card}
+				cardNumber={cardNumber}
 				onPress={showCardMenu}
 				onLongPress={startDrag}
 				accessibility={{

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CARD_ASPECT_RATIO, CardBackView } from "@/components/programme/card-backs/CardBackView";
 import { AppText } from "@/components/ui/AppText";
@@ -13,14 +14,15 @@ import { TeamRosters } from "./TeamRosters";
 
 /** The match that a programme belongs to, for the side panel. */
 export function ProgrammeOverview({ match }: { match: Match }): ReactNode {
+	const { t } = useTranslation();
 	const language = useLanguage();
 	const { isTablet } = useLayout();
 	return (
 		<Panel style={{ flexGrow: 1 }}>
 			<View>
-				<AppText variant="headlineMedium">{match.title}</AppText>
+				<AppText variant="headlineMedium">{formatLongDate(match.date, language)}</AppText>
 				<AppText isMuted>
-					{joinDetails([formatLongDate(match.date, language), match.venue])}
+					{joinDetails([t("card.count", { count: match.cards.length }), match.venue])}
 				</AppText>
 				<TeamRosters match={match} />
 			</View>

@@ -3,7 +3,7 @@ import { revealCard } from "@/domain/play/deck";
 import { recordFoul } from "@/domain/play/fouls";
 import { endPeriod, finishMatch, startMatch } from "@/domain/play/lifecycle";
 import { recordVote, skipToVote } from "@/domain/play/play";
-import { generateProgramme } from "@/domain/programme/generate";
+import { generateProgramme } from "@/domain/programme/generation/generate";
 import { createMatch } from "@/domain/programme/setup";
 import { pickRandom, shuffleItems } from "@/domain/random";
 import { awardStar } from "@/domain/results/stars";
@@ -26,7 +26,8 @@ export function createDraft(
 	const context = {
 		bank,
 		defaultDurationsSec: DEFAULT_SETTINGS.defaultDurationsSec,
-		earlierMatches: [],
+		freeCardShare: null,
+		playHistory: new Map(),
 		random,
 	};
 	return generateProgramme(createMatch(setup, random, nowMs), context);

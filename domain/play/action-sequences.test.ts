@@ -1,6 +1,7 @@
 import fc from "fast-check";
 import { createSeededRandomSource } from "@/dev/seeded-random-source";
-import * as generate from "@/domain/programme/generate";
+import * as generate from "@/domain/programme/generation/generate";
+import { fillBlankCards, redrawCard } from "@/domain/programme/generation/redraw";
 import * as programme from "@/domain/programme/programme";
 import { getDropPosition, listProgrammeRows } from "@/domain/programme/programme-rows";
 import { applySetup, createMatch } from "@/domain/programme/setup";
@@ -96,7 +97,13 @@ function drawArguments(match: Match, nowMs: number, random: RandomSource): Argum
 		match,
 		nowMs,
 		random,
-		context: { bank, defaultDurationsSec: [30, 60], earlierMatches: [], random },
+		context: {
+			bank,
+			defaultDurationsSec: [30, 60],
+			freeCardShare: null,
+			playHistory: new Map(),
+			random,
+		},
 		newId: `id-${nowMs}`,
 		cardId: pickRandom(match.cards, random)?.id ?? "unknown",
 		foulId: pickRandom(match.fouls, random)?.id ?? "unknown",
@@ -198,23 +205,24 @@ const ACTIONS: Record<string, Action> = {
 	},
 	redraw: {
 		weight: 1,
-		apply: ({ match, cardId, context }) =>
-			generate.redrawCards(
-				match,
-				match.cards.filter(({ id }) => id === cardId),
-				context,
-			),
+		apply: ({ match, cardId, context }) => {
+			const card = match.cards.find(({ id }) => id === cardId);
+			return card ? redrawCard(match, card, context) : match;
+		},
 	},
 	fillBlanks: {
 		weight: 6,
-		apply: ({ match, context }) => generate.fillBlankCards(match, { ...context, bank: largerBank }),
+		apply: ({ match, context }) => fillBlankCards(match, { ...context, bank: largerBank }),
 	},
 	move: {
 		weight: 3,
 		apply: ({ match, cardId, period }) => programme.moveCard(match, cardId, { period }),
 	},
 	drag: { weight: 3, apply: dragCard },
-	changeSetup: { weight: 3, apply: ({ match, random }) => applySetup(match, drawSetup(random)) },
+	changeSetup: {
+		weight: 3,
+		apply: ({ match, random }) => applySetup(match, drawSetup(random), [[], []]),
+	},
 	changeRules: {
 		weight: 1,
 		apply: ({ match, random }) => lifecycle.editMatchRules(match, drawRules(random)),

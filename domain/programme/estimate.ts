@@ -6,7 +6,7 @@ import type { Match } from "@/models/match";
 const UNTIMED_CARD_SEC = 300;
 const ANNOUNCEMENT_AND_VOTE_SEC = 60;
 
-interface PeriodEstimate {
+export interface PeriodEstimate {
 	/** One entry per card that is not discarded, in playing order. */
 	cards: { cardId: string; estimatedSec: number }[];
 	/** Rounded up to whole minutes. */

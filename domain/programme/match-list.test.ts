@@ -85,6 +85,17 @@ describe("findFeaturedMatch", () => {
 });
 
 describe("listEarlierTeams", () => {
+	it("returns an earlier roster when the latest match has none", () => {
+		const january = createTestMatch({ date: "2027-01-09" });
+		const [red, blue] = january.teams;
+		const february = createTestMatch({
+			date: "2027-02-06",
+			teams: [{ ...red, players: [] }, blue],
+		});
+
+		expect(listEarlierTeams({ january, february })[0]?.players).toEqual(["Camille", "Noor"]);
+	});
+
 	it("returns each name once, with its most recent colour and roster", () => {
 		const january = createTestMatch({ date: "2027-01-09" });
 		const february = createTestMatch({

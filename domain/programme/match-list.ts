@@ -1,6 +1,6 @@
 import { compareIsoDates } from "@/domain/compare-iso-dates";
 import { findMatchCountdown } from "@/domain/play/play";
-import { getDuplicateKey } from "@/domain/text";
+import { getCachedDuplicateKey } from "@/domain/text";
 import type { Match, MatchesById } from "@/models/match";
 import type { TeamInput } from "@/models/team";
 
@@ -40,14 +40,15 @@ export function findFeaturedMatch(matchesById: MatchesById): Match | undefined {
 	);
 }
 
-/** Returns each team name once, with its most recent colour and roster, most recent first. */
+/** Returns each team name once, most recent first, with its latest colour and non-empty roster. */
 export function listEarlierTeams(matchesById: MatchesById): TeamInput[] {
+	const teams = listMatches(matchesById).flatMap((match) => match.teams);
 	const teamsByKey = new Map<string, TeamInput>();
-	for (const { name, colour, players } of listMatches(matchesById).flatMap(
-		(match) => match.teams,
-	)) {
-		const key = getDuplicateKey(name);
-		if (!teamsByKey.has(key)) teamsByKey.set(key, { name, colour, players });
+	for (const { name, colour, players } of teams) {
+		const key = getCachedDuplicateKey(name);
+		const laterTeam = teamsByKey.get(key);
+		if (!laterTeam) teamsByKey.set(key, { name, colour, players });
+		else if (laterTeam.players.length === 0) teamsByKey.set(key, { ...laterTeam, players });
 	}
 	return [...teamsByKey.values()];
 }

@@ -1,9 +1,13 @@
 import { createCard, replaceCards } from "@/domain/card-list";
-import { getTeam, isOvertime } from "@/domain/match-queries";
-import type { Match, MatchSetup } from "@/models/match";
+import { isOvertime } from "@/domain/match-queries";
+import { type PlayerRename, resolveRenames } from "@/domain/roster";
+import type { Card } from "@/models/card";
+import { type Match, type MatchSetup, matchSetupSchema } from "@/models/match";
 import { DEFAULT_MATCH_RULES } from "@/models/match-rules";
 import type { RandomSource } from "@/models/random-source";
-import { resolvePlayerName } from "./roster";
+
+/** The renames of the first and of the second team. */
+export type TeamRenames = [PlayerRename[], PlayerRename[]];
 
 export function createMatch(setup: MatchSetup, random: RandomSource, nowMs: number): Match {
 	const createdAt = new Date(nowMs).toISOString();
@@ -31,10 +35,9 @@ export function createMatch(setup: MatchSetup, random: RandomSource, nowMs: numb
 	};
 }
 
-/** Lets fouls and stars follow the players whose name was respelled since `previousMatch`. */
-function renamePlayers(match: Match, previousMatch: Match): Match {
+function renamePlayers(match: Match, renames: TeamRenames): Match {
 	function resolveName(teamId: string, playerName: string): string {
-		return resolvePlayerName(playerName, getTeam(previousMatch, teamId), getTeam(match, teamId));
+		return resolveRenames(playerName, renames[teamId === match.teams[0].id ? 0 : 1]);
 	}
 	return {
 		...match,
@@ -48,18 +51,22 @@ function renamePlayers(match: Match, previousMatch: Match): Match {
 	};
 }
 
-/** The number of periods changes only in a draft, where orphaned cards move to the last period. */
-export function applySetup(match: Match, setup: MatchSetup): Match {
-	const editedMatch: Match = {
-		...match,
-		...setup,
-		teams: [
-			{ ...setup.teams[0], id: match.teams[0].id },
-			{ ...setup.teams[1], id: match.teams[1].id },
-		],
-	};
-	if (match.status !== "draft")
-		return renamePlayers({ ...editedMatch, periods: match.periods }, match);
+/** Returns the cards that `setup` moves, because it removes their period from a draft. */
+export function listOrphanedCards(match: Match, setup: MatchSetup): Card[] {
+	return match.status === "draft" ? match.cards.filter((card) => card.period > setup.periods) : [];
+}
+
+/**
+ * Fouls and stars follow `renames`. The number of periods changes only in a draft, where orphaned
+ * cards move to the last period.
+ */
+export function applySetup(match: Match, setup: MatchSetup, renames: TeamRenames): Match {
+	const teams: Match["teams"] = [
+		{ ...setup.teams[0], id: match.teams[0].id },
+		{ ...setup.teams[1], id: match.teams[1].id },
+	];
+	const editedMatch = renamePlayers({ ...match, ...setup, teams }, renames);
+	if (match.status !== "draft") return { ...editedMatch, periods: match.periods };
 
 	const cards = match.cards.map((card) => ({
 		...card,
@@ -68,15 +75,16 @@ export function applySetup(match: Match, setup: MatchSetup): Match {
 	return replaceCards(editedMatch, cards);
 }
 
-/** Returns a draft on `date` with the setup and the programme of `match`, without overtime or results. */
+/** Returns a draft with the setup and the programme of `match`, without overtime or results. */
 export function duplicateMatch(
 	match: Match,
-	date: string,
+	changes: Pick<MatchSetup, "title" | "date">,
 	random: RandomSource,
 	nowMs: number,
 ): Match {
+	const setup = matchSetupSchema.parse({ ...match, ...changes });
 	const cards = match.cards
 		.filter((card) => !isOvertime(match, card.period))
 		.map((card) => createCard(card, random.createId(), card.period));
-	return replaceCards(createMatch({ ...match, date }, random, nowMs), cards);
+	return replaceCards(createMatch(setup, random, nowMs), cards);
 }

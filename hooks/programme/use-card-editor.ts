@@ -1,10 +1,8 @@
 import { useAppStore } from "@/contexts/store-context";
-import { canAddCard } from "@/domain/programme/programme";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import type { Card } from "@/models/card";
-import { MAX_COUNT } from "@/models/limits";
 import type { Match } from "@/models/match";
-import { showNotice } from "@/store/notices";
+import { checkCardLimit } from "@/store/programme/programme-actions";
 
 interface CardEditor {
 	openCard: (card: Card) => void;
@@ -20,11 +18,7 @@ export function useCardEditor(match: Match): CardEditor {
 		openCard: ({ id, period }) =>
 			navigation.navigate("CardEditor", { matchId, period, cardId: id }),
 		openNewCard: (period) => {
-			if (canAddCard(match)) navigation.navigate("CardEditor", { matchId, period });
-			else
-				showNotice(store, {
-					messages: [{ key: "programme.cardLimit", values: { maximum: MAX_COUNT.cardsPerMatch } }],
-				});
+			if (checkCardLimit(store, match, 1)) navigation.navigate("CardEditor", { matchId, period });
 		},
 	};
 }

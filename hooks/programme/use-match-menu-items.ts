@@ -19,8 +19,9 @@ export function useMatchMenuItems(match: Match): MatchMenuItems {
 	const { showDialog } = useSheets();
 
 	function openDuplicate(): void {
+		const matchId = duplicateMatch(store, match, t("matches.copyTitle", { title: match.title }));
 		// `pop` reuses an open Match screen, so the stack does not grow.
-		navigation.navigate("Match", { matchId: duplicateMatch(store, match) }, { pop: true });
+		navigation.navigate("Match", { matchId }, { pop: true });
 	}
 
 	function deleteAndClose(): void {

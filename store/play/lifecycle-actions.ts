@@ -1,7 +1,7 @@
 import { describeConsequences } from "@/domain/play/foul-labels";
 import * as lifecycle from "@/domain/play/lifecycle";
 import * as reopen from "@/domain/play/reopen";
-import { drawCardContent } from "@/domain/programme/generate";
+import { drawCardContent } from "@/domain/programme/generation/generate";
 import { type MatchRules, matchRulesSchema } from "@/models/match-rules";
 import type { AppStore } from "@/store/app-store";
 import { signalEvent } from "@/store/feedback";

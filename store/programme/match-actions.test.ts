@@ -15,7 +15,7 @@ import {
 	createTestThemes,
 } from "@/test/factories";
 import { createMatchStore, createTestStore } from "@/test/launch-store";
-import { createMatch } from "./match-actions";
+import { createMatch, duplicateMatch } from "./match-actions";
 
 const BANK = {
 	categories: [createTestCategory()],
@@ -82,5 +82,15 @@ describe("createMatch", () => {
 		expect(getMatch(store, draftId).cards).toContainEqual(
 			expect.objectContaining({ themeText: "Theme 1", categoryName: "Sung" }),
 		);
+	});
+});
+
+describe("duplicateMatch", () => {
+	it("numbers a title that another match has", () => {
+		const { store } = createMatchStore({ title: "Copy of Final" });
+
+		const duplicateId = duplicateMatch(store, getMatch(store), "Copy of Final");
+
+		expect(getMatch(store, duplicateId).title).toBe("Copy of Final 2");
 	});
 });

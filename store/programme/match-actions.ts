@@ -1,9 +1,11 @@
 import { toCalendarDate } from "@/domain/dates";
-import { generateProgramme } from "@/domain/programme/generate";
+import { createDistinctName } from "@/domain/distinct-name";
+import { generateProgramme } from "@/domain/programme/generation/generate";
 import * as setup from "@/domain/programme/setup";
+import { MAX_TEXT_LENGTH } from "@/models/limits";
 import type { Match, MatchSetup } from "@/models/match";
 import type { AppStore } from "@/store/app-store";
-import { setMatch, updateMatch } from "@/store/match-updates";
+import { setMatch, updateMatch, updateMatchWithUndo } from "@/store/match-updates";
 import { showNotice } from "@/store/notices";
 import { getGenerationContext } from "./programme-actions";
 
@@ -14,15 +16,15 @@ export function createMatch(store: AppStore, matchSetup: MatchSetup): string {
 	return draft.id;
 }
 
-/** Creates a draft for today from `match` and returns its id. */
-export function duplicateMatch(store: AppStore, match: Match): string {
+/** Creates a draft for today from `match`, with a distinct `title`, and returns its id. */
+export function duplicateMatch(store: AppStore, match: Match, title: string): string {
 	const nowMs = Date.now();
-	const draft = setup.duplicateMatch(
-		match,
-		toCalendarDate(nowMs),
-		store.services.randomSource,
-		nowMs,
-	);
+	const titles = Object.values(store.getState().matchesById).map((other) => other.title);
+	const changes = {
+		title: createDistinctName(title, titles, MAX_TEXT_LENGTH.matchTitle),
+		date: toCalendarDate(nowMs),
+	};
+	const draft = setup.duplicateMatch(match, changes, store.services.randomSource, nowMs);
 	setMatch(store, draft.id, draft);
 	showNotice(store, { messages: [{ key: "matches.duplicated" }], subjectId: draft.id });
 	return draft.id;
@@ -32,6 +34,21 @@ export function deleteMatch(store: AppStore, matchId: string): void {
 	setMatch(store, matchId, null);
 }
 
-export function editMatchSetup(store: AppStore, matchId: string, matchSetup: MatchSetup): void {
-	updateMatch(store, matchId, (match) => setup.applySetup(match, matchSetup));
+/** Offers Undo when `matchSetup` moves cards, which editing the setup again would not move back. */
+export function applySetup(
+	store: AppStore,
+	matchId: string,
+	matchSetup: MatchSetup,
+	renames: setup.TeamRenames,
+): void {
+	const change = (match: Match): Match => setup.applySetup(match, matchSetup, renames);
+	const previousMatch = store.getState().matchesById[matchId];
+	const count = previousMatch ? setup.listOrphanedCards(previousMatch, matchSetup).length : 0;
+	if (count === 0) {
+		updateMatch(store, matchId, change);
+		return;
+	}
+	updateMatchWithUndo(store, matchId, change, () => [
+		{ key: "setup.cardsMoved", values: { count, period: matchSetup.periods } },
+	]);
 }

@@ -1,92 +1,128 @@
-import { type ReactNode, useRef } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import type { ScreenProps } from "@/app/navigation/routes";
 import { DateField } from "@/components/form/DateField";
-import { TextField, type TextFieldRef } from "@/components/form/TextField";
+import { TextField } from "@/components/form/TextField";
 import { FormLayout } from "@/components/layout/FormLayout";
 import { CardBackPicker } from "@/components/programme/card-backs/CardBackPicker";
 import { FormatFields } from "@/components/programme/setup/FormatFields";
-import { MatchSheetFields } from "@/components/programme/setup/MatchSheetFields";
+import { MoreFields } from "@/components/programme/setup/MoreFields";
 import {
 	createDefaultSetup,
 	createSetupSchema,
+	importRoster,
+	type SetupSubmission,
 	toSetupValues,
 } from "@/components/programme/setup/setup-form";
-import { TeamFields } from "@/components/programme/setup/TeamFields";
+import { TeamCard } from "@/components/programme/setup/TeamCard";
+import type { RowButton } from "@/components/ui/ButtonRow";
 import { Columns } from "@/components/ui/Columns";
+import { Row } from "@/components/ui/Row";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { useForm } from "@/hooks/use-form";
-import type { MatchSetup } from "@/models/match";
-import { createMatch, editMatchSetup } from "@/store/programme/match-actions";
+import { useLayout } from "@/hooks/use-layout";
+import { applySetup, createMatch } from "@/store/programme/match-actions";
+import { updateSettings } from "@/store/settings/settings-actions";
+
+const MIN_TITLE_WIDTH = 150;
 
 export function MatchSetupScreen({ route, navigation }: ScreenProps<"MatchSetup">): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
-	const firstTeamRef: TextFieldRef = useRef(null);
-	const { matchId } = route.params;
+	const isFocused = useIsFocused();
+	const { isTwoColumn } = useLayout();
+	const { matchId, importedRoster } = route.params;
 	const match = useAppState((state) => (matchId ? state.matchesById[matchId] : undefined));
-	const defaultCardBackId = useAppState((state) => state.settings.defaultCardBackId);
+	const isDraft = match === undefined || match.status === "draft";
+	const settings = useAppState((state) => state.settings);
+	const [initialValues] = useState(() =>
+		toSetupValues(match ?? createDefaultSetup(settings, t), settings),
+	);
 
-	function saveSetup(setup: MatchSetup): void {
+	function rememberFormat({ setup: { periodDurationSec }, freeCardShare }: SetupSubmission): void {
+		const isNewDuration = periodDurationSec !== initialValues.periodDurationSec;
+		updateSettings(store, { freeCardShare, ...(isNewDuration && { periodDurationSec }) });
+	}
+
+	function saveSetup(submission: SetupSubmission): void {
+		rememberFormat(submission);
 		if (match) {
-			editMatchSetup(store, match.id, setup);
+			applySetup(store, match.id, submission.setup, submission.renames);
 			navigation.goBack();
 		} else {
-			navigation.replace("Match", { matchId: createMatch(store, setup) });
+			navigation.replace("Match", { matchId: createMatch(store, submission.setup) });
 		}
+	}
+
+	function openCardImport(submission: SetupSubmission): void {
+		rememberFormat(submission);
+		navigation.navigate("Import", { kind: "cards", setup: submission.setup });
 	}
 
 	const form = useForm({
 		schema: createSetupSchema(t),
-		initialValues: toSetupValues(match ?? createDefaultSetup(defaultCardBackId, t)),
+		initialValues,
+		// The card import covers this screen, and removes it once it has created the match.
+		hasChanges: (values) => isFocused && JSON.stringify(values) !== JSON.stringify(initialValues),
 		onSubmit: saveSetup,
 	});
 	const { values, updateValues } = form;
+
+	const applyImportedRoster = useEffectEvent((roster: NonNullable<typeof importedRoster>) =>
+		updateValues({ teams: importRoster(values.teams, roster.teamIndex, roster) }),
+	);
+	useEffect(() => {
+		if (importedRoster) applyImportedRoster(importedRoster);
+	}, [importedRoster]);
+
+	const newMatchButtons: RowButton[] = [
+		{
+			label: t("setup.myCards"),
+			icon: "clipboard-text-outline",
+			onPress: () => form.submitTo(openCardImport),
+		},
+		{ label: t("setup.generate"), variant: "filled", onPress: form.submit },
+	];
 
 	return (
 		<FormLayout
 			title={t(match ? "setup.edit" : "matches.new")}
 			form={form}
-			buttons={[
-				{
-					label: t(match ? "actions.save" : "setup.generate"),
-					icon: match ? "check" : "cards",
-					variant: "filled",
-					onPress: form.submit,
-				},
-			]}
+			buttons={match ? undefined : newMatchButtons}
 		>
-			<Columns
-				first={
+			<Row isWrapping style={{ alignItems: "flex-start" }}>
+				<View style={{ flexGrow: 1, flexBasis: MIN_TITLE_WIDTH }}>
 					<TextField
 						label={t("setup.title")}
 						value={values.title}
 						error={form.getError("title")}
 						onChangeText={(title) => updateValues({ title })}
-						nextRef={firstTeamRef}
+						returnKeyType="done"
 						selectTextOnFocus
 					/>
-				}
-				second={<DateField date={values.date} onChange={(date) => updateValues({ date })} />}
-			/>
+				</View>
+				<DateField date={values.date} onChange={(date) => updateValues({ date })} />
+			</Row>
 			<Columns
-				first={<TeamFields form={form} teamIndex={0} nameRef={firstTeamRef} />}
-				second={<TeamFields form={form} teamIndex={1} />}
+				first={<TeamCard form={form} teamIndex={0} />}
+				second={<TeamCard form={form} teamIndex={1} />}
 			/>
 			<Columns
 				first={
 					<>
-						{(!match || match.status === "draft") && (
-							<FormatFields form={form} hasProgramme={match !== undefined} />
-						)}
-						<MatchSheetFields form={form} />
+						<FormatFields form={form} match={match} />
+						<MoreFields form={form} isDraft={isDraft} />
 					</>
 				}
 				second={
-					<CardBackPicker
-						cardBackId={values.cardBackId}
-						onChange={(cardBackId) => updateValues({ cardBackId })}
-					/>
+					isTwoColumn && (
+						<CardBackPicker
+							cardBackId={values.cardBackId}
+							onChange={(cardBackId) => updateValues({ cardBackId })}
+						/>
+					)
 				}
 			/>
 		</FormLayout>

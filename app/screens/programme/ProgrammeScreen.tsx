@@ -5,13 +5,15 @@ import { BlankCardsCallout } from "@/components/programme/BlankCardsCallout";
 import { ProgrammeActions } from "@/components/programme/ProgrammeActions";
 import { ProgrammeList } from "@/components/programme/ProgrammeList";
 import { ProgrammeOverview } from "@/components/programme/ProgrammeOverview";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { ButtonRow } from "@/components/ui/ButtonRow";
 import { PressGuard } from "@/components/ui/PressGuard";
-import { useAppStore } from "@/contexts/store-context";
+import { useAppState, useAppStore } from "@/contexts/store-context";
 import { formatRoundedDuration } from "@/domain/durations";
 import { joinDetails } from "@/domain/labels";
 import { isBlankCard } from "@/domain/match-queries";
-import { calculatePlayingSec } from "@/domain/programme/programme";
+import { estimateMatchSec } from "@/domain/programme/estimate";
+import type { ButtonAction } from "@/hooks/button-action";
+import { useAddCardsMenu } from "@/hooks/programme/use-add-cards-menu";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useLayout } from "@/hooks/use-layout";
 import type { Match } from "@/models/match";
@@ -22,33 +24,32 @@ export function ProgrammeScreen({ match }: { match: Match }): ReactNode {
 	const store = useAppStore();
 	const navigation = useAppNavigation();
 	const { isTwoColumn } = useLayout();
-	const duration = formatRoundedDuration(calculatePlayingSec(match.cards), t);
+	const showAddCardsMenu = useAddCardsMenu(match);
+	const caucusSec = useAppState((state) => state.settings.caucusSec);
+	const duration = formatRoundedDuration(estimateMatchSec(match, caucusSec), t);
+	const [firstTeam, secondTeam] = match.teams;
+
+	const mainButton: ButtonAction =
+		match.status === "draft"
+			? { label: t("programme.start"), icon: "whistle", onPress: () => startMatch(store, match.id) }
+			: { label: t("actions.done"), icon: "check", onPress: navigation.goBack };
 
 	return (
 		<ScreenLayout
-			title={t("programme.title")}
+			title={match.title}
 			subtitle={joinDetails([
-				t("card.count", { count: match.cards.length }),
-				t("programme.playingTime", { duration }),
+				t("programme.versus", { first: firstTeam.name, second: secondTeam.name }),
+				match.cards.length > 0 && t("programme.estimate", { duration }),
 			])}
 			headerActions={<ProgrammeActions match={match} />}
 			sidePanel={isTwoColumn && <ProgrammeOverview match={match} />}
 			footer={
-				match.status === "draft" ? (
-					<ActionButton
-						variant="filled"
-						icon="whistle"
-						label={t("programme.start")}
-						onPress={() => startMatch(store, match.id)}
-					/>
-				) : (
-					<ActionButton
-						variant="filled"
-						icon="check"
-						label={t("actions.done")}
-						onPress={navigation.goBack}
-					/>
-				)
+				<ButtonRow
+					buttons={[
+						{ label: t("addCards.title"), icon: "plus", onPress: showAddCardsMenu },
+						{ ...mainButton, variant: "filled" },
+					]}
+				/>
 			}
 		>
 			<BlankCardsCallout match={match} />

@@ -2,16 +2,14 @@ import { type ReactNode, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation/routes";
 import { StepperField } from "@/components/form/StepperField";
-import { SwitchField } from "@/components/form/SwitchField";
 import { TextField, type TextFieldRef } from "@/components/form/TextField";
+import { TurnDurationsField } from "@/components/form/TurnDurationsField";
 import { FormLayout } from "@/components/layout/FormLayout";
 import { IconButton } from "@/components/ui/IconButton";
 import { useSheets } from "@/contexts/sheet-context";
 import { useAppState, useAppStore } from "@/contexts/store-context";
-import { formatMinutesSeconds } from "@/domain/durations";
 import { findCategoryByName } from "@/domain/themes/theme-bank";
 import { useForm } from "@/hooks/use-form";
-import { DEFAULT_DURATION_SEC } from "@/models/card";
 import { RANGES } from "@/models/limits";
 import {
 	BLANK_CATEGORY_INPUT,
@@ -43,8 +41,7 @@ export function CategoryEditorScreen({
 			if (saveCategory(store, input, category)) navigation.goBack();
 		},
 	});
-	const { name, rule, defaultDurationsSec } = form.values;
-	const defaultDurationSec = defaultDurationsSec[0] ?? null;
+	const { name, rule, defaultDurationsSec, minPlayerCount } = form.values;
 
 	function confirmDelete(storedCategory: Category): void {
 		function deleteAndClose(): void {
@@ -88,25 +85,22 @@ export function CategoryEditorScreen({
 				value={rule}
 				error={form.getError("rule")}
 				onChangeText={(text) => form.updateValues({ rule: text })}
-				isParagraph
+				multiline
 			/>
-			<SwitchField
-				label={t("categories.defaultDuration")}
-				hint={t("categories.defaultDurationHint")}
-				value={defaultDurationSec !== null}
-				onChange={(isOn) =>
-					form.updateValues({ defaultDurationsSec: isOn ? [DEFAULT_DURATION_SEC] : [] })
-				}
+			<StepperField
+				label={t("categories.minPlayers")}
+				hint={t("categories.minPlayersHint")}
+				value={minPlayerCount}
+				range={RANGES.minPlayerCount}
+				isCompact
+				onChange={(count) => form.updateValues({ minPlayerCount: count })}
 			/>
-			{defaultDurationSec !== null && (
-				<StepperField
-					label={t("card.duration")}
-					value={defaultDurationSec}
-					range={RANGES.durationSec}
-					formatValue={formatMinutesSeconds}
-					onChange={(durationSec) => form.updateValues({ defaultDurationsSec: [durationSec] })}
-				/>
-			)}
+			<TurnDurationsField
+				title={t("categories.defaultDuration")}
+				empty={{ label: t("card.none"), hint: t("categories.noDurationHint") }}
+				durationsSec={defaultDurationsSec}
+				onChange={(durationsSec) => form.updateValues({ defaultDurationsSec: durationsSec })}
+			/>
 		</FormLayout>
 	);
 }

@@ -1,42 +1,82 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { AppIcon } from "@/components/ui/AppIcon";
+import { AppText } from "@/components/ui/AppText";
+import { Row } from "@/components/ui/Row";
 import { Touchable } from "@/components/ui/Touchable";
-import { useSheets } from "@/contexts/sheet-context";
 import { useTeamFill } from "@/hooks/use-team-fill";
-import { getTeamTextColour, TEAM_COLOURS } from "@/theme/team-colours";
-import { CONTROL_HEIGHT, CORNER } from "@/theme/tokens";
+import { TEAM_COLOURS } from "@/theme/team-colours";
+import { CORNER, ICON_SIZE, SPACING } from "@/theme/tokens";
+
+interface SwatchProps {
+	teamColour: (typeof TEAM_COLOURS)[number];
+	isSelected: boolean;
+	isTaken: boolean;
+	onPress: () => void;
+}
+
+function Swatch({ teamColour, isSelected, isTaken, onPress }: SwatchProps): ReactNode {
+	const { t } = useTranslation();
+	const { name, fill, text } = teamColour;
+	return (
+		<Touchable
+			role="radio"
+			aria-checked={isSelected}
+			aria-label={t(`setup.colours.${name}`)}
+			onPress={onPress}
+			style={{ minWidth: "20%", flexDirection: "column", gap: SPACING.xs }}
+		>
+			<View
+				style={[
+					useTeamFill(fill),
+					{
+						width: ICON_SIZE.xl,
+						height: ICON_SIZE.xl,
+						borderRadius: CORNER.pill,
+						alignItems: "center",
+						justifyContent: "center",
+					},
+				]}
+			>
+				{isSelected && <AppIcon name="check" colour={text} />}
+				{isTaken && <AppIcon name="swap-vertical" colour={text} />}
+			</View>
+			<AppText variant="labelSmall">{t(`setup.colours.${name}`)}</AppText>
+		</Touchable>
+	);
+}
 
 interface ColourPickerProps {
 	label: string;
 	colour: string;
+	otherTeamColour: string;
 	onChange: (colour: string) => void;
 }
 
-/** A swatch that opens the list of team colours. */
-export function ColourPicker({ label, colour, onChange }: ColourPickerProps): ReactNode {
+export function ColourPicker({
+	label,
+	colour,
+	otherTeamColour,
+	onChange,
+}: ColourPickerProps): ReactNode {
 	const { t } = useTranslation();
-	const { showMenu } = useSheets();
-	const items = TEAM_COLOURS.map(({ name, fill }) => ({
-		label: t(`setup.colours.${name}`),
-		colour: fill,
-		isSelected: fill === colour,
-		onPress: () => onChange(fill),
-	}));
-
 	return (
-		<Touchable
-			aria-label={t("actions.choose", {
-				name: label,
-				value: items.find((item) => item.isSelected)?.label,
-			})}
-			onPress={() => showMenu({ title: label, items })}
-			style={[
-				useTeamFill(colour),
-				{ width: CONTROL_HEIGHT.main, height: CONTROL_HEIGHT.main, borderRadius: CORNER.pill },
-			]}
-		>
-			<AppIcon name="tshirt-crew" colour={getTeamTextColour(colour)} />
-		</Touchable>
+		<View style={{ gap: SPACING.sm }}>
+			<Row role="radiogroup" aria-label={label} isWrapping style={{ columnGap: 0 }}>
+				{TEAM_COLOURS.map((teamColour) => (
+					<Swatch
+						key={teamColour.name}
+						teamColour={teamColour}
+						isSelected={teamColour.fill === colour}
+						isTaken={teamColour.fill === otherTeamColour}
+						onPress={() => onChange(teamColour.fill)}
+					/>
+				))}
+			</Row>
+			<AppText variant="bodyMedium" isMuted>
+				{t("setup.swapHint")}
+			</AppText>
+		</View>
 	);
 }

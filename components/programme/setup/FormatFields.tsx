@@ -1,41 +1,59 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { StepperField } from "@/components/form/StepperField";
-import { TitledGroup } from "@/components/ui/TitledGroup";
+import { formatExactDuration } from "@/domain/durations";
 import type { Form } from "@/hooks/use-form";
 import { RANGES } from "@/models/limits";
+import type { Match } from "@/models/match";
+import { SPACING } from "@/theme/tokens";
 import type { SetupValues } from "./setup-form";
+
+/** The stepper's value 0 is Off, and its first step from there is the usual length of a period. */
+const PERIOD_DURATION_RANGES = {
+	off: { ...RANGES.periodDurationSec, min: 0, step: 1800 },
+	on: { ...RANGES.periodDurationSec, min: 0 },
+};
 
 interface FormatFieldsProps {
 	form: Form<SetupValues>;
-	hasProgramme: boolean;
+	/** undefined for a new match. */
+	match: Match | undefined;
 }
 
-export function FormatFields({
-	form: { values, updateValues },
-	hasProgramme,
-}: FormatFieldsProps): ReactNode {
+export function FormatFields({ form, match }: FormatFieldsProps): ReactNode {
 	const { t } = useTranslation();
+	const { values, updateValues } = form;
+	const status = match?.status ?? "draft";
+	const needsRegeneration = match !== undefined && values.perPeriod !== match.perPeriod;
+
+	if (status === "finished") return null;
 	return (
-		<TitledGroup
-			title={t("setup.format")}
-			details={t("card.count", { count: values.periods * values.perPeriod })}
-			hint={hasProgramme ? t("setup.formatHint") : undefined}
-		>
+		<View style={{ gap: SPACING.sm }}>
+			{status === "draft" && (
+				<>
+					<StepperField
+						label={t("setup.periods")}
+						value={values.periods}
+						range={RANGES.periods}
+						onChange={(periods) => updateValues({ periods })}
+					/>
+					<StepperField
+						label={t("setup.perPeriod")}
+						hint={needsRegeneration ? t("setup.regenerateHint") : undefined}
+						value={values.perPeriod}
+						range={RANGES.perPeriod}
+						onChange={(perPeriod) => updateValues({ perPeriod })}
+					/>
+				</>
+			)}
 			<StepperField
-				label={t("setup.periods")}
-				value={values.periods}
-				range={RANGES.periods}
-				isCompact
-				onChange={(periods) => updateValues({ periods })}
+				label={t("setup.periodClock")}
+				value={values.periodDurationSec ?? 0}
+				range={PERIOD_DURATION_RANGES[values.periodDurationSec === null ? "off" : "on"]}
+				formatValue={(sec) => (sec === 0 ? t("setup.periodClockOff") : formatExactDuration(sec, t))}
+				onChange={(sec) => updateValues({ periodDurationSec: sec === 0 ? null : sec })}
 			/>
-			<StepperField
-				label={t("setup.perPeriod")}
-				value={values.perPeriod}
-				range={RANGES.perPeriod}
-				isCompact
-				onChange={(perPeriod) => updateValues({ perPeriod })}
-			/>
-		</TitledGroup>
+		</View>
 	);
 }

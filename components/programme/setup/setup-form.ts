@@ -1,27 +1,50 @@
 import type { TFunction } from "i18next";
 import * as z from "zod";
+import { createRosterSchema } from "@/components/form/roster-schema";
 import { toCalendarDate } from "@/domain/dates";
-import { parseRoster } from "@/domain/programme/roster";
+import type { ImportedRoster } from "@/domain/import-export/import/parse-roster";
+import type { TeamRenames } from "@/domain/programme/setup";
+import { addNames, createRosterDraft, type RosterDraft } from "@/domain/roster";
 import { getDuplicateKey } from "@/domain/text";
-import { MAX_COUNT, MAX_TEXT_LENGTH } from "@/models/limits";
+import { MAX_COUNT } from "@/models/limits";
 import { type MatchSetup, matchSetupSchema } from "@/models/match";
-import { playerNameSchema, type TeamInput, teamInputSchema } from "@/models/team";
+import { type Settings, settingsSchema } from "@/models/settings";
+import { type TeamInput, teamInputSchema } from "@/models/team";
 import { TEAM_COLOURS } from "@/theme/team-colours";
 
-/** A team as it is typed: its roster is one text. */
-export type TeamValues = Omit<TeamInput, "players"> & { players: string };
+export type TeamIndex = 0 | 1;
 
-export type SetupValues = Omit<MatchSetup, "teams"> & { teams: [TeamValues, TeamValues] };
+export interface TeamValues extends Omit<TeamInput, "players"> {
+	roster: RosterDraft;
+}
+
+type TeamPair = [TeamValues, TeamValues];
+
+export interface SetupValues extends Omit<MatchSetup, "teams"> {
+	teams: TeamPair;
+	freeCardShare: Settings["freeCardShare"];
+}
+
+export interface SetupSubmission {
+	setup: MatchSetup;
+	renames: TeamRenames;
+	freeCardShare: Settings["freeCardShare"];
+}
 
 export function toTeamValues({ name, colour, players }: TeamInput): TeamValues {
-	return { name, colour, players: players.join(", ") };
+	return { name, colour, roster: createRosterDraft(players) };
 }
 
-export function toSetupValues(setup: MatchSetup): SetupValues {
-	return { ...setup, teams: [toTeamValues(setup.teams[0]), toTeamValues(setup.teams[1])] };
+function toTeamInput({ name, colour, roster }: TeamValues): TeamInput {
+	return { name, colour, players: roster.names };
 }
 
-export function createDefaultSetup(cardBackId: string, t: TFunction): MatchSetup {
+export function toSetupValues(setup: MatchSetup, { freeCardShare }: Settings): SetupValues {
+	const teams: TeamPair = [toTeamValues(setup.teams[0]), toTeamValues(setup.teams[1])];
+	return { ...setup, teams, freeCardShare };
+}
+
+export function createDefaultSetup(settings: Settings, t: TFunction): MatchSetup {
 	const [red, blue] = TEAM_COLOURS;
 	return {
 		title: t("setup.defaultTitle"),
@@ -34,45 +57,67 @@ export function createDefaultSetup(cardBackId: string, t: TFunction): MatchSetup
 		],
 		periods: 3,
 		perPeriod: 4,
-		periodDurationSec: null,
-		cardBackId,
+		periodDurationSec: settings.periodDurationSec,
+		cardBackId: settings.defaultCardBackId,
 	};
 }
 
-/** Replaces one team. When it takes the other team's colour, the two exchange colours. */
-export function replaceTeam(
-	teams: SetupValues["teams"],
-	teamIndex: 0 | 1,
-	team: TeamValues,
-): SetupValues["teams"] {
-	const otherTeam = teams[teamIndex === 0 ? 1 : 0];
-	const opponent =
-		otherTeam.colour === team.colour
-			? { ...otherTeam, colour: teams[teamIndex].colour }
-			: otherTeam;
-	return teamIndex === 0 ? [team, opponent] : [opponent, team];
+export function getOtherTeam(teams: TeamPair, teamIndex: TeamIndex): TeamValues {
+	return teams[teamIndex === 0 ? 1 : 0];
 }
 
-export function createSetupSchema(t: TFunction): z.ZodType<MatchSetup> {
-	const rosterSchema = z
-		.string()
-		.transform(parseRoster)
-		.refine((names) => names.length <= MAX_COUNT.playersPerTeam, {
-			message: t("setup.tooManyPlayers", { maximum: MAX_COUNT.playersPerTeam }),
-			params: { isLimit: true },
-		})
-		.refine((names) => names.every((name) => playerNameSchema.safeParse(name).success), {
-			message: t("setup.playerNameTooLong", { maximum: MAX_TEXT_LENGTH.personName }),
-			params: { isLimit: true },
-		});
-	const teamSchema = teamInputSchema.extend({ players: rosterSchema });
+/** Changes one team, and never the other: a colour that the other team has is not taken. */
+export function updateTeam(
+	teams: TeamPair,
+	teamIndex: TeamIndex,
+	changes: Partial<TeamValues>,
+): TeamPair {
+	const team = { ...teams[teamIndex], ...changes };
+	const otherTeam = getOtherTeam(teams, teamIndex);
+	if (team.colour === otherTeam.colour) team.colour = teams[teamIndex].colour;
+	return teamIndex === 0 ? [team, otherTeam] : [otherTeam, team];
+}
 
-	return matchSetupSchema.extend({
-		teams: z
-			.tuple([teamSchema, teamSchema])
-			.refine(([first, second]) => getDuplicateKey(first.name) !== getDuplicateKey(second.name), {
-				path: [1, "name"],
-				message: t("setup.sameName"),
-			}),
+/** A file that names a team replaces the team. A list of names is added to its roster. */
+export function importRoster(
+	teams: TeamPair,
+	teamIndex: TeamIndex,
+	{ name, colour, players }: ImportedRoster,
+): TeamPair {
+	const team = teams[teamIndex];
+	const roster = name === null ? team.roster : createRosterDraft([]);
+	return updateTeam(teams, teamIndex, {
+		name: name ?? team.name,
+		colour: colour ?? team.colour,
+		roster: addNames(roster, players, MAX_COUNT.playersPerTeam),
 	});
+}
+
+export function swapColours([first, second]: TeamPair): TeamPair {
+	return [
+		{ ...first, colour: second.colour },
+		{ ...second, colour: first.colour },
+	];
+}
+
+export function createSetupSchema(t: TFunction): z.ZodType<SetupSubmission> {
+	const teamSchema = teamInputSchema
+		.omit({ players: true })
+		.extend({ roster: createRosterSchema(MAX_COUNT.playersPerTeam, t) });
+	const teamsSchema = z
+		.tuple([teamSchema, teamSchema])
+		.refine(([first, second]) => getDuplicateKey(first.name) !== getDuplicateKey(second.name), {
+			path: [1, "name"],
+			message: t("setup.sameName"),
+		});
+
+	return matchSetupSchema
+		.extend({ teams: teamsSchema, freeCardShare: settingsSchema.shape.freeCardShare })
+		.transform(
+			({ teams: [first, second], freeCardShare, ...fields }): SetupSubmission => ({
+				setup: { ...fields, teams: [toTeamInput(first), toTeamInput(second)] },
+				renames: [first.roster.renames, second.roster.renames],
+				freeCardShare,
+			}),
+		);
 }

@@ -1,5 +1,6 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import type { Card } from "@/models/card";
+import type { Match } from "@/models/match";
 import { createTestCards, createTestMatch, createTestTheme } from "@/test/factories";
 import type { FakeDevice } from "@/test/fakes/fake-services";
 import {
@@ -8,16 +9,20 @@ import {
 	performAccessibilityAction,
 	pressControls,
 } from "@/test/interactions";
-import { resumeMatch } from "@/test/open-screens";
+import { renderTab, resumeMatch } from "@/test/open-screens";
 import { readStoredData, renderApp } from "@/test/render-app";
 
 /** The bank has one theme, "The spare key". */
-async function openDraft(cardEntries: Partial<Card>[]): Promise<FakeDevice> {
+async function openDraft(
+	cardEntries: Partial<Card>[],
+	overrides: Partial<Match> = {},
+): Promise<FakeDevice> {
 	const draft = createTestMatch({
 		status: "draft",
 		periods: 2,
 		perPeriod: 1,
 		cards: createTestCards(cardEntries),
+		...overrides,
 	});
 	const device = await renderApp({
 		themes: [createTestTheme()],
@@ -34,11 +39,27 @@ async function readProgramme(device: FakeDevice): Promise<string[] | undefined> 
 }
 
 describe("Programme of a draft", () => {
-	it("counts a compared card twice in the period's time and in the total", async () => {
-		await openDraft([{ nature: "compared" }, {}, { period: 2, durationsSec: [60] }]);
+	it("shows estimates of the periods that add up to that of the match", async () => {
+		await openDraft([{ nature: "compared" }, { period: 2 }]);
 
-		expect(screen.getByText("2 cards · 9 min")).toBeOnTheScreen();
-		expect(screen.getByText("3 cards · 10 min of play")).toBeOnTheScreen();
+		expect(screen.getByText("1 card · about 8 min")).toBeOnTheScreen();
+		expect(screen.getByText("1 card · about 5 min")).toBeOnTheScreen();
+		expect(screen.getByText(/Red Herrings.* v .*Blue Moons.* · about 13 min/)).toBeOnTheScreen();
+	});
+
+	it("shows the estimate of a period against its length", async () => {
+		await openDraft([{ durationsSec: [] }], { periodDurationSec: 1800 });
+
+		expect(screen.getByText("about 7 of 30 min")).toBeOnTheScreen();
+	});
+
+	it("restores the cards on Undo after Regenerate", async () => {
+		const device = await openDraft([{}]);
+		await pressControls("More actions", "Regenerate", "Regenerate");
+
+		await pressControls("Undo");
+
+		expect(await readProgramme(device)).toEqual(["1: Card 1"]);
 	});
 
 	it.each([
@@ -47,7 +68,7 @@ describe("Programme of a draft", () => {
 	])("is, after %s in the regenerate confirmation, %j", async (answer, expectedProgramme) => {
 		const device = await openDraft([{}]);
 
-		await pressControls("Regenerate", answer);
+		await pressControls("More actions", "Regenerate", answer);
 
 		expect(await readProgramme(device)).toEqual(expectedProgramme);
 	});
@@ -103,6 +124,28 @@ describe("Programme of a draft", () => {
 	});
 });
 
+describe("Add cards", () => {
+	it("draws a card into the first period with room", async () => {
+		const device = await openDraft([{}]);
+
+		await pressControls("Add cards", "Draw a card");
+
+		expect(await readProgramme(device)).toEqual(["1: Card 1", "2: The spare key"]);
+	});
+
+	it("takes the unplayed cards of an earlier match", async () => {
+		const cards = createTestCards([{ winnerTeamId: "red" }, {}]);
+		const earlierMatch = createTestMatch({ id: "old", title: "Opener", status: "finished", cards });
+		const device = await renderTab("Matches", {
+			matchesById: { old: earlierMatch, "match-1": createTestMatch({ status: "draft" }) },
+		});
+
+		await pressControls(/^Winter cup/, "Add cards", "From an earlier match", "Opener");
+
+		expect(await readProgramme(device)).toEqual(["1: Card 2"]);
+	});
+});
+
 describe("Programme with too few themes", () => {
 	it("warns with the number of blank cards", async () => {
 		await openDraft([{}, { themeText: "" }, { themeText: "" }]);
@@ -134,7 +177,7 @@ describe("Programme with too few themes", () => {
 
 		await pressControls(/The spare key/, "Redraw");
 
-		expect(screen.getByText("Your bank has no unused theme to draw")).toBeOnTheScreen();
+		expect(screen.getByText("Your bank has no unused theme for this card")).toBeOnTheScreen();
 	});
 });
 

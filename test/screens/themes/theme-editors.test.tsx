@@ -74,16 +74,16 @@ describe("the theme editor", () => {
 });
 
 describe("the category editor", () => {
-	it("stores the name, the rule and the default duration", async () => {
+	it("stores the name, the rule, the minimum players and the default durations", async () => {
 		const device = await renderTab("Themes");
 		await pressControls("Categories", "Add a category");
 
 		await fillField("Name", "Silent");
 		await fillField("Rule", "No words.");
-		await pressControls("Default duration", "Duration: decrease", "Save");
+		await pressControls("Minimum players: increase", "Several", "Turn 1: decrease", "Save");
 
 		expect((await readStoredData(device)).categories).toMatchObject([
-			{ name: "Silent", rule: "No words.", defaultDurationsSec: [165] },
+			{ name: "Silent", rule: "No words.", minPlayerCount: 2, defaultDurationsSec: [165, 180] },
 		]);
 	});
 

@@ -1,0 +1,77 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { DisplayText } from "@/components/ui/DisplayText";
+import { IconButton } from "@/components/ui/IconButton";
+import { Row } from "@/components/ui/Row";
+import { Touchable } from "@/components/ui/Touchable";
+import { formatMinutesSeconds } from "@/domain/durations";
+import { usePalette } from "@/hooks/use-palette";
+import { MAX_COUNT } from "@/models/limits";
+import { CORNER, DISPLAY_SIZE, SPACING } from "@/theme/tokens";
+import { FieldMessage } from "./FieldMessage";
+
+interface TurnChipsProps {
+	durationsSec: number[];
+	selectedIndex: number;
+	onSelect: (turnIndex: number) => void;
+	onRemove: (turnIndex: number) => void;
+	onAdd: () => void;
+}
+
+/** One chip per duration, in playing order. */
+export function TurnChips({
+	durationsSec,
+	selectedIndex,
+	onSelect,
+	onRemove,
+	onAdd,
+}: TurnChipsProps): ReactNode {
+	const { t } = useTranslation();
+	const palette = usePalette();
+	const isFull = durationsSec.length >= MAX_COUNT.durationsPerCard;
+	const turns = durationsSec.map((durationSec, turnIndex) => ({
+		turnIndex,
+		name: t("turnDurations.turn", { turnNumber: turnIndex + 1 }),
+		text: formatMinutesSeconds(durationSec),
+		isSelected: turnIndex === selectedIndex,
+	}));
+
+	return (
+		<>
+			<Row isWrapping style={{ gap: SPACING.xs }}>
+				{turns.map(({ turnIndex, name, text, isSelected }) => (
+					<Row
+						key={name}
+						style={{
+							gap: 0,
+							borderRadius: CORNER.md,
+							backgroundColor: isSelected ? palette.primaryContainer : palette.raised,
+						}}
+					>
+						<Touchable
+							role="radio"
+							aria-checked={isSelected}
+							aria-label={t("actions.choose", { name, value: text })}
+							onPress={() => onSelect(turnIndex)}
+							style={{ paddingLeft: SPACING.md }}
+						>
+							<DisplayText fontSize={DISPLAY_SIZE.sm}>{text}</DisplayText>
+						</Touchable>
+						<IconButton
+							icon="close"
+							label={t("actions.remove", { name })}
+							colour={palette.mutedText}
+							onPress={() => onRemove(turnIndex)}
+						/>
+					</Row>
+				))}
+				{!isFull && (
+					<IconButton icon="plus" label={t("turnDurations.add")} isFilled onPress={onAdd} />
+				)}
+			</Row>
+			{isFull && (
+				<FieldMessage hint={t("turnDurations.limit", { maximum: MAX_COUNT.durationsPerCard })} />
+			)}
+		</>
+	);
+}
