@@ -20,7 +20,7 @@ export function NoResultState({ listState }: { listState: ThemeListState }): Rea
 
 	return (
 		<EmptyState
-			icon="text-search"
+			icon={text === "" ? "text-search" : undefined}
 			title={t(isEmptyCategory ? "quick.emptyCategory" : "themes.noResultTitle")}
 			body={isEmptyCategory ? t("themes.emptyCategoryBody") : noResultBody}
 		>

@@ -7,7 +7,8 @@ import { AppIcon } from "./AppIcon";
 import { AppText } from "./AppText";
 
 interface EmptyStateProps {
-	icon: IconName;
+	/** Without an icon, the content is at the top, where an open keyboard does not cover it. */
+	icon?: IconName;
 	title: string;
 	body: string;
 	/** The actions that fill the screen. */
@@ -22,7 +23,7 @@ export function EmptyState({ icon, title, body, children }: EmptyStateProps): Re
 			contentContainerStyle={{
 				flexGrow: 1,
 				alignItems: "center",
-				justifyContent: "center",
+				justifyContent: icon ? "center" : "flex-start",
 				padding: SPACING.lg,
 			}}
 		>
@@ -34,17 +35,19 @@ export function EmptyState({ icon, title, body, children }: EmptyStateProps): Re
 					paddingHorizontal: SPACING.sm,
 				}}
 			>
-				<View
-					style={{
-						alignSelf: "center",
-						padding: SPACING.lg,
-						marginBottom: SPACING.sm,
-						borderRadius: CORNER.xl,
-						backgroundColor: palette.primaryContainer,
-					}}
-				>
-					<AppIcon name={icon} colour={palette.primary} size={ICON_SIZE.xl} />
-				</View>
+				{icon && (
+					<View
+						style={{
+							alignSelf: "center",
+							padding: SPACING.lg,
+							marginBottom: SPACING.sm,
+							borderRadius: CORNER.xl,
+							backgroundColor: palette.primaryContainer,
+						}}
+					>
+						<AppIcon name={icon} colour={palette.primary} size={ICON_SIZE.xl} />
+					</View>
+				)}
 				<AppText role="heading" variant="headlineMedium" isCentred>
 					{title}
 				</AppText>
