@@ -99,7 +99,7 @@ test("a double tap on the Undo of a foul does not vote", async ({ preview }) => 
 	await revealMixedCard(preview);
 	await preview.press("actions.more");
 	await preview.press("board.voteWithoutTimer");
-	for (const name of ["Foul", /^Red Herrings/, "Cliché", /^(Call the foul|Cliché on)/])
+	for (const name of ["Foul", /^Red Herrings/, "Cliché", "Cliché on Red Herrings"])
 		await preview.getControl(name).first().click();
 
 	await doubleTap(preview, "Undo");

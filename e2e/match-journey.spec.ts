@@ -18,7 +18,7 @@ async function playTopCard(preview: Preview, vote: string, foulCount: number): P
 	await swipeHorizontally(theme, 140);
 	await preview.press("play.skip");
 	for (let foulIndex = 0; foulIndex < foulCount; foulIndex += 1) {
-		for (const name of ["Foul", "Reds", "Cliché", "Call the foul"])
+		for (const name of ["Foul", "Reds", "Cliché", "Cliché on Reds"])
 			await preview.getControl(name).click();
 	}
 	await preview.press("timer.stop");

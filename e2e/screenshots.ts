@@ -1,4 +1,4 @@
-import { DISPLAYS } from "./support/displays";
+import { DISPLAYS, PROJECTOR } from "./support/displays";
 import { test } from "./support/preview";
 import { ALL_TOURS } from "./tours/all-tours";
 
@@ -6,6 +6,7 @@ const sample = process.env.SAMPLE ?? "demo";
 const displays = {
 	...DISPLAYS,
 	"phone-light": { ...DISPLAYS.phone, colorScheme: "light" },
+	projector: PROJECTOR,
 } as const;
 /** Longer than the card flip and the score pulse. */
 const ANIMATION_MS = 400;

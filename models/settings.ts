@@ -22,6 +22,8 @@ export const settingsSchema = matchRulesSchema.extend({
 	defaultDurationsSec: z.array(durationSecSchema).min(1),
 	mutedMatchSounds: z.array(z.enum(SOUND_EVENTS)),
 	defaultCardBackId: idSchema,
+	/** The match or the quick run whose audience view is open. */
+	audienceSubjectId: idSchema.nullable().default(null),
 	/** The last choice made in Match Setup. With null, a free category is drawn like any other. */
 	freeCardShare: z.enum(FREE_CARD_SHARES).nullable().default(null),
 	/** The last choice made in Match Setup. */
@@ -43,6 +45,7 @@ export const DEFAULT_SETTINGS: Settings = {
 	defaultDurationsSec: [60, 120, 180, 300, 480],
 	mutedMatchSounds: [],
 	defaultCardBackId: DEFAULT_CARD_BACK_ID,
+	audienceSubjectId: null,
 	freeCardShare: null,
 	periodDurationSec: null,
 };

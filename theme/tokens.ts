@@ -34,5 +34,14 @@ export const FONT_FAMILY = {
 
 export const DISPLAY_SIZE = { xxs: 15, xs: 18, sm: 22, md: 28, lg: 36, xl: 60, xxl: 96 } as const;
 
+/** Font sizes of the audience view, before its scale. */
+export const AUDIENCE_SIZE = {
+	caption: 25,
+	label: 36,
+	title: 56,
+	headline: 96,
+	hero: 170,
+} as const;
+
 /** A smaller line height cuts the accents off capitals on iOS and Android. */
 export const DISPLAY_LINE_HEIGHT = 1.12;

@@ -12,12 +12,23 @@ import type { AppState } from "@/store/app-store";
 import { selectActiveCountdown, selectTimedMatch } from "@/store/timer/active-countdown";
 import { RootStack } from "./RootStack";
 
-/** An app that was killed during a countdown opens on that countdown. */
-function getInitialState(state: AppState): InitialState | undefined {
-	const match = selectTimedMatch(state);
-	if (match)
-		return { routes: [{ name: "Tabs" }, { name: "Match", params: { matchId: match.id } }] };
-	return state.quickRun ? { routes: [{ name: "Tabs" }, { name: "Timer" }] } : undefined;
+/** Returns the routes of the audience view that was open, else of the active countdown. */
+function listRestoredRoutes(state: AppState): InitialState["routes"] {
+	const { audienceSubjectId } = state.settings;
+	const audienceMatch =
+		audienceSubjectId === null ? undefined : state.matchesById[audienceSubjectId];
+	const match = audienceMatch ?? selectTimedMatch(state);
+	if (match) {
+		const names = audienceMatch ? ["Match", "MatchAudience"] : ["Match"];
+		return names.map((name) => ({ name, params: { matchId: match.id } }));
+	}
+	if (!state.quickRun) return [];
+	const names = state.quickRun.id === audienceSubjectId ? ["Timer", "TimerAudience"] : ["Timer"];
+	return names.map((name) => ({ name }));
+}
+
+function getInitialState(state: AppState): InitialState {
+	return { routes: [{ name: "Tabs" }, ...listRestoredRoutes(state)] };
 }
 
 const RESTORE_STATE: InitialState = { routes: [{ name: "Tabs" }, { name: "Restore" }] };

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import type { StyleProp, ViewStyle } from "react-native";
+import type { StyleProp, TextStyle, ViewStyle } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Touchable } from "@/components/ui/Touchable";
 import { usePalette } from "@/hooks/use-palette";
@@ -11,7 +11,12 @@ interface ChoiceChipProps {
 	onPress: () => void;
 	/** "checkbox" when several chips can be selected together. */
 	role?: "radio" | "checkbox";
+	/** Says to a screen reader what `labelStyle` and `children` show. */
+	hint?: string;
 	style?: StyleProp<ViewStyle>;
+	labelStyle?: StyleProp<TextStyle>;
+	/** Shown after the label. */
+	children?: ReactNode;
 }
 
 /** One option of a choice. An outline marks the selection, so it does not rest on colour. */
@@ -20,13 +25,17 @@ export function ChoiceChip({
 	isSelected,
 	onPress,
 	role = "radio",
+	hint,
 	style,
+	labelStyle,
+	children,
 }: ChoiceChipProps): ReactNode {
 	const palette = usePalette();
 	return (
 		<Touchable
 			role={role}
 			aria-checked={isSelected}
+			accessibilityHint={hint}
 			onPress={onPress}
 			style={[
 				{
@@ -45,10 +54,11 @@ export function ChoiceChip({
 				variant="labelLarge"
 				isCentred
 				colour={isSelected ? palette.onPrimaryContainer : palette.text}
-				style={{ flexShrink: 1 }}
+				style={[{ flexShrink: 1 }, labelStyle]}
 			>
 				{label}
 			</AppText>
+			{children}
 		</Touchable>
 	);
 }

@@ -1,7 +1,11 @@
-import type { ReactNode } from "react";
+import type { ReactNode, Ref } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { KeyboardAwareScrollView, KeyboardStickyView } from "react-native-keyboard-controller";
+import {
+	KeyboardAwareScrollView,
+	type KeyboardAwareScrollViewRef,
+	KeyboardStickyView,
+} from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { ButtonRow, type RowButton } from "@/components/ui/ButtonRow";
 import { Callout } from "@/components/ui/Callout";
@@ -21,6 +25,7 @@ interface FormLayoutProps extends ScreenFrameProps {
 	/** Pinned with the buttons, such as a line that states what submitting does. */
 	aboveButtons?: ReactNode;
 	isSingleColumn?: boolean;
+	scrollRef?: Ref<KeyboardAwareScrollViewRef>;
 }
 
 /** A screen of fields whose buttons stay above the keyboard. */
@@ -29,6 +34,7 @@ export function FormLayout({
 	buttons,
 	aboveButtons,
 	isSingleColumn,
+	scrollRef,
 	headerActions,
 	children,
 	...frameProps
@@ -66,6 +72,7 @@ export function FormLayout({
 			}
 		>
 			<KeyboardAwareScrollView
+				ref={scrollRef}
 				bottomOffset={(footerSize?.height ?? 0) + SPACING.xl}
 				keyboardShouldPersistTaps="handled"
 				contentContainerStyle={[

@@ -13,7 +13,8 @@ const TITLE_LENGTH = { narrow: 16, phone: 24 };
 
 export interface ScreenHeaderProps {
 	title: string;
-	subtitle?: string;
+	/** Text, or a component that renders text. */
+	subtitle?: ReactNode;
 	/** A tab has a large title and no Back button. */
 	isTab?: boolean;
 	headerLeading?: ReactNode;

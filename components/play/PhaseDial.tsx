@@ -26,15 +26,6 @@ export function PhaseDial({ match }: { match: Match }): ReactNode {
 	const turns = listMatchTurns(match);
 	const turnIndex = getTurnIndex(match);
 
-	if (match.phase?.kind === "vote") {
-		return (
-			<DialFace
-				countdown={createUnplayedCountdown(null)}
-				colour={palette.error}
-				caption={t("vote.now")}
-			/>
-		);
-	}
 	if (match.phase?.kind === "caucus") {
 		const team = findPlayingTeam(match);
 		return (

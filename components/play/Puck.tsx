@@ -9,6 +9,7 @@ import Animated, {
 } from "react-native-reanimated";
 import { FittedBox } from "@/components/ui/FittedBox";
 import { FittedText } from "@/components/ui/FittedText";
+import { SPIN_DURATION_MS } from "@/hooks/play/use-puck-result";
 import { usePalette } from "@/hooks/use-palette";
 import { useTeamFill } from "@/hooks/use-team-fill";
 import type { Team } from "@/models/team";
@@ -16,7 +17,6 @@ import { ARTWORK_COLOURS } from "@/theme/palettes";
 import { getTeamTextColour } from "@/theme/team-colours";
 import { STROKE } from "@/theme/tokens";
 
-export const SPIN_DURATION_MS = 1400;
 const TURNS_PER_TOSS = 4;
 
 // Sizes as fractions of the available square.

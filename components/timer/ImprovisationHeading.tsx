@@ -11,14 +11,10 @@ import { DISPLAY_SIZE } from "@/theme/tokens";
 interface ImprovisationHeadingProps {
 	improvisation: Pick<Improvisation, "themeText" | "categoryName" | "players"> &
 		Partial<Pick<Improvisation, "playersLabel">>;
-	isForAudience?: boolean;
 }
 
 /** The theme being played, with its category and number of players. */
-export function ImprovisationHeading({
-	improvisation,
-	isForAudience,
-}: ImprovisationHeadingProps): ReactNode {
+export function ImprovisationHeading({ improvisation }: ImprovisationHeadingProps): ReactNode {
 	const { t } = useTranslation();
 	const { isTablet } = useLayout();
 	const { players: playerCount, playersLabel = "" } = improvisation;
@@ -29,7 +25,7 @@ export function ImprovisationHeading({
 	return (
 		<FittedText
 			text={improvisation.themeText}
-			maxFontSize={isTablet || isForAudience ? DISPLAY_SIZE.xxl : DISPLAY_SIZE.lg}
+			maxFontSize={isTablet ? DISPLAY_SIZE.xxl : DISPLAY_SIZE.lg}
 			isCentred
 			caption={
 				<AppText variant={isTablet ? "titleLarge" : "bodyLarge"} isMuted isCentred>

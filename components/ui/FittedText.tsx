@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { type TextStyle, useWindowDimensions, View } from "react-native";
 import { useMeasuredSize } from "@/hooks/use-measured-size";
 import { SPACING } from "@/theme/tokens";
 import { DisplayText } from "./DisplayText";
@@ -12,6 +12,7 @@ interface FittedTextProps {
 	maxFontSize: number;
 	colour?: string;
 	isCentred?: boolean;
+	style?: Pick<TextStyle, "textAlign">;
 	/** Shown right under the text. */
 	caption?: ReactNode;
 }
@@ -23,6 +24,7 @@ export function FittedText({
 	maxFontSize,
 	colour,
 	isCentred,
+	style,
 	caption,
 }: FittedTextProps): ReactNode {
 	const [box, measureBox] = useMeasuredSize();
@@ -47,6 +49,7 @@ export function FittedText({
 					colour={colour}
 					isCentred={isCentred}
 					allowFontScaling={false}
+					style={style}
 				>
 					{text}
 				</DisplayText>

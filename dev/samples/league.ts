@@ -64,7 +64,7 @@ export function createLeagueSetup(
 		teams: [createTeam(teamKeys[0]), createTeam(teamKeys[1])],
 		periods: 3,
 		perPeriod: 4,
-		periodDurationSec: null,
+		periodDurationSec: 2400,
 		cardBackId: DEFAULT_CARD_BACK_ID,
 	};
 }

@@ -4,11 +4,13 @@ import { createKeyValueRepository } from "@/services/storage/key-value-repositor
 import type { KeyValueStore } from "@/services/storage/key-value-store";
 import { createDemoData } from "./demo-data";
 import { createLongTextData } from "./long-text-data";
+import { createShowNightData } from "./show-night-data";
 import { createSizedData } from "./sized-data";
 
 const SAMPLES: Record<string, (language: Language) => StoredData> = {
 	demo: createDemoData,
 	"long-text": createLongTextData,
+	"show-night": createShowNightData,
 	starter: (language) =>
 		createSizedData(language, { themeCount: 0, sessionCount: 0, matchCount: 0 }),
 	typical: (language) =>

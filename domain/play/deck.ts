@@ -1,5 +1,6 @@
 import { insertCard, updateCard } from "@/domain/card-list";
 import { findCard, findRevealedCard, isBetweenCards, listDeckCards } from "@/domain/match-queries";
+import type { Card } from "@/models/card";
 import type { Match } from "@/models/match";
 import { startPeriodCountdown } from "./period-countdown";
 
@@ -23,6 +24,21 @@ export function discardCard(match: Match, nowMs: number): Match {
 		state: "discarded",
 		discardedAt: new Date(nowMs).toISOString(),
 	});
+}
+
+/** Returns the face-down cards of every period, except the top card of the deck. */
+export function listPlayNextCandidates(match: Match): Card[] {
+	if (match.status !== "in_progress") return [];
+	const [topCard] = listDeckCards(match);
+	return match.cards.filter((card) => card.state === "deck" && card !== topCard);
+}
+
+/** Puts a face-down card of any period on top of the current period's deck. */
+export function playCardNext(match: Match, cardId: string): Match {
+	const card = listPlayNextCandidates(match).find(({ id }) => id === cardId);
+	if (!card) return match;
+	const [topCard] = listDeckCards(match);
+	return insertCard(match, { ...card, period: match.currentPeriod }, topCard?.order);
 }
 
 /** Puts a discarded card at the bottom of the current period's deck. */

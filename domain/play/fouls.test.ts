@@ -4,13 +4,22 @@ import type { FoulInput } from "@/models/foul";
 import type { PlayPhase } from "@/models/match";
 import { DEFAULT_MATCH_RULES } from "@/models/match-rules";
 import {
+	createTestCard,
 	createTestCards,
 	createTestFoul,
 	createTestFouls,
 	createTestMatch,
 	TEST_NOW_MS,
 } from "@/test/factories";
-import { deleteFoul, editFoul, listExpelledPlayers, listFoulOutcomes, recordFoul } from "./fouls";
+import {
+	deleteFoul,
+	editFoul,
+	getPlayerRecord,
+	listCardFoulOutcomes,
+	listExpelledPlayers,
+	listFoulOutcomes,
+	recordFoul,
+} from "./fouls";
 
 const input: FoulInput = {
 	teamId: "blue",
@@ -133,6 +142,34 @@ describe("listExpelledPlayers", () => {
 		const fouls = createTestFouls({ playerName: "Noor", type: "match_penalty", foulCount: 3 });
 
 		expect(listExpelledPlayers(createTestMatch({ fouls }))).toHaveLength(1);
+	});
+});
+
+describe("getPlayerRecord", () => {
+	it.each([
+		["Noor", { foulTotal: 2, isExpelled: true }],
+		["Camille", { foulTotal: 0, isExpelled: false }],
+	])("after two fouls by Noor returns for %s %j", (playerName, expectedRecord) => {
+		const match = createTestMatch({ fouls: createTestFouls({ playerName: "Noor", foulCount: 2 }) });
+
+		expect(getPlayerRecord(match, { teamId: "red", playerName })).toEqual(expectedRecord);
+	});
+});
+
+describe("listCardFoulOutcomes", () => {
+	it("omits the fouls of other cards, and those from before the card changed period", () => {
+		const fouls = [
+			createTestFoul({ id: "before-move", cardId: "card-1", period: 1 }),
+			createTestFoul({ id: "other-card", cardId: "card-2", period: 2 }),
+			createTestFoul({ id: "scene", cardId: "card-1", period: 2 }),
+		];
+
+		const outcomes = listCardFoulOutcomes(
+			createTestMatch({ fouls }),
+			createTestCard({ period: 2 }),
+		);
+
+		expect(outcomes.map(({ foul }) => foul.id)).toEqual(["scene"]);
 	});
 });
 

@@ -1,6 +1,8 @@
 import { compareIsoDates } from "@/domain/compare-iso-dates";
 import { findRevealedCard } from "@/domain/match-queries";
+import { memoizeByReference } from "@/domain/memoize";
 import { getDuplicateKey } from "@/domain/text";
+import type { Card } from "@/models/card";
 import type { Foul, FoulCorrection, FoulInput } from "@/models/foul";
 import type { Match } from "@/models/match";
 import type { MatchRules } from "@/models/match-rules";
@@ -42,31 +44,46 @@ function addPersonalFoul(record: PlayerRecord, foul: Foul, rules: MatchRules): P
 	return { foulTotal, isExpelled: record.isExpelled || (canBeExpelled && reachesExpulsion) };
 }
 
-export function listFoulOutcomes({ fouls, rules }: Match): FoulOutcome[] {
-	const totalsByTeam = new Map<string, number>();
-	const recordsByPlayer = new Map<string, PlayerRecord>();
+export function getPlayerRecord(match: Match, player: TeamPlayer): PlayerRecord {
+	return match.fouls
+		.filter((foul) => getPlayerKey(foul) === getPlayerKey(player))
+		.reduce((record, foul) => addPersonalFoul(record, foul, match.rules), EMPTY_RECORD);
+}
 
-	return fouls.map((foul) => {
-		const weight = getFoulWeight(foul, rules);
-		const previousTotal = totalsByTeam.get(foul.teamId) ?? 0;
-		const foulTotal = previousTotal + weight;
-		totalsByTeam.set(foul.teamId, foulTotal);
+export const listFoulOutcomes = memoizeByReference(
+	({ fouls, rules }: Match): readonly FoulOutcome[] => {
+		const totalsByTeam = new Map<string, number>();
+		const recordsByPlayer = new Map<string, PlayerRecord>();
 
-		const playerKey = getPlayerKey(foul);
-		const previousRecord = recordsByPlayer.get(playerKey) ?? EMPTY_RECORD;
-		const record = addPersonalFoul(previousRecord, foul, rules);
-		recordsByPlayer.set(playerKey, record);
+		return fouls.map((foul) => {
+			const weight = getFoulWeight(foul, rules);
+			const previousTotal = totalsByTeam.get(foul.teamId) ?? 0;
+			const foulTotal = previousTotal + weight;
+			totalsByTeam.set(foul.teamId, foulTotal);
 
-		return {
-			foul,
-			countsAsMajor: weight > 1,
-			foulTotal,
-			penaltyPoints:
-				Math.floor(foulTotal / rules.foulThreshold) -
-				Math.floor(previousTotal / rules.foulThreshold),
-			causesExpulsion: record.isExpelled && !previousRecord.isExpelled,
-		};
-	});
+			const playerKey = getPlayerKey(foul);
+			const previousRecord = recordsByPlayer.get(playerKey) ?? EMPTY_RECORD;
+			const record = addPersonalFoul(previousRecord, foul, rules);
+			recordsByPlayer.set(playerKey, record);
+
+			return {
+				foul,
+				countsAsMajor: weight > 1,
+				foulTotal,
+				penaltyPoints:
+					Math.floor(foulTotal / rules.foulThreshold) -
+					Math.floor(previousTotal / rules.foulThreshold),
+				causesExpulsion: record.isExpelled && !previousRecord.isExpelled,
+			};
+		});
+	},
+);
+
+/** Returns the fouls called since `card` was revealed in its period. */
+export function listCardFoulOutcomes(match: Match, card: Card): FoulOutcome[] {
+	return listFoulOutcomes(match).filter(
+		({ foul }) => foul.cardId === card.id && foul.period === card.period,
+	);
 }
 
 export function calculateFoulTotal(match: Match, teamId: string): number {

@@ -6,16 +6,16 @@ import {
 	adjustPeriodCountdown,
 	controlPeriodCountdown,
 	findPeriodDeadlineMs,
-	getPeriodRemainingSec,
+	findPeriodRemainingSec,
 } from "./period-countdown";
-import { reopenPeriod } from "./reopen";
+import { reopenMatch, reopenPeriod } from "./reopen";
 
 const MINUTE_MS = 60_000;
 const match = createTestMatch({ periodDurationSec: 1800, cards: createTestCards([{}, {}]) });
 const startedMatch = revealCard(match, TEST_NOW_MS);
 
-function getRemainingSecAfter({ periodCountdown }: Match, elapsedMinutes: number): number {
-	return getPeriodRemainingSec(1800, periodCountdown, TEST_NOW_MS + elapsedMinutes * MINUTE_MS);
+function getRemainingSecAfter(timedMatch: Match, elapsedMinutes: number): number | null {
+	return findPeriodRemainingSec(timedMatch, TEST_NOW_MS + elapsedMinutes * MINUTE_MS);
 }
 
 describe("the period countdown", () => {
@@ -59,7 +59,7 @@ describe("the period countdown", () => {
 	it("is paused by finishMatch", () => {
 		const finishedMatch = finishMatch(startedMatch, TEST_NOW_MS + 10 * MINUTE_MS);
 
-		expect(getRemainingSecAfter(finishedMatch, 25)).toBe(1200);
+		expect(getRemainingSecAfter(reopenMatch(finishedMatch), 25)).toBe(1200);
 	});
 });
 

@@ -5,25 +5,27 @@ import {
 	isRunning,
 	startCountdown,
 } from "@/domain/timer/countdown";
-import type { Countdown } from "@/models/countdown";
 import type { Match } from "@/models/match";
 
 // `periodCountdown` is untimed and only measures elapsed time. It therefore runs on past
 // `periodDurationSec`, and a change of that length applies to the current period.
 
 /** Returns the length of the current period; null without one, in overtime and outside play. */
-function findPeriodDurationSec(match: Match): number | null {
+export function findPeriodDurationSec(match: Match): number | null {
 	const isRegularPlay = match.status === "in_progress" && !isOvertime(match, match.currentPeriod);
 	return isRegularPlay ? match.periodDurationSec : null;
 }
 
-/** Returns a negative number during the overrun. Rounds up, as `getRemainingSec` does. */
-export function getPeriodRemainingSec(
-	durationSec: number,
-	countdown: Countdown | null,
-	nowMs: number,
-): number {
-	return durationSec - (countdown ? Math.floor(getElapsedMs(countdown, nowMs) / 1000) : 0);
+/** Returns a negative number during the overrun, and null when the period has no length. */
+export function findPeriodRemainingSec(match: Match, nowMs: number): number | null {
+	const durationSec = findPeriodDurationSec(match);
+	if (durationSec === null) return null;
+	const elapsedMs = match.periodCountdown ? getElapsedMs(match.periodCountdown, nowMs) : 0;
+	return durationSec - Math.floor(elapsedMs / 1000);
+}
+
+export function isPeriodPaused({ periodCountdown }: Match): boolean {
+	return periodCountdown !== null && !isRunning(periodCountdown);
 }
 
 /** Returns the wall-clock time at which the period reaches zero, or null unless it is running. */

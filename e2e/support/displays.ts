@@ -18,3 +18,10 @@ export const DISPLAYS = {
 		locale: "en-GB",
 	},
 } as const;
+
+/** A 16:9 display that mirrors the audience view. */
+export const PROJECTOR = {
+	viewport: { width: 1280, height: 720 },
+	colorScheme: "light",
+	locale: "en-GB",
+} as const;

@@ -1,29 +1,24 @@
 import { useTranslation } from "react-i18next";
 import { type MenuRequest, useSheets } from "@/contexts/sheet-context";
-import { useAppState, useAppStore } from "@/contexts/store-context";
+import { useAppStore } from "@/contexts/store-context";
 import { findRevealedCard, isBlankCard } from "@/domain/match-queries";
 import { hasRemainingTurns } from "@/domain/play/play";
-import { canReopenPeriod, canReturnToDraft } from "@/domain/play/reopen";
-import { useMatchMenuItems } from "@/hooks/programme/use-match-menu-items";
-import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { canReopenPeriod } from "@/domain/play/reopen";
 import type { Match } from "@/models/match";
 import type { AppState } from "@/store/app-store";
-import { undoMatchChange } from "@/store/match-updates";
-import { reopenPeriod, returnToDraft } from "@/store/play/lifecycle-actions";
+import { reopenPeriod } from "@/store/play/lifecycle-actions";
 import { cancelPlay, skipRemainingTurns, skipToVote } from "@/store/play/play-actions";
 import { useEndDialogs } from "./use-end-dialogs";
+import { useUndoAction } from "./use-undo-action";
 
-/** The menu of a match in progress. */
-export function useBoardMenu(match: Match): MenuRequest {
+/** The menu of a match in progress: `extraItems`, between items that stay on the current screen. */
+export function useBoardMenu(match: Match, extraItems: MenuRequest["items"]): MenuRequest {
 	const { t } = useTranslation();
 	const store = useAppStore();
-	const navigation = useAppNavigation();
 	const { showDialog } = useSheets();
-	const { setupItem } = useMatchMenuItems(match);
 	const { confirmEndMatch } = useEndDialogs(match);
-	const canUndo = useAppState((state) => state.previousMatch?.id === match.id);
+	const undoAction = useUndoAction(match.id);
 
-	const params = { matchId: match.id };
 	const selectSource = (state: AppState): unknown => state.matchesById[match.id];
 	const card = findRevealedCard(match);
 	const isCardInPlay = match.phase !== null;
@@ -45,21 +40,8 @@ export function useBoardMenu(match: Match): MenuRequest {
 		});
 	}
 
-	function confirmReturnToDraft(): void {
-		const applyChange = (): void => returnToDraft(store, match.id);
-		if (match.fouls.length === 0) {
-			applyChange();
-			return;
-		}
-		showDialog({
-			title: t("board.returnToDraftTitle"),
-			body: t("board.returnToDraftBody", { count: match.fouls.length }),
-			actions: [{ label: t("board.returnToDraft"), variant: "destructive", onPress: applyChange }],
-		});
-	}
-
 	const items: MenuRequest["items"] = [
-		canUndo && { label: t("board.undo"), icon: "undo", onPress: () => undoMatchChange(store) },
+		undoAction !== null && { ...undoAction, label: t("board.undo") },
 		canVote && {
 			label: t("board.voteWithoutTimer"),
 			icon: "vote-outline",
@@ -75,31 +57,11 @@ export function useBoardMenu(match: Match): MenuRequest {
 			icon: "arrow-u-left-top",
 			onPress: confirmCancelPlay,
 		},
-		{
-			label: t("log.title"),
-			icon: "format-list-bulleted",
-			onPress: () => navigation.navigate("MatchLog", params),
-		},
-		{
-			label: t("programme.title"),
-			icon: "cards-outline",
-			onPress: () => navigation.navigate("Programme", params),
-		},
-		setupItem,
-		{
-			label: t("rules.thisMatch"),
-			icon: "scale-balance",
-			onPress: () => navigation.navigate("MatchRules", params),
-		},
+		...extraItems,
 		canReopenPeriod(match) && {
 			label: t("board.reopenPeriod", { period: match.currentPeriod - 1 }),
 			icon: "lock-open-variant-outline",
 			onPress: () => reopenPeriod(store, match.id),
-		},
-		canReturnToDraft(match) && {
-			label: t("board.returnToDraft"),
-			icon: "file-edit-outline",
-			onPress: confirmReturnToDraft,
 		},
 		!isCardInPlay && {
 			label: t("board.endMatch"),

@@ -3,9 +3,11 @@ import { type MenuItem, useSheets } from "@/contexts/sheet-context";
 import { useAppStore } from "@/contexts/store-context";
 import { formatCardTheme } from "@/domain/labels";
 import { isOvertime } from "@/domain/match-queries";
+import { listPlayNextCandidates } from "@/domain/play/deck";
 import { getAdjacentPosition, listMoveTargets } from "@/domain/programme/programme";
 import type { Card } from "@/models/card";
 import type { Match } from "@/models/match";
+import { playCardNext } from "@/store/play/play-actions";
 import { deleteCard, moveCard, redrawCard } from "@/store/programme/programme-actions";
 import { useCardEditor } from "./use-card-editor";
 
@@ -15,6 +17,21 @@ interface CardMenus {
 	/** One item per period that the card can move to. */
 	periodItems: MenuItem[];
 	showCardMenu: () => void;
+}
+
+/** Returns a function that lists one item per period that a card can move to. */
+export function usePeriodMoveItems(match: Match): (card: Card) => MenuItem[] {
+	const { t } = useTranslation();
+	const store = useAppStore();
+	return (card) =>
+		listMoveTargets(match, card).map((period) => ({
+			label: t(
+				isOvertime(match, period) ? "programme.move.toOvertime" : "programme.move.toPeriod",
+				{ period },
+			),
+			icon: "arrow-right-bottom",
+			onPress: () => moveCard(store, match.id, card, { period }),
+		}));
 }
 
 export function useCardMenus(match: Match, card: Card): CardMenus {
@@ -34,21 +51,17 @@ export function useCardMenus(match: Match, card: Card): CardMenus {
 			},
 		];
 	});
-	const periodItems = listMoveTargets(match, card).map(
-		(period): MenuItem => ({
-			label: t(
-				isOvertime(match, period) ? "programme.move.toOvertime" : "programme.move.toPeriod",
-				{ period },
-			),
-			icon: "arrow-right-bottom",
-			onPress: () => moveCard(store, match.id, card, { period }),
-		}),
-	);
+	const periodItems = usePeriodMoveItems(match)(card);
 
 	function showCardMenu(): void {
 		showMenu({
 			title: formatCardTheme(card, t),
 			items: [
+				listPlayNextCandidates(match).includes(card) && {
+					label: t("board.playNext"),
+					icon: "arrow-collapse-up",
+					onPress: () => playCardNext(store, match.id, card.id),
+				},
 				{ label: t("programme.editCard"), icon: "pencil-outline", onPress: () => openCard(card) },
 				{
 					label: t("quick.redraw"),

@@ -12,7 +12,7 @@ import { dismissFinishedRun } from "@/store/quick-improv/quick-run-actions";
 export function revealCard(store: AppStore, matchId: string): void {
 	if (!updateMatch(store, matchId, (match) => deck.revealCard(match, Date.now()))) return;
 	signalEvent(store, "reveal", "match");
-	// The "Time's up" banner of a warm-up would read as this card's clock.
+	// The "Time's up" banner of a finished quick run could be mistaken for this card's.
 	dismissFinishedRun(store);
 }
 
@@ -22,6 +22,15 @@ export function discardCard(store: AppStore, matchId: string): void {
 		matchId,
 		(match) => deck.discardCard(match, Date.now()),
 		() => [{ key: "board.discarded" }],
+	);
+}
+
+export function playCardNext(store: AppStore, matchId: string, cardId: string): void {
+	updateMatchWithUndo(
+		store,
+		matchId,
+		(match) => deck.playCardNext(match, cardId),
+		() => [{ key: "board.putOnTop" }],
 	);
 }
 
@@ -43,7 +52,7 @@ export function skipToVote(store: AppStore, matchId: string): void {
 	updateMatch(store, matchId, play.skipToVote);
 }
 
-/** Skips the caucus or stops the turn, unless the clock has already ended the phase `phaseKind`. */
+/** Skips the caucus or stops the turn, unless the phase `phaseKind` has already reached its deadline. */
 export function endTimedPhase(
 	store: AppStore,
 	matchId: string,

@@ -2,6 +2,7 @@ import { findDueAlert, getNextAlert } from "@/domain/timer/alerts";
 import { resumeStalledCountdown, shiftCountdown } from "@/domain/timer/countdown";
 import type { AppState, AppStore } from "@/store/app-store";
 import { signalEvent } from "@/store/feedback";
+import { signalPeriodDeadline } from "@/store/play/period-actions";
 import { finishSavedQuickRun } from "@/store/quick-improv/quick-run-actions";
 import {
 	finishElapsedCountdown,
@@ -85,6 +86,7 @@ export function startAlertScheduler(store: AppStore): () => void {
 		const sinceMs = previousReading.wallMs - setbackMs;
 		if (setbackMs > 0) updateAllCountdowns(store, (value) => shiftCountdown(value, -setbackMs));
 		signalDueAlert(store, sinceMs, reading.wallMs, wasInForeground);
+		signalPeriodDeadline(store, sinceMs, reading.wallMs);
 		finishElapsedCountdown(store, reading.wallMs);
 		previousReading = reading;
 		scheduleTick();

@@ -1,5 +1,5 @@
 import { screen, within } from "@testing-library/react-native";
-import { SPIN_DURATION_MS } from "@/components/play/Puck";
+import { SPIN_DURATION_MS } from "@/hooks/play/use-puck-result";
 import { stripHtmlTags } from "../documents";
 import { createTestCards, createTestThemes } from "../factories";
 import type { FakeDevice } from "../fakes/fake-services";
@@ -82,7 +82,7 @@ describe("acceptance check 9: foul threshold", () => {
 		await resumeMatch();
 
 		for (let foulIndex = 0; foulIndex < foulCount; foulIndex += 1) {
-			await pressControls("Foul", "Red Herrings", "Cliché", "Call the foul");
+			await pressControls("Foul", "Red Herrings", "Cliché", "Cliché on Red Herrings");
 		}
 
 		expect(screen.getByLabelText(expectedScore)).toBeOnTheScreen();

@@ -96,7 +96,15 @@ describe("a control that stayed on screen", () => {
 	});
 
 	it("counts Draw just as a notice expires", async () => {
-		await openCard("Play", "Skip", "Stop", "Foul", "Red Herrings", "Cliché", "Call the foul");
+		await openCard(
+			"Play",
+			"Skip",
+			"Stop",
+			"Foul",
+			"Red Herrings",
+			"Cliché",
+			"Cliché on Red Herrings",
+		);
 		while (screen.queryByTestId("snackbar")) await advanceTime(200);
 
 		await touchControl("Draw");

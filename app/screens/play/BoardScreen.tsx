@@ -1,35 +1,46 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { BoardActions } from "@/components/play/board/BoardActions";
 import { BoardLayout } from "@/components/play/board/BoardLayout";
+import { BoardTools } from "@/components/play/board/BoardTools";
+import { CardActions } from "@/components/play/board/CardActions";
 import { Deck } from "@/components/play/board/Deck";
-import { DeckActions } from "@/components/play/board/DeckActions";
 import { MatchHeaderActions } from "@/components/play/board/MatchHeaderActions";
 import { RevealedCard } from "@/components/play/board/RevealedCard";
-import { RevealedCardActions } from "@/components/play/board/RevealedCardActions";
+import { PeriodFitWarning } from "@/components/play/period/PeriodFitWarning";
+import { PeriodTimeLeft } from "@/components/play/period/PeriodStatus";
 import { PressGuard } from "@/components/ui/PressGuard";
 import { formatCurrentPeriod } from "@/domain/labels";
 import { findRevealedCard } from "@/domain/match-queries";
+import { findPeriodDurationSec } from "@/domain/play/period-countdown";
+import { useBoardActions } from "@/hooks/play/use-board-actions";
+import { useAppNavigation } from "@/hooks/use-app-navigation";
 import type { Match } from "@/models/match";
 import { SPACING } from "@/theme/tokens";
 
 export function BoardScreen({ match }: { match: Match }): ReactNode {
 	const { t } = useTranslation();
+	const navigation = useAppNavigation();
+	const actions = useBoardActions(match, () =>
+		navigation.navigate("PuckToss", { matchId: match.id }),
+	);
 	const card = findRevealedCard(match);
 	return (
 		<BoardLayout
 			match={match}
 			title={formatCurrentPeriod(match, t)}
-			subtitle={match.title}
+			subtitle={
+				findPeriodDurationSec(match) === null ? match.title : <PeriodTimeLeft match={match} />
+			}
 			headerActions={<MatchHeaderActions match={match} />}
 			cardActions={
 				<PressGuard contentId={card?.id} style={{ gap: SPACING.sm }}>
-					{card ? <RevealedCardActions match={match} card={card} /> : <DeckActions match={match} />}
+					<CardActions match={match} actions={actions} />
 				</PressGuard>
 			}
-			boardActions={<BoardActions match={match} />}
+			boardActions={<BoardTools match={match} tools={actions.tools} />}
 		>
-			<PressGuard contentId={card?.id} style={{ flexGrow: 1 }}>
+			<PressGuard contentId={card?.id} style={{ flexGrow: 1, gap: SPACING.sm }}>
+				<PeriodFitWarning match={match} />
 				{card ? <RevealedCard key={card.id} match={match} card={card} /> : <Deck match={match} />}
 			</PressGuard>
 		</BoardLayout>

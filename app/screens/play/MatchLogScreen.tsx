@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { MatchLog } from "@/components/play/log/MatchLog";
+import { PeriodStatus } from "@/components/play/period/PeriodStatus";
 import { ScoreOverview } from "@/components/results/scores/ScoreOverview";
 import { Columns } from "@/components/ui/Columns";
 import type { Match } from "@/models/match";
@@ -10,7 +11,10 @@ import type { Match } from "@/models/match";
 export function MatchLogScreen({ match }: { match: Match }): ReactNode {
 	const { t } = useTranslation();
 	return (
-		<ScreenLayout title={t("log.title")} subtitle={t("log.hint")}>
+		<ScreenLayout
+			title={t("log.title")}
+			subtitle={<PeriodStatus match={match} label={t("log.hint")} />}
+		>
 			<ScrollBody>
 				<Columns first={<ScoreOverview match={match} />} second={<MatchLog match={match} />} />
 			</ScrollBody>

@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { FormLayout } from "@/components/layout/FormLayout";
+import { PeriodStatus } from "@/components/play/period/PeriodStatus";
 import { ScoreOverview } from "@/components/results/scores/ScoreOverview";
 import { MatchRulesFields } from "@/components/settings/MatchRulesFields";
 import { AppText } from "@/components/ui/AppText";
@@ -26,7 +27,7 @@ export function MatchRulesScreen({ match }: { match: Match }): ReactNode {
 	});
 
 	return (
-		<FormLayout title={t("rules.thisMatch")} subtitle={match.title} form={form}>
+		<FormLayout title={t("rules.thisMatch")} subtitle={<PeriodStatus match={match} />} form={form}>
 			<Columns
 				first={<ScoreOverview match={{ ...match, rules: form.values }} />}
 				second={

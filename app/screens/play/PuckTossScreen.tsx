@@ -1,16 +1,15 @@
-import { type ReactNode, useEffect, useState } from "react";
+import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { useReducedMotion } from "react-native-reanimated";
 import { MainPaneLayout } from "@/components/layout/MainPaneLayout";
-import { Puck, SPIN_DURATION_MS } from "@/components/play/Puck";
+import { Puck } from "@/components/play/Puck";
+import { PeriodStatus } from "@/components/play/period/PeriodStatus";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { FittedText } from "@/components/ui/FittedText";
 import { useAppStore } from "@/contexts/store-context";
 import { getOpponent, getStartingTeam } from "@/domain/match-queries";
-import { useAnnouncement } from "@/hooks/use-announcement";
+import { usePuckResult } from "@/hooks/play/use-puck-result";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import type { Match } from "@/models/match";
-import { signalEvent } from "@/store/feedback";
 import { tossPuck } from "@/store/play/play-actions";
 import { DISPLAY_SIZE } from "@/theme/tokens";
 
@@ -19,30 +18,19 @@ export function PuckTossScreen({ match }: { match: Match }): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const navigation = useAppNavigation();
-	const spinDurationMs = useReducedMotion() ? 0 : SPIN_DURATION_MS;
-	const [toss, setToss] = useState({ tossNumber: 1, hasLanded: false });
+	const [tossNumber, setTossNumber] = useState(1);
 	const winner = getStartingTeam(match);
-	const result = toss.hasLanded ? t("board.starts", { team: winner.name }) : null;
-	useAnnouncement(result);
-
-	useEffect(() => {
-		if (toss.hasLanded) return;
-		const timeoutId = setTimeout(() => {
-			setToss({ ...toss, hasLanded: true });
-			signalEvent(store, "puck", "match");
-		}, spinDurationMs);
-		return () => clearTimeout(timeoutId);
-	}, [toss, spinDurationMs, store]);
+	const result = usePuckResult(tossNumber, winner);
 
 	function tossAgain(): void {
 		tossPuck(store, match.id);
-		setToss({ tossNumber: toss.tossNumber + 1, hasLanded: false });
+		setTossNumber(tossNumber + 1);
 	}
 
 	return (
 		<MainPaneLayout
 			title={t("puck.title")}
-			subtitle={match.title}
+			subtitle={<PeriodStatus match={match} />}
 			below={
 				<FittedText text={result ?? t("puck.question")} maxFontSize={DISPLAY_SIZE.xl} isCentred />
 			}
@@ -60,7 +48,7 @@ export function PuckTossScreen({ match }: { match: Match }): ReactNode {
 				/>
 			}
 		>
-			<Puck tossNumber={toss.tossNumber} winner={winner} loser={getOpponent(match, winner.id)} />
+			<Puck tossNumber={tossNumber} winner={winner} loser={getOpponent(match, winner.id)} />
 		</MainPaneLayout>
 	);
 }

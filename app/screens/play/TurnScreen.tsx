@@ -3,11 +3,11 @@ import { useTranslation } from "react-i18next";
 import { MainPaneLayout } from "@/components/layout/MainPaneLayout";
 import { MatchHeaderActions } from "@/components/play/board/MatchHeaderActions";
 import { PhaseDial } from "@/components/play/PhaseDial";
+import { PeriodStatus } from "@/components/play/period/PeriodStatus";
 import { TurnControls } from "@/components/play/TurnControls";
 import { CompactScoreboard } from "@/components/results/scores/CompactScoreboard";
 import { Scoreboard } from "@/components/results/scores/Scoreboard";
 import { ImprovisationHeading } from "@/components/timer/ImprovisationHeading";
-import { formatCurrentPeriod } from "@/domain/labels";
 import { formatPhaseTitle } from "@/domain/play/phase-labels";
 import { useLayout } from "@/hooks/use-layout";
 import type { Card } from "@/models/card";
@@ -27,7 +27,7 @@ export function TurnScreen({ match, card, phase }: TurnScreenProps): ReactNode {
 	return (
 		<MainPaneLayout
 			title={formatPhaseTitle(match, t)}
-			subtitle={formatCurrentPeriod(match, t)}
+			subtitle={<PeriodStatus match={match} />}
 			headerActions={<MatchHeaderActions match={match} />}
 			showsCountdown
 			above={

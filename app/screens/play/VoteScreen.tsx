@@ -5,36 +5,40 @@ import { ScreenBody } from "@/components/layout/ScreenBody";
 import { ScreenFooter } from "@/components/layout/ScreenFooter";
 import { ScreenFrame } from "@/components/layout/ScreenFrame";
 import { ScrollBody } from "@/components/layout/ScrollBody";
-import { VoteTarget } from "@/components/play/VoteTarget";
+import { MatchHeaderActions } from "@/components/play/board/MatchHeaderActions";
+import { PeriodStatus } from "@/components/play/period/PeriodStatus";
+import { SceneFouls } from "@/components/play/vote/SceneFouls";
+import { VoteTarget } from "@/components/play/vote/VoteTarget";
+import { AppText } from "@/components/ui/AppText";
 import { ButtonRow } from "@/components/ui/ButtonRow";
-import { MenuButton } from "@/components/ui/MenuButton";
-import { useAppStore } from "@/contexts/store-context";
 import { calculateScores } from "@/domain/results/scores";
-import { useBoardMenu } from "@/hooks/play/use-board-menu";
 import { useFoulAction } from "@/hooks/play/use-foul-action";
+import { useVoteActions } from "@/hooks/play/use-vote-actions";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useLayout } from "@/hooks/use-layout";
-import { type Card, DRAW_VOTE } from "@/models/card";
+import type { Card } from "@/models/card";
 import type { Match } from "@/models/match";
-import { recordVote } from "@/store/play/play-actions";
 import { SPACING } from "@/theme/tokens";
 
 export function VoteScreen({ match, card }: { match: Match; card: Card }): ReactNode {
 	const { t } = useTranslation();
-	const store = useAppStore();
 	const { isTwoColumn } = useLayout();
 	const foulAction = useFoulAction(match.id);
-	const menu = useBoardMenu(match);
+	const { createTeamAction, drawAction } = useVoteActions(match.id);
 	useAnnouncement(t("vote.title"));
 
 	return (
 		<ScreenFrame
 			title={t("vote.title")}
-			subtitle={card.themeText}
-			headerActions={<MenuButton {...menu} />}
+			subtitle={<PeriodStatus match={match} />}
+			headerActions={<MatchHeaderActions match={match} />}
 		>
 			<ScreenBody noticeMode="inline">
-				<ScrollBody>
+				<ScrollBody contentContainerStyle={{ gap: SPACING.sm }}>
+					<SceneFouls match={match} card={card} />
+					<AppText variant="titleSmall" isMuted isCentred numberOfLines={2}>
+						{card.themeText}
+					</AppText>
 					<View
 						style={{ flexGrow: 1, flexDirection: isTwoColumn ? "row" : "column", gap: SPACING.sm }}
 					>
@@ -43,23 +47,14 @@ export function VoteScreen({ match, card }: { match: Match; card: Card }): React
 								key={score.team.id}
 								score={score}
 								pointsPerWin={match.rules.pointsPerWin}
-								onPress={() => recordVote(store, match.id, score.team.id)}
+								onPress={createTeamAction(score.team).onPress}
 							/>
 						))}
 					</View>
 				</ScrollBody>
 			</ScreenBody>
 			<ScreenFooter>
-				<ButtonRow
-					buttons={[
-						foulAction,
-						{
-							label: t("match.draw"),
-							icon: "equal",
-							onPress: () => recordVote(store, match.id, DRAW_VOTE),
-						},
-					]}
-				/>
+				<ButtonRow buttons={[foulAction, drawAction]} />
 			</ScreenFooter>
 		</ScreenFrame>
 	);

@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { ScrollBody } from "@/components/layout/ScrollBody";
+import { AudienceButton } from "@/components/play/audience/AudienceButton";
 import { MatchDetails } from "@/components/results/recap/MatchDetails";
 import { PeriodRecap } from "@/components/results/recap/PeriodRecap";
 import { ResultBanner } from "@/components/results/recap/ResultBanner";
@@ -34,19 +35,22 @@ export function RecapScreen({ match }: { match: Match }): ReactNode {
 			title={match.title}
 			subtitle={formatLongDate(match.date, language)}
 			headerActions={
-				<MenuButton
-					title={t("recap.title")}
-					items={[
-						{
-							label: t("recap.reopen"),
-							icon: "lock-open-variant-outline",
-							onPress: () => reopenMatch(store, match.id),
-						},
-						setupItem,
-						duplicateItem,
-						deleteItem,
-					]}
-				/>
+				<>
+					<AudienceButton matchId={match.id} />
+					<MenuButton
+						title={t("recap.title")}
+						items={[
+							{
+								label: t("recap.reopen"),
+								icon: "lock-open-variant-outline",
+								onPress: () => reopenMatch(store, match.id),
+							},
+							setupItem,
+							duplicateItem,
+							deleteItem,
+						]}
+					/>
+				</>
 			}
 			footer={
 				<ButtonRow

@@ -1,45 +1,79 @@
-import type { ReactNode } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ChoiceChip } from "@/components/form/ChoiceChip";
-import { FieldMessage } from "@/components/form/FieldMessage";
-import { Row } from "@/components/ui/Row";
-import { SectionHeader } from "@/components/ui/SectionHeader";
-import { useLayout } from "@/hooks/use-layout";
-import { FOUL_TYPES, type FoulType } from "@/models/foul";
-import { CONTROL_HEIGHT, SPACING } from "@/theme/tokens";
+import { AppIcon } from "@/components/ui/AppIcon";
+import { AppText } from "@/components/ui/AppText";
+import { Touchable } from "@/components/ui/Touchable";
+import type { FoulValues } from "@/hooks/play/use-foul-form";
+import { usePalette } from "@/hooks/use-palette";
+import { FOUL_TYPES, type FoulType, MAJOR_FOUL_TYPES } from "@/models/foul";
+import { CORNER, SPACING } from "@/theme/tokens";
+import { ChoiceGrid } from "./ChoiceGrid";
+
+const MINOR_FOUL_TYPES = FOUL_TYPES.filter((type) => !MAJOR_FOUL_TYPES.includes(type));
 
 interface FoulTypePickerProps {
-	type: FoulType | undefined;
-	error?: string;
-	onChange: (type: FoulType) => void;
+	values: FoulValues;
+	hasMajorSwitch: boolean;
+	columnCount: number;
+	cellHeight: number;
+	onChange: (changes: Partial<FoulValues>) => void;
 }
 
-export function FoulTypePicker({ type, error, onChange }: FoulTypePickerProps): ReactNode {
+function MajorSwitch({ values: { isMajor }, onChange }: FoulTypePickerProps): ReactNode {
 	const { t } = useTranslation();
-	const { isTablet, isLandscape } = useLayout();
+	const palette = usePalette();
 	return (
-		<View style={{ gap: SPACING.xs }}>
-			<SectionHeader title={t("foul.type")} />
-			<Row
-				role="radiogroup"
-				aria-label={t("foul.type")}
-				isWrapping
-				style={{ alignItems: "stretch", gap: isTablet ? SPACING.sm : SPACING.xs }}
-			>
-				{FOUL_TYPES.map((foulType) => (
-					<ChoiceChip
-						key={foulType}
-						label={t(`foulTypes.${foulType}`)}
-						isSelected={foulType === type}
-						onPress={() => onChange(foulType)}
-						style={
-							isTablet && { flexBasis: isLandscape ? "30%" : "45%", minHeight: CONTROL_HEIGHT.tile }
-						}
-					/>
-				))}
-			</Row>
-			<FieldMessage error={error} />
+		<Touchable
+			role="switch"
+			aria-checked={isMajor}
+			aria-label={t("foul.major")}
+			accessibilityHint={t("foul.majorHint")}
+			onPress={() => onChange({ isMajor: !isMajor })}
+			style={{ flexGrow: 1, gap: SPACING.xs, borderRadius: CORNER.md }}
+		>
+			<AppIcon
+				name={isMajor ? "checkbox-marked" : "checkbox-blank-outline"}
+				colour={palette.warning}
+			/>
+			<AppText variant="labelMedium" colour={palette.warning} style={{ flexShrink: 1 }}>
+				{t("foul.major")}
+			</AppText>
+		</Touchable>
+	);
+}
+
+export function FoulTypePicker(props: FoulTypePickerProps): ReactNode {
+	const { values, hasMajorSwitch, columnCount, cellHeight, onChange } = props;
+	const { t } = useTranslation();
+	const palette = usePalette();
+
+	function renderChoice(type: FoulType): ReactElement {
+		return (
+			<ChoiceChip
+				key={type}
+				label={t(`foulTypes.${type}`)}
+				isSelected={type === values.type}
+				onPress={() => onChange({ type, isMajor: MAJOR_FOUL_TYPES.includes(type) })}
+				style={{ minHeight: cellHeight, paddingHorizontal: SPACING.hair }}
+			/>
+		);
+	}
+
+	const minorCells = MINOR_FOUL_TYPES.map(renderChoice);
+	return (
+		<View role="radiogroup" aria-label={t("foul.type")} style={{ gap: SPACING.xs }}>
+			<ChoiceGrid
+				columnCount={columnCount}
+				cells={
+					hasMajorSwitch ? [...minorCells, <MajorSwitch key="major" {...props} />] : minorCells
+				}
+			/>
+			<AppText variant="labelMedium" colour={palette.warning}>
+				{t("foul.serious")}
+			</AppText>
+			<ChoiceGrid columnCount={columnCount} cells={MAJOR_FOUL_TYPES.map(renderChoice)} />
 		</View>
 	);
 }

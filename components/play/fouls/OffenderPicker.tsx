@@ -2,124 +2,146 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ChoiceChip } from "@/components/form/ChoiceChip";
-import { FieldMessage } from "@/components/form/FieldMessage";
+import { FoulDots } from "@/components/results/scores/FoulDots";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/Row";
-import { SectionHeader } from "@/components/ui/SectionHeader";
 import { Touchable } from "@/components/ui/Touchable";
-import { calculateScores, type TeamScore } from "@/domain/results/scores";
-import { useLayout } from "@/hooks/use-layout";
+import { formatFoulTotal } from "@/domain/play/foul-labels";
+import { calculateFoulTotal, getPlayerRecord } from "@/domain/play/fouls";
+import type { FoulValues } from "@/hooks/play/use-foul-form";
+import { usePalette } from "@/hooks/use-palette";
 import { useTeamFill } from "@/hooks/use-team-fill";
 import type { Match } from "@/models/match";
 import type { Team } from "@/models/team";
 import { getTeamTextColour } from "@/theme/team-colours";
-import { CONTROL_HEIGHT, CORNER, SPACING } from "@/theme/tokens";
+import { CONTROL_HEIGHT, CORNER, ICON_SIZE, SPACING, STROKE } from "@/theme/tokens";
+import { ChoiceGrid } from "./ChoiceGrid";
 
-interface Offender {
-	teamId?: string;
-	playerName: string | null;
+interface OffenderPickerProps {
+	match: Match;
+	values: FoulValues;
+	/** Per team. */
+	columnCount: number;
+	cellHeight: number;
+	onChange: (changes: Partial<FoulValues>) => void;
 }
 
-interface OffenderProps {
-	offender: Offender;
-	onChange: (offender: Offender) => void;
-}
+type TeamProps = OffenderPickerProps & { team: Team };
 
-function TeamOption({
-	score: { team, foulTotal },
-	offender,
-	onChange,
-}: OffenderProps & { score: TeamScore }): ReactNode {
+function TeamChoice({ match, team, values, cellHeight, onChange }: TeamProps): ReactNode {
 	const { t } = useTranslation();
-	const { isTablet } = useLayout();
-	const isSelected = offender.teamId === team.id;
+	const palette = usePalette();
+	const isSelected = values.teamId === team.id;
 	const colour = getTeamTextColour(team.colour);
+	const foulTotal = calculateFoulTotal(match, team.id);
 	return (
 		<Touchable
 			role="radio"
 			aria-checked={isSelected}
 			aria-label={team.name}
-			onPress={() =>
-				onChange({ teamId: team.id, playerName: isSelected ? offender.playerName : null })
-			}
+			accessibilityHint={formatFoulTotal(match.rules, foulTotal, t)}
+			onPress={() => onChange({ teamId: team.id, playerName: null })}
 			style={[
 				useTeamFill(team.colour),
 				{
 					flex: 1,
-					minHeight: isTablet ? 2 * CONTROL_HEIGHT.tile : CONTROL_HEIGHT.row,
-					borderRadius: CORNER.lg,
-					padding: isTablet ? SPACING.md : SPACING.sm,
+					minHeight: cellHeight + SPACING.xs,
+					flexDirection: "column",
+					gap: SPACING.hair,
+					padding: SPACING.xs,
+					borderRadius: CORNER.md,
+					borderWidth: STROKE.selection,
 				},
+				isSelected && { borderColor: palette.text },
 			]}
 		>
-			<AppIcon name={isSelected ? "check-circle" : "circle-outline"} colour={colour} />
-			<View style={{ flex: 1 }}>
-				<AppText variant={isTablet ? "headlineMedium" : "titleSmall"} colour={colour}>
+			<Row style={{ gap: SPACING.xs }}>
+				{isSelected && <AppIcon name="check-circle" colour={colour} size={ICON_SIZE.sm} />}
+				<AppText
+					variant={cellHeight > CONTROL_HEIGHT.regular ? "titleLarge" : "titleSmall"}
+					colour={colour}
+					isCentred
+					style={{ flexShrink: 1 }}
+				>
 					{team.name}
 				</AppText>
-				<AppText variant="bodyMedium" colour={colour}>
-					{t("match.foulCount", { count: foulTotal })}
-				</AppText>
-			</View>
+			</Row>
+			<FoulDots foulTotal={foulTotal} foulThreshold={match.rules.foulThreshold} colour={colour} />
 		</Touchable>
 	);
 }
 
-function PlayerOptions({ team, offender, onChange }: OffenderProps & { team: Team }): ReactNode {
-	const { isTablet } = useLayout();
-	const selectedName = offender.teamId === team.id ? offender.playerName : null;
-	// An earlier foul can name a player who has since left the roster.
-	const playerNames = new Set([...team.players, ...(selectedName ? [selectedName] : [])]);
+function PlayerChoice({
+	match,
+	team,
+	playerName,
+	values,
+	cellHeight,
+	onChange,
+}: TeamProps & { playerName: string }): ReactNode {
+	const { t } = useTranslation();
+	const palette = usePalette();
+	const { foulTotal, isExpelled } = getPlayerRecord(match, { teamId: team.id, playerName });
+	const isSelected = values.teamId === team.id && values.playerName === playerName;
+	const hasFoulMarks = foulTotal > 0 && !isExpelled;
 	return (
-		<Row
-			isWrapping
+		<ChoiceChip
+			label={playerName}
+			hint={isExpelled ? t("foul.expelledMark") : formatFoulTotal(match.rules, foulTotal, t)}
+			isSelected={isSelected}
+			labelStyle={isExpelled && { color: palette.mutedText, textDecorationLine: "line-through" }}
+			onPress={() => onChange({ teamId: team.id, playerName: isSelected ? null : playerName })}
 			style={{
-				flex: 1,
-				gap: isTablet ? SPACING.sm : SPACING.xs,
-				marginTop: isTablet ? SPACING.xs : 0,
+				minHeight: cellHeight,
+				flexDirection: "column",
+				gap: SPACING.hair,
+				paddingHorizontal: SPACING.hair,
 			}}
 		>
-			{[...playerNames].map((name) => (
-				<ChoiceChip
-					key={name}
-					style={{
-						minWidth: "45%",
-						minHeight: isTablet ? CONTROL_HEIGHT.tile : CONTROL_HEIGHT.regular,
-					}}
-					label={name}
-					isSelected={name === selectedName}
-					onPress={() =>
-						onChange({ teamId: team.id, playerName: name === selectedName ? null : name })
-					}
+			{hasFoulMarks && (
+				<FoulDots
+					foulTotal={foulTotal}
+					foulThreshold={Math.max(foulTotal + 1, match.rules.expulsionFoulCount)}
+					colour={palette.warning}
+					size={SPACING.sm}
 				/>
-			))}
-		</Row>
+			)}
+		</ChoiceChip>
+	);
+}
+
+function Roster(props: TeamProps): ReactNode {
+	const { team, values, columnCount } = props;
+	// An earlier foul can name a player who has since left the roster.
+	const selectedNames = values.teamId === team.id && values.playerName ? [values.playerName] : [];
+	const playerNames = [...new Set([...team.players, ...selectedNames])];
+	return (
+		<View style={{ flex: 1 }}>
+			<ChoiceGrid
+				columnCount={columnCount}
+				cells={playerNames.map((name) => <PlayerChoice key={name} {...props} playerName={name} />)}
+			/>
+		</View>
 	);
 }
 
 /** Both teams above their rosters. Choosing a player also chooses their team. */
-export function OffenderPicker({
-	match,
-	error,
-	...offenderProps
-}: OffenderProps & { match: Match; error?: string }): ReactNode {
+export function OffenderPicker(props: OffenderPickerProps): ReactNode {
 	const { t } = useTranslation();
-	const hasPlayers = match.teams.some((team) => team.players.length > 0);
+	const { teams } = props.match;
 	return (
-		<View style={{ gap: SPACING.xs }}>
-			<SectionHeader title={t(hasPlayers ? "foul.teamOrPlayer" : "foul.team")} />
+		<View role="radiogroup" aria-label={t("foul.teamOrPlayer")} style={{ gap: SPACING.xs }}>
 			<Row style={{ alignItems: "stretch", gap: SPACING.md }}>
-				{calculateScores(match).map((score) => (
-					<TeamOption key={score.team.id} score={score} {...offenderProps} />
+				{teams.map((team) => (
+					<TeamChoice key={team.id} {...props} team={team} />
 				))}
 			</Row>
 			<Row style={{ alignItems: "flex-start", gap: SPACING.md }}>
-				{match.teams.map((team) => (
-					<PlayerOptions key={team.id} team={team} {...offenderProps} />
+				{teams.map((team) => (
+					<Roster key={team.id} {...props} team={team} />
 				))}
 			</Row>
-			<FieldMessage error={error} />
 		</View>
 	);
 }

@@ -1,14 +1,12 @@
 import type { ReactNode } from "react";
 import { type StyleProp, View, type ViewStyle } from "react-native";
-import Svg, { Line } from "react-native-svg";
 import { useLayout } from "@/hooks/use-layout";
 import { usePalette } from "@/hooks/use-palette";
 import { CARD_COLOURS } from "@/theme/palettes";
 import { CORNER, SPACING, STROKE } from "@/theme/tokens";
+import { RefereeStripes } from "./RefereeStripes";
 
 const STRIPE_WIDTH = 18;
-/** Wider than any screen: a percentage would not be resolved again after a rotation. */
-const BAND_LENGTH = 4096;
 
 interface CardSurfaceProps {
 	style?: StyleProp<ViewStyle>;
@@ -46,17 +44,7 @@ export function CardSurface({ style, children }: CardSurfaceProps): ReactNode {
 					overflow: "hidden",
 				}}
 			>
-				<Svg aria-hidden width="100%" height={stripeHeight}>
-					<Line
-						x1={STRIPE_WIDTH}
-						x2={BAND_LENGTH}
-						y1={0}
-						y2={0}
-						stroke={palette.card}
-						strokeWidth={2 * stripeHeight}
-						strokeDasharray={[STRIPE_WIDTH, STRIPE_WIDTH]}
-					/>
-				</Svg>
+				<RefereeStripes stripeWidth={STRIPE_WIDTH} height={stripeHeight} />
 			</View>
 			<View
 				style={{

@@ -4,55 +4,24 @@ import { View } from "react-native";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { ListHeader } from "@/components/ui/ListHeader";
 import { ListRow } from "@/components/ui/ListRow";
-import { type MenuItem, useSheets } from "@/contexts/sheet-context";
-import { useAppStore } from "@/contexts/store-context";
 import { joinDetails } from "@/domain/labels";
 import { getTeam } from "@/domain/match-queries";
 import { STAR_RANKS } from "@/domain/results/stars";
-import { useMatchMenuItems } from "@/hooks/programme/use-match-menu-items";
+import { useStarMenu } from "@/hooks/results/use-star-menu";
 import { usePalette } from "@/hooks/use-palette";
 import type { Match } from "@/models/match";
-import { awardStar } from "@/store/results/star-actions";
 
 interface StarRowProps {
 	match: Match;
-	starIndex: number;
-	rankLabel: string;
+	rank: (typeof STAR_RANKS)[number];
 }
 
-function StarRow({ match, starIndex, rankLabel }: StarRowProps): ReactNode {
+function StarRow({ match, rank }: StarRowProps): ReactNode {
 	const { t } = useTranslation();
-	const store = useAppStore();
 	const palette = usePalette();
-	const { showMenu } = useSheets();
-	const { setupItem } = useMatchMenuItems(match);
-	const star = match.stars[starIndex] ?? null;
-
-	function choosePlayer(): void {
-		const playerItems = match.teams.flatMap((team) =>
-			team.players.map(
-				(playerName): MenuItem => ({
-					label: playerName,
-					details: team.name,
-					colour: team.colour,
-					isSelected: star?.teamId === team.id && star.playerName === playerName,
-					onPress: () => awardStar(store, match.id, starIndex, { teamId: team.id, playerName }),
-				}),
-			),
-		);
-		showMenu({
-			title: rankLabel,
-			items: [
-				...playerItems,
-				star !== null && {
-					label: t("recap.clearStar"),
-					icon: "star-off-outline",
-					onPress: () => awardStar(store, match.id, starIndex, null),
-				},
-				{ ...setupItem, label: t("recap.addPlayers") },
-			],
-		});
-	}
+	const showStarMenu = useStarMenu(match);
+	const star = match.stars[STAR_RANKS.indexOf(rank)] ?? null;
+	const rankLabel = t(`match.star.${rank}`);
 
 	return (
 		<ListRow
@@ -67,7 +36,7 @@ function StarRow({ match, starIndex, rankLabel }: StarRowProps): ReactNode {
 				/>
 			}
 			trailing={<AppIcon name="chevron-right" colour={palette.mutedText} />}
-			onPress={choosePlayer}
+			onPress={() => showStarMenu(rank)}
 		/>
 	);
 }
@@ -77,13 +46,8 @@ export function StarList({ match }: { match: Match }): ReactNode {
 	return (
 		<View>
 			<ListHeader title={t("match.stars")} />
-			{STAR_RANKS.map((rank, starIndex) => (
-				<StarRow
-					key={rank}
-					match={match}
-					starIndex={starIndex}
-					rankLabel={t(`match.star.${rank}`)}
-				/>
+			{STAR_RANKS.map((rank) => (
+				<StarRow key={rank} match={match} rank={rank} />
 			))}
 		</View>
 	);

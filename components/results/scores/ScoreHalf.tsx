@@ -23,9 +23,10 @@ export function ScoreHalf({
 	match,
 	score,
 	side,
+	isSquare,
 	style,
 	children,
-}: ScoreHalfProps & { style: ViewStyle; children: ReactNode }): ReactNode {
+}: ScoreHalfProps & { isSquare?: boolean; style: ViewStyle; children: ReactNode }): ReactNode {
 	const { t } = useTranslation();
 	const fillStyle = useTeamFill(score.team.colour);
 	const label = [
@@ -39,7 +40,12 @@ export function ScoreHalf({
 			accessible
 			role="group"
 			aria-label={label}
-			style={[fillStyle, OUTER_CORNERS[side], { flex: 1, alignItems: "center" }, style]}
+			style={[
+				fillStyle,
+				!isSquare && OUTER_CORNERS[side],
+				{ flex: 1, alignItems: "center" },
+				style,
+			]}
 		>
 			{children}
 		</View>

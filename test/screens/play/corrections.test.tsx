@@ -38,7 +38,15 @@ describe("Undo", () => {
 
 	it("reverts a foul through the menu and leaves the countdown running", async () => {
 		const device = await resumeMatch(MATCH);
-		await pressControls("Reveal card", "Play", "Skip", "Foul", "Jules", "Cliché", "Call the foul");
+		await pressControls(
+			"Reveal card",
+			"Play",
+			"Skip",
+			"Foul",
+			"Jules",
+			"Cliché",
+			"Cliché on Jules",
+		);
 		await suspendApp(device, 20_000);
 
 		await pressControls("More actions", "Undo last action");
@@ -138,7 +146,15 @@ describe("the match log", () => {
 describe("the board's menu", () => {
 	it("closes when the end of the turn expires its Undo", async () => {
 		const device = await resumeMatch(MATCH);
-		await pressControls("Reveal card", "Play", "Skip", "Foul", "Jules", "Cliché", "Call the foul");
+		await pressControls(
+			"Reveal card",
+			"Play",
+			"Skip",
+			"Foul",
+			"Jules",
+			"Cliché",
+			"Cliché on Jules",
+		);
 		await pressControls("More actions");
 
 		await suspendApp(device, 180_000);

@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { DEFAULT_MATCH_RULES } from "@/models/match-rules";
-import { createTestCard, createTestFoul, createTestMatch } from "@/test/factories";
+import { createTestCard, createTestFoul, createTestFouls, createTestMatch } from "@/test/factories";
 import { fillField, getControl, pressControls } from "@/test/interactions";
 import { resumeMatch } from "@/test/open-screens";
 import { readStoredData, suspendApp } from "@/test/render-app";
@@ -11,7 +11,7 @@ describe("a foul", () => {
 	it("takes four taps and no typing", async () => {
 		await resumeMatch(MATCH);
 
-		await pressControls("Foul", "Priya", "Roughness", "Call the foul");
+		await pressControls("Foul", "Priya", "Roughness", "Roughness on Priya");
 
 		expect(screen.getByLabelText("Blue Moons, 0 points, 1 foul")).toBeOnTheScreen();
 	});
@@ -28,11 +28,11 @@ describe("a foul", () => {
 
 	it("keeps every field when the turn ends while it is being entered", async () => {
 		const device = await resumeMatch(MATCH);
-		await pressControls("Play", "Skip", "Foul", "Noor", "Off theme");
+		await pressControls("Play", "Skip", "Foul", "Noor", "Off theme", "Add a note");
 		await fillField("Note (optional)", "Never reached the sea");
 		await suspendApp(device, 180_000);
 
-		await pressControls("Call the foul");
+		await pressControls("Off theme on Noor");
 
 		expect(screen.getByRole("heading", { name: "Who won the vote?" })).toBeOnTheScreen();
 		expect((await readStoredData(device)).matchesById["match-1"]?.fouls).toMatchObject([
@@ -44,7 +44,7 @@ describe("a foul", () => {
 		await resumeMatch({ cards: [createTestCard({ nature: "compared", state: "revealed" })] });
 		await pressControls("Play", "Skip", "Stop");
 
-		await pressControls("Foul", "Red Herrings", "Delay of game", "Call the foul");
+		await pressControls("Foul", "Red Herrings", "Delay of game", "Delay of game on Red Herrings");
 
 		expect(screen.getByLabelText("Red Herrings, 0 points, 1 foul")).toBeOnTheScreen();
 		expect(getControl("Start Blue Moons")).toBeOnTheScreen();
@@ -53,7 +53,7 @@ describe("a foul", () => {
 	it("clears the chosen player when the other team is chosen", async () => {
 		const device = await resumeMatch(MATCH);
 
-		await pressControls("Foul", "Noor", "Blue Moons", "Cliché", "Call the foul");
+		await pressControls("Foul", "Noor", "Blue Moons", "Cliché", "Cliché on Blue Moons");
 
 		expect((await readStoredData(device)).matchesById["match-1"]?.fouls).toMatchObject([
 			{ teamId: "blue", playerName: null },
@@ -76,7 +76,7 @@ describe("a foul", () => {
 		});
 		await pressControls("Play", "Skip");
 
-		await pressControls("Foul", "Noor", "Cliché", "Call the foul");
+		await pressControls("Foul", "Noor", "Cliché", "Cliché on Noor");
 
 		expect(screen.getByText(/1 point to Blue Moons/)).toBeOnTheScreen();
 		expect(screen.getByText(/Noor is expelled/)).toBeOnTheScreen();
@@ -84,6 +84,26 @@ describe("a foul", () => {
 });
 
 describe("the foul form", () => {
+	it("gives the consequence before the call is confirmed", async () => {
+		await resumeMatch({ ...MATCH, fouls: createTestFouls({ foulCount: 2 }) });
+
+		await pressControls("Foul", "Camille", "Cliché");
+
+		expect(screen.getByText("That makes 3 fouls · 1 point to Blue Moons")).toBeOnTheScreen();
+	});
+
+	it("marks a player's fouls and an expulsion", async () => {
+		const fouls = ["Noor", "Noor", "Camille"].map((playerName, index) =>
+			createTestFoul({ id: `foul-${index}`, playerName }),
+		);
+		await resumeMatch({ ...MATCH, fouls });
+
+		await pressControls("Foul");
+
+		expect(getControl("Noor")).toHaveProp("accessibilityHint", "Expelled");
+		expect(getControl("Camille")).toHaveProp("accessibilityHint", "1 foul");
+	});
+
 	it("shows Time’s up when the countdown ends", async () => {
 		const device = await resumeMatch(MATCH);
 		await pressControls("Play", "Skip", "Foul");
@@ -129,8 +149,8 @@ describe("a major foul", () => {
 
 	it("counts twice once major fouls are switched on after the call", async () => {
 		await resumeMatch(MATCH);
-		await pressControls("Foul", "Red Herrings", "Obstruction", "Call the foul");
-		await pressControls("Foul", "Red Herrings", "Misconduct", "Call the foul");
+		await pressControls("Foul", "Red Herrings", "Obstruction", "Obstruction on Red Herrings");
+		await pressControls("Foul", "Red Herrings", "Misconduct", "Misconduct on Red Herrings");
 
 		await pressControls("More actions", "Rules of this match", "Major fouls", "Save");
 
@@ -141,8 +161,27 @@ describe("a major foul", () => {
 	it("counts twice when marked by the referee", async () => {
 		await resumeMatch({ ...MATCH, rules, fouls: [createTestFoul()] });
 
-		await pressControls("Foul", "Red Herrings", "Roughness", "Major foul", "Call the foul");
+		await pressControls(
+			"Foul",
+			"Red Herrings",
+			"Roughness",
+			"Major foul",
+			"Roughness on Red Herrings",
+		);
 
 		expect(screen.getByLabelText("Blue Moons, 1 point, 0 foul points")).toBeOnTheScreen();
+	});
+});
+
+describe("the vote screen", () => {
+	it("lists the fouls of the scene alone, with their consequences", async () => {
+		await resumeMatch({ ...MATCH, fouls: createTestFouls({ foulCount: 2 }) });
+		await pressControls("Play", "Skip", "Foul", "Camille", "Cliché", "Cliché on Camille");
+
+		await pressControls("Stop");
+
+		expect(screen.getByText("Cliché · Camille")).toBeOnTheScreen();
+		expect(screen.getByText("+1 Blue Moons")).toBeOnTheScreen();
+		expect(screen.queryByText(/Showboating/)).not.toBeOnTheScreen();
 	});
 });

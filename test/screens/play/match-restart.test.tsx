@@ -105,9 +105,9 @@ describe("a restart after an hour closed", () => {
 
 	it("keeps a foul with its note", async () => {
 		const device = await revealCard();
-		await pressControls("Foul", "Priya", "Roughness");
+		await pressControls("Foul", "Priya", "Roughness", "Add a note");
 		await fillField("Note (optional)", "Pushed a chair");
-		await pressControls("Call the foul");
+		await pressControls("Roughness on Priya");
 
 		await openRecapAfterRestart(device);
 

@@ -1,5 +1,5 @@
 import { screen, within } from "@testing-library/react-native";
-import { SPIN_DURATION_MS } from "@/components/play/Puck";
+import { SPIN_DURATION_MS } from "@/hooks/play/use-puck-result";
 import { createTestCards, createTestMatch } from "@/test/factories";
 import type { FakeDevice } from "@/test/fakes/fake-services";
 import { getControl, pressControls } from "@/test/interactions";

@@ -1,14 +1,15 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText } from "@/components/ui/AppText";
+import { AppIcon } from "@/components/ui/AppIcon";
+import { DisplayText } from "@/components/ui/DisplayText";
 import { FittedText } from "@/components/ui/FittedText";
+import { Row } from "@/components/ui/Row";
 import { Touchable } from "@/components/ui/Touchable";
-import { joinDetails } from "@/domain/labels";
 import type { TeamScore } from "@/domain/results/scores";
 import { useLayout } from "@/hooks/use-layout";
 import { useTeamFill } from "@/hooks/use-team-fill";
 import { getTeamTextColour } from "@/theme/team-colours";
-import { CORNER, DISPLAY_SIZE, SPACING } from "@/theme/tokens";
+import { CORNER, DISPLAY_SIZE, ICON_SIZE, SPACING } from "@/theme/tokens";
 
 interface VoteTargetProps {
 	score: TeamScore;
@@ -24,9 +25,14 @@ export function VoteTarget({
 	const { t } = useTranslation();
 	const { isTablet } = useLayout();
 	const colour = getTeamTextColour(team.colour);
+	const scoreSize = isTablet ? DISPLAY_SIZE.xl : DISPLAY_SIZE.md;
 	return (
 		<Touchable
 			aria-label={team.name}
+			accessibilityHint={t("vote.scoreChange", {
+				from: totalPoints,
+				to: totalPoints + pointsPerWin,
+			})}
 			onPress={onPress}
 			style={[
 				useTeamFill(team.colour),
@@ -39,9 +45,19 @@ export function VoteTarget({
 				colour={colour}
 				isCentred
 				caption={
-					<AppText variant={isTablet ? "headlineSmall" : "titleMedium"} colour={colour} isCentred>
-						{joinDetails([t("match.pointCount", { count: totalPoints }), `+${pointsPerWin}`])}
-					</AppText>
+					<Row style={{ justifyContent: "center" }}>
+						<DisplayText fontSize={scoreSize} colour={colour}>
+							{totalPoints}
+						</DisplayText>
+						<AppIcon
+							name="arrow-right"
+							colour={colour}
+							size={isTablet ? ICON_SIZE.xl : ICON_SIZE.md}
+						/>
+						<DisplayText fontSize={scoreSize} colour={colour}>
+							{totalPoints + pointsPerWin}
+						</DisplayText>
+					</Row>
 				}
 			/>
 		</Touchable>

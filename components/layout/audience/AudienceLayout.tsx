@@ -1,0 +1,104 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { AudienceScaleContext } from "@/contexts/audience-scale-context";
+import { useAudienceSubject } from "@/hooks/use-audience-subject";
+import { useExpiringState } from "@/hooks/use-expiring-state";
+import { useKeepAwake } from "@/hooks/use-keep-awake";
+import { useLayout } from "@/hooks/use-layout";
+import { type Size, useMeasuredSize } from "@/hooks/use-measured-size";
+import { usePalette } from "@/hooks/use-palette";
+import { type AudienceActions, AudienceControls } from "./AudienceControls";
+
+const CONTROLS_DURATION_MS = 6000;
+
+/** The least space that a slide has at a scale of 1, without the band and with it. */
+const SLIDE_SIZE = { width: 640, height: 540 };
+const WINDOW_SIZE = { width: 640, height: 690 };
+
+const styles = StyleSheet.create({
+	passThrough: { flex: 1, pointerEvents: "box-none" },
+	inert: { pointerEvents: "none" },
+});
+
+function getScale(size: Size, unscaledSize: Size): number {
+	return Math.min(size.width / unscaledSize.width, size.height / unscaledSize.height);
+}
+
+interface AudienceLayoutProps {
+	/** The id of the match or of the quick run. */
+	subjectId: string;
+	actions: AudienceActions;
+	/** Called before the handler of each action. */
+	onAction?: () => void;
+	/** Stays under the slide and the panel. */
+	band?: ReactNode;
+	/** Replaces the controls, beside or under a smaller slide. */
+	panel?: ReactNode;
+	children: ReactNode;
+}
+
+/** A full-screen slide without notices. A tap shows or hides the controls, which fade when idle. */
+export function AudienceLayout({
+	subjectId,
+	actions,
+	onAction,
+	band,
+	panel,
+	children,
+}: AudienceLayoutProps): ReactNode {
+	const { t } = useTranslation();
+	const palette = usePalette();
+	const { isLandscape } = useLayout();
+	const windowScale = getScale(useWindowDimensions(), WINDOW_SIZE);
+	const [slideSize, measureSlide] = useMeasuredSize();
+	const [controls, setControls] = useExpiringState(true, CONTROLS_DURATION_MS);
+	// When the panel closes, the slide that follows it is uncovered.
+	if (panel && controls) setControls(null);
+	useAudienceSubject(subjectId);
+	useKeepAwake(true);
+
+	function handleAction(): void {
+		setControls(true);
+		onAction?.();
+	}
+
+	return (
+		<SafeAreaView
+			cornerAdaptation="vertical"
+			style={{ flex: 1, backgroundColor: palette.background }}
+		>
+			{!panel && (
+				<Pressable
+					role="button"
+					aria-label={t(controls ? "audience.hideControls" : "audience.showControls")}
+					onPress={() => setControls(controls ? null : true)}
+					style={StyleSheet.absoluteFill}
+				/>
+			)}
+			<View style={[styles.passThrough, { flexDirection: isLandscape ? "row" : "column" }]}>
+				<View
+					testID="audience-slide"
+					onLayout={measureSlide}
+					style={[styles.inert, { flex: 1, overflow: "hidden" }]}
+				>
+					<AudienceScaleContext value={slideSize ? getScale(slideSize, SLIDE_SIZE) : windowScale}>
+						{children}
+					</AudienceScaleContext>
+				</View>
+				{panel}
+				{controls && (
+					<AudienceControls
+						{...actions}
+						expiresAtMs={controls.expiresAtMs}
+						onAction={handleAction}
+					/>
+				)}
+			</View>
+			<View testID="audience-band" style={styles.inert}>
+				<AudienceScaleContext value={windowScale}>{band}</AudienceScaleContext>
+			</View>
+		</SafeAreaView>
+	);
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AudienceFittedText, AudienceText } from "@/components/layout/audience/AudienceText";
+import { Slide } from "@/components/layout/audience/Slide";
+import { RefereeStripes } from "@/components/programme/card/RefereeStripes";
+import { CountdownDigits } from "@/components/timer/CountdownDigits";
+import { AppIcon } from "@/components/ui/AppIcon";
+import { Row } from "@/components/ui/Row";
+import { useAudienceScale } from "@/contexts/audience-scale-context";
+import { joinDetails } from "@/domain/labels";
+import { getOpponent, getTeam } from "@/domain/match-queries";
+import { formatCall } from "@/domain/play/foul-labels";
+import type { FoulOutcome } from "@/domain/play/fouls";
+import { findMatchCountdown } from "@/domain/play/play";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { usePalette } from "@/hooks/use-palette";
+import type { Match } from "@/models/match";
+import { AUDIENCE_SIZE, ICON_SIZE, SPACING } from "@/theme/tokens";
+import { TeamPill } from "../TeamSurfaces";
+
+/** A foul without its note. A running scene keeps its countdown in the corner. */
+export function FoulSlide({ match, outcome }: { match: Match; outcome: FoulOutcome }): ReactNode {
+	const { t } = useTranslation();
+	const palette = usePalette();
+	const scale = useAudienceScale();
+	const { foul, countsAsMajor, penaltyPoints, causesExpulsion } = outcome;
+	const team = getTeam(match, foul.teamId);
+	const opponent = getOpponent(match, foul.teamId);
+	const countdown = findMatchCountdown(match);
+	useAnnouncement(formatCall(match, foul, t));
+	const expulsion = causesExpulsion && t("foul.expelled", { player: foul.playerName });
+
+	return (
+		<>
+			<RefereeStripes stripeWidth={SPACING.xl * scale} height={ICON_SIZE.lg * scale} />
+			<Slide style={{ alignItems: "center", justifyContent: "center" }}>
+				<Row style={{ gap: SPACING.md * scale }}>
+					<AppIcon name="bullhorn" colour={palette.warning} size={ICON_SIZE.xl * scale} />
+					<AudienceText size="label" colour={palette.warning} style={{ flexShrink: 1 }}>
+						{joinDetails([t(countsAsMajor ? "foul.major" : "foul.title"), team.name])}
+					</AudienceText>
+				</Row>
+				<AudienceFittedText text={t(`foulTypes.${foul.type}`)} maxSize="hero" maxLineCount={2} />
+				{foul.playerName !== null && (
+					<AudienceText size="title" isCentred colour={expulsion ? palette.error : undefined}>
+						{expulsion || foul.playerName}
+					</AudienceText>
+				)}
+				{penaltyPoints > 0 && (
+					<TeamPill
+						team={opponent}
+						text={t("foul.penalty", { count: penaltyPoints, team: opponent.name })}
+						size="label"
+					/>
+				)}
+				{countdown && (
+					<View style={{ alignSelf: "flex-end" }}>
+						<CountdownDigits countdown={countdown} fontSize={AUDIENCE_SIZE.title * scale} />
+					</View>
+				)}
+			</Slide>
+		</>
+	);
+}

@@ -1,0 +1,50 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { AudienceFittedText, AudienceText } from "@/components/layout/audience/AudienceText";
+import { Slide } from "@/components/layout/audience/Slide";
+import { findTeam } from "@/domain/match-queries";
+import type { Card } from "@/models/card";
+import type { Match } from "@/models/match";
+import type { Team } from "@/models/team";
+import { getTeamTextColour } from "@/theme/team-colours";
+import { TeamPair, TeamPanel } from "../TeamSurfaces";
+
+/** The result of the last vote, until the next card. */
+export function PointSlide({ match, card }: { match: Match; card: Card }): ReactNode {
+	const { t } = useTranslation();
+	const { pointsPerWin, pointsPerDraw } = match.rules;
+	const winner = findTeam(match, card.winnerTeamId);
+
+	function renderPoints(team: Team, points: number, text: string): ReactNode {
+		const colour = getTeamTextColour(team.colour);
+		return (
+			<>
+				{points > 0 && (
+					<AudienceText size="hero" colour={colour} isCentred>
+						+{points}
+					</AudienceText>
+				)}
+				<AudienceFittedText text={text} maxSize="headline" maxLineCount={2} colour={colour} />
+			</>
+		);
+	}
+
+	if (winner) {
+		return (
+			<Slide>
+				<TeamPanel team={winner}>
+					{renderPoints(winner, pointsPerWin, t("vote.won", { team: winner.name }))}
+				</TeamPanel>
+			</Slide>
+		);
+	}
+	return (
+		<Slide>
+			<AudienceFittedText text={t("vote.drawn")} maxSize="headline" growth={2} />
+			<TeamPair
+				teams={match.teams}
+				renderTeam={(team) => renderPoints(team, pointsPerDraw, team.name)}
+			/>
+		</Slide>
+	);
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { AudienceFittedText, AudienceText } from "@/components/layout/audience/AudienceText";
+import { Slide } from "@/components/layout/audience/Slide";
+import type { Card } from "@/models/card";
+import type { Match } from "@/models/match";
+import { getTeamTextColour } from "@/theme/team-colours";
+import { TeamPair } from "../TeamSurfaces";
+
+export function VoteSlide({ match, card }: { match: Match; card: Card }): ReactNode {
+	const { t } = useTranslation();
+	return (
+		<Slide>
+			<AudienceText size="title" isCentred>
+				{t("vote.now")}
+			</AudienceText>
+			<TeamPair
+				teams={match.teams}
+				renderTeam={(team) => (
+					<AudienceFittedText
+						text={team.name}
+						maxSize="hero"
+						colour={getTeamTextColour(team.colour)}
+					/>
+				)}
+			/>
+			<AudienceFittedText text={card.themeText} maxSize="label" growth={1.2} />
+		</Slide>
+	);
+}

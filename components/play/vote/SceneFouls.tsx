@@ -1,0 +1,60 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { AppText } from "@/components/ui/AppText";
+import { ColourMark } from "@/components/ui/ColourMark";
+import { Panel } from "@/components/ui/Panel";
+import { Row } from "@/components/ui/Row";
+import { joinDetails } from "@/domain/labels";
+import { getOpponent, getTeam } from "@/domain/match-queries";
+import { formatOffender } from "@/domain/play/foul-labels";
+import { type FoulOutcome, listCardFoulOutcomes } from "@/domain/play/fouls";
+import { useLayout } from "@/hooks/use-layout";
+import { usePalette } from "@/hooks/use-palette";
+import type { Card } from "@/models/card";
+import type { Match } from "@/models/match";
+import { SPACING } from "@/theme/tokens";
+
+function SceneFoulRow({ match, outcome }: { match: Match; outcome: FoulOutcome }): ReactNode {
+	const { t } = useTranslation();
+	const { isTablet } = useLayout();
+	const { foul, countsAsMajor, penaltyPoints, causesExpulsion } = outcome;
+	const opponent = getOpponent(match, foul.teamId);
+	return (
+		<Row accessible>
+			<ColourMark shape="stripe" colour={getTeam(match, foul.teamId).colour} />
+			<AppText variant={isTablet ? "titleLarge" : "titleSmall"} style={{ flex: 1 }}>
+				{joinDetails([t(`foulTypes.${foul.type}`), formatOffender(match, foul)])}
+			</AppText>
+			<AppText
+				variant={isTablet ? "bodyLarge" : "bodyMedium"}
+				isMuted
+				style={{ maxWidth: "45%", textAlign: "right" }}
+			>
+				{joinDetails([
+					countsAsMajor && t("foul.major"),
+					penaltyPoints > 0 && t("match.pointsTo", { points: penaltyPoints, team: opponent.name }),
+					causesExpulsion && t("foul.expelledMark"),
+				])}
+			</AppText>
+		</Row>
+	);
+}
+
+/** The fouls of the card in play, which the referee announces before the vote. */
+export function SceneFouls({ match, card }: { match: Match; card: Card }): ReactNode {
+	const { t } = useTranslation();
+	const palette = usePalette();
+	const outcomes = listCardFoulOutcomes(match, card);
+
+	if (outcomes.length === 0) return null;
+	return (
+		<Panel style={{ gap: SPACING.sm, paddingVertical: SPACING.md }}>
+			<AppText role="heading" variant="labelMedium" colour={palette.warning}>
+				{t("vote.announceFirst")}
+			</AppText>
+			{outcomes.map((outcome) => (
+				<SceneFoulRow key={outcome.foul.id} match={match} outcome={outcome} />
+			))}
+		</Panel>
+	);
+}

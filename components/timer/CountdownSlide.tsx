@@ -1,0 +1,88 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { AudienceFittedText, AudienceText } from "@/components/layout/audience/AudienceText";
+import { Slide } from "@/components/layout/audience/Slide";
+import { FittedBox } from "@/components/ui/FittedBox";
+import { useAudienceScale } from "@/contexts/audience-scale-context";
+import { formatMinutesSeconds } from "@/domain/durations";
+import { getDisplayedSec, getTotalMs } from "@/domain/timer/countdown";
+import { useCountdownReading } from "@/hooks/timer/use-countdown-reading";
+import { useCountdownStatus } from "@/hooks/timer/use-countdown-status";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { usePalette } from "@/hooks/use-palette";
+import type { Countdown } from "@/models/countdown";
+import { DISPLAY_LINE_HEIGHT, SPACING } from "@/theme/tokens";
+import { CountdownDigits } from "./CountdownDigits";
+
+/** The width of a character of the digits, with a margin, divided by its line height. */
+const CHARACTER_ASPECT_RATIO = 0.44;
+/** The digits take this many shares of the free height, and the theme takes one. */
+const DIGITS_GROWTH = 2.6;
+
+function ProgressBar({ countdown, colour }: { countdown: Countdown; colour: string }): ReactNode {
+	const palette = usePalette();
+	const height = SPACING.lg * useAudienceScale();
+	const remainingSec = useCountdownReading(countdown, getDisplayedSec);
+	const percentage = (100 * remainingSec * 1000) / getTotalMs(countdown);
+	return (
+		<View style={{ height, marginBottom: SPACING.hair, backgroundColor: palette.raisedHigh }}>
+			<View style={{ height, width: `${percentage}%`, backgroundColor: colour }} />
+		</View>
+	);
+}
+
+interface CountdownSlideProps {
+	themeText: string;
+	countdown: Countdown;
+	/** Who plays, and which turn. */
+	details: string;
+	/** Replaces the caption of a pause or of a warning. */
+	caption?: string;
+	/** Replaces the colour of a pause or of a warning. */
+	colour?: string;
+}
+
+/** A scene for the audience: its theme, its countdown and its turn. */
+export function CountdownSlide({
+	themeText,
+	countdown,
+	details,
+	caption,
+	colour,
+}: CountdownSlideProps): ReactNode {
+	const status = useCountdownStatus(countdown, true);
+	const statusColour = colour ?? status.colour;
+	const statusCaption = caption ?? status.caption;
+	const characterCount = useCountdownReading(
+		countdown,
+		(value, nowMs) => formatMinutesSeconds(getDisplayedSec(value, nowMs)).length,
+	);
+	useAnnouncement(statusCaption);
+
+	return (
+		<>
+			<Slide style={{ gap: 0 }}>
+				<AudienceFittedText text={themeText} maxSize="headline" />
+				<View style={{ flexGrow: DIGITS_GROWTH }}>
+					<FittedBox aspectRatio={characterCount * CHARACTER_ASPECT_RATIO} minHeight={0}>
+						{(height) => (
+							<CountdownDigits
+								countdown={countdown}
+								fontSize={Math.floor(height / DISPLAY_LINE_HEIGHT)}
+								colour={status.kind === "running" ? undefined : statusColour}
+							/>
+						)}
+					</FittedBox>
+				</View>
+				<AudienceText size="label" isCentred>
+					{details}
+				</AudienceText>
+				<AudienceText size="caption" isCentred colour={statusColour}>
+					{/* The space keeps the height of the line. */}
+					{statusCaption ?? "\u00a0"}
+				</AudienceText>
+			</Slide>
+			{countdown.plannedSec !== null && <ProgressBar countdown={countdown} colour={statusColour} />}
+		</>
+	);
+}

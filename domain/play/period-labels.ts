@@ -1,0 +1,15 @@
+import type { TFunction } from "i18next";
+import { formatMinutesSeconds } from "@/domain/durations";
+
+/** Returns "11 min left", rounded up, or "2 min over", rounded down. */
+export function formatPeriodTimeLeft(remainingSec: number, t: TFunction): string {
+	const minutes = Math.ceil(remainingSec / 60);
+	if (minutes === 0) return t("periodClock.timeUp");
+	return t(minutes > 0 ? "periodClock.left" : "periodClock.over", { minutes: Math.abs(minutes) });
+}
+
+/** Returns "11:20", or "+2:05" during the overrun. */
+export function formatPeriodDigits(remainingSec: number): string {
+	const digits = formatMinutesSeconds(Math.abs(remainingSec));
+	return remainingSec < 0 ? `+${digits}` : digits;
+}

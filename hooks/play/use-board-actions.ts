@@ -1,0 +1,92 @@
+import { useTranslation } from "react-i18next";
+import { useSheets } from "@/contexts/sheet-context";
+import { useAppStore } from "@/contexts/store-context";
+import {
+	findRevealedCard,
+	isBlankCard,
+	isInLastPeriod,
+	listDeckCards,
+} from "@/domain/match-queries";
+import type { ButtonAction } from "@/hooks/button-action";
+import { usePeriodMoveItems } from "@/hooks/programme/use-card-menus";
+import type { Match } from "@/models/match";
+import { discardCard, revealCard, swapStartingTeam, tossPuck } from "@/store/play/play-actions";
+import { useEndDialogs } from "./use-end-dialogs";
+import { usePlayCard } from "./use-play-card";
+
+export interface BoardActions {
+	/** Reveal, Play, or End period once the deck is empty. */
+	primary: ButtonAction;
+	secondary: (ButtonAction & { isDisabled?: boolean })[];
+	tools: ButtonAction[];
+	/** Set while a compared card is revealed. */
+	swap?: ButtonAction;
+}
+
+/** The actions between two cards. `showToss` displays a toss whose result is already stored. */
+export function useBoardActions(match: Match, showToss: () => void): BoardActions {
+	const { t } = useTranslation();
+	const store = useAppStore();
+	const { showMenu } = useSheets();
+	const { confirmEndPeriod } = useEndDialogs(match);
+	const playCard = usePlayCard(match);
+	const listMoveItems = usePeriodMoveItems(match);
+	const card = findRevealedCard(match);
+
+	const toss: ButtonAction = {
+		label: t("puck.title"),
+		icon: "hockey-puck",
+		onPress: () => {
+			tossPuck(store, match.id);
+			showToss();
+		},
+	};
+	const endPeriod: ButtonAction = {
+		label: t("board.endPeriod"),
+		icon: "flag-checkered",
+		onPress: confirmEndPeriod,
+	};
+
+	if (!card && listDeckCards(match).length === 0) {
+		const label = isInLastPeriod(match) ? t("board.endMatch") : endPeriod.label;
+		return { primary: { ...endPeriod, label }, secondary: [], tools: [toss] };
+	}
+	if (!card) {
+		return {
+			primary: {
+				label: t("board.reveal"),
+				icon: "cards",
+				onPress: () => revealCard(store, match.id),
+			},
+			secondary: [],
+			tools: [toss, endPeriod],
+		};
+	}
+
+	const moveItems = listMoveItems(card);
+	const discard: ButtonAction = {
+		label: t("board.discard"),
+		icon: "close",
+		onPress: () => discardCard(store, match.id),
+	};
+	const move: ButtonAction = {
+		label: t("board.move"),
+		icon: "arrow-right-bottom",
+		onPress: () => showMenu({ title: t("board.moveTitle"), items: moveItems }),
+	};
+	const swap: ButtonAction = {
+		label: t("board.swap"),
+		icon: "swap-horizontal",
+		onPress: () => swapStartingTeam(store, match.id),
+	};
+	return {
+		primary: {
+			label: t(isBlankCard(card) ? "board.setTheme" : "board.play"),
+			icon: isBlankCard(card) ? "pencil" : "play",
+			onPress: () => playCard(card),
+		},
+		secondary: [discard, { ...move, isDisabled: moveItems.length === 0 }],
+		tools: [toss, endPeriod],
+		swap: card.nature === "compared" ? swap : undefined,
+	};
+}

@@ -1,0 +1,57 @@
+import { useTranslation } from "react-i18next";
+import { STAR_RANKS } from "@/domain/results/stars";
+import type { ButtonAction } from "@/hooks/button-action";
+import { useStarMenu } from "@/hooks/results/use-star-menu";
+import type { Match } from "@/models/match";
+import { useBoardActions } from "./use-board-actions";
+import { useFoulAction } from "./use-foul-action";
+import { useTurnActions } from "./use-turn-actions";
+import { useVoteActions } from "./use-vote-actions";
+
+interface StepActions {
+	/** null when the step is a choice: the vote, or the stars. */
+	primary: ButtonAction | null;
+	secondary: ButtonAction[];
+	tools: ButtonAction[];
+}
+
+interface StepHandlers {
+	showToss: () => void;
+	showFoulForm: () => void;
+}
+
+/** Returns the actions that the board, the turn, the vote or the recap offers at the current step. */
+export function useStepActions(
+	match: Match,
+	{ showToss, showFoulForm }: StepHandlers,
+): StepActions {
+	const { t } = useTranslation();
+	const boardActions = useBoardActions(match, showToss);
+	const turnActions = useTurnActions(match);
+	const { createTeamAction, drawAction } = useVoteActions(match.id);
+	const showStarMenu = useStarMenu(match);
+	const foulAction = { ...useFoulAction(match.id), onPress: showFoulForm };
+
+	if (match.status === "finished") {
+		const starActions = STAR_RANKS.map(
+			(rank, starIndex): ButtonAction => ({
+				label: t(`match.star.${rank}`),
+				icon: match.stars[starIndex] ? "star" : "star-outline",
+				onPress: () => showStarMenu(rank),
+			}),
+		);
+		return { primary: null, secondary: starActions, tools: [] };
+	}
+	if (match.phase?.kind === "vote") {
+		const secondary = [drawAction, ...match.teams.map(createTeamAction)];
+		return { primary: null, secondary, tools: [foulAction] };
+	}
+	if (match.phase) return { ...turnActions, tools: [foulAction, ...turnActions.tools] };
+
+	const { primary, secondary, tools, swap } = boardActions;
+	return {
+		primary,
+		secondary: secondary.filter(({ isDisabled }) => !isDisabled),
+		tools: swap ? [foulAction, ...tools, swap] : [foulAction, ...tools],
+	};
+}
