@@ -33,7 +33,9 @@ export function listOverflowingTexts(): string[] {
 
 	function isOverflowing(text: Element): boolean {
 		const box = text.getBoundingClientRect();
-		if (box.left < -tolerance || box.right > innerWidth + tolerance) return true;
+		const isOutsideWindow = box.left < -tolerance || box.right > innerWidth + tolerance;
+		// A toolbar scrolls sideways.
+		if (isOutsideWindow && !text.closest("[role=toolbar]")) return true;
 		for (let parent = text.parentElement; parent; parent = parent.parentElement) {
 			const style = getComputedStyle(parent);
 			if (/auto|scroll/.test(style.overflowY)) return false;

@@ -4,6 +4,7 @@ import { IconButton } from "@/components/ui/IconButton";
 import { useSheets } from "@/contexts/sheet-context";
 import { useAppState } from "@/contexts/store-context";
 import { listEarlierTeams } from "@/domain/programme/match-list";
+import { joinTexts } from "@/i18n/isolate-text";
 import type { TeamInput } from "@/models/team";
 
 interface EarlierTeamsButtonProps {
@@ -26,7 +27,7 @@ export function EarlierTeamsButton({
 	function showEarlierTeams(): void {
 		const items = listEarlierTeams(matchesById).map((team) => ({
 			label: team.name,
-			details: team.players.join(", "),
+			details: joinTexts(team.players, ", "),
 			colour: team.colour,
 			onPress: () => onSelect(team),
 		}));
