@@ -51,6 +51,8 @@ describe("applyInput", () => {
 describe("findInputProblem", () => {
 	it.each([
 		["Noor", null, null],
+		[" ", null, null],
+		["Players:", null, "noName"],
 		["Noor, Jules", null, "tooManyNames"],
 		["x".repeat(41), null, "nameTooLong"],
 		["x".repeat(41), "Sam", "nameTooLong"],

@@ -22,7 +22,7 @@ export interface RosterDraft {
 	input: RosterInput | null;
 }
 
-type RosterProblem = "tooManyNames" | "nameTooLong" | "nameTaken";
+type RosterProblem = "tooManyNames" | "nameTooLong" | "nameTaken" | "noName";
 
 export function createRosterDraft(names: string[]): RosterDraft {
 	return { names, renames: [], input: null };
@@ -45,7 +45,11 @@ function findAdditionProblem(
 export function findInputProblem(draft: RosterDraft, maxCount: number): RosterProblem | null {
 	if (!draft.input) return null;
 	const { text, renamedName } = draft.input;
-	if (renamedName === null) return findAdditionProblem(draft, parseRoster(text), maxCount);
+	if (renamedName === null) {
+		const addedNames = parseRoster(text);
+		if (addedNames.length === 0 && text.trim() !== "") return "noName";
+		return findAdditionProblem(draft, addedNames, maxCount);
+	}
 
 	if (isTooLong(collapseWhitespace(text))) return "nameTooLong";
 	const otherNames = draft.names.filter((name) => name !== renamedName);

@@ -84,7 +84,7 @@ export function RosterField({
 						onPress={() => toggleRename(name)}
 					/>
 				))}
-				{!isAdding && (
+				{!input && (
 					<ActionButton
 						variant="text"
 						icon="plus"

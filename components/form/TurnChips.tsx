@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { DisplayText } from "@/components/ui/DisplayText";
 import { IconButton } from "@/components/ui/IconButton";
+import { PressGuard } from "@/components/ui/PressGuard";
 import { Row } from "@/components/ui/Row";
 import { Touchable } from "@/components/ui/Touchable";
 import { formatMinutesSeconds } from "@/domain/durations";
@@ -37,7 +38,8 @@ export function TurnChips({
 	}));
 
 	return (
-		<>
+		// After a removal the next chip is under the finger.
+		<PressGuard contentId={durationsSec.length} style={{ gap: SPACING.sm }}>
 			<Row isWrapping style={{ gap: SPACING.xs }}>
 				{turns.map(({ turnIndex, name, text, isSelected }) => (
 					<Row
@@ -72,6 +74,6 @@ export function TurnChips({
 			{isFull && (
 				<FieldMessage hint={t("turnDurations.limit", { maximum: MAX_COUNT.durationsPerCard })} />
 			)}
-		</>
+		</PressGuard>
 	);
 }

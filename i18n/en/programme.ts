@@ -67,13 +67,14 @@ export const programme = {
 	},
 	roster: {
 		add: "Add players",
-		addHint: "Type or paste names, with commas or one per line.",
+		addHint: "Separate names with commas or lines.",
 		import: "From a file",
 		chipHint: "Rename or remove",
 		name: "Player’s name",
 		remove: "Remove",
 		tooManyNames: "The list holds at most {{maxCount}} players",
 		nameTooLong: "A name can have at most {{maxLength}} characters",
+		noName: "This text holds no name",
 		nameTaken: "Another player has this name",
 	},
 	programme: {

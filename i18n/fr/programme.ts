@@ -70,13 +70,14 @@ export const programme: typeof english = {
 	},
 	roster: {
 		add: "Ajouter des joueurs",
-		addHint: "Tapez ou collez les noms, un par ligne ou séparés par des virgules.",
+		addHint: "Un nom par ligne, ou des virgules entre eux.",
 		import: "Depuis un fichier",
 		chipHint: "Renommer ou retirer",
 		name: "Nom du joueur",
 		remove: "Retirer",
 		tooManyNames: "La liste compte {{maxCount}} joueurs au maximum",
 		nameTooLong: "Un nom compte {{maxLength}} caractères au maximum",
+		noName: "Ce texte ne contient aucun nom",
 		nameTaken: "Un autre joueur porte déjà ce nom",
 	},
 	programme: {

@@ -101,7 +101,7 @@ export function CardEditorScreen({
 				first={
 					<>
 						<ThemeCard
-							themeText={values.themeText}
+							card={values}
 							error={getError("themeText")}
 							usage={describeUsage(values.themeText)}
 							onChange={(themeText) => updateValues({ themeText })}

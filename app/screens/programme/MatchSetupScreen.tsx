@@ -27,6 +27,8 @@ import { applySetup, createMatch } from "@/store/programme/match-actions";
 import { updateSettings } from "@/store/settings/settings-actions";
 
 const MIN_TITLE_WIDTH = 150;
+/** Paper leaves this much room above a text field's outline for its label. */
+const FIELD_LABEL_OVERHANG = 6;
 
 export function MatchSetupScreen({ route, navigation }: ScreenProps<"MatchSetup">): ReactNode {
 	const { t } = useTranslation();
@@ -103,7 +105,9 @@ export function MatchSetupScreen({ route, navigation }: ScreenProps<"MatchSetup"
 						selectTextOnFocus
 					/>
 				</View>
-				<DateField date={values.date} onChange={(date) => updateValues({ date })} />
+				<View style={{ marginTop: FIELD_LABEL_OVERHANG }}>
+					<DateField date={values.date} onChange={(date) => updateValues({ date })} />
+				</View>
 			</Row>
 			<Columns
 				first={<TeamCard form={form} teamIndex={0} />}

@@ -1,12 +1,14 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { TextInput } from "react-native";
+import { TextInput, View } from "react-native";
+import { CardDetails } from "@/components/programme/card/CardDetails";
 import { CardSurface } from "@/components/programme/card/CardSurface";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/Row";
 import { useLayout } from "@/hooks/use-layout";
+import type { Improvisation } from "@/models/card";
 import { CARD_COLOURS } from "@/theme/palettes";
 import { DISPLAY_SIZE, FONT_FAMILY, ICON_SIZE, SPACING } from "@/theme/tokens";
 
@@ -24,7 +26,7 @@ function getThemeStyle({ length }: string): (typeof THEME_STYLES)["short" | "med
 }
 
 interface ThemeCardProps {
-	themeText: string;
+	card: Improvisation;
 	error: string | undefined;
 	/** Where the theme was already used, if anywhere. */
 	usage: string | undefined;
@@ -35,7 +37,7 @@ interface ThemeCardProps {
 
 /** The referee's card, with its theme edited in place. */
 export function ThemeCard({
-	themeText,
+	card,
 	error,
 	usage,
 	onChange,
@@ -43,8 +45,8 @@ export function ThemeCard({
 	onBrowse,
 }: ThemeCardProps): ReactNode {
 	const { t } = useTranslation();
-	const { isTablet } = useLayout();
-	const { phoneSize, tabletSize, minHeight } = getThemeStyle(themeText);
+	const { isTablet, isTwoColumn } = useLayout();
+	const { phoneSize, tabletSize, minHeight } = getThemeStyle(card.themeText);
 	const fontSize = isTablet ? tabletSize : phoneSize;
 
 	return (
@@ -55,7 +57,7 @@ export function ThemeCard({
 				placeholder={t("cardEditor.themePlaceholder")}
 				placeholderTextColor={CARD_COLOURS.mutedInk}
 				selectionColor={CARD_COLOURS.accent}
-				value={themeText}
+				value={card.themeText}
 				onChangeText={onChange}
 				multiline
 				returnKeyType="done"
@@ -94,6 +96,11 @@ export function ThemeCard({
 					onPress={onBrowse}
 				/>
 			</Row>
+			{isTablet && isTwoColumn && (
+				<View style={{ marginTop: SPACING.md }}>
+					<CardDetails card={card} />
+				</View>
+			)}
 		</CardSurface>
 	);
 }

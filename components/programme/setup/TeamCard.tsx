@@ -103,24 +103,23 @@ export function TeamCard({ form, teamIndex }: TeamCardProps): ReactNode {
 			<FieldMessage error={nameError} />
 			<PressGuard
 				contentId={isPickingColour}
-				style={{ paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm }}
+				style={{ gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm }}
 			>
-				{isPickingColour ? (
+				{isPickingColour && (
 					<ColourPicker
 						label={colourLabel}
 						colour={team.colour}
 						otherTeamColour={otherTeam.colour}
 						onChange={selectColour}
 					/>
-				) : (
-					<RosterField
-						label={t("setup.roster", { teamNumber })}
-						draft={team.roster}
-						error={form.getError(`teams.${teamIndex}.roster`)}
-						onChange={(roster) => changeTeam({ roster })}
-						onImport={() => navigation.navigate("Import", { kind: "roster", teamIndex })}
-					/>
 				)}
+				<RosterField
+					label={t("setup.roster", { teamNumber })}
+					draft={team.roster}
+					error={form.getError(`teams.${teamIndex}.roster`)}
+					onChange={(roster) => changeTeam({ roster })}
+					onImport={() => navigation.navigate("Import", { kind: "roster", teamIndex })}
+				/>
 			</PressGuard>
 		</View>
 	);
