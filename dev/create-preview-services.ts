@@ -9,6 +9,7 @@ import { createBrowserAppHost } from "./stand-ins/app-host";
 import { createBrowserAudioPlayer } from "./stand-ins/audio-player";
 import { createBrowserFileExporter } from "./stand-ins/file-exporter";
 import { createBrowserFilePicker } from "./stand-ins/file-picker";
+import { createBrowserFileReceiver } from "./stand-ins/file-receiver";
 import { createBrowserHaptics } from "./stand-ins/haptics";
 import { createBrowserPhotoStore } from "./stand-ins/photo-store";
 
@@ -18,6 +19,7 @@ export function createPreviewServices(keyValueStore: KeyValueStore): Services {
 		audioPlayer: createBrowserAudioPlayer(),
 		fileExporter: createBrowserFileExporter(),
 		filePicker: createBrowserFilePicker(),
+		fileReceiver: createBrowserFileReceiver(),
 		haptics: createBrowserHaptics(),
 		keepAwake: createDeviceKeepAwake(),
 		photoPicker: createDevicePhotoPicker(),

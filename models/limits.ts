@@ -37,6 +37,7 @@ export const MAX_BYTES = {
 	document: 1_900_000,
 	themeFile: 5_000_000,
 	unpackedWorkbook: 20_000_000,
+	matchFile: 1_000_000,
 	backupFile: 50_000_000,
 } as const;
 

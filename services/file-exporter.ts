@@ -1,4 +1,4 @@
-export type TextFileType = "txt" | "csv" | "json";
+export type TextFileType = "txt" | "csv" | "json" | "kazoo";
 
 /**
  * Writes `<baseName>.<extension>` and opens it in the system share sheet.

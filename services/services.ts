@@ -3,6 +3,7 @@ import type { AppHost } from "./app-host";
 import type { AudioPlayer } from "./audio-player";
 import type { FileExporter } from "./file-exporter";
 import type { FilePicker } from "./file-picker";
+import type { FileReceiver } from "./file-receiver";
 import type { Haptics } from "./haptics";
 import type { KeepAwake } from "./keep-awake";
 import type { PhotoPicker } from "./photo-picker";
@@ -15,6 +16,7 @@ export interface Services {
 	audioPlayer: AudioPlayer;
 	fileExporter: FileExporter;
 	filePicker: FilePicker;
+	fileReceiver: FileReceiver;
 	haptics: Haptics;
 	keepAwake: KeepAwake;
 	photoPicker: PhotoPicker;

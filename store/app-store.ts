@@ -32,7 +32,14 @@ export interface ElapsedTurn {
 }
 
 export type ExportKind =
-	"recapPdf" | "recapText" | "programmePdf" | "programmeText" | "themes" | "season" | "backup";
+	| "recapPdf"
+	| "recapText"
+	| "programmePdf"
+	| "programmeText"
+	| "themes"
+	| "season"
+	| "backup"
+	| "matchFile";
 
 /** State that a restart discards. */
 interface TransientState {

@@ -90,6 +90,17 @@ describe("the Android project", () => {
 		]);
 	});
 
+	it("opens a file of unknown type from another app", () => {
+		const intentFilters = readBuildFile(MAIN_MANIFEST).match(
+			/<intent-filter.*?<\/intent-filter>/gs,
+		);
+		const fileFilter = intentFilters?.find((filter) => filter.includes('android:scheme="content"'));
+
+		expect(fileFilter).toContain('"android.intent.action.VIEW"');
+		expect(fileFilter).toContain('"android.intent.category.DEFAULT"');
+		expect(fileFilter).toContain('android:mimeType="application/octet-stream"');
+	});
+
 	it("allows device backups", () => {
 		expect(readBuildFile(MAIN_MANIFEST)).toContain('android:allowBackup="true"');
 	});
@@ -120,6 +131,22 @@ describe("the iOS project", () => {
 
 	it("includes AsyncStorage in device backups", () => {
 		expect(infoPlist.RCTAsyncStorageExcludeFromBackup).toBe(false);
+	});
+
+	it("owns the .kazoo extension", () => {
+		expect(infoPlist.UTExportedTypeDeclarations).toMatchObject([
+			{
+				UTTypeIdentifier: "app.kazoo.improv.match",
+				UTTypeTagSpecification: { "public.filename-extension": ["kazoo"] },
+			},
+		]);
+	});
+
+	it("opens a copy of a match file from another app", () => {
+		expect(infoPlist).toMatchObject({
+			CFBundleDocumentTypes: [{ LSItemContentTypes: ["app.kazoo.improv.match"] }],
+			LSSupportsOpeningDocumentsInPlace: false,
+		});
 	});
 
 	it("targets iPhone and iPad", () => {

@@ -3,6 +3,7 @@ import {
 	DefaultTheme,
 	type InitialState,
 	NavigationContainer,
+	useNavigationContainerRef,
 } from "@react-navigation/native";
 import { type ReactNode, useState } from "react";
 import { useTheme } from "react-native-paper";
@@ -11,6 +12,8 @@ import { useKeepAwake } from "@/hooks/use-keep-awake";
 import type { AppState } from "@/store/app-store";
 import { selectActiveCountdown, selectTimedMatch } from "@/store/timer/active-countdown";
 import { RootStack } from "./RootStack";
+import type { StackRoutes } from "./routes";
+import { useReceivedFiles } from "./use-received-files";
 
 /** Returns the routes of the audience view that was open, else of the active countdown. */
 function listRestoredRoutes(state: AppState): InitialState["routes"] {
@@ -38,6 +41,8 @@ export function AppNavigation({ opensRestore }: { opensRestore: boolean }): Reac
 	const [initialState] = useState(() =>
 		opensRestore ? RESTORE_STATE : getInitialState(store.getState()),
 	);
+	const navigationRef = useNavigationContainerRef<StackRoutes>();
+	useReceivedFiles(navigationRef);
 	useKeepAwake(useAppState((state) => selectActiveCountdown(state) !== null));
 
 	const paperTheme = useTheme();
@@ -48,7 +53,7 @@ export function AppNavigation({ opensRestore }: { opensRestore: boolean }): Reac
 	};
 
 	return (
-		<NavigationContainer theme={navigationTheme} initialState={initialState}>
+		<NavigationContainer ref={navigationRef} theme={navigationTheme} initialState={initialState}>
 			<RootStack />
 		</NavigationContainer>
 	);

@@ -4,7 +4,9 @@ import type { ReactNode } from "react";
 import { useTheme } from "react-native-paper";
 import type { StackRoutes } from "@/app/navigation/routes";
 import { ImportScreen } from "@/app/screens/import-export/ImportScreen";
+import { OpenMatchScreen } from "@/app/screens/import-export/OpenMatchScreen";
 import { RestoreScreen } from "@/app/screens/import-export/RestoreScreen";
+import { SendMatchScreen } from "@/app/screens/import-export/SendMatchScreen";
 import { MatchRulesScreen } from "@/app/screens/play/MatchRulesScreen";
 import { MatchScreen } from "@/app/screens/play/MatchScreen";
 import { CardEditorScreen } from "@/app/screens/programme/CardEditorScreen";
@@ -36,6 +38,7 @@ const CardEditorRoute = withMatch<StackRoutes["CardEditor"]>(CardEditorScreen);
 const ThemePickerRoute = withMatch<StackRoutes["ThemePicker"]>(ThemePickerScreen);
 const PuckTossRoute = withMatch(PuckTossScreen);
 const FoulRoute = withMatch<StackRoutes["Foul"]>(FoulScreen);
+const SendMatchRoute = withMatch(SendMatchScreen);
 const MatchLogRoute = withMatch(MatchLogScreen);
 const MatchRulesRoute = withMatch(MatchRulesScreen);
 const MatchAudienceRoute = withMatch(MatchAudienceScreen);
@@ -79,6 +82,8 @@ export function RootStack(): ReactNode {
 			<Stack.Screen name="Settings" component={SettingsScreen} />
 			<Stack.Screen name="MatchSettings" component={MatchSettingsScreen} />
 			<Stack.Screen name="Restore" component={RestoreScreen} />
+			<Stack.Screen name="SendMatch" component={SendMatchRoute} />
+			<Stack.Screen name="OpenMatch" component={OpenMatchScreen} />
 			<Stack.Screen name="MatchSetup" component={MatchSetupScreen} />
 			<Stack.Screen name="Match" component={MatchRoute} />
 			<Stack.Screen name="Programme" component={ProgrammeRoute} />

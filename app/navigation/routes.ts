@@ -5,6 +5,7 @@ import type { PlayerOrder } from "@/domain/results/season/player-totals";
 import type { Season } from "@/domain/results/season/seasons";
 import type { Theme } from "@/models/theme";
 import type { ImportTarget } from "@/store/import-export/import-actions";
+import type { MatchFileResult } from "@/store/import-export/match-file-actions";
 
 export type TabRoutes = {
 	Home: undefined;
@@ -24,6 +25,8 @@ export type StackRoutes = {
 	Settings: undefined;
 	MatchSettings: undefined;
 	Restore: undefined;
+	SendMatch: { matchId: string };
+	OpenMatch: { result: MatchFileResult };
 	/** The import of a roster returns here with `importedRoster`. */
 	MatchSetup: { matchId?: string; importedRoster?: ImportedRoster & { teamIndex: 0 | 1 } };
 	/** The programme of a draft, the board of a match in progress, or the recap of a finished one. */

@@ -15,7 +15,7 @@ export function ProgrammeActions({ match }: { match: Match }): ReactNode {
 	const { showDialog } = useSheets();
 	const exportMatch = useMatchExport(match);
 	const isExporting = useAppState((state) => state.activeExport !== null);
-	const { setupItem, duplicateItem, deleteItem } = useMatchMenuItems(match);
+	const { setupItem, sendItem, duplicateItem, deleteItem } = useMatchMenuItems(match);
 	const isDraft = match.status === "draft";
 
 	// Undo lasts only until the next change, and the cards can be the referee's own.
@@ -54,6 +54,7 @@ export function ProgrammeActions({ match }: { match: Match }): ReactNode {
 						icon: "text",
 						onPress: () => exportMatch("programmeText"),
 					},
+					sendItem,
 					setupItem,
 					isDraft && duplicateItem,
 					isDraft && deleteItem,

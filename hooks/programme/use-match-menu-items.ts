@@ -7,6 +7,7 @@ import { deleteMatch, duplicateMatch } from "@/store/programme/match-actions";
 
 interface MatchMenuItems {
 	setupItem: MenuItem;
+	sendItem: MenuItem;
 	duplicateItem: MenuItem;
 	deleteItem: MenuItem;
 }
@@ -42,6 +43,11 @@ export function useMatchMenuItems(match: Match): MatchMenuItems {
 			label: t("setup.edit"),
 			icon: "account-edit-outline",
 			onPress: () => navigation.navigate("MatchSetup", { matchId: match.id }),
+		},
+		sendItem: {
+			label: t("matchFile.send"),
+			icon: "send-outline",
+			onPress: () => navigation.navigate("SendMatch", { matchId: match.id }),
 		},
 		duplicateItem: { label: t("matches.duplicate"), icon: "content-copy", onPress: openDuplicate },
 		deleteItem: {

@@ -3,6 +3,7 @@ import { home } from "./home";
 import { backup } from "./import-export/backup";
 import { documents } from "./import-export/documents";
 import { fileImport } from "./import-export/import";
+import { matchFile } from "./import-export/match-file";
 import { launch } from "./launch";
 import { play } from "./play";
 import { programme } from "./programme";
@@ -25,5 +26,6 @@ export const en = {
 	...launch,
 	...fileImport,
 	...backup,
+	...matchFile,
 	...documents,
 };

@@ -5,6 +5,7 @@ import { createDeviceAppHost } from "./app-host";
 import { createDeviceAudioPlayer } from "./audio-player";
 import { createDeviceFileExporter } from "./file-exporter";
 import { createDeviceFilePicker } from "./file-picker";
+import { createDeviceFileReceiver } from "./file-receiver";
 import { createDeviceHaptics } from "./haptics";
 import { createDeviceKeepAwake } from "./keep-awake";
 import { createDevicePhotoPicker } from "./photo-picker";
@@ -17,6 +18,7 @@ export function createDeviceServices(): Services {
 		audioPlayer: createDeviceAudioPlayer(),
 		fileExporter: createDeviceFileExporter(),
 		filePicker: createDeviceFilePicker(),
+		fileReceiver: createDeviceFileReceiver(),
 		haptics: createDeviceHaptics(),
 		keepAwake: createDeviceKeepAwake(),
 		photoPicker: createDevicePhotoPicker(),

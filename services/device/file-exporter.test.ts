@@ -38,6 +38,7 @@ describe("shareText", () => {
 		["txt", "text/plain", "public.plain-text"],
 		["csv", "text/csv", "public.comma-separated-values-text"],
 		["json", "application/json", "public.json"],
+		["kazoo", "application/octet-stream", "app.kazoo.improv.match"],
 	])("declares a %s file as %s and %s", async (fileType, mimeType, UTI) => {
 		await exporter.shareText("finale", fileType, "text");
 

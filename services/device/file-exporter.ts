@@ -10,6 +10,8 @@ const SHARING_OPTIONS: Record<FileType, SharingOptions> = {
 	txt: { mimeType: "text/plain", UTI: "public.plain-text" },
 	csv: { mimeType: "text/csv", UTI: "public.comma-separated-values-text" },
 	json: { mimeType: "application/json", UTI: "public.json" },
+	// The UTI is declared in app.json. With public.json, iOS would rename the file to .kazoo.json.
+	kazoo: { mimeType: "application/octet-stream", UTI: "app.kazoo.improv.match" },
 	pdf: { mimeType: "application/pdf", UTI: "com.adobe.pdf" },
 };
 

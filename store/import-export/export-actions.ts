@@ -61,7 +61,8 @@ async function runExport(
 	}
 }
 
-async function runDataExport(
+/** Like `runExport`, and reports a failure in a notice. */
+export async function runDataExport(
 	store: AppStore,
 	kind: ExportKind,
 	shareFile: () => Promise<void>,

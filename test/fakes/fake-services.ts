@@ -27,6 +27,7 @@ export interface FakeDevice {
 	sharedFiles: { fileName: string; content: string }[];
 	shouldRejectShares: boolean;
 	nextFile: PickedFile | null;
+	fileListeners: Set<(file: PickedFile) => void>;
 	nextPhoto: PhotoPickResult;
 	pendingPhoto: PhotoPickResult;
 	/** Base64 by file name. */
@@ -49,6 +50,7 @@ export function createFakeDevice(overrides: Partial<FakeDevice> = {}): FakeDevic
 		sharedFiles: [],
 		shouldRejectShares: false,
 		nextFile: null,
+		fileListeners: new Set(),
 		nextPhoto: { status: "cancelled" },
 		pendingPhoto: { status: "cancelled" },
 		photos: new Map(),
@@ -103,6 +105,12 @@ export function createFakeServices(device: FakeDevice): Services {
 			sharePdf: (baseName, html) => shareFile(`${baseName}.pdf`, html),
 		},
 		filePicker: { pickFile: async () => device.nextFile },
+		fileReceiver: {
+			subscribeToFiles(listener) {
+				device.fileListeners.add(listener);
+				return () => device.fileListeners.delete(listener);
+			},
+		},
 		haptics: { triggerHaptic: (kind) => device.haptics.push(kind) },
 		keepAwake: {
 			acquireLock() {

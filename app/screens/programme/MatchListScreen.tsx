@@ -6,12 +6,14 @@ import { ActionButton } from "@/components/ui/ActionButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
 import { listMatches } from "@/domain/programme/match-list";
+import { useMatchFilePicker } from "@/hooks/import-export/use-match-file-picker";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useFocusedAppState } from "@/hooks/use-focused-app-state";
 
 export function MatchListScreen(): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useAppNavigation();
+	const pickMatchFile = useMatchFilePicker();
 	const matches = listMatches(useFocusedAppState((state) => state.matchesById));
 
 	return (
@@ -19,11 +21,18 @@ export function MatchListScreen(): ReactNode {
 			isTab
 			title={t("tabs.Matches")}
 			headerActions={
-				<IconButton
-					icon="tune-variant"
-					label={t("matchSettings.title")}
-					onPress={() => navigation.navigate("MatchSettings")}
-				/>
+				<>
+					<IconButton
+						icon="folder-open-outline"
+						label={t("matchFile.open")}
+						onPress={pickMatchFile}
+					/>
+					<IconButton
+						icon="tune-variant"
+						label={t("matchSettings.title")}
+						onPress={() => navigation.navigate("MatchSettings")}
+					/>
+				</>
 			}
 			footer={
 				<ActionButton

@@ -28,7 +28,7 @@ export function RecapScreen({ match }: { match: Match }): ReactNode {
 	const { isTwoColumn } = useLayout();
 	const exportMatch = useMatchExport(match);
 	const activeExport = useAppState((state) => state.activeExport);
-	const { setupItem, duplicateItem, deleteItem } = useMatchMenuItems(match);
+	const { setupItem, sendItem, duplicateItem, deleteItem } = useMatchMenuItems(match);
 
 	return (
 		<ScreenLayout
@@ -45,6 +45,7 @@ export function RecapScreen({ match }: { match: Match }): ReactNode {
 								icon: "lock-open-variant-outline",
 								onPress: () => reopenMatch(store, match.id),
 							},
+							sendItem,
 							setupItem,
 							duplicateItem,
 							deleteItem,

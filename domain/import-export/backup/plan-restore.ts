@@ -1,12 +1,9 @@
 import { hasEqualFields } from "@/domain/equal-fields";
-import { cancelPlay, findMatchCountdown } from "@/domain/play/play";
 import { addSessions, listSessions } from "@/domain/results/session-history";
 import { type BankLimit, findExceededLimit } from "@/domain/themes/theme-bank";
-import { applyCountdownCommand } from "@/domain/timer/countdown";
-import type { Match } from "@/models/match";
 import type { StoredData } from "@/models/stored-data";
 import type { Backup } from "./backup-format";
-import { listMissingMatches } from "./restore-matches";
+import { listMissingMatches, stopCountdowns } from "./restore-matches";
 import { addMissingRows, NO_CHANGES, type RestoreCounts } from "./restore-rows";
 import { type RestoredBank, restoreThemeBank } from "./restore-theme-bank";
 
@@ -64,13 +61,6 @@ function restorePreferences(
 			? backup.recentThemeIds.map((id) => restoredIds.themes.get(id) ?? id)
 			: local.recentThemeIds,
 	};
-}
-
-/** Only one countdown may be active, so a card in a timed phase returns to revealed. */
-function stopCountdowns(match: Match, nowMs: number): Match {
-	const periodCountdown =
-		match.periodCountdown && applyCountdownCommand(match.periodCountdown, "pause", nowMs);
-	return { ...(findMatchCountdown(match) ? cancelPlay(match) : match), periodCountdown };
 }
 
 /** Applies the settings of `backup` and merges its rows into `local`. No local row is removed. */

@@ -1,11 +1,13 @@
 import { calculateHash } from "@/domain/calculate-hash";
+import { cancelPlay, findMatchCountdown } from "@/domain/play/play";
+import { applyCountdownCommand } from "@/domain/timer/countdown";
 import { type Match, type MatchesById, matchSchema } from "@/models/match";
 
 /** The length of a UUID. It keeps the id of a copy of a copy within the limit of idSchema. */
 const ID_PREFIX_LENGTH = 36;
 
 /** Returns the id that a match shares with its copies. */
-function getOriginalId(match: Match): string {
+export function getOriginalId(match: Match): string {
 	return match.copiedFromId ?? match.id;
 }
 
@@ -60,4 +62,11 @@ export function listMissingMatches(
 			);
 		return isRestored ? [] : [createCopy(match)];
 	});
+}
+
+/** Only one countdown may be active, so a card in a timed phase returns to revealed. */
+export function stopCountdowns(match: Match, nowMs: number): Match {
+	const periodCountdown =
+		match.periodCountdown && applyCountdownCommand(match.periodCountdown, "pause", nowMs);
+	return { ...(findMatchCountdown(match) ? cancelPlay(match) : match), periodCountdown };
 }

@@ -1,0 +1,52 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { AppIcon } from "@/components/ui/AppIcon";
+import { DisplayText } from "@/components/ui/DisplayText";
+import { ListRow } from "@/components/ui/ListRow";
+import { SectionHeader } from "@/components/ui/SectionHeader";
+import type { MatchFile } from "@/domain/import-export/match-file/match-file-format";
+import { isUnplayed } from "@/domain/match-queries";
+import { usePalette } from "@/hooks/use-palette";
+import { DISPLAY_SIZE } from "@/theme/tokens";
+
+/** Counts what `file` holds. The counts that concern a secret are listed even when they are 0. */
+export function MatchFileContents({ file }: { file: MatchFile }): ReactNode {
+	const { t } = useTranslation();
+	const palette = usePalette();
+	const { cards, fouls, teams } = file.match;
+	const unplayedCount = cards.filter(isUnplayed).length;
+	const publicRows = [
+		{ name: "usedCards", icon: "cards", count: cards.length - unplayedCount },
+		{ name: "fouls", icon: "whistle", count: fouls.length },
+		{ name: "players", icon: "account-group", count: teams.flatMap((team) => team.players).length },
+		{ name: "rules", icon: "drama-masks", count: file.categories.length },
+	] as const;
+	const secretRows = [
+		{ name: "unplayedCards", icon: "cards-outline", count: unplayedCount },
+		{ name: "notes", icon: "lock-outline", count: cards.filter(({ note }) => note !== "").length },
+	] as const;
+
+	return (
+		<View>
+			<SectionHeader title={t("matchFile.contents.title")} />
+			{[...secretRows, ...publicRows.filter(({ count }) => count > 0)].map(
+				({ name, icon, count }) => (
+					<ListRow
+						key={name}
+						title={t(`matchFile.contents.${name}`)}
+						isMuted={count === 0}
+						leading={
+							<AppIcon name={icon} colour={count === 0 ? palette.mutedText : palette.primary} />
+						}
+						trailing={
+							<DisplayText fontSize={DISPLAY_SIZE.sm} isMuted={count === 0}>
+								{count}
+							</DisplayText>
+						}
+					/>
+				),
+			)}
+		</View>
+	);
+}

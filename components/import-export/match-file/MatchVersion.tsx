@@ -1,0 +1,46 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { MatchTeamLines } from "@/components/programme/match-list/MatchTeamLines";
+import { AppText } from "@/components/ui/AppText";
+import { Panel } from "@/components/ui/Panel";
+import { useLanguage } from "@/contexts/language-context";
+import { formatShortDate, formatTimeOfDay } from "@/domain/dates";
+import { joinDetails } from "@/domain/labels";
+import type { Match } from "@/models/match";
+import { SPACING } from "@/theme/tokens";
+
+interface MatchVersionProps {
+	match: Match;
+	/** Adds the time of the last change, to compare two versions. */
+	showsUpdateTime?: boolean;
+}
+
+/** A match's title, state and score. It shows no card. */
+export function MatchVersion({ match, showsUpdateTime }: MatchVersionProps): ReactNode {
+	const { t } = useTranslation();
+	const language = useLanguage();
+	return (
+		<Panel accessible style={{ gap: SPACING.sm }}>
+			<View>
+				<AppText variant="headlineMedium">{match.title}</AppText>
+				<AppText variant="bodyMedium" isMuted>
+					{joinDetails([
+						t(`matchFile.status.${match.status}`),
+						formatShortDate(match.date, language),
+						match.venue,
+					])}
+				</AppText>
+				<MatchTeamLines match={match} />
+			</View>
+			{showsUpdateTime && (
+				<AppText variant="bodyMedium" isMuted>
+					{t("matchFile.updated", {
+						date: formatShortDate(match.updatedAt, language),
+						time: formatTimeOfDay(match.updatedAt, language),
+					})}
+				</AppText>
+			)}
+		</Panel>
+	);
+}
