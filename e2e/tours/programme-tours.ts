@@ -107,7 +107,6 @@ const visitCardEditor: Tour = async ({ preview, sample, inspectState }) => {
 	await preview.openField("card.players");
 	await preview.press("cardEditor.inWords");
 	await preview.fillField("cardEditor.playersLabel", "Capitaines");
-	await preview.press("cardEditor.addNote");
 	await inspectState("open-card");
 	await preview.press("actions.save");
 	await preview.press("actions.more");
@@ -118,6 +117,8 @@ const visitCardEditor: Tour = async ({ preview, sample, inspectState }) => {
 	await preview.press("addCards.title");
 	await preview.press("addCards.write");
 	await inspectState("new-card");
+	await preview.press("cardEditor.addNote");
+	await inspectState("note");
 };
 
 export const PROGRAMME_TOURS = {
