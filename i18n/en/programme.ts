@@ -14,7 +14,7 @@ export const programme = {
 		duplicate: "Duplicate as a new draft",
 		duplicated: "Duplicated as a new draft",
 		copyTitle: "Copy of {{title}}",
-		restoredCopy: "Copy from a backup",
+		restoredCopy: "Copy from a backup or file",
 		delete: "Delete match",
 		deleteTitle: "Delete this match?",
 		deleteBody: "“{{title}}” will be deleted for good, with its programme, score and fouls.",

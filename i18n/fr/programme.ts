@@ -16,7 +16,7 @@ export const programme: typeof english = {
 		duplicate: "Dupliquer en brouillon",
 		duplicated: "Match dupliqué en brouillon",
 		copyTitle: "Copie de {{title}}",
-		restoredCopy: "Copie issue d’une sauvegarde",
+		restoredCopy: "Copie de sauvegarde ou de fichier",
 		delete: "Supprimer le match",
 		deleteTitle: "Supprimer ce match\u00a0?",
 		deleteBody:

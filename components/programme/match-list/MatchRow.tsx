@@ -22,8 +22,7 @@ export function MatchRow({ match }: { match: Match }): ReactNode {
 		<ListRow
 			title={match.title}
 			details={joinDetails([
-				match.copiedFromId !== null &&
-					t(match.sourceContentHash === null ? "matchFile.copy" : "matches.restoredCopy"),
+				match.copiedFromId !== null && t("matches.restoredCopy"),
 				formatShortDate(match.date, language),
 				match.status === "in_progress" && formatCurrentPeriod(match, t),
 				match.status === "draft" && t("card.count", { count: match.cards.length }),

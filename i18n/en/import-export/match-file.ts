@@ -35,7 +35,6 @@ export const matchFile = {
 		keepBoth: "Keep both",
 		replace: "Replace",
 		replaced: "Match replaced",
-		copy: "Copy from a file",
 		addCategories_one: "Add {{count}} category and its rule",
 		addCategories_other: "Add {{count}} categories and their rules",
 		categoriesLeftOut: "The file’s new categories are left out. {{limit}}",

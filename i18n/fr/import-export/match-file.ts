@@ -37,7 +37,6 @@ export const matchFile: typeof english = {
 		keepBoth: "Garder les deux",
 		replace: "Remplacer",
 		replaced: "Match remplacé",
-		copy: "Copie issue d’un fichier",
 		addCategories_one: "Ajouter {{count}} catégorie et sa règle",
 		addCategories_other: "Ajouter {{count}} catégories et leurs règles",
 		categoriesLeftOut: "Les nouvelles catégories du fichier sont laissées de côté. {{limit}}",
