@@ -20,6 +20,15 @@ describe("pickFile", () => {
 		expect(await picker.pickFile()).toMatchObject({ sizeBytes: 3 });
 	});
 
+	it.each([
+		["primary:Download/cards.csv", "cards.csv"],
+		["msf:31", undefined],
+	])("returns for the document %j the name %j", async (name, expectedName) => {
+		mockPick({ name } as File);
+
+		expect((await picker.pickFile())?.name).toBe(expectedName);
+	});
+
 	it("reads the bytes without decoding them", async () => {
 		mockFilePick();
 

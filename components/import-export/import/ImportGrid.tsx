@@ -16,7 +16,7 @@ import {
 	type ColumnRole,
 	type ColumnRoles,
 } from "@/domain/import-export/import/table/column-roles";
-import type { Table } from "@/domain/import-export/import/table/read-table";
+import type { Table } from "@/domain/import-export/import/table/table";
 import { useLayout } from "@/hooks/use-layout";
 import { usePalette } from "@/hooks/use-palette";
 import { SPACING, STROKE } from "@/theme/tokens";
@@ -60,10 +60,12 @@ function GridCell({
 /** The first rows of the table, with a selector for the role of each column. */
 export function ImportGrid({ kind, table, onChangeRoles }: ImportGridProps): ReactNode {
 	const { t } = useTranslation();
-	const { isTablet } = useLayout();
+	const { isTablet, isTwoColumn, gutter } = useLayout();
 	const sampleRows = listDataRows(table.rows)
 		.filter((row) => countFilledCells(row) > 1 || parsePeriodHeading(row.text) === null)
 		.slice(0, isTablet ? SAMPLE_ROW_COUNT.tablet : SAMPLE_ROW_COUNT.phone);
+	// A column that is cut by the edge of the screen shows that the grid scrolls.
+	const bleedWidth = isTwoColumn ? 0 : gutter;
 	const hasHeaders = table.headers.some(Boolean);
 	const roleOptions = [
 		...COLUMN_ROLES[kind].map((role) => ({ value: role, label: t(`import.roles.${role}`) })),
@@ -71,7 +73,12 @@ export function ImportGrid({ kind, table, onChangeRoles }: ImportGridProps): Rea
 	];
 
 	return (
-		<ScrollView horizontal style={{ flexGrow: 0 }} contentContainerStyle={{ flexGrow: 1 }}>
+		<ScrollView
+			horizontal
+			persistentScrollbar
+			style={{ flexGrow: 0, marginHorizontal: -bleedWidth }}
+			contentContainerStyle={{ flexGrow: 1, paddingHorizontal: bleedWidth }}
+		>
 			{table.roles.map((role, columnIndex) => (
 				<View key={columnIndex} style={{ flexGrow: 1 }}>
 					<View
@@ -86,12 +93,8 @@ export function ImportGrid({ kind, table, onChangeRoles }: ImportGridProps): Rea
 						/>
 					</View>
 					{hasHeaders && <GridCell text={table.headers[columnIndex] ?? ""} isHeader isMuted />}
-					{sampleRows.map(({ rowNumber, cells }) => (
-						<GridCell
-							key={`${rowNumber}:${cells[0]}`}
-							text={cells[columnIndex] ?? ""}
-							isMuted={role === null}
-						/>
+					{sampleRows.map(({ cells }, rowIndex) => (
+						<GridCell key={rowIndex} text={cells[columnIndex] ?? ""} isMuted={role === null} />
 					))}
 				</View>
 			))}

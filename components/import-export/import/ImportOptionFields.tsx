@@ -4,7 +4,8 @@ import { View } from "react-native";
 import { SelectButton } from "@/components/form/SelectButton";
 import { Row } from "@/components/ui/Row";
 import type { Separator } from "@/domain/import-export/import/grid/grid";
-import type { Table, TableOptions } from "@/domain/import-export/import/table/read-table";
+import type { TableOptions } from "@/domain/import-export/import/table/read-table";
+import type { Table } from "@/domain/import-export/import/table/table";
 
 const SEPARATORS: Separator[] = ["none", "tab", "semicolon", "comma", "pipe", "dash"];
 const FIELD_STYLE = { flexGrow: 1, maxWidth: "100%" } as const;

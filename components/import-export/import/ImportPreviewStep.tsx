@@ -18,6 +18,9 @@ import { ImportGrid } from "./ImportGrid";
 import { ImportOptionFields } from "./ImportOptionFields";
 import { PreviewListRow } from "./PreviewListRow";
 
+/** Beside the list, the grid needs the larger part of the width. */
+const SUMMARY_WIDTH_SHARE = 1.3;
+
 interface ImportPreviewStepProps {
 	step: PreviewStep;
 	onChangeOptions: (options: TableOptions) => void;
@@ -32,7 +35,7 @@ export function ImportPreviewStep({
 	onConfirm,
 }: ImportPreviewStepProps): ReactNode {
 	const { t } = useTranslation();
-	const { isTwoColumn } = useLayout();
+	const { isTwoColumn, isNarrow } = useLayout();
 	const pageStyle = usePageStyle();
 	const { table } = preview.list;
 	const { headline, omissions, limitMessage, warning, confirmLabel, rows } = describePreview(
@@ -46,9 +49,10 @@ export function ImportPreviewStep({
 	const summary = (
 		<View style={{ gap: SPACING.sm, paddingBottom: SPACING.xs }}>
 			<View>
-				<AppText role="heading" variant="headlineLarge">
+				<AppText role="heading" variant={isNarrow ? "headlineMedium" : "headlineLarge"}>
 					{headline}
 				</AppText>
+				{omissions !== "" && <AppText variant="bodyMedium">{omissions}</AppText>}
 				<AppText variant="bodyMedium" isMuted>
 					{t("import.checkColumns")}
 				</AppText>
@@ -61,11 +65,6 @@ export function ImportPreviewStep({
 			/>
 			<ImportOptionFields table={table} options={input.options} onChange={onChangeOptions} />
 			{warning && <Callout severity="warning" message={warning} />}
-			{omissions !== "" && (
-				<AppText variant="bodyMedium" isMuted>
-					{omissions}
-				</AppText>
-			)}
 		</View>
 	);
 
@@ -86,7 +85,10 @@ export function ImportPreviewStep({
 		>
 			<View style={{ flex: 1, flexDirection: "row" }}>
 				{isTwoColumn && (
-					<ScrollView style={{ flex: 1 }} contentContainerStyle={[pageStyle, { paddingRight: 0 }]}>
+					<ScrollView
+						style={{ flex: SUMMARY_WIDTH_SHARE }}
+						contentContainerStyle={[pageStyle, { paddingRight: 0 }]}
+					>
 						{summary}
 					</ScrollView>
 				)}

@@ -9,7 +9,7 @@ import { useAnnouncement } from "@/hooks/use-announcement";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { showNotice } from "@/store/notices";
 import { undoBankChange } from "@/store/themes/bank-updates";
-import { getMainChange } from "./describe-preview";
+import { getMainChange } from "./describe-themes";
 
 export function ImportResultStep({
 	plan,

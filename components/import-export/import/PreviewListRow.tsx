@@ -4,20 +4,17 @@ import { AppText } from "@/components/ui/AppText";
 import { ListHeader } from "@/components/ui/ListHeader";
 import { ListRow } from "@/components/ui/ListRow";
 import { usePalette } from "@/hooks/use-palette";
-import type { PreviewRow } from "./describe-preview";
+import type { PreviewRow } from "./preview-rows";
 
 export function PreviewListRow({ row }: { row: PreviewRow }): ReactNode {
 	const palette = usePalette();
 	if (row.kind === "header") return <ListHeader title={row.title} details={row.details} />;
+	if (row.kind === "added") {
+		return <ListRow title={row.title} details={row.details} stripeColour={row.teamColour} />;
+	}
 	if (row.kind !== "card") {
-		return (
-			<ListRow
-				title={row.title}
-				details={row.details}
-				isMuted={row.kind === "omitted"}
-				stripeColour={row.kind === "refused" ? palette.error : undefined}
-			/>
-		);
+		const emphasis = row.kind === "refused" ? { stripeColour: palette.error } : { isMuted: true };
+		return <ListRow title={row.title} details={row.details} {...emphasis} />;
 	}
 	return (
 		<CardRow card={row.card}>

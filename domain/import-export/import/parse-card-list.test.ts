@@ -97,6 +97,12 @@ describe("parseCardList with each kind of source", () => {
 		expect(refusedRows).toEqual([]);
 	});
 
+	it("does not take a count of each nature for the header", () => {
+		expect(parseContents(`Mixtes : 1;Comparées : 0\n${HEADER}\nM;Fog`)).toMatchObject([
+			{ themeText: "Fog" },
+		]);
+	});
+
 	it("returns no card for a header alone", () => {
 		expect(parseContents("Type,Title,Players")).toEqual([]);
 	});

@@ -8,17 +8,15 @@ import { parseNatureHeading, parsePeriodHeading } from "./cells/headings";
 import { parseNature, parsePeriod, parseText } from "./cells/parse-cells";
 import { countFilledCells, type Exclusion, type GridRow } from "./grid/grid";
 import { type CardCells, type CardWarning, parseCard } from "./parse-card";
+import { createReport, type ImportSource, type TableOptions } from "./table/read-table";
 import {
-	createReport,
 	getCell,
 	getDurationFormat,
 	type ImportReport,
-	type ImportSource,
 	listCells,
 	reportRow,
 	type Table,
-	type TableOptions,
-} from "./table/read-table";
+} from "./table/table";
 
 export interface ImportedCard {
 	rowNumber: number;

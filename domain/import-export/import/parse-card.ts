@@ -1,5 +1,6 @@
 import { joinDetails } from "@/domain/labels";
 import { getSearchKey } from "@/domain/text";
+import { isFreeCategory } from "@/domain/themes/free-category";
 import { createTiming } from "@/domain/timer/turns";
 import { type CardContent, DEFAULT_DURATION_SEC } from "@/models/card";
 import type { Nature } from "@/models/fields";
@@ -35,7 +36,6 @@ interface CardContext {
 	warnings: readonly CardWarning[];
 }
 
-const FREE_CATEGORY = /^(libre|free)$/i;
 const EMPTY_DURATION = /^[-–—]?$/;
 
 /** Returns the card that `cells` describe. The words of each warning are kept in its note. */
@@ -63,7 +63,7 @@ export function parseCard(
 	const playersLabel =
 		playerCount === null ? parseWords("players", MAX_TEXT_LENGTH.playersLabel) : "";
 
-	const isFree = isCategoryPlaceholder(cells.category) || FREE_CATEGORY.test(cells.category);
+	const isFree = isCategoryPlaceholder(cells.category) || isFreeCategory(cells.category);
 	const writtenCategory = isFree ? "" : parseWords("category", MAX_TEXT_LENGTH.categoryName);
 	const category = context.categoriesByKey.get(getSearchKey(writtenCategory));
 

@@ -4,15 +4,8 @@ import { parseText, truncateText } from "./cells/parse-cells";
 import type { GridRow } from "./grid/grid";
 import { readJson } from "./grid/read-json";
 import { LINE_BREAK } from "./grid/split-lines";
-import {
-	createReport,
-	getCell,
-	type ImportReport,
-	type ImportSource,
-	reportRow,
-	type Table,
-	type TableOptions,
-} from "./table/read-table";
+import { createReport, type ImportSource, type TableOptions } from "./table/read-table";
+import { getCell, type ImportReport, reportRow, type Table } from "./table/table";
 
 export interface ImportedRoster {
 	/** The team's name and colour, which only MonPacing's file has. */

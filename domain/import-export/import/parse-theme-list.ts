@@ -4,17 +4,15 @@ import type { CategoryInput } from "@/models/theme";
 import { isCategoryPlaceholder, parsePlayerCount, parseText } from "./cells/parse-cells";
 import { type DurationFormat, parseDurations } from "./cells/parse-durations";
 import { type Exclusion, type GridRow, listDataRows, type RefusalReason } from "./grid/grid";
+import { createReport, type ImportSource, type TableOptions } from "./table/read-table";
 import {
-	createReport,
 	getCell,
 	getDurationFormat,
 	type ImportReport,
-	type ImportSource,
 	listCells,
 	reportRow,
 	type Table,
-	type TableOptions,
-} from "./table/read-table";
+} from "./table/table";
 
 export interface ImportedTheme {
 	text: string;

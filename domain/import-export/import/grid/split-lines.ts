@@ -22,7 +22,7 @@ const UNESCAPED_PIPE = /(?<!\\)\|/;
 const LINE_BREAK_TAG = /<br ?\/?>/gi;
 const BOLD_TEXT = /\*\*([^*]+)\*\*/g;
 
-export const MONPACING_LINE = /^#\d+ - [^-]+ - .{1,100}? - \d+:\d\d/;
+export const MONPACING_LINE = /^#\d+ - [^-]+ - .{0,100}? - \d+:\d\d/;
 const MONPACING_LABELS = ["No", "Nature", "Players", "Duration", "Category", "Theme", "Notes"];
 /** Phones and word processors replace a typed hyphen with a dash. */
 export const SPACED_DASH = / [-–—](?: |$)/;

@@ -1,97 +1,29 @@
-import { getSearchKey } from "@/domain/text";
-import { MAX_TEXT_LENGTH, RANGES } from "@/models/limits";
 import { parseNatureHeading } from "../cells/headings";
-import {
-	isCategoryPlaceholder,
-	parseNature,
-	parsePeriod,
-	parsePlayerCount,
-} from "../cells/parse-cells";
-import { parseDurations } from "../cells/parse-durations";
+import { parseNature } from "../cells/parse-cells";
 import type { ImportKind } from "../grid/grid";
-import { hasMajority } from "../majority";
 import type { ColumnRole } from "./column-roles";
 import {
-	getHeaderLabel,
-	type HeaderLabel,
-	inferHeaderLabel,
-	SUBJECT_LABELS,
-} from "./header-labels";
+	type Column,
+	type ColumnTest,
+	calculateThemeScore,
+	hasLabel,
+	hasMostly,
+	hasUnits,
+	hasWords,
+	isCategoryValue,
+	isDurationValue,
+	isFirst,
+	isInPeriodOrder,
+	isInUnlabelledTable,
+	isNotFirst,
+	isPlayersValue,
+	isUnlabelled,
+	mentionsLabel,
+} from "./column-tests";
+import { getHeaderLabel, SUBJECT_LABELS } from "./header-labels";
 
-interface Column {
-	index: number;
-	header: string;
-	label: HeaderLabel | null;
-	/** The cells that are not empty. */
-	values: string[];
-	/** True when any column of the table has a label. */
-	isInLabelledTable: boolean;
-}
-
-type ColumnTest = (column: Column) => boolean;
-/** Gives the role to a column that has none and passes every test, unless another has that role. */
+/** Tried in order: if no column has the role yet, one that has none and passes every test takes it. */
 type Guess = [ColumnRole, ...ColumnTest[]];
-
-const SAMPLE_VALUE_COUNT = 200;
-const WORD = /\p{L}{2}/u;
-const INTEGER = /^\d+$/;
-const SHORT_PHRASE = /^\D\S*( \S+){1,7}$/;
-const SHORT_PHRASE_BONUS = 0.5;
-const PLAYER_WORDS =
-	/^(tous|all|everyone|capitaines?|captains?)$|^(max|min)\W+\d|^\d+ (vs?|contre) \d/;
-
-function isPlayersValue(value: string): boolean {
-	return parsePlayerCount(value) !== null || PLAYER_WORDS.test(getSearchKey(value));
-}
-
-function isDurationValue(value: string): boolean {
-	return Boolean(parseDurations(value, { players: 1 })?.length);
-}
-
-/** Returns true for a number, a nature, a number of players or a duration. */
-export function isCardValue(value: string): boolean {
-	if (isCategoryPlaceholder(value)) return false;
-	return (
-		INTEGER.test(value) ||
-		parseNature(value) !== null ||
-		isPlayersValue(value) ||
-		isDurationValue(value)
-	);
-}
-
-function isCategoryValue(value: string): boolean {
-	const isName = WORD.test(value) && !/^\d/.test(value) && !isCardValue(value);
-	return isCategoryPlaceholder(value) || (isName && value.length <= MAX_TEXT_LENGTH.categoryName);
-}
-
-function hasLabel(...labels: (HeaderLabel | null)[]): ColumnTest {
-	return (column) => labels.includes(column.label);
-}
-
-function mentionsLabel(...labels: (HeaderLabel | null)[]): ColumnTest {
-	return (column) => labels.includes(inferHeaderLabel(column.header));
-}
-
-function hasMostly(isValue: (value: string) => unknown): ColumnTest {
-	return ({ values }) =>
-		hasMajority(values.slice(0, SAMPLE_VALUE_COUNT), (value) => Boolean(isValue(value)));
-}
-
-const isUnlabelled = hasLabel(null);
-const hasWords: ColumnTest = ({ values }) => values.some((value) => WORD.test(value));
-const isInUnlabelledTable: ColumnTest = (column) => !column.isInLabelledTable;
-const hasUnits: ColumnTest = ({ values }) => values.some((value) => !INTEGER.test(value));
-/** Rules out the column that numbers the cards. */
-const isNotFirst: ColumnTest = ({ index }) => index > 0;
-const isInPeriodOrder: ColumnTest = ({ values }) => {
-	const periods = values.map((value) => parsePeriod(value) ?? Number.NaN);
-	return (
-		new Set(periods).size < periods.length &&
-		periods.every(
-			(period, index) => period >= (periods[index - 1] ?? 1) && period <= RANGES.periods.max,
-		)
-	);
-};
 
 const LABELLED_THEME_GUESSES: Guess[] = [
 	["theme", hasLabel("theme")],
@@ -135,14 +67,8 @@ const CARD_GUESSES: Guess[] = [
 	["note", hasLabel("note", "description", "rule")],
 	["players", isUnlabelled, mentionsLabel("players")],
 	["duration", isUnlabelled, mentionsLabel("duration")],
-	["period", isUnlabelled, (column) => column.index === 0, isInPeriodOrder],
-	[
-		"players",
-		isUnlabelled,
-		hasUnits,
-		hasMostly(isPlayersValue),
-		hasMostly((value) => !isCategoryPlaceholder(value)),
-	],
+	["period", isUnlabelled, isFirst, isInPeriodOrder],
+	["players", isUnlabelled, hasUnits, hasMostly(isPlayersValue)],
 	["duration", isUnlabelled, hasUnits, hasMostly(isDurationValue)],
 	["theme", isUnlabelled],
 	["category", isInUnlabelledTable, hasMostly(isCategoryValue)],
@@ -173,12 +99,6 @@ function listGuesses(columns: readonly Column[], kind: ImportKind): Guess[] {
 	if (kind === "cards") return CARD_GUESSES;
 	if (kind === "roster") return ROSTER_GUESSES;
 	return isCategoryList(columns) ? CATEGORY_GUESSES : THEME_GUESSES;
-}
-
-/** Themes differ from row to row and are mostly short phrases; categories and natures repeat. */
-function calculateThemeScore({ values }: Column): number {
-	const texts = [...new Set(values)].filter((value) => WORD.test(value));
-	return texts.length + texts.filter((text) => SHORT_PHRASE.test(text)).length * SHORT_PHRASE_BONUS;
 }
 
 function findThemeColumn(columns: readonly Column[]): Column | undefined {

@@ -1,7 +1,7 @@
 import { MAX_COUNT } from "@/models/limits";
 import { parseNatureHeading } from "../cells/headings";
 import { countFilledCells, type GridRow, type ImportKind } from "../grid/grid";
-import { isCardValue } from "./guess-roles";
+import { isCardValue } from "./column-tests";
 import { getHeaderLabel, type HeaderLabel } from "./header-labels";
 
 const MAX_TITLE_ROW_COUNT = 3;
@@ -43,23 +43,24 @@ export function findFirstWideRow(rows: readonly GridRow[]): GridRow | undefined 
 /** Two labels, one of them for the theme or the category, are a header at any position. */
 function isCertainHeader(row: GridRow): boolean {
 	const labels = listLabels(row);
-	const natures = new Set(row.cells.map(parseNatureHeading));
-	return (
-		(labels.length > 1 && (labels.includes("theme") || labels.includes("category"))) ||
-		(natures.has("mixed") && natures.has("compared"))
-	);
+	return labels.length > 1 && (labels.includes("theme") || labels.includes("category"));
 }
 
 /** With fewer labels `row` may be data, as in "Title<tab>Sung", so none of its cells may recur. */
 function isLikelyHeader(row: GridRow, rows: readonly GridRow[], kind: ImportKind): boolean {
 	const labels = listLabels(row);
+	const natures = new Set(row.cells.map(parseNatureHeading));
 	const hasLabels =
+		(natures.has("mixed") && natures.has("compared")) ||
 		(labels.length > 1 && !row.cells.some(isCardValue)) ||
 		labels.some((label) => MAIN_LABELS[kind].includes(label)) ||
 		((labels.includes("category") || labels.includes("text")) && countFilledCells(row) > 1);
 	const sharesCell = (otherRow: GridRow): boolean =>
 		otherRow.cells.some((cell, columnIndex) => cell !== "" && cell === row.cells[columnIndex]);
-	return hasLabels && !rows.some((other) => sharesCell(other) && listLabels(other).length === 0);
+	const recurs = rows.some(
+		(other) => other !== row && sharesCell(other) && listLabels(other).length === 0,
+	);
+	return hasLabels && !recurs;
 }
 
 /** Returns the header row of `rows`, if its labels show it to be one. */

@@ -1,22 +1,19 @@
 import { collapseWhitespace } from "@/domain/text";
 import { MAX_COUNT } from "@/models/limits";
 import { isSectionHeading } from "../cells/headings";
-import { type DurationFormat, detectDurationFormat } from "../cells/parse-durations";
 import {
 	countFilledCells,
 	DELIMITERS,
 	type Exclusion,
 	type Grid,
-	type GridError,
 	type GridRow,
 	type ImportKind,
 	listDataRows,
-	type RefusalReason,
 	type Separator,
 } from "../grid/grid";
 import { readText } from "../grid/read-text";
 import { hasMajority } from "../majority";
-import type { ColumnRole, ColumnRoles } from "./column-roles";
+import type { ColumnRoles } from "./column-roles";
 import { guessRoles } from "./guess-roles";
 import {
 	countSeparatedTitleRows,
@@ -26,6 +23,7 @@ import {
 	isRepeatedHeader,
 	isTitleRow,
 } from "./header-row";
+import type { ImportReport, Table } from "./table";
 
 /** Pasted text, a decoded file, or the sheets of a workbook. */
 export type ImportSource = string | Grid[];
@@ -36,30 +34,6 @@ export interface TableOptions {
 	separator?: Separator;
 	hasHeader?: boolean;
 	roles?: ColumnRoles;
-}
-
-export interface Table extends Pick<Grid, "rows" | "separator" | "owner"> {
-	sheetNames: string[];
-	sheetIndex: number;
-	/** null when the format names the columns itself. */
-	hasHeader: boolean | null;
-	/** One for each column; empty without a header. */
-	headers: string[];
-	roles: ColumnRoles;
-}
-
-interface ListedRow {
-	rowNumber: number;
-	text: string;
-}
-
-/** What every import reports beside the values that it read. */
-export interface ImportReport {
-	table: Table;
-	skippedRows: ListedRow[];
-	refusedRows: (ListedRow & { reason: RefusalReason })[];
-	/** Set when the whole input is refused. */
-	error: GridError | null;
 }
 
 const EMPTY_GRID: Grid = { rows: [], separator: "none" };
@@ -169,35 +143,4 @@ export function createReport(
 	options: TableOptions,
 ): ImportReport {
 	return { ...readTable(source, kind, options), skippedRows: [], refusedRows: [] };
-}
-
-/** Returns the cell of `row` in the column that has `role`, or the empty string. */
-export function getCell(table: Table, row: GridRow, role: ColumnRole): string {
-	return row.cells[table.roles.indexOf(role)] ?? "";
-}
-
-/** Returns the filled cells of `row` in every column that has `role`, each with its header. */
-export function listCells(
-	table: Table,
-	row: GridRow,
-	role: ColumnRole,
-): { cell: string; header: string }[] {
-	return table.roles.flatMap((columnRole, index) => {
-		const cell = row.cells[index];
-		return columnRole === role && cell ? [{ cell, header: table.headers[index] ?? "" }] : [];
-	});
-}
-
-/** Returns what the column that has `role`, as a whole, says about each of its durations. */
-export function getDurationFormat(table: Table, role: ColumnRole): DurationFormat {
-	const header = table.headers[table.roles.indexOf(role)] ?? "";
-	const cells = listDataRows(table.rows).map((row) => getCell(table, row, role));
-	return detectDurationFormat(header, cells);
-}
-
-/** Adds `row` to the skipped or the refused rows of `report`. */
-export function reportRow(report: ImportReport, row: ListedRow, exclusion: Exclusion): void {
-	const listedRow = { rowNumber: row.rowNumber, text: collapseWhitespace(row.text) };
-	if (exclusion === "skipped") report.skippedRows.push(listedRow);
-	else report.refusedRows.push({ ...listedRow, reason: exclusion });
 }

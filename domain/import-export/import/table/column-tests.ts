@@ -1,0 +1,92 @@
+import { getSearchKey } from "@/domain/text";
+import { MAX_TEXT_LENGTH, RANGES } from "@/models/limits";
+import {
+	isCategoryPlaceholder,
+	parseNature,
+	parsePeriod,
+	parsePlayerCount,
+} from "../cells/parse-cells";
+import { parseDurations } from "../cells/parse-durations";
+import { hasMajority } from "../majority";
+import { type HeaderLabel, inferHeaderLabel } from "./header-labels";
+
+export interface Column {
+	index: number;
+	header: string;
+	label: HeaderLabel | null;
+	/** The cells that are not empty. */
+	values: string[];
+	/** True when any column of the table has a label. */
+	isInLabelledTable: boolean;
+}
+
+export type ColumnTest = (column: Column) => boolean;
+
+const SAMPLE_VALUE_COUNT = 200;
+const WORD = /\p{L}{2}/u;
+const INTEGER = /^\d+$/;
+const SHORT_PHRASE = /^\D\S*( \S+){1,7}$/;
+const SHORT_PHRASE_BONUS = 0.5;
+const PLAYER_WORDS =
+	/^(tous|all|everyone|capitaines?|captains?)$|^(max|min)\W+\d|^\d+ (vs?|contre) \d/;
+
+export function isPlayersValue(value: string): boolean {
+	return parsePlayerCount(value) !== null || PLAYER_WORDS.test(getSearchKey(value));
+}
+
+export function isDurationValue(value: string): boolean {
+	return Boolean(parseDurations(value, { players: 1 })?.length);
+}
+
+/** Returns true for a number, a nature, a number of players or a duration. */
+export function isCardValue(value: string): boolean {
+	if (isCategoryPlaceholder(value)) return false;
+	return (
+		INTEGER.test(value) ||
+		parseNature(value) !== null ||
+		isPlayersValue(value) ||
+		isDurationValue(value)
+	);
+}
+
+export function isCategoryValue(value: string): boolean {
+	const isName = WORD.test(value) && !/^\d/.test(value) && !isCardValue(value);
+	return isCategoryPlaceholder(value) || (isName && value.length <= MAX_TEXT_LENGTH.categoryName);
+}
+
+export function hasLabel(...labels: (HeaderLabel | null)[]): ColumnTest {
+	return (column) => labels.includes(column.label);
+}
+
+export function mentionsLabel(...labels: (HeaderLabel | null)[]): ColumnTest {
+	return (column) => labels.includes(inferHeaderLabel(column.header));
+}
+
+export function hasMostly(isValue: (value: string) => unknown): ColumnTest {
+	return ({ values }) =>
+		hasMajority(values.slice(0, SAMPLE_VALUE_COUNT), (value) => Boolean(isValue(value)));
+}
+
+export const isUnlabelled = hasLabel(null);
+export const hasWords: ColumnTest = ({ values }) => values.some((value) => WORD.test(value));
+export const isInUnlabelledTable: ColumnTest = (column) => !column.isInLabelledTable;
+/** Bare numbers and dashes could be players, durations or the numbers of the cards. */
+export const hasUnits: ColumnTest = ({ values }) =>
+	values.some((value) => !INTEGER.test(value) && !isCategoryPlaceholder(value));
+export const isFirst: ColumnTest = ({ index }) => index === 0;
+export const isNotFirst: ColumnTest = ({ index }) => index > 0;
+export const isInPeriodOrder: ColumnTest = ({ values }) => {
+	const periods = values.map((value) => parsePeriod(value) ?? Number.NaN);
+	return (
+		new Set(periods).size < periods.length &&
+		periods.every(
+			(period, index) => period >= (periods[index - 1] ?? 1) && period <= RANGES.periods.max,
+		)
+	);
+};
+
+/** Themes differ from row to row and are mostly short phrases; categories and natures repeat. */
+export function calculateThemeScore({ values }: Column): number {
+	const texts = [...new Set(values)].filter((value) => WORD.test(value));
+	return texts.length + texts.filter((text) => SHORT_PHRASE.test(text)).length * SHORT_PHRASE_BONUS;
+}
