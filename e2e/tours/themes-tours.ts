@@ -9,6 +9,7 @@ const visitThemes: Tour = async ({ preview, sample, inspectState }) => {
 	await preview.openTab("Themes");
 	await inspectState("list");
 	await page.getByRole("searchbox").fill("zzz");
+	await preview.getText(preview.t("themes.noResultTitle")).waitFor();
 	await inspectState("no-result");
 	await preview.press("themes.clearSearch");
 	await pressChip("never_played");
@@ -30,6 +31,7 @@ const visitThemes: Tour = async ({ preview, sample, inspectState }) => {
 	await preview.press("themes.selectAll");
 	await inspectState("selection");
 	await page.getByRole("searchbox").fill("western");
+	await preview.getText(preview.t("themes.unlistedSelection", { count: 774 })).waitFor();
 	await inspectState("filtered-selection");
 	await preview.press("actions.delete");
 	await inspectState("delete-themes");

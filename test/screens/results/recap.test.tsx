@@ -117,7 +117,7 @@ describe("a star chosen from the rosters", () => {
 describe("a venue and a referee entered after the match", () => {
 	async function enterVenueAndReferee() {
 		const device = await openRecap();
-		await pressControls("More actions", "Teams and details");
+		await pressControls("More actions", "Teams and details", "More");
 		await fillField("Venue", "The Attic");
 		await fillField("Referee", "Yvon Leduc");
 		await pressControls("Save");

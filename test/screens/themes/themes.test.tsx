@@ -44,6 +44,16 @@ describe("search and filter", () => {
 	});
 });
 
+describe("the chip of a category", () => {
+	it("lists only the themes of that category", async () => {
+		await renderTab("Themes", BANK);
+
+		await pressControls("Sung");
+
+		expect(listVisibleThemeTexts()).toEqual(["Last aria"]);
+	});
+});
+
 describe("a search without a result", () => {
 	it("offers to add its text", async () => {
 		const device = await renderTab("Themes", BANK);
