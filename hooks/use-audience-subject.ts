@@ -11,8 +11,8 @@ export function useAudienceSubject(subjectId: string): void {
 	useEffect(() => {
 		updateSettings(store, { audienceSubjectId: subjectId });
 		// Not on unmount, which also happens when Android destroys the activity.
-		return navigation.addListener("beforeRemove", () =>
-			updateSettings(store, { audienceSubjectId: null }),
-		);
+		return navigation.addListener("beforeRemove", (event) => {
+			if (!event.defaultPrevented) updateSettings(store, { audienceSubjectId: null });
+		});
 	}, [store, navigation, subjectId]);
 }

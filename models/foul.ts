@@ -25,6 +25,7 @@ export const FOUL_TYPES = [
 export type FoulType = (typeof FOUL_TYPES)[number];
 
 export const MAJOR_FOUL_TYPES: readonly FoulType[] = ["obstruction", "misconduct", "match_penalty"];
+export const MINOR_FOUL_TYPES = FOUL_TYPES.filter((type) => !MAJOR_FOUL_TYPES.includes(type));
 
 const foulInputSchema = z.object({
 	teamId: idSchema,

@@ -8,7 +8,7 @@ import { createMatch } from "@/domain/programme/setup";
 import { pickRandom, shuffleItems } from "@/domain/random";
 import { awardStar } from "@/domain/results/stars";
 import { DRAW_VOTE } from "@/models/card";
-import { FOUL_TYPES } from "@/models/foul";
+import { MINOR_FOUL_TYPES } from "@/models/foul";
 import type { Match, MatchSetup } from "@/models/match";
 import type { RandomSource } from "@/models/random-source";
 import { DEFAULT_SETTINGS } from "@/models/settings";
@@ -35,7 +35,7 @@ export function createDraft(
 
 function simulateFoul(match: Match, team: Team, random: RandomSource, nowMs: number): Match {
 	const playerName = pickRandom(team.players, random) ?? null;
-	const type = pickRandom(FOUL_TYPES, random) ?? "other";
+	const type = pickRandom(MINOR_FOUL_TYPES, random) ?? "other";
 	return recordFoul(
 		match,
 		{ teamId: team.id, playerName, type, isMajor: false, note: "" },

@@ -7,6 +7,7 @@ import {
 	controlPeriodCountdown,
 	findPeriodDeadlineMs,
 	findPeriodRemainingSec,
+	resetPeriodCountdown,
 } from "./period-countdown";
 import { reopenMatch, reopenPeriod } from "./reopen";
 
@@ -98,6 +99,12 @@ describe("adjustPeriodCountdown", () => {
 		expect(getRemainingSecAfter(adjustPeriodCountdown(pausedMatch, -60, TEST_NOW_MS), 10)).toBe(
 			1740,
 		);
+	});
+});
+
+describe("resetPeriodCountdown", () => {
+	it("returns to periodDurationSec until the next reveal", () => {
+		expect(getRemainingSecAfter(resetPeriodCountdown(startedMatch), 300)).toBe(1800);
 	});
 });
 

@@ -59,3 +59,8 @@ export function adjustPeriodCountdown(match: Match, offsetSec: number, nowMs: nu
 	const resumedAtMs = isRunning(countdown) ? nowMs : null;
 	return { ...match, periodCountdown: { ...countdown, accumulatedMs, resumedAtMs } };
 }
+
+/** The next reveal starts the countdown again. */
+export function resetPeriodCountdown(match: Match): Match {
+	return match.periodCountdown ? { ...match, periodCountdown: null } : match;
+}

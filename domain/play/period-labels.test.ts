@@ -20,6 +20,7 @@ describe("formatPeriodDigits", () => {
 		[680, "11:20"],
 		[0, "0:00"],
 		[-125, "+2:05"],
+		[-86_400, "+99:59"],
 	])("formats remainingSec %i as %j", (remainingSec, expectedText) => {
 		expect(formatPeriodDigits(remainingSec)).toBe(expectedText);
 	});

@@ -1,6 +1,9 @@
 import type { TFunction } from "i18next";
 import { formatMinutesSeconds } from "@/domain/durations";
 
+/** A period left running overnight would otherwise overflow its digits. */
+const MAX_OVERRUN_SEC = 99 * 60 + 59;
+
 /** Returns "11 min left", rounded up, or "2 min over", rounded down. */
 export function formatPeriodTimeLeft(remainingSec: number, t: TFunction): string {
 	const minutes = Math.ceil(remainingSec / 60);
@@ -10,6 +13,6 @@ export function formatPeriodTimeLeft(remainingSec: number, t: TFunction): string
 
 /** Returns "11:20", or "+2:05" during the overrun. */
 export function formatPeriodDigits(remainingSec: number): string {
-	const digits = formatMinutesSeconds(Math.abs(remainingSec));
-	return remainingSec < 0 ? `+${digits}` : digits;
+	if (remainingSec >= 0) return formatMinutesSeconds(remainingSec);
+	return `+${formatMinutesSeconds(Math.min(-remainingSec, MAX_OVERRUN_SEC))}`;
 }

@@ -103,19 +103,17 @@ const visitComparedCard: Tour = async ({ preview, sample, inspectState }) => {
 
 const visitAudienceView: Tour = async ({ preview, sample, inspectState }) => {
 	const { clock } = preview.page;
-	const toggleButton = preview
-		.getControl(preview.t("audience.showControls"))
-		.or(preview.getControl(preview.t("audience.hideControls")));
+	const showButton = preview.getControl(preview.t("audience.showControls"));
 
 	/** Lets the controls and any announcement expire. */
 	async function expireControls(): Promise<void> {
 		await clock.fastForward("00:07");
-		await preview.getControl(preview.t("audience.showControls")).waitFor();
+		await showButton.waitFor();
 	}
 
 	async function showControls(): Promise<void> {
 		await expireControls();
-		await toggleButton.click();
+		await showButton.click();
 	}
 
 	async function pressControl(key: ParseKeys): Promise<void> {
@@ -151,7 +149,7 @@ const visitAudienceView: Tour = async ({ preview, sample, inspectState }) => {
 	await showControls();
 	await inspectState("card-controls");
 	await pressControl("puck.title");
-	await toggleButton.click();
+	await preview.press("audience.hideControls");
 	await preview.getText(preview.t("puck.question")).waitFor({ state: "hidden" });
 	await inspectState("toss");
 	await pressControl("board.play");

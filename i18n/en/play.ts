@@ -74,6 +74,7 @@ export const play = {
 		over: "{{minutes}}\u00a0min over",
 		timeUp: "Time is up",
 		start: "Start now",
+		wasReset: "Period clock reset",
 		notStarted: "It starts when you reveal the next card.",
 		willNotFit: "Will not fit in the period: about {{duration}}",
 	},

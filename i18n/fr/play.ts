@@ -76,6 +76,7 @@ export const play: typeof english = {
 		over: "Dépassée de {{minutes}}\u00a0min",
 		timeUp: "Temps écoulé",
 		start: "Démarrer",
+		wasReset: "Chrono de période réinitialisé",
 		notStarted: "Il démarre quand vous révélez le prochain carton.",
 		willNotFit: "Trop long pour la période\u00a0: {{duration}}",
 	},

@@ -1,6 +1,6 @@
 import * as period from "@/domain/play/period-countdown";
 import type { AppStore } from "@/store/app-store";
-import { updateMatch } from "@/store/match-updates";
+import { updateMatch, updateMatchWithUndo } from "@/store/match-updates";
 
 export function startPeriodCountdown(store: AppStore, matchId: string): void {
 	updateMatch(store, matchId, (match) => period.startPeriodCountdown(match, Date.now()));
@@ -18,6 +18,12 @@ export function adjustPeriodCountdown(store: AppStore, matchId: string, offsetSe
 	updateMatch(store, matchId, (match) =>
 		period.adjustPeriodCountdown(match, offsetSec, Date.now()),
 	);
+}
+
+export function resetPeriodCountdown(store: AppStore, matchId: string): void {
+	updateMatchWithUndo(store, matchId, period.resetPeriodCountdown, () => [
+		{ key: "periodClock.wasReset" },
+	]);
 }
 
 /** Signals a period that reached zero after `sinceMs`. It has no sound, since a scene may be running. */

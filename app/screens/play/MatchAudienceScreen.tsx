@@ -54,11 +54,12 @@ export function MatchAudienceScreen({ match }: { match: Match }): ReactNode {
 		},
 		showFoulForm: () => setIsFoulFormOpen(true),
 	});
+	const closeFoulForm = (): void => setIsFoulFormOpen(false);
 	const isFinished = match.status === "finished";
 	useElapsedTurnDismissal(match.id);
 
 	function announceFoul(): void {
-		setIsFoulFormOpen(false);
+		closeFoulForm();
 		// `match` is still the value from before the foul.
 		setAnnouncement({ kind: "foul", foulIndex: match.fouls.length });
 	}
@@ -74,14 +75,11 @@ export function MatchAudienceScreen({ match }: { match: Match }): ReactNode {
 					warning: <PeriodFitWarning match={match} />,
 				}}
 				onAction={() => setAnnouncement(null)}
+				onClosePanel={closeFoulForm}
 				band={isFinished ? <StarBand match={match} /> : <ScoreBand match={match} />}
 				panel={
 					isFoulFormOpen && (
-						<FoulPanel
-							match={match}
-							onSubmitted={announceFoul}
-							onCancel={() => setIsFoulFormOpen(false)}
-						/>
+						<FoulPanel match={match} onSubmitted={announceFoul} onCancel={closeFoulForm} />
 					)
 				}
 			>

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet, View } from "react-native";
+import { Pressable, View } from "react-native";
 import Animated, {
 	ReduceMotion,
 	useAnimatedStyle,
@@ -24,18 +24,6 @@ import { getTeamTextColour } from "@/theme/team-colours";
 import { CORNER, ICON_SIZE, MAX_WIDTH, SPACING, STROKE } from "@/theme/tokens";
 
 const FADE_DURATION_MS = 400;
-
-const styles = StyleSheet.create({
-	overlay: {
-		position: "absolute",
-		inset: SPACING.sm,
-		justifyContent: "space-between",
-		pointerEvents: "box-none",
-	},
-	// In portrait the buttons take several rows, and the slide would show between them.
-	tray: { padding: SPACING.sm, borderRadius: CORNER.xl },
-	bottomRow: { alignItems: "flex-end", pointerEvents: "box-none" },
-});
 
 interface AudienceAction extends ButtonAction {
 	/** A team colour that fills the button. */
@@ -89,6 +77,7 @@ interface AudienceControlsProps extends AudienceActions {
 	expiresAtMs: number;
 	/** Called before the handler of each action. */
 	onAction: () => void;
+	onHide: () => void;
 }
 
 /** The referee's controls, over the slide. */
@@ -100,6 +89,7 @@ export function AudienceControls({
 	warning,
 	expiresAtMs,
 	onAction,
+	onHide,
 }: AudienceControlsProps): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useAppNavigation();
@@ -142,39 +132,45 @@ export function AudienceControls({
 	}
 
 	return (
-		<Animated.View style={[styles.overlay, fadeStyle]}>
-			<PressGuard
-				style={{
-					flexDirection: "row",
-					justifyContent: "space-between",
-					alignItems: "flex-start",
-					gap: SPACING.sm,
-				}}
-			>
-				<IconButton
-					icon="fullscreen-exit"
-					label={t("audience.close")}
-					isFilled
-					onPress={navigation.goBack}
-				/>
-				<View style={{ flex: 1, maxWidth: MAX_WIDTH.column, gap: SPACING.sm }}>
-					<SaveFailureCallout />
-					{warning}
-				</View>
-				{menu && (
+		<Animated.View style={[{ position: "absolute", inset: SPACING.sm }, fadeStyle]}>
+			<PressGuard style={{ flex: 1 }}>
+				<Row style={{ justifyContent: "space-between", alignItems: "flex-start" }}>
 					<IconButton
-						icon="dots-vertical"
-						label={t("actions.more")}
+						icon="fullscreen-exit"
+						label={t("audience.close")}
 						isFilled
-						onPress={() => showMenu(menu)}
+						onPress={navigation.goBack}
 					/>
-				)}
+					<View style={{ flex: 1, maxWidth: MAX_WIDTH.column, gap: SPACING.sm }}>
+						<SaveFailureCallout />
+						{warning}
+					</View>
+					{menu && (
+						<IconButton
+							icon="dots-vertical"
+							label={t("actions.more")}
+							isFilled
+							onPress={() => showMenu(menu)}
+						/>
+					)}
+				</Row>
+				<Pressable
+					role="button"
+					aria-label={t("audience.hideControls")}
+					onPress={onHide}
+					style={{ flex: 1 }}
+				/>
 			</PressGuard>
 			<Row
 				isWrapping
 				style={[
-					styles.bottomRow,
-					!isLandscape && [styles.tray, { backgroundColor: palette.raised }],
+					{ alignItems: "flex-end" },
+					// In portrait the buttons take several rows, and the slide would show between them.
+					!isLandscape && {
+						padding: SPACING.sm,
+						borderRadius: CORNER.xl,
+						backgroundColor: palette.raised,
+					},
 				]}
 			>
 				{renderGroup(tools, "left")}

@@ -1,3 +1,4 @@
+import { usePreventRemove } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
@@ -36,6 +37,8 @@ interface AudienceLayoutProps {
 	band?: ReactNode;
 	/** Replaces the controls, beside or under a smaller slide. */
 	panel?: ReactNode;
+	/** Called by Android's Back, in place of leaving, while `panel` is set. */
+	onClosePanel?: () => void;
 	children: ReactNode;
 }
 
@@ -46,6 +49,7 @@ export function AudienceLayout({
 	onAction,
 	band,
 	panel,
+	onClosePanel,
 	children,
 }: AudienceLayoutProps): ReactNode {
 	const { t } = useTranslation();
@@ -56,6 +60,8 @@ export function AudienceLayout({
 	const [controls, setControls] = useExpiringState(true, CONTROLS_DURATION_MS);
 	// When the panel closes, the slide that follows it is uncovered.
 	if (panel && controls) setControls(null);
+	// First, so that the listener of `useAudienceSubject` sees whether it prevented the removal.
+	usePreventRemove(Boolean(panel), () => onClosePanel?.());
 	useAudienceSubject(subjectId);
 	useKeepAwake(true);
 
@@ -69,11 +75,11 @@ export function AudienceLayout({
 			cornerAdaptation="vertical"
 			style={{ flex: 1, backgroundColor: palette.background }}
 		>
-			{!panel && (
+			{!panel && !controls && (
 				<Pressable
 					role="button"
-					aria-label={t(controls ? "audience.hideControls" : "audience.showControls")}
-					onPress={() => setControls(controls ? null : true)}
+					aria-label={t("audience.showControls")}
+					onPress={() => setControls(true)}
 					style={StyleSheet.absoluteFill}
 				/>
 			)}
@@ -93,6 +99,7 @@ export function AudienceLayout({
 						{...actions}
 						expiresAtMs={controls.expiresAtMs}
 						onAction={handleAction}
+						onHide={() => setControls(null)}
 					/>
 				)}
 			</View>

@@ -7,11 +7,9 @@ import { AppText } from "@/components/ui/AppText";
 import { Touchable } from "@/components/ui/Touchable";
 import type { FoulValues } from "@/hooks/play/use-foul-form";
 import { usePalette } from "@/hooks/use-palette";
-import { FOUL_TYPES, type FoulType, MAJOR_FOUL_TYPES } from "@/models/foul";
+import { type FoulType, MAJOR_FOUL_TYPES, MINOR_FOUL_TYPES } from "@/models/foul";
 import { CORNER, SPACING } from "@/theme/tokens";
 import { ChoiceGrid } from "./ChoiceGrid";
-
-const MINOR_FOUL_TYPES = FOUL_TYPES.filter((type) => !MAJOR_FOUL_TYPES.includes(type));
 
 interface FoulTypePickerProps {
 	values: FoulValues;

@@ -100,12 +100,7 @@ function PlayerChoice({
 			}}
 		>
 			{hasFoulMarks && (
-				<FoulDots
-					foulTotal={foulTotal}
-					foulThreshold={Math.max(foulTotal + 1, match.rules.expulsionFoulCount)}
-					colour={palette.warning}
-					size={SPACING.sm}
-				/>
+				<FoulDots foulTotal={foulTotal} colour={palette.warning} size={SPACING.sm} />
 			)}
 		</ChoiceChip>
 	);

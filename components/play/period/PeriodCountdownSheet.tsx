@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
+import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { TileRow } from "@/components/ui/TileRow";
@@ -12,6 +13,7 @@ import { useLayout } from "@/hooks/use-layout";
 import {
 	adjustPeriodCountdown,
 	controlPeriodCountdown,
+	resetPeriodCountdown,
 	startPeriodCountdown,
 } from "@/store/play/period-actions";
 import { DISPLAY_SIZE, SPACING } from "@/theme/tokens";
@@ -49,6 +51,11 @@ export function PeriodCountdownSheet({ matchId, onClose }: PeriodCountdownSheetP
 			icon: "play",
 			onPress: () => controlPeriodCountdown(store, matchId, "resume"),
 		},
+		reset: {
+			label: t("timer.reset"),
+			icon: "restore",
+			onPress: () => resetPeriodCountdown(store, matchId),
+		},
 	} satisfies Record<string, ButtonAction>;
 	const startedAction = isPeriodPaused(match) ? actions.resume : actions.pause;
 	const adjustActions = OFFSETS_SEC.map(
@@ -60,7 +67,7 @@ export function PeriodCountdownSheet({ matchId, onClose }: PeriodCountdownSheetP
 	);
 
 	return (
-		<ScrollView contentContainerStyle={{ gap: SPACING.md, paddingHorizontal: SPACING.lg }}>
+		<ScrollView contentContainerStyle={{ gap: SPACING.sm, paddingHorizontal: SPACING.lg }}>
 			<PeriodDigits match={match} fontSize={isShort ? DISPLAY_SIZE.xl : DISPLAY_SIZE.xxl} />
 			{countdown ? (
 				<TileRow actions={adjustActions} />
@@ -71,10 +78,11 @@ export function PeriodCountdownSheet({ matchId, onClose }: PeriodCountdownSheetP
 			)}
 			<ButtonRow
 				buttons={[
-					{ label: t("actions.done"), onPress: onClose },
+					{ ...actions.reset, isDisabled: !countdown },
 					{ ...(countdown ? startedAction : actions.start), variant: "filled", isGuarded: true },
 				]}
 			/>
+			<ActionButton variant="text" label={t("actions.done")} onPress={onClose} />
 		</ScrollView>
 	);
 }

@@ -7,7 +7,8 @@ const DEFAULT_DOT_SIZE = 10;
 
 interface FoulDotsProps {
 	foulTotal: number;
-	foulThreshold: number;
+	/** Without it, each foul has a filled dot. */
+	foulThreshold?: number;
 	colour: string;
 	size?: number;
 }
@@ -19,7 +20,11 @@ export function FoulDots({
 	colour,
 	size = DEFAULT_DOT_SIZE,
 }: FoulDotsProps): ReactNode {
-	const dotNumbers = Array.from({ length: foulThreshold }, (_value, index) => index + 1);
+	const dotNumbers = Array.from(
+		{ length: foulThreshold ?? foulTotal },
+		(_value, index) => index + 1,
+	);
+	const filledCount = foulThreshold ? foulTotal % foulThreshold : foulTotal;
 	return (
 		<Row isWrapping style={{ gap: size / 3, justifyContent: "center", maxWidth: "100%" }}>
 			{dotNumbers.map((dotNumber) => (
@@ -33,7 +38,7 @@ export function FoulDots({
 							borderWidth: Math.max(STROKE.hairline, Math.round(size / 6)),
 							borderColor: colour,
 						},
-						dotNumber <= foulTotal % foulThreshold && { backgroundColor: colour },
+						dotNumber <= filledCount && { backgroundColor: colour },
 					]}
 				/>
 			))}

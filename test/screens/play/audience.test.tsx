@@ -1,10 +1,17 @@
-import { screen } from "@testing-library/react-native";
+import { act, screen } from "@testing-library/react-native";
+import { BackHandler } from "react-native";
 import type { Match } from "@/models/match";
 import { DEFAULT_QUICK_OPTIONS } from "@/models/session";
 import { createTestCards, createTestFoul, createTestMatch } from "@/test/factories";
 import { getControl, pressControls } from "@/test/interactions";
 import { resumeMatch, startQuickTimer } from "@/test/open-screens";
-import { advanceTime, resizeWindow, restartApp, suspendApp } from "@/test/render-app";
+import {
+	advanceTime,
+	readStoredData,
+	resizeWindow,
+	restartApp,
+	suspendApp,
+} from "@/test/render-app";
 
 const MATCH = createTestMatch({
 	cards: createTestCards([
@@ -86,6 +93,17 @@ describe("the audience view of a match", () => {
 		await resizeWindow(844, 390);
 
 		expect(getControl("Roughness on Noor")).toBeOnTheScreen();
+	});
+
+	it("closes only the foul panel on Android's Back", async () => {
+		const addListenerSpy = jest.spyOn(BackHandler, "addEventListener");
+		const device = await openAudienceView();
+		await pressControls("Foul");
+
+		await act(() => addListenerSpy.mock.lastCall?.[1]({ type: "hardwareBackPress", timeStamp: 0 }));
+
+		expect(getControl("Show the controls")).toBeOnTheScreen();
+		expect((await readStoredData(device)).settings.audienceSubjectId).toBe("match-1");
 	});
 
 	it("starts overtime", async () => {
