@@ -11,7 +11,7 @@ import {
 	turnIndexSchema,
 	turnSecSchema,
 } from "./fields";
-import { suggestionsSchema } from "./suggestion";
+import { suggestionKindSchema, suggestionsSchema } from "./suggestion";
 import { playerNameSchema } from "./team";
 
 const sessionBaseSchema = improvisationSchema
@@ -19,7 +19,12 @@ const sessionBaseSchema = improvisationSchema
 	.extend({
 		id: idSchema,
 		startedAt: timestampSchema,
+		/** On a run, the players of every turn. On a record, those of its own turn. */
 		playerNames: z.array(playerNameSchema).optional(),
+		/** The group that `playerNames` were drawn from. */
+		groupId: idSchema.optional(),
+		/** The id of the scene's first turn. A record has it only with `playerNames`. */
+		sceneId: idSchema.optional(),
 		suggestions: suggestionsSchema.optional(),
 	});
 
@@ -49,6 +54,13 @@ export const quickOptionsSchema = z.object({
 	players: playersSchema,
 	/** null selects "Auto": the category's default, else DEFAULT_DURATION_SEC. */
 	durationSec: durationSecSchema.nullable(),
+	/** The categories that "Random" does not draw. */
+	excludedCategoryIds: z.array(idSchema).default([]),
+	suggestionKinds: z.array(suggestionKindSchema).default([]),
+	/** The group whose players are drawn. */
+	groupId: idSchema.nullable().default(null),
+	/** "Keep going": the end of a run schedules the next. */
+	autoAdvance: z.boolean().default(false),
 });
 export type QuickOptions = z.infer<typeof quickOptionsSchema>;
 
@@ -57,4 +69,8 @@ export const DEFAULT_QUICK_OPTIONS: QuickOptions = {
 	nature: "mixed",
 	players: 0,
 	durationSec: null,
+	excludedCategoryIds: [],
+	suggestionKinds: [],
+	groupId: null,
+	autoAdvance: false,
 };

@@ -1,5 +1,6 @@
 import type { CardBack } from "./card-back";
 import type { MatchesById } from "./match";
+import type { PlayerGroup } from "./player-group";
 import {
 	DEFAULT_QUICK_OPTIONS,
 	type QuickOptions,
@@ -19,6 +20,7 @@ export interface StoredData extends ThemeBank {
 	recentThemeIds: string[];
 	quickOptions: QuickOptions;
 	quickRun: QuickRun | null;
+	playerGroups: PlayerGroup[];
 	sessionsByMonth: SessionsByMonth;
 	matchesById: MatchesById;
 	cardBacks: CardBack[];
@@ -33,6 +35,7 @@ export const EMPTY_STORED_DATA: StoredData = {
 	recentThemeIds: [],
 	quickOptions: DEFAULT_QUICK_OPTIONS,
 	quickRun: null,
+	playerGroups: [],
 	sessionsByMonth: {},
 	matchesById: {},
 	cardBacks: [],

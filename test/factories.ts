@@ -2,6 +2,7 @@ import type { Card } from "@/models/card";
 import type { Foul } from "@/models/foul";
 import type { Match } from "@/models/match";
 import { DEFAULT_MATCH_RULES } from "@/models/match-rules";
+import type { PlayerGroup } from "@/models/player-group";
 import type { SessionRecord } from "@/models/session";
 import type { Category, Theme } from "@/models/theme";
 
@@ -48,6 +49,16 @@ export function createTestSession(overrides: Partial<SessionRecord> = {}): Sessi
 		actualSec: 180,
 		completed: true,
 		startedAt: TEST_TIMESTAMP,
+		...overrides,
+	};
+}
+
+export function createTestGroup(overrides: Partial<PlayerGroup> = {}): PlayerGroup {
+	return {
+		id: "group-1",
+		name: "Tuesday class",
+		playerNames: ["Noor", "Sam", "Inès"],
+		absentNames: [],
 		...overrides,
 	};
 }

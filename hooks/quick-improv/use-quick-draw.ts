@@ -24,7 +24,8 @@ export function useQuickDraw(): QuickDraw {
 	const store = useAppStore();
 	const draw = useAppState((state) => state.quickDraw);
 	const themes = useAppState((state) => state.themes);
-	const { nature, players, durationSec } = useAppState((state) => state.quickOptions);
+	const options = useAppState((state) => state.quickOptions);
+	const { nature, players, durationSec } = options;
 	const categoryId = useAppState(selectQuickCategory)?.id ?? null;
 	const needsDraw = draw === null && listDrawPool(themes, categoryId).length > 0;
 
@@ -35,7 +36,7 @@ export function useQuickDraw(): QuickDraw {
 	useAnnouncement(draw && joinDetails([draw.theme.text, draw.category?.name]));
 
 	return {
-		options: { categoryId, nature, players, durationSec },
+		options: { ...options, categoryId },
 		improvisation: draw && {
 			themeText: draw.theme.text,
 			categoryName: draw.category?.name ?? null,

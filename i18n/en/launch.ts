@@ -35,6 +35,7 @@ export const launch = {
 			recentThemeIds: "Recent draws",
 			quickOptions: "Quick improv options",
 			quickRun: "Running timer",
+			playerGroups: "Groups",
 			cardBacks: "Card backs",
 			sessionsByMonth: "Session history",
 			matchesById: "Matches",

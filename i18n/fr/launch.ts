@@ -38,6 +38,7 @@ export const launch: typeof english = {
 			recentThemeIds: "Tirages récents",
 			quickOptions: "Options d’impro rapide",
 			quickRun: "Chrono en cours",
+			playerGroups: "Groupes",
 			cardBacks: "Dos des cartons",
 			sessionsByMonth: "Historique des impros",
 			matchesById: "Matchs",

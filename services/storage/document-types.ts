@@ -3,6 +3,7 @@ import { BLANK_CARD_CONTENT, DEFAULT_DURATION_SEC } from "@/models/card";
 import { cardBackSchema } from "@/models/card-back";
 import { idSchema } from "@/models/fields";
 import { matchSchema } from "@/models/match";
+import { playerGroupSchema } from "@/models/player-group";
 import {
 	DEFAULT_QUICK_OPTIONS,
 	quickOptionsSchema,
@@ -49,6 +50,7 @@ export const DOCUMENT_TYPES = {
 	recentThemeIds: createListType(idSchema),
 	quickOptions: createObjectType(quickOptionsSchema, DEFAULT_QUICK_OPTIONS),
 	quickRun: createObjectType(quickRunSchema.nullable(), BLANK_CARD_CONTENT),
+	playerGroups: createListType(playerGroupSchema, () => ({ name: "?", absentNames: [] })),
 	// Matches and settings refer to a card back by its id, so a new one would be of no use.
 	cardBacks: createListType(cardBackSchema, () => ({ id: undefined })),
 	sessionsByMonth: createListType(sessionRecordSchema, (month) => ({

@@ -40,6 +40,7 @@ export function mergePendingData(main: StoredData, pending: StoredData): StoredD
 			DEFAULT_QUICK_OPTIONS,
 		),
 		quickRun: pending.quickRun ?? main.quickRun,
+		playerGroups: addMissingRows(main.playerGroups, pending.playerGroups),
 		sessionsByMonth: addSessions(main.sessionsByMonth, listSessions(pending.sessionsByMonth)),
 		matchesById: {
 			...main.matchesById,

@@ -20,6 +20,7 @@ const COLLECTIONS = [
 	{ name: "categories", icon: "drama-masks" },
 	{ name: "matches", icon: "whistle" },
 	{ name: "sessions", icon: "history" },
+	{ name: "playerGroups", icon: "account-multiple" },
 	{ name: "cardBacks", icon: "image-outline" },
 ] as const;
 

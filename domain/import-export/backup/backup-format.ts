@@ -2,6 +2,7 @@ import * as z from "zod";
 import { cardBackSchema } from "@/models/card-back";
 import { idSchema, timestampSchema } from "@/models/fields";
 import { matchSchema } from "@/models/match";
+import { playerGroupSchema } from "@/models/player-group";
 import { quickOptionsSchema, sessionRecordSchema } from "@/models/session";
 import { settingsSchema } from "@/models/settings";
 import { COLLECTION_NAMES, FORMAT_VERSION } from "@/models/stored-data";
@@ -39,6 +40,7 @@ export const backupSchema = z.object({
 	recentThemeIds: z.array(idSchema),
 	categories: createCollectionSchema(categorySchema),
 	themes: createCollectionSchema(themeSchema),
+	playerGroups: createCollectionSchema(playerGroupSchema).default([]),
 	sessions: createCollectionSchema(sessionRecordSchema),
 	matches: createCollectionSchema(matchSchema),
 	cardBacks: createCollectionSchema(cardBackSchema.extend({ jpegBase64: z.base64().min(1) })),

@@ -25,6 +25,7 @@ export function formatBackup(
 		recentThemeIds: data.recentThemeIds,
 		categories: data.categories,
 		themes: data.themes,
+		playerGroups: data.playerGroups,
 		sessions: listSessions(data.sessionsByMonth),
 		matches: listMatches(data.matchesById),
 		cardBacks,

@@ -10,6 +10,7 @@ import {
 	createTestCards,
 	createTestCategory,
 	createTestFouls,
+	createTestGroup,
 	createTestMatch,
 	createTestSession,
 	createTestTheme,
@@ -235,6 +236,7 @@ describe("planRestore with arbitrary data", () => {
 				.record({ categoryId })
 				.map((fields) => ({ ...DEFAULT_QUICK_OPTIONS, ...fields })),
 			quickRun: fc.constant(null),
+			playerGroups: createRowsArbitrary(fc.record({ id, name: text }).map(createTestGroup)),
 			sessionsByMonth: createRowsArbitrary(
 				fc.record({ id, themeText: text, startedAt: timestamp }).map(createTestSession),
 			).map((sessions) => addSessions({}, sessions)),

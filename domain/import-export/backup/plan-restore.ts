@@ -7,7 +7,8 @@ import { listMissingMatches, stopCountdowns } from "./restore-matches";
 import { addMissingRows, NO_CHANGES, type RestoreCounts } from "./restore-rows";
 import { type RestoredBank, restoreThemeBank } from "./restore-theme-bank";
 
-export type RestoredCollection = "themes" | "categories" | "sessions" | "matches" | "cardBacks";
+export type RestoredCollection =
+	"themes" | "categories" | "playerGroups" | "sessions" | "matches" | "cardBacks";
 
 export interface RestorePlan {
 	/** A collection, month or match that the restore does not change keeps its reference. */
@@ -49,13 +50,15 @@ function restorePreferences(
 		return isUnread || hasEqualFields(local[name], backupValue) ? local[name] : backupValue;
 	}
 
-	const { categoryId } = backup.quickOptions;
+	const { categoryId, excludedCategoryIds } = backup.quickOptions;
+	const resolveCategoryId = (id: string): string => restoredIds.categories.get(id) ?? id;
 	const takesRecentIds = local.recentThemeIds.length === 0 && backup.recentThemeIds.length > 0;
 	return {
 		settings: selectValue("settings", backup.settings),
 		quickOptions: selectValue("quickOptions", {
 			...backup.quickOptions,
-			categoryId: categoryId && (restoredIds.categories.get(categoryId) ?? categoryId),
+			categoryId: categoryId && resolveCategoryId(categoryId),
+			excludedCategoryIds: excludedCategoryIds.map(resolveCategoryId),
 		}),
 		recentThemeIds: takesRecentIds
 			? backup.recentThemeIds.map((id) => restoredIds.themes.get(id) ?? id)
@@ -80,11 +83,16 @@ export function planRestore(local: StoredData, backup: Backup): RestorePlan {
 		local.cardBacks,
 		backup.cardBacks.map(({ jpegBase64: _photo, ...cardBack }) => cardBack),
 	);
+	const playerGroups = addMissingRows(local.playerGroups, backup.playerGroups);
+	const keptGroups = backup.playerGroups.filter((group) =>
+		local.playerGroups.some((row) => row.id === group.id && !hasEqualFields(row, group)),
+	);
 
 	const data: StoredData = {
 		...local,
 		...bank,
 		...restorePreferences(local, backup, restoredIds),
+		playerGroups,
 		cardBacks,
 	};
 	if (addedSessionCount > 0) data.sessionsByMonth = sessionsByMonth;
@@ -96,6 +104,11 @@ export function planRestore(local: StoredData, backup: Backup): RestorePlan {
 		data,
 		counts: {
 			...counts,
+			playerGroups: {
+				...NO_CHANGES,
+				added: playerGroups.length - local.playerGroups.length,
+				kept: keptGroups.length,
+			},
 			sessions: { ...NO_CHANGES, added: addedSessionCount },
 			matches: { ...NO_CHANGES, added: addedMatches.length, kept: copyCount },
 			cardBacks: { ...NO_CHANGES, added: cardBacks.length - local.cardBacks.length },

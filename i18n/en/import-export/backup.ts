@@ -42,6 +42,7 @@ export const backup = {
 			categories: "Categories",
 			matches: "Matches",
 			sessions: "Sessions",
+			playerGroups: "Groups",
 			cardBacks: "Card-back photos",
 		},
 		error: {

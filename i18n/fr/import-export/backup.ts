@@ -45,6 +45,7 @@ export const backup: typeof english = {
 			categories: "Catégories",
 			matches: "Matchs",
 			sessions: "Impros",
+			playerGroups: "Groupes",
 			cardBacks: "Photos pour les cartons",
 		},
 		error: {
