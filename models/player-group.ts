@@ -3,7 +3,7 @@ import { createRequiredTextSchema, idSchema } from "./fields";
 import { MAX_COUNT, MAX_TEXT_LENGTH } from "./limits";
 import { playerNameSchema } from "./team";
 
-const groupNameSchema = createRequiredTextSchema(MAX_TEXT_LENGTH.groupName);
+export const groupNameSchema = createRequiredTextSchema(MAX_TEXT_LENGTH.groupName);
 
 /** The people of a workshop. */
 export const playerGroupSchema = z.object({

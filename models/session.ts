@@ -1,5 +1,5 @@
 import * as z from "zod";
-import { improvisationSchema } from "./card";
+import { type Improvisation, improvisationSchema } from "./card";
 import { countdownSchema } from "./countdown";
 import {
 	durationSecSchema,
@@ -46,6 +46,10 @@ export const quickRunSchema = sessionBaseSchema.extend({
 	countdown: countdownSchema.extend({ plannedSec: turnSecSchema }),
 });
 export type QuickRun = z.infer<typeof quickRunSchema>;
+
+/** What the turns of one quick improvisation share. */
+export type QuickScene = Improvisation &
+	Pick<QuickRun, "playerNames" | "groupId" | "sceneId" | "suggestions">;
 
 export const quickOptionsSchema = z.object({
 	/** null selects "Random". */

@@ -1,6 +1,7 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
-import type { ThemeDraw } from "@/domain/quick-improv/draw";
+import { EMPTY_SCENE_DRAFT, type SceneDraft } from "@/domain/quick-improv/quick-scene";
 import type { Message } from "@/i18n/message";
+import type { Countdown } from "@/models/countdown";
 import type { Match, PlayPhase } from "@/models/match";
 import type { QuickRun, SessionRecord } from "@/models/session";
 import type { StoredData } from "@/models/stored-data";
@@ -25,6 +26,13 @@ export interface FinishedRun {
 	isSaving: boolean;
 }
 
+/** The run that Keep going starts when `countdown` ends. */
+export interface PendingRun {
+	countdown: Countdown;
+	/** The run whose next turn starts; null when the scene of `sceneDraft` does. */
+	continuedRun: QuickRun | null;
+}
+
 /** A turn of a match that reached its deadline, which a banner reports on other screens. */
 export interface ElapsedTurn {
 	matchId: string;
@@ -47,7 +55,8 @@ interface TransientState {
 	notices: Notice[];
 	hasSaveFailed: boolean;
 	activeExport: ExportKind | null;
-	quickDraw: ThemeDraw | null;
+	sceneDraft: SceneDraft;
+	pendingRun: PendingRun | null;
 	finishedRun: FinishedRun | null;
 	elapsedTurn: ElapsedTurn | null;
 	/** The values that Undo restores. */
@@ -68,7 +77,8 @@ export function createAppStore(data: StoredData, services: Services): AppStore {
 		notices: [],
 		hasSaveFailed: false,
 		activeExport: null,
-		quickDraw: null,
+		sceneDraft: EMPTY_SCENE_DRAFT,
+		pendingRun: null,
 		finishedRun: null,
 		elapsedTurn: null,
 		previousMatch: null,

@@ -13,6 +13,9 @@ import { CardEditorScreen } from "@/app/screens/programme/CardEditorScreen";
 import { MatchSetupScreen } from "@/app/screens/programme/MatchSetupScreen";
 import { ProgrammeScreen } from "@/app/screens/programme/ProgrammeScreen";
 import { ThemePickerScreen } from "@/app/screens/programme/ThemePickerScreen";
+import { DrawOptionsScreen } from "@/app/screens/quick-improv/DrawOptionsScreen";
+import { GroupEditorScreen } from "@/app/screens/quick-improv/GroupEditorScreen";
+import { GroupScreen } from "@/app/screens/quick-improv/GroupScreen";
 import { QuickImprovScreen } from "@/app/screens/quick-improv/QuickImprovScreen";
 import { TimerAudienceScreen } from "@/app/screens/quick-improv/TimerAudienceScreen";
 import { TimerScreen } from "@/app/screens/quick-improv/TimerScreen";
@@ -70,6 +73,9 @@ export function RootStack(): ReactNode {
 		>
 			<Stack.Screen name="Tabs" component={MainTabs} />
 			<Stack.Screen name="QuickImprov" component={QuickImprovScreen} />
+			<Stack.Screen name="DrawOptions" component={DrawOptionsScreen} />
+			<Stack.Screen name="Group" component={GroupScreen} />
+			<Stack.Screen name="GroupEditor" component={GroupEditorScreen} />
 			<Stack.Screen name="Timer" component={TimerScreen} />
 			<Stack.Screen
 				name="TimerAudience"

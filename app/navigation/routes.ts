@@ -17,6 +17,9 @@ export type TabRoutes = {
 export type StackRoutes = {
 	Tabs: NavigatorScreenParams<TabRoutes> | undefined;
 	QuickImprov: undefined;
+	DrawOptions: undefined;
+	Group: undefined;
+	GroupEditor: { groupId?: string };
 	Timer: undefined;
 	TimerAudience: undefined;
 	ThemeEditor: { themeId?: string; categoryId?: string | null; text?: string };

@@ -5,6 +5,7 @@ import { CardSurface } from "@/components/programme/card/CardSurface";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { DisplayText } from "@/components/ui/DisplayText";
+import { Row } from "@/components/ui/Row";
 import { useAppState } from "@/contexts/store-context";
 import { formatMinutesSeconds } from "@/domain/durations";
 import { joinDetails } from "@/domain/labels";
@@ -15,41 +16,41 @@ import { CARD_COLOURS } from "@/theme/palettes";
 import { DISPLAY_SIZE, SPACING } from "@/theme/tokens";
 import { CardFan } from "./CardFan";
 
-const PHONE_TITLE_SIZE = 48;
-
 export function QuickImprovTile(): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useAppNavigation();
 	const { isTablet } = useLayout();
-	const { nature, durationSec } = useAppState((state) => state.quickOptions);
+	const durationSec = useAppState((state) => state.quickOptions.durationSec);
 	const category = useAppState(selectQuickCategory);
 
 	return (
 		<CardSurface>
-			<View
+			<View style={{ flexGrow: 1, paddingTop: SPACING.sm }}>
+				<CardFan />
+			</View>
+			<Row
+				isWrapping
 				style={{
-					flexGrow: 1,
-					justifyContent: "center",
-					paddingTop: SPACING.sm,
-					paddingBottom: SPACING.lg,
+					alignItems: "baseline",
+					justifyContent: "space-between",
+					rowGap: 0,
+					paddingBottom: isTablet ? SPACING.lg : SPACING.sm,
 				}}
 			>
-				{isTablet && <CardFan />}
 				<DisplayText
 					role="heading"
-					fontSize={isTablet ? DISPLAY_SIZE.xxl : PHONE_TITLE_SIZE}
+					fontSize={isTablet ? DISPLAY_SIZE.xl : DISPLAY_SIZE.lg}
 					colour={CARD_COLOURS.ink}
 				>
 					{t("quick.title")}
 				</DisplayText>
-				<AppText variant={isTablet ? "titleLarge" : "bodyLarge"} colour={CARD_COLOURS.mutedInk}>
+				<AppText variant={isTablet ? "titleLarge" : "bodyMedium"} colour={CARD_COLOURS.mutedInk}>
 					{joinDetails([
-						category?.name ?? t("home.randomCategory"),
-						t(`card.nature.${nature}`),
-						durationSec === null ? t("home.autoDuration") : formatMinutesSeconds(durationSec),
+						category?.name ?? t("quick.random"),
+						durationSec === null ? t("quick.auto") : formatMinutesSeconds(durationSec),
 					])}
 				</AppText>
-			</View>
+			</Row>
 			<ActionButton
 				variant="cardFilled"
 				icon="dice-multiple"

@@ -4,7 +4,7 @@ import { CompactScoreboard } from "@/components/results/scores/CompactScoreboard
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
-import { TitledGroup } from "@/components/ui/TitledGroup";
+import { Row } from "@/components/ui/Row";
 import { useLanguage } from "@/contexts/language-context";
 import { formatShortDate } from "@/domain/dates";
 import { formatCurrentPeriod } from "@/domain/labels";
@@ -18,20 +18,22 @@ export function RecentMatch({ match }: { match: Match }): ReactNode {
 	const isInProgress = match.status === "in_progress";
 
 	return (
-		<TitledGroup
-			title={t(isInProgress ? "home.matchInProgress" : "home.lastMatch")}
-			details={isInProgress ? formatCurrentPeriod(match, t) : formatShortDate(match.date, language)}
-		>
-			<Panel>
-				<AppText variant="titleMedium">{match.title}</AppText>
-				<CompactScoreboard match={match} />
-				<ActionButton
-					variant="tonal"
-					icon={isInProgress ? "play" : "clipboard-text-outline"}
-					label={t(isInProgress ? "home.resumeMatch" : "home.viewRecap")}
-					onPress={() => navigation.navigate("Match", { matchId: match.id })}
-				/>
-			</Panel>
-		</TitledGroup>
+		<Panel>
+			<Row isWrapping style={{ justifyContent: "space-between", rowGap: 0 }}>
+				<AppText role="heading" variant="titleMedium">
+					{match.title}
+				</AppText>
+				<AppText variant="bodyMedium" isMuted>
+					{isInProgress ? formatCurrentPeriod(match, t) : formatShortDate(match.date, language)}
+				</AppText>
+			</Row>
+			<CompactScoreboard match={match} />
+			<ActionButton
+				variant="tonal"
+				icon={isInProgress ? "play" : "clipboard-text-outline"}
+				label={t(isInProgress ? "home.resumeMatch" : "home.viewRecap")}
+				onPress={() => navigation.navigate("Match", { matchId: match.id })}
+			/>
+		</Panel>
 	);
 }

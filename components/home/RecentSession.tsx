@@ -19,7 +19,7 @@ export function RecentSession({ session }: { session: SessionRecord }): ReactNod
 			details={formatShortDate(session.startedAt, language)}
 		>
 			<Panel style={{ gap: SPACING.hair }}>
-				<AppText variant="titleMedium">{session.themeText}</AppText>
+				<AppText variant="titleMedium">{session.themeText || t("quick.noTheme")}</AppText>
 				<AppText isMuted>
 					{joinDetails([
 						session.categoryName,

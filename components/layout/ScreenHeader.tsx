@@ -9,7 +9,7 @@ import { useLayout } from "@/hooks/use-layout";
 import { CONTROL_HEIGHT, SPACING } from "@/theme/tokens";
 
 /** A longer title steps down in size. */
-const TITLE_LENGTH = { narrow: 16, phone: 24 };
+const TITLE_LENGTH = { narrow: 16, phone: 20 };
 
 export interface ScreenHeaderProps {
 	title: string;

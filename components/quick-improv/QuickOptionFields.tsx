@@ -7,31 +7,28 @@ import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/Row";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { useLayout } from "@/hooks/use-layout";
-import type { QuickOptions } from "@/models/session";
-import { updateQuickOptions } from "@/store/quick-improv/quick-draw-actions";
+import { selectQuickCategory, updateQuickOptions } from "@/store/quick-improv/quick-draw-actions";
 import { SPACING } from "@/theme/tokens";
 import { SceneFormatFields } from "./SceneFormatFields";
 
 /** A tablet has room for this many categories as chips, which saves opening a menu. */
-const MAX_CHIP_COUNT = 18;
+const MAX_CHIP_COUNT = { portrait: 18, landscape: 40 };
 
-export function QuickOptionFields({ options }: { options: QuickOptions }): ReactNode {
+export function QuickOptionFields(): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const { isTablet, isTwoColumn, isLandscape } = useLayout();
 	const categories = useAppState((state) => state.categories);
+	const chosenId = useAppState(selectQuickCategory)?.id ?? null;
 	const selectCategory = (categoryId: string | null): void =>
 		updateQuickOptions(store, { categoryId });
-	const otherFields = <SceneFormatFields options={options} />;
+	const otherFields = <SceneFormatFields />;
+	const maxChipCount = isLandscape ? MAX_CHIP_COUNT.landscape : MAX_CHIP_COUNT.portrait;
 
-	if (!(isTablet && isTwoColumn) || categories.length > MAX_CHIP_COUNT) {
+	if (!(isTablet && isTwoColumn) || categories.length > maxChipCount) {
 		return (
 			<View style={{ gap: SPACING.sm }}>
-				<CategoryField
-					categoryId={options.categoryId}
-					nullOption="random"
-					onChange={selectCategory}
-				/>
+				<CategoryField categoryId={chosenId} nullOption="random" onChange={selectCategory} />
 				{otherFields}
 			</View>
 		);
@@ -45,10 +42,11 @@ export function QuickOptionFields({ options }: { options: QuickOptions }): React
 		<View
 			style={[
 				{ gap: SPACING.xl },
-				isLandscape ? { flexGrow: 1, justifyContent: "space-between" } : { flexDirection: "row" },
+				!isLandscape && { flexDirection: "row" },
 				{ paddingBottom: SPACING.sm },
 			]}
 		>
+			<View style={groupStyle}>{otherFields}</View>
 			<View style={groupStyle}>
 				<AppText variant="titleSmall">{t("card.category")}</AppText>
 				<Row role="radiogroup" aria-label={t("card.category")} isWrapping>
@@ -56,13 +54,12 @@ export function QuickOptionFields({ options }: { options: QuickOptions }): React
 						<ChoiceChip
 							key={id}
 							label={name}
-							isSelected={id === options.categoryId}
+							isSelected={id === chosenId}
 							onPress={() => selectCategory(id)}
 						/>
 					))}
 				</Row>
 			</View>
-			<View style={groupStyle}>{otherFields}</View>
 		</View>
 	);
 }

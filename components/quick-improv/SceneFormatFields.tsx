@@ -8,10 +8,10 @@ import { Row } from "@/components/ui/Row";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { formatMinutesSeconds } from "@/domain/durations";
 import { getPickerDurationSec } from "@/domain/quick-improv/quick-durations";
+import { useSceneCategory } from "@/hooks/quick-improv/use-quick-scene";
 import { useLayout } from "@/hooks/use-layout";
 import { natureSchema } from "@/models/fields";
 import { RANGES } from "@/models/limits";
-import type { QuickOptions } from "@/models/session";
 import { updateQuickOptions } from "@/store/quick-improv/quick-draw-actions";
 import { SPACING } from "@/theme/tokens";
 
@@ -19,12 +19,12 @@ import { SPACING } from "@/theme/tokens";
 const PRESET_DURATIONS_SEC = [null, 60, 120, 180, 300, 480];
 
 /** The nature, the number of players and the duration of a quick improvisation. */
-export function SceneFormatFields({ options }: { options: QuickOptions }): ReactNode {
+export function SceneFormatFields(): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const { isNarrow } = useLayout();
-	const drawnCategory = useAppState((state) => state.quickDraw?.category);
-	const pickerDurationSec = getPickerDurationSec(options.durationSec, drawnCategory);
+	const options = useAppState((state) => state.quickOptions);
+	const pickerDurationSec = getPickerDurationSec(options.durationSec, useSceneCategory());
 	const presetsSec = isNarrow ? PRESET_DURATIONS_SEC.slice(0, -1) : PRESET_DURATIONS_SEC;
 	const formatDuration = (durationSec: number | null): string =>
 		durationSec === null ? t("quick.auto") : formatMinutesSeconds(durationSec);

@@ -1,5 +1,6 @@
 import { createStarterBank } from "@/domain/themes/starter-bank";
 import type { Language } from "@/i18n/language";
+import type { PlayerGroup } from "@/models/player-group";
 import { EMPTY_STORED_DATA, type StoredData } from "@/models/stored-data";
 import { createSeededRandomSource } from "../seeded-random-source";
 import { createLeagueSetup, type Fixture } from "./league";
@@ -95,6 +96,15 @@ const SEASON: (Omit<Fixture, "startMs"> & { daysAgo: number; script?: string })[
 
 const HIDDEN_THEME_TEXTS = ["A bad line", "À dormir debout"];
 
+function createDemoGroup(language: Language): PlayerGroup {
+	return {
+		id: "tuesday-class",
+		name: language === "fr" ? "Atelier du mardi" : "Tuesday class",
+		playerNames: ["Noor", "Sam", "Inès", "Léo", "Priya", "Maya", "Jules", "Camille"],
+		absentNames: ["Jules"],
+	};
+}
+
 /** A league in mid-season: the starter themes, workshops, a draft, a match in progress and results. */
 export function createDemoData(language: Language): StoredData {
 	const nowMs = Date.now();
@@ -116,6 +126,7 @@ export function createDemoData(language: Language): StoredData {
 		themes: bank.themes.map((theme) =>
 			HIDDEN_THEME_TEXTS.includes(theme.text) ? { ...theme, isHidden: true } : theme,
 		),
+		playerGroups: [createDemoGroup(language)],
 		sessionsByMonth: simulateSessions(48, bank, random, nowMs),
 		matchesById: Object.fromEntries(matches.map((match) => [match.id, match])),
 	};

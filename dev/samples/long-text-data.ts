@@ -21,6 +21,8 @@ const MAX_LENGTHS: Record<string, number> = {
 	note: MAX_TEXT_LENGTH.note,
 };
 
+const NAME_LIST_FIELDS = ["players", "playerNames", "absentNames"];
+
 function padText(text: string, length: number): string {
 	return (text + FILLER).trim().slice(0, length).trim();
 }
@@ -28,7 +30,7 @@ function padText(text: string, length: number): string {
 function maximizeField(this: object, fieldName: string, value: unknown): unknown {
 	if (fieldName === "pointsPerWin") return 10;
 	if (fieldName === "majorFoulsOn") return true;
-	if (fieldName === "players" && Array.isArray(value))
+	if (NAME_LIST_FIELDS.includes(fieldName) && Array.isArray(value))
 		return value.map((name) => padText(name, MAX_TEXT_LENGTH.personName));
 	if (typeof value !== "string") return value;
 	if (fieldName === "name")

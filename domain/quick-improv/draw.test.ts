@@ -10,6 +10,7 @@ const uncategorisedTheme = createTestTheme({ id: "uncategorised-theme" });
 
 const RANDOM_REQUEST: DrawRequest = {
 	categoryId: null,
+	excludedCategoryIds: [],
 	recentThemeIds: [],
 	displayedThemeId: null,
 };
@@ -71,6 +72,52 @@ describe("drawTheme: pool", () => {
 		const request = { ...RANDOM_REQUEST, categoryId: "sung" };
 
 		expect(drawTheme(bank, request, createSeededRandomSource(1))).toBeNull();
+	});
+});
+
+describe("drawTheme: free, hidden and excluded themes", () => {
+	it.each(["Free", "libre"])(
+		"draws from a category named %s when the chosen one has no theme",
+		(name) => {
+			const bank = {
+				categories: [...categories, createTestCategory({ id: "free", name })],
+				themes: [silentTheme, createTestTheme({ id: "free-theme", categoryId: "free" })],
+			};
+
+			const draw = drawTheme(
+				bank,
+				{ ...RANDOM_REQUEST, categoryId: "sung" },
+				createSeededRandomSource(1),
+			);
+
+			expect(draw).toMatchObject({ theme: { id: "free-theme" }, category: { id: "sung" } });
+		},
+	);
+
+	it.each([null, "sung"])("omits a hidden theme when categoryId is %s", (categoryId) => {
+		const hiddenTheme = createTestTheme({ id: "hidden", categoryId: "sung", isHidden: true });
+
+		expect(sampleThemeIds([sungTheme, hiddenTheme], { categoryId })).toEqual(
+			new Set(["sung-theme"]),
+		);
+	});
+
+	it("omits the themes of an excluded category when categoryId is null", () => {
+		const request = { excludedCategoryIds: ["sung"] };
+
+		expect(sampleThemeIds([sungTheme, silentTheme], request)).toEqual(new Set(["silent-theme"]));
+	});
+
+	it("does not give an excluded category to a theme without one", () => {
+		const draws = sampleDraws([uncategorisedTheme], { excludedCategoryIds: ["sung"] });
+
+		expect(new Set(draws.map((draw) => draw.category?.id))).toEqual(new Set(["silent"]));
+	});
+
+	it("draws from an excluded category that is chosen", () => {
+		const request = { categoryId: "sung", excludedCategoryIds: ["sung"] };
+
+		expect(sampleThemeIds([sungTheme], request)).toEqual(new Set(["sung-theme"]));
 	});
 });
 

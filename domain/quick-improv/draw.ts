@@ -1,11 +1,18 @@
+import { preferItems } from "@/domain/prefer-items";
 import { pickRandom } from "@/domain/random";
+import { isFreeCategory } from "@/domain/themes/free-category";
 import { MAX_COUNT } from "@/models/limits";
 import type { RandomSource } from "@/models/random-source";
 import type { Category, Theme, ThemeBank } from "@/models/theme";
 
-export interface DrawRequest {
+interface PoolRequest {
 	/** null selects "Random". */
 	categoryId: string | null;
+	/** Applies to "Random" only. */
+	excludedCategoryIds: readonly string[];
+}
+
+export interface DrawRequest extends PoolRequest {
 	recentThemeIds: readonly string[];
 	displayedThemeId: string | null;
 }
@@ -15,24 +22,18 @@ export interface ThemeDraw {
 	category: Category | null;
 }
 
-/** A category without themes of its own draws from the themes without a category. */
-export function listDrawPool(
-	themes: readonly Theme[],
-	categoryId: string | null,
-): readonly Theme[] {
-	if (categoryId === null) return themes;
-	const ownThemes = themes.filter((theme) => theme.categoryId === categoryId);
-	return ownThemes.length > 0 ? ownThemes : themes.filter((theme) => theme.categoryId === null);
-}
+/** Omits hidden themes. A category without themes of its own draws from the free themes. */
+export function listDrawPool(bank: ThemeBank, request: PoolRequest): readonly Theme[] {
+	const themes = bank.themes.filter((theme) => !theme.isHidden);
+	if (request.categoryId === null) {
+		const excludedIds = new Set<string | null>(request.excludedCategoryIds);
+		return themes.filter((theme) => !excludedIds.has(theme.categoryId));
+	}
+	const ownThemes = themes.filter((theme) => theme.categoryId === request.categoryId);
+	if (ownThemes.length > 0) return ownThemes;
 
-/** Returns `themes` without `excludedIds`, or all of them when none would remain. */
-function excludeThemes(
-	themes: readonly Theme[],
-	excludedIds: readonly (string | null)[],
-): readonly Theme[] {
-	const excludedIdSet = new Set(excludedIds);
-	const remainingThemes = themes.filter((theme) => !excludedIdSet.has(theme.id));
-	return remainingThemes.length > 0 ? remainingThemes : themes;
+	const freeIds = bank.categories.filter(({ name }) => isFreeCategory(name)).map(({ id }) => id);
+	return themes.filter(({ categoryId }) => categoryId === null || freeIds.includes(categoryId));
 }
 
 /** Returns null when the pool is empty. */
@@ -41,15 +42,21 @@ export function drawTheme(
 	request: DrawRequest,
 	random: RandomSource,
 ): ThemeDraw | null {
-	const pool = listDrawPool(bank.themes, request.categoryId);
-	const recentThemeIds = pool.length < MAX_COUNT.recentThemes ? [] : request.recentThemeIds;
-	const candidates = excludeThemes(excludeThemes(pool, [request.displayedThemeId]), recentThemeIds);
-	const theme = pickRandom(candidates, random);
+	const pool = listDrawPool(bank, request);
+	const recentIds = new Set(pool.length < MAX_COUNT.recentThemes ? [] : request.recentThemeIds);
+	const otherThemes = preferItems(pool, ({ id }) => id !== request.displayedThemeId);
+	const theme = pickRandom(
+		preferItems(otherThemes, ({ id }) => !recentIds.has(id)),
+		random,
+	);
 	if (!theme) return null;
 
 	const categoryId = request.categoryId ?? theme.categoryId;
+	const includedCategories = bank.categories.filter(
+		({ id }) => !request.excludedCategoryIds.includes(id),
+	);
 	const category =
-		bank.categories.find(({ id }) => id === categoryId) ?? pickRandom(bank.categories, random);
+		bank.categories.find(({ id }) => id === categoryId) ?? pickRandom(includedCategories, random);
 	return { theme, category: category ?? null };
 }
 

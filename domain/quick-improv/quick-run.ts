@@ -7,11 +7,11 @@ import {
 	startCountdown,
 } from "@/domain/timer/countdown";
 import { listTurns } from "@/domain/timer/turns";
-import type { Improvisation } from "@/models/card";
-import type { QuickRun, SessionRecord } from "@/models/session";
+import type { QuickRun, QuickScene, SessionRecord } from "@/models/session";
+import { listTurnPlayers } from "./quick-scene";
 
 export function startQuickRun(
-	scene: Improvisation,
+	scene: QuickScene,
 	turnIndex: number,
 	id: string,
 	nowMs: number,
@@ -19,7 +19,8 @@ export function startQuickRun(
 	const durationSec = listTurns(scene)[turnIndex]?.durationSec;
 	if (!durationSec) throw new RangeError(`turnIndex ${turnIndex} is not a timed turn`);
 	const startedAt = new Date(nowMs).toISOString();
-	return { ...scene, id, turnIndex, startedAt, countdown: startCountdown(durationSec, nowMs) };
+	const countdown = startCountdown(durationSec, nowMs);
+	return { ...scene, id, sceneId: scene.sceneId ?? id, turnIndex, startedAt, countdown };
 }
 
 /** Resuming an unplayed run starts it anew, so `startedAt` becomes `nowMs`. */
@@ -33,6 +34,8 @@ export function controlQuickRun(run: QuickRun, command: CountdownCommand, nowMs:
 /** Returns the record of `run` as it stands at `nowMs`. */
 export function createSessionRecord(run: QuickRun, nowMs: number): SessionRecord {
 	const { id, themeText, categoryName, nature, players, startedAt, countdown } = run;
+	const { groupId, sceneId, suggestions } = run;
+	const playerNames = listTurnPlayers(run, run.turnIndex);
 	return {
 		id,
 		themeText,
@@ -40,6 +43,8 @@ export function createSessionRecord(run: QuickRun, nowMs: number): SessionRecord
 		nature,
 		players,
 		startedAt,
+		...(playerNames.length > 0 && { playerNames, groupId, sceneId }),
+		...(suggestions && { suggestions }),
 		plannedSec: countdown.plannedSec,
 		actualSec: Math.floor(getElapsedMs(countdown, nowMs) / 1000),
 		completed: getRemainingMs(countdown, nowMs) === 0,

@@ -1,6 +1,12 @@
 import { createI18n } from "@/i18n/create-i18n";
+import type { QuickScene } from "@/models/session";
 import { createTestCard, createTestSession } from "@/test/factories";
-import { formatRunTurn, formatSessionOutcome } from "./run-labels";
+import {
+	formatRunTurn,
+	formatScenePlayers,
+	formatSessionOutcome,
+	formatTurnDetails,
+} from "./run-labels";
 
 const { t } = createI18n("en");
 
@@ -32,4 +38,27 @@ describe("formatSessionOutcome", () => {
 			expect(formatSessionOutcome(session, t)).toBe(expected);
 		},
 	);
+});
+
+describe("formatScenePlayers", () => {
+	it.each<[string, Partial<QuickScene>]>([
+		["Unlimited", { players: 0 }],
+		["1", { players: 1 }],
+		["2\u00a0per\u00a0team", { players: 2 }],
+		["2", { players: 2, playerNames: ["Noor", "Sam"] }],
+	])("returns %j for %j", (expected, fields) => {
+		expect(formatScenePlayers({ ...createTestCard(), ...fields }, t)).toBe(expected);
+	});
+});
+
+describe("formatTurnDetails", () => {
+	it("lists the turn's own players, the category, then the suggestions", () => {
+		const scene = {
+			...createTestCard({ nature: "compared", players: 3, categoryName: "Sung" }),
+			playerNames: ["Ana", "Ben", "Cy", "Noor", "Sam", "Inès"],
+			suggestions: { object: "A kite", place: "A cave" },
+		};
+
+		expect(formatTurnDetails(scene, 1, t)).toBe("Noor, Sam and Inès · Sung\nA cave · A kite");
+	});
 });

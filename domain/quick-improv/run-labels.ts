@@ -1,6 +1,11 @@
 import type { TFunction } from "i18next";
+import { joinDetails } from "@/domain/labels";
 import { listTurns } from "@/domain/timer/turns";
-import type { QuickRun, SessionRecord } from "@/models/session";
+import type { QuickOptions, QuickRun, QuickScene, SessionRecord } from "@/models/session";
+import type { Suggestions } from "@/models/suggestion";
+import type { Category } from "@/models/theme";
+import { listTurnPlayers } from "./quick-scene";
+import { listSuggestions } from "./suggestions";
 
 /** Returns "Mixed improvisation", "Turn 2 of 3" or "Second team · turn 2 of 2". */
 export function formatRunTurn(
@@ -20,4 +25,56 @@ export function formatSessionOutcome(session: SessionRecord, t: TFunction): stri
 	return t(
 		session.actualSec < session.plannedSec ? "summary.stopped" : "summary.stoppedInExtraTime",
 	);
+}
+
+/** Returns "Noor", "Noor and Sam" or "Noor, Sam and Inès". Hermes has no Intl.ListFormat. */
+export function formatNameList(names: readonly string[], t: TFunction): string {
+	if (names.length < 2) return names.join("");
+	return t("groups.nameList", { others: names.slice(0, -1).join(", "), last: names.at(-1) });
+}
+
+/** Omits "per team" for one player, and for a mixed scene whose players are named. */
+export function formatScenePlayers(scene: QuickScene, t: TFunction): string {
+	const { players, nature, playerNames } = scene;
+	if (players === 0) return t("card.unlimited");
+	const isTotal = players === 1 || (nature === "mixed" && playerNames !== undefined);
+	return isTotal ? String(players) : t("card.perTeam", { players });
+}
+
+function formatSuggestions(suggestions: Suggestions | undefined): string {
+	return joinDetails(listSuggestions(suggestions).map(({ text }) => text));
+}
+
+function joinLines(lines: readonly string[]): string {
+	return lines.filter(Boolean).join("\n");
+}
+
+/** Returns "Noor and Sam · Western", with the suggestions on a second line. */
+export function formatTurnDetails(scene: QuickScene, turnIndex: number, t: TFunction): string {
+	const playerNames = formatNameList(listTurnPlayers(scene, turnIndex), t);
+	const playerCount = scene.players === 1 ? t("quick.onePlayer") : formatScenePlayers(scene, t);
+	const players = playerNames || (scene.players > 0 && playerCount);
+	return joinLines([
+		joinDetails([players, scene.categoryName]),
+		formatSuggestions(scene.suggestions),
+	]);
+}
+
+/** Returns who played `session` and its suggestions, one line each; "" when it has neither. */
+export function formatWorkshopDetails(session: SessionRecord, t: TFunction): string {
+	const { playerNames = [], suggestions } = session;
+	return joinLines([formatNameList(playerNames, t), formatSuggestions(suggestions)]);
+}
+
+/** Names the options that change a draw or a run without showing on the card. */
+export function formatActiveOptions(
+	{ autoAdvance, excludedCategoryIds }: QuickOptions,
+	categories: readonly Category[],
+	t: TFunction,
+): string {
+	const count = categories.filter(({ id }) => excludedCategoryIds.includes(id)).length;
+	return joinDetails([
+		autoAdvance && t("autoAdvance.title"),
+		count > 0 && t("drawOptions.excludedCount", { count }),
+	]);
 }

@@ -3,9 +3,9 @@ import type { ParseKeys, TFunction } from "i18next";
 import { createI18n } from "@/i18n/create-i18n";
 import { type Message, translateMessage } from "@/i18n/message";
 
-type ControlRole = "button" | "menuitem" | "radio" | "switch" | "tab";
+type ControlRole = "button" | "checkbox" | "menuitem" | "radio" | "switch" | "tab";
 
-const CONTROL_ROLES: ControlRole[] = ["button", "menuitem", "radio", "switch"];
+const CONTROL_ROLES: ControlRole[] = ["button", "checkbox", "menuitem", "radio", "switch"];
 const PRESS_GUARD_MS = 400;
 
 /** Drives the browser preview by the accessible names of its controls, in either language. */

@@ -101,6 +101,40 @@ const visitComparedCard: Tour = async ({ preview, sample, inspectState }) => {
 	await inspectState("undo");
 };
 
+const visitTurns: Tour = async ({ preview, sample, inspectState }) => {
+	const { clock } = preview.page;
+	await clock.install();
+	await preview.open({ sample });
+	await preview.press("home.resumeMatch");
+	await revealComparedCard(preview);
+	await preview.press("programme.editCard");
+	await preview.press("turnDurations.several");
+	await preview.press("turnDurations.add");
+	await preview.press("actions.save");
+	await preview.press("board.play");
+	await preview.press("play.skip");
+	await preview.press("timer.stop");
+	await getStartTeamButton(preview).click();
+	await clock.fastForward("00:09");
+	await inspectState("second-of-six");
+	await preview.press("actions.back");
+	await clock.fastForward("03:00");
+	await inspectState("elapsed-banner");
+	await preview.press("home.resumeMatch");
+	await preview.press("actions.more");
+	await preview.press("timer.skipTurns");
+	await preview.press("match.draw");
+	await preview.press("board.reveal");
+	await preview.press("programme.editCard");
+	await preview.press("card.nature.mixed");
+	await preview.press("card.untimed");
+	await preview.press("actions.save");
+	await preview.press("board.play");
+	await preview.press("play.skip");
+	await clock.fastForward("12:34");
+	await inspectState("untimed");
+};
+
 const visitAudienceView: Tour = async ({ preview, sample, inspectState }) => {
 	const { clock } = preview.page;
 	const showButton = preview.getControl(preview.t("audience.showControls"));
@@ -199,5 +233,6 @@ const visitAudienceView: Tour = async ({ preview, sample, inspectState }) => {
 export const PLAY_TOURS = {
 	board: visitBoard,
 	"compared-card": visitComparedCard,
+	turns: visitTurns,
 	audience: visitAudienceView,
 };

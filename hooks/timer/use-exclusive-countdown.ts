@@ -20,7 +20,8 @@ export function useExclusiveCountdown(): (startCountdown: () => void) => void {
 		}
 
 		const state = store.getState();
-		if (!selectActiveCountdown(state)) {
+		// A pending run has played nothing, so it is replaced without a question.
+		if (!selectActiveCountdown(state) || state.pendingRun) {
 			replaceCountdown();
 			return;
 		}

@@ -3,15 +3,11 @@ import type { home as english } from "../en/home";
 export const home: typeof english = {
 	home: {
 		drawTheme: "Tirer un thème",
-		randomCategory: "Catégorie au hasard",
-		autoDuration: "Durée auto",
 		match: "Match",
 		inProgressCount_one: "{{count}} en cours",
 		inProgressCount_other: "{{count}} en cours",
 		soundOn: "Son activé",
 		soundOff: "Son coupé",
-		matchInProgress: "Match en cours",
-		lastMatch: "Dernier match",
 		lastSession: "Dernière impro",
 		resumeMatch: "Reprendre le match",
 		viewRecap: "Voir la feuille de match",

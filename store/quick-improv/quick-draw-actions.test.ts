@@ -8,7 +8,7 @@ import { drawQuickTheme, updateQuickOptions } from "./quick-draw-actions";
 function drawThemeTexts(store: AppStore, drawCount: number): (string | undefined)[] {
 	return Array.from({ length: drawCount }, () => {
 		drawQuickTheme(store);
-		return store.getState().quickDraw?.theme.text;
+		return store.getState().sceneDraft.draw?.theme.text;
 	});
 }
 
@@ -61,7 +61,7 @@ describe("updateQuickOptions", () => {
 
 		updateQuickOptions(store, { categoryId: "silent" });
 
-		expect(store.getState().quickDraw?.theme.text).toBe("The library");
+		expect(store.getState().sceneDraft.draw?.theme.text).toBe("The library");
 	});
 
 	it("draws when the category returns to Random", async () => {
@@ -70,7 +70,7 @@ describe("updateQuickOptions", () => {
 
 		updateQuickOptions(store, { categoryId: null });
 
-		expect(store.getState().quickDraw?.theme.text).toBe("Last aria");
+		expect(store.getState().sceneDraft.draw?.theme.text).toBe("Last aria");
 	});
 
 	it.each<Partial<QuickOptions>>([{ nature: "compared" }, { players: 2 }, { durationSec: 60 }])(
@@ -84,7 +84,7 @@ describe("updateQuickOptions", () => {
 
 			updateQuickOptions(store, changes);
 
-			expect(store.getState().quickDraw?.theme.text).toBe("Theme 1");
+			expect(store.getState().sceneDraft.draw?.theme.text).toBe("Theme 1");
 		},
 	);
 });

@@ -1,11 +1,11 @@
 import * as quickRuns from "@/domain/quick-improv/quick-run";
 import { addSessions, listSessions } from "@/domain/results/session-history";
 import { type CountdownChange, type CountdownCommand, isUnplayed } from "@/domain/timer/countdown";
-import type { Improvisation } from "@/models/card";
-import type { QuickRun } from "@/models/session";
+import type { QuickRun, QuickScene } from "@/models/session";
 import type { AppStore } from "@/store/app-store";
 import { expireNotices, showNotice } from "@/store/notices";
 import { saveChanges } from "@/store/persistence";
+import { selectNextPlayers } from "./lineup-actions";
 
 const RUN_SUBJECT_ID = "quick-run";
 
@@ -14,7 +14,7 @@ function setQuickRun(store: AppStore, quickRun: QuickRun | null): void {
 	store.setState(({ notices }) => ({ quickRun, notices: expireNotices(notices, RUN_SUBJECT_ID) }));
 }
 
-export function startQuickRun(store: AppStore, scene: Improvisation, turnIndex: number): void {
+export function startQuickRun(store: AppStore, scene: QuickScene, turnIndex: number): void {
 	const id = store.services.randomSource.createId();
 	setQuickRun(store, quickRuns.startQuickRun(scene, turnIndex, id, Date.now()));
 	dismissFinishedRun(store);
@@ -62,6 +62,8 @@ export function finishQuickRun(store: AppStore): void {
 		finishedRun: { session, run, isSaving: true },
 		notices: expireNotices(notices, RUN_SUBJECT_ID),
 	});
+	// The card that stays under the timer must not name those who have just played.
+	selectNextPlayers(store);
 	void confirmSave(store, session.id);
 }
 

@@ -3,6 +3,7 @@ import { resumeStalledCountdown, shiftCountdown } from "@/domain/timer/countdown
 import type { AppState, AppStore } from "@/store/app-store";
 import { signalEvent } from "@/store/feedback";
 import { signalPeriodDeadline } from "@/store/play/period-actions";
+import { suspendPendingRun } from "@/store/quick-improv/auto-advance-actions";
 import { finishSavedQuickRun } from "@/store/quick-improv/quick-run-actions";
 import {
 	finishElapsedCountdown,
@@ -85,9 +86,10 @@ export function startAlertScheduler(store: AppStore): () => void {
 		const setbackMs = getSetbackMs(previousReading, reading);
 		const sinceMs = previousReading.wallMs - setbackMs;
 		if (setbackMs > 0) updateAllCountdowns(store, (value) => shiftCountdown(value, -setbackMs));
+		if (!wasInForeground) suspendPendingRun(store);
 		signalDueAlert(store, sinceMs, reading.wallMs, wasInForeground);
 		signalPeriodDeadline(store, sinceMs, reading.wallMs);
-		finishElapsedCountdown(store, reading.wallMs);
+		finishElapsedCountdown(store, reading.wallMs, wasInForeground);
 		previousReading = reading;
 		scheduleTick();
 	}

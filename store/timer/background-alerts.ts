@@ -10,7 +10,8 @@ const END_SOUND_DURATION_MS = 3000;
 
 /** Returns the deadline of the countdown whose alerts must sound in the background, or null. */
 function selectAudibleDeadlineMs(state: AppState): number | null {
-	const countdown = selectActiveCountdown(state);
+	// A pending run does not start in the background.
+	const countdown = state.pendingRun ? null : selectActiveCountdown(state);
 	const { soundOn, backgroundAlertsOn } = state.settings;
 	return countdown && soundOn && backgroundAlertsOn ? getDeadlineMs(countdown) : null;
 }

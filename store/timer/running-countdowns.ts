@@ -2,6 +2,7 @@ import { updateMatchCountdowns } from "@/domain/play/play";
 import { type CountdownChange, isRunning } from "@/domain/timer/countdown";
 import type { AppState, AppStore } from "@/store/app-store";
 import { updateMatch } from "@/store/match-updates";
+import { updatePendingCountdown } from "@/store/quick-improv/auto-advance-actions";
 import { updateQuickCountdown } from "@/store/quick-improv/quick-run-actions";
 import { selectActiveCountdown } from "./active-countdown";
 
@@ -16,6 +17,7 @@ export function selectHasRunningCountdown(state: AppState): boolean {
 
 export function updateAllCountdowns(store: AppStore, change: CountdownChange): void {
 	updateQuickCountdown(store, change);
+	updatePendingCountdown(store, change);
 	for (const matchId of Object.keys(store.getState().matchesById)) {
 		updateMatch(store, matchId, (match) => updateMatchCountdowns(match, change));
 	}

@@ -2,13 +2,16 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { MainPaneLayout } from "@/components/layout/MainPaneLayout";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
-import { RefereeCard } from "@/components/programme/card/RefereeCard";
+import { EmptyPoolCard } from "@/components/quick-improv/card/EmptyPoolCard";
+import { SceneCard } from "@/components/quick-improv/card/SceneCard";
 import { EmptyBankPrompt } from "@/components/quick-improv/EmptyBankPrompt";
-import { EmptyCategoryCard } from "@/components/quick-improv/EmptyCategoryCard";
+import { QuickHeaderActions } from "@/components/quick-improv/QuickHeaderActions";
 import { QuickOptionFields } from "@/components/quick-improv/QuickOptionFields";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { useAppState, useAppStore } from "@/contexts/store-context";
-import { useQuickDraw } from "@/hooks/quick-improv/use-quick-draw";
+import { formatActiveOptions } from "@/domain/quick-improv/run-labels";
+import { useQuickScene } from "@/hooks/quick-improv/use-quick-scene";
+import { useSceneDraw } from "@/hooks/quick-improv/use-scene-draw";
 import { useExclusiveCountdown } from "@/hooks/timer/use-exclusive-countdown";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { drawQuickTheme } from "@/store/quick-improv/quick-draw-actions";
@@ -20,11 +23,15 @@ export function QuickImprovScreen(): ReactNode {
 	const navigation = useAppNavigation();
 	const runExclusively = useExclusiveCountdown();
 	const hasThemes = useAppState((state) => state.themes.length > 0);
-	const { options, improvisation } = useQuickDraw();
+	const activeOptions = useAppState((state) =>
+		formatActiveOptions(state.quickOptions, state.categories, t),
+	);
+	const scene = useQuickScene();
+	useSceneDraw();
 
 	function startTimer(): void {
-		if (!improvisation) return;
-		startQuickRun(store, improvisation, 0);
+		if (!scene) return;
+		startQuickRun(store, scene, 0);
 		navigation.navigate("Timer");
 	}
 
@@ -38,32 +45,30 @@ export function QuickImprovScreen(): ReactNode {
 	return (
 		<MainPaneLayout
 			title={t("quick.title")}
-			below={<QuickOptionFields options={options} />}
+			subtitle={activeOptions || undefined}
+			headerActions={<QuickHeaderActions />}
+			below={<QuickOptionFields />}
 			footer={
 				<ButtonRow
 					buttons={[
 						{
 							label: t("quick.redraw"),
 							icon: "dice-multiple",
-							isDisabled: !improvisation,
+							isDisabled: !scene,
 							onPress: () => drawQuickTheme(store),
 						},
 						{
 							label: t("quick.start"),
 							icon: "play",
 							variant: "filled",
-							isDisabled: !improvisation,
+							isDisabled: !scene,
 							onPress: () => runExclusively(startTimer),
 						},
 					]}
 				/>
 			}
 		>
-			{improvisation ? (
-				<RefereeCard card={improvisation} />
-			) : (
-				<EmptyCategoryCard categoryId={options.categoryId} />
-			)}
+			{scene ? <SceneCard scene={scene} isEditable /> : <EmptyPoolCard />}
 		</MainPaneLayout>
 	);
 }

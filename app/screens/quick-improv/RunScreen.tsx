@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { MainPaneLayout } from "@/components/layout/MainPaneLayout";
+import { RunHeading } from "@/components/quick-improv/RunHeading";
 import { RunTurnIndicator } from "@/components/quick-improv/RunTurnIndicator";
 import { CountdownControls } from "@/components/timer/CountdownControls";
 import { CountdownDial } from "@/components/timer/CountdownDial";
-import { ImprovisationHeading } from "@/components/timer/ImprovisationHeading";
 import { LastWarningPalette } from "@/components/timer/LastWarningPalette";
 import { MuteButton } from "@/components/timer/MuteButton";
 import { IconButton } from "@/components/ui/IconButton";
@@ -34,7 +34,7 @@ export function RunScreen({ run }: { run: QuickRun }): ReactNode {
 					</>
 				}
 				showsCountdown
-				above={<ImprovisationHeading improvisation={run} />}
+				above={<RunHeading run={run} />}
 				footer={<CountdownControls {...actions} />}
 			>
 				<CountdownDial countdown={run.countdown} />

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { MainPaneLayout } from "@/components/layout/MainPaneLayout";
+import { RunHeading } from "@/components/quick-improv/RunHeading";
 import { RunTurnIndicator } from "@/components/quick-improv/RunTurnIndicator";
 import { FinishedDial } from "@/components/timer/FinishedDial";
-import { ImprovisationHeading } from "@/components/timer/ImprovisationHeading";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { useAppState, useAppStore } from "@/contexts/store-context";
@@ -11,7 +11,7 @@ import { formatRunTurn } from "@/domain/quick-improv/run-labels";
 import { useNextQuickTurnAction } from "@/hooks/quick-improv/use-quick-run-actions";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import type { FinishedRun } from "@/store/app-store";
-import { drawQuickTheme } from "@/store/quick-improv/quick-draw-actions";
+import { clearSceneDraft } from "@/store/quick-improv/quick-draw-actions";
 
 export function SummaryScreen({ finishedRun }: { finishedRun: FinishedRun }): ReactNode {
 	const { t } = useTranslation();
@@ -23,7 +23,7 @@ export function SummaryScreen({ finishedRun }: { finishedRun: FinishedRun }): Re
 	const saveOutcome = t(hasSaveFailed ? "summary.notSaved" : "summary.title");
 
 	function drawAgain(): void {
-		drawQuickTheme(store);
+		clearSceneDraft(store);
 		navigation.popTo("QuickImprov");
 	}
 
@@ -32,7 +32,7 @@ export function SummaryScreen({ finishedRun }: { finishedRun: FinishedRun }): Re
 			title={isSaving ? t("timer.title") : saveOutcome}
 			subtitle={formatRunTurn(run, t)}
 			showsCountdown
-			above={<ImprovisationHeading improvisation={run} />}
+			above={<RunHeading run={run} />}
 			footer={
 				<>
 					{nextTurnAction && <ActionButton variant="filled" {...nextTurnAction} />}

@@ -1,3 +1,4 @@
+import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AudienceLayout } from "@/components/layout/audience/AudienceLayout";
@@ -6,16 +7,29 @@ import { LastWarningPalette } from "@/components/timer/LastWarningPalette";
 import { PaletteContext } from "@/contexts/palette-context";
 import { useAppState } from "@/contexts/store-context";
 import { joinDetails } from "@/domain/labels";
-import { formatRunTurn, formatSessionOutcome } from "@/domain/quick-improv/run-labels";
-import { createPausedCountdown, getTotalMs } from "@/domain/timer/countdown";
+import {
+	formatRunTurn,
+	formatSessionOutcome,
+	formatTurnDetails,
+} from "@/domain/quick-improv/run-labels";
+import { createPausedCountdown, getTotalMs, isRunning } from "@/domain/timer/countdown";
+import { usePendingRunActions } from "@/hooks/quick-improv/use-pending-run-actions";
 import {
 	useNextQuickTurnAction,
 	useQuickRunActions,
 } from "@/hooks/quick-improv/use-quick-run-actions";
+import { useQuickScene } from "@/hooks/quick-improv/use-quick-scene";
 import { usePalette } from "@/hooks/use-palette";
-import type { QuickRun } from "@/models/session";
-import type { FinishedRun } from "@/store/app-store";
+import type { QuickRun, QuickScene } from "@/models/session";
+import type { FinishedRun, PendingRun } from "@/store/app-store";
 import { DARK_PALETTE } from "@/theme/palettes";
+
+/** A pending run has no id, and does not survive a restart. */
+const PENDING_SUBJECT_ID = "pending-run";
+
+function formatSlideDetails(turn: QuickScene & { turnIndex: number }, t: TFunction): string {
+	return joinDetails([formatRunTurn(turn, t), formatTurnDetails(turn, turn.turnIndex, t)]);
+}
 
 function RunView({ run }: { run: QuickRun }): ReactNode {
 	const { t } = useTranslation();
@@ -26,7 +40,7 @@ function RunView({ run }: { run: QuickRun }): ReactNode {
 				<CountdownSlide
 					themeText={run.themeText}
 					countdown={run.countdown}
-					details={joinDetails([formatRunTurn(run, t), run.categoryName])}
+					details={formatSlideDetails(run, t)}
 				/>
 			</AudienceLayout>
 		</LastWarningPalette>
@@ -47,7 +61,7 @@ function FinishedRunView({
 			<CountdownSlide
 				themeText={run.themeText}
 				countdown={createPausedCountdown(totalSec, totalSec - session.actualSec)}
-				details={joinDetails([formatRunTurn(run, t), run.categoryName])}
+				details={formatSlideDetails(run, t)}
 				caption={formatSessionOutcome(session, t)}
 				colour={session.completed ? palette.error : undefined}
 			/>
@@ -55,12 +69,36 @@ function FinishedRunView({
 	);
 }
 
+function PendingRunView({ pendingRun }: { pendingRun: PendingRun }): ReactNode {
+	const { t } = useTranslation();
+	const { countdown, continuedRun } = pendingRun;
+	const actions = usePendingRunActions(pendingRun);
+	const drawnScene = useQuickScene();
+	const scene = continuedRun ?? drawnScene;
+	const turnIndex = continuedRun ? continuedRun.turnIndex + 1 : 0;
+	return (
+		<AudienceLayout subjectId={PENDING_SUBJECT_ID} actions={actions}>
+			{scene && (
+				<CountdownSlide
+					themeText={scene.themeText}
+					countdown={countdown}
+					details={formatSlideDetails({ ...scene, turnIndex }, t)}
+					caption={isRunning(countdown) ? t("autoAdvance.getReady") : undefined}
+				/>
+			)}
+		</AudienceLayout>
+	);
+}
+
 export function TimerAudienceScreen(): ReactNode {
 	const run = useAppState((state) => state.quickRun);
+	const pendingRun = useAppState((state) => state.pendingRun);
 	const finishedRun = useAppState((state) => state.finishedRun);
 	return (
 		<PaletteContext value={DARK_PALETTE}>
-			{run ? <RunView run={run} /> : finishedRun && <FinishedRunView finishedRun={finishedRun} />}
+			{run && <RunView run={run} />}
+			{!run && pendingRun && <PendingRunView pendingRun={pendingRun} />}
+			{!run && !pendingRun && finishedRun && <FinishedRunView finishedRun={finishedRun} />}
 		</PaletteContext>
 	);
 }

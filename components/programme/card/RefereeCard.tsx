@@ -5,7 +5,6 @@ import { AppIcon } from "@/components/ui/AppIcon";
 import { AppText } from "@/components/ui/AppText";
 import { FittedText } from "@/components/ui/FittedText";
 import { Row } from "@/components/ui/Row";
-import { formatCardTheme } from "@/domain/labels";
 import { isBlankCard } from "@/domain/match-queries";
 import type { ButtonAction } from "@/hooks/button-action";
 import { useLayout } from "@/hooks/use-layout";
@@ -23,10 +22,24 @@ interface RefereeCardProps {
 	actions?: ReactNode;
 	/** Offered to a screen reader in place of a swipe. */
 	swipeAction?: Omit<ButtonAction, "icon">;
+	/** Replaces "Blank card" on a card without a theme. */
+	blankText?: string;
+	/** Replaces the theme while the user types over it. */
+	themeInput?: ReactNode;
+	belowTheme?: ReactNode;
+	belowDetails?: ReactNode;
 }
 
 /** Lists the fields in announcement order: nature, theme, players, category, duration. */
-export function RefereeCard({ card, actions, swipeAction }: RefereeCardProps): ReactNode {
+export function RefereeCard({
+	card,
+	actions,
+	swipeAction,
+	blankText,
+	themeInput,
+	belowTheme,
+	belowDetails,
+}: RefereeCardProps): ReactNode {
 	const { t } = useTranslation();
 	const { isTablet, isShort } = useLayout();
 	return (
@@ -45,20 +58,24 @@ export function RefereeCard({ card, actions, swipeAction }: RefereeCardProps): R
 				</AppText>
 				<Row style={{ gap: 0 }}>{actions}</Row>
 			</Row>
-			<View
-				testID="card-theme"
-				accessible
-				accessibilityActions={swipeAction && [{ name: "swipe", label: swipeAction.label }]}
-				onAccessibilityAction={swipeAction?.onPress}
-				style={{ flexGrow: 1, minHeight: MIN_THEME_HEIGHT, paddingBottom: SPACING.sm }}
-			>
-				<FittedText
-					text={formatCardTheme(card, t)}
-					maxFontSize={isTablet ? DISPLAY_SIZE.xxl : DISPLAY_SIZE.xl}
-					colour={isBlankCard(card) ? CARD_COLOURS.mutedInk : CARD_COLOURS.ink}
-				/>
-			</View>
+			{themeInput || (
+				<View
+					testID="card-theme"
+					accessible
+					accessibilityActions={swipeAction && [{ name: "swipe", label: swipeAction.label }]}
+					onAccessibilityAction={swipeAction?.onPress}
+					style={{ flexGrow: 1, minHeight: MIN_THEME_HEIGHT, paddingBottom: SPACING.sm }}
+				>
+					<FittedText
+						text={card.themeText || (blankText ?? t("card.blank"))}
+						maxFontSize={isTablet ? DISPLAY_SIZE.xxl : DISPLAY_SIZE.xl}
+						colour={isBlankCard(card) ? CARD_COLOURS.mutedInk : CARD_COLOURS.ink}
+					/>
+				</View>
+			)}
+			{belowTheme}
 			<CardDetails card={card} />
+			{belowDetails}
 		</CardSurface>
 	);
 }

@@ -12,6 +12,7 @@ import { useAppStore } from "@/contexts/store-context";
 import { formatTimeOfDay } from "@/domain/dates";
 import { formatMinutesSeconds } from "@/domain/durations";
 import { joinDetails } from "@/domain/labels";
+import { formatWorkshopDetails } from "@/domain/quick-improv/run-labels";
 import { usePalette } from "@/hooks/use-palette";
 import type { SessionRecord } from "@/models/session";
 import { deleteSession } from "@/store/results/session-actions";
@@ -40,6 +41,7 @@ export function SessionRow({ session }: { session: SessionRecord }): ReactNode {
 	const store = useAppStore();
 	const language = useLanguage();
 	const palette = usePalette();
+	const title = session.themeText || t("quick.noTheme");
 
 	function deleteRow(): void {
 		deleteSession(store, session);
@@ -53,12 +55,13 @@ export function SessionRow({ session }: { session: SessionRecord }): ReactNode {
 			childrenContainerStyle={{ backgroundColor: palette.background }}
 		>
 			<ListRow
-				title={session.themeText}
+				title={title}
 				details={joinDetails([
 					formatTimeOfDay(session.startedAt, language),
 					t(`card.nature.${session.nature}`),
 					session.categoryName,
 				])}
+				note={formatWorkshopDetails(session, t)}
 				trailing={
 					<View style={{ alignItems: "flex-end" }}>
 						<DisplayText fontSize={DISPLAY_SIZE.sm} isMuted={!session.completed}>
@@ -72,7 +75,7 @@ export function SessionRow({ session }: { session: SessionRecord }): ReactNode {
 				action={
 					<IconButton
 						icon="delete-outline"
-						label={t("history.delete", { theme: session.themeText })}
+						label={t("history.delete", { theme: title })}
 						colour={palette.outline}
 						onPress={deleteRow}
 					/>

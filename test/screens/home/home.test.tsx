@@ -22,13 +22,13 @@ describe("the tiles", () => {
 		expect(getTab(tabName)).toBeSelected();
 	});
 
-	it("show the duration that Quick improv opens with for the chosen category", async () => {
+	it("show the chosen category and duration", async () => {
 		await renderApp({
 			categories: [createTestCategory({ defaultDurationsSec: [90] })],
-			quickOptions: { ...DEFAULT_QUICK_OPTIONS, categoryId: "sung" },
+			quickOptions: { ...DEFAULT_QUICK_OPTIONS, categoryId: "sung", durationSec: 30 },
 		});
 
-		expect(screen.getByText(/\d:\d\d/)).toHaveTextContent(/1:30/);
+		expect(screen.getByText("Sung · 0:30")).toBeOnTheScreen();
 	});
 });
 
@@ -56,17 +56,18 @@ describe("the recent activity", () => {
 		expect(screen.getByText(/^(Winter cup|Spring gala)$/)).toHaveTextContent("Winter cup");
 	});
 
-	it("never shows a restored copy of a match", async () => {
+	it("shows a finished match rather than its restored copy in progress", async () => {
+		const match = createTestMatch({ status: "finished", finishedAt: "2027-01-09T19:00:00.000Z" });
 		const copy = createTestMatch({ id: "copy", copiedFromId: "match-1" });
 
-		await renderApp({ matchesById: { [copy.id]: copy } });
+		await renderApp({ matchesById: { [match.id]: match, [copy.id]: copy } });
 
-		expect(screen.queryByText("Winter cup")).not.toBeOnTheScreen();
+		expect(screen.getByRole("button", { name: "View recap" })).toBeOnTheScreen();
 	});
 
 	it.each([
-		["Match in progress", "in_progress", null],
-		["Last match", "finished", "2027-01-08T22:00:00.000Z"],
+		["Winter cup", "in_progress", null],
+		["Winter cup", "finished", "2027-01-08T22:00:00.000Z"],
 		["Last session", "finished", "2027-01-06T22:00:00.000Z"],
 	] as const)(
 		"is %s for a session of 7 January and a match with status %s and finishedAt %s",

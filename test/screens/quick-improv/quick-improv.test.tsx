@@ -41,6 +41,7 @@ describe("the options", () => {
 			"Sung",
 			"Compared",
 			"Players: increase",
+			"Players: increase",
 			"5:00",
 		);
 
@@ -49,7 +50,7 @@ describe("the options", () => {
 
 		expect(getControl("Category: Sung")).toBeOnTheScreen();
 		expect(getControl("Compared")).toBeChecked();
-		expect(screen.getByText("1 per team")).toBeOnTheScreen();
+		expect(screen.getByText("2 per team")).toBeOnTheScreen();
 		expect(getControl("5:00")).toBeChecked();
 	});
 
@@ -123,7 +124,7 @@ describe("the duration", () => {
 
 	it("is Auto on a fresh install, and runs the category's default", async () => {
 		await renderApp(SUNG_BANK);
-		expect(screen.getByText(/Auto duration/)).toBeOnTheScreen();
+		expect(screen.getByText("Random · Auto")).toBeOnTheScreen();
 
 		await pressControls("Draw a theme", "Start");
 

@@ -5,23 +5,27 @@ import { CardSurface } from "@/components/programme/card/CardSurface";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/Row";
-import { useAppStore } from "@/contexts/store-context";
+import { useAppState, useAppStore } from "@/contexts/store-context";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
-import { updateQuickOptions } from "@/store/quick-improv/quick-draw-actions";
+import { selectQuickCategory, updateQuickOptions } from "@/store/quick-improv/quick-draw-actions";
 import { CARD_COLOURS } from "@/theme/palettes";
 import { SPACING } from "@/theme/tokens";
 
-export function EmptyCategoryCard({ categoryId }: { categoryId: string | null }): ReactNode {
+/** Replaces the card when the chosen category has no theme, or every theme is hidden or left out. */
+export function EmptyPoolCard(): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const navigation = useAppNavigation();
+	const categoryId = useAppState(selectQuickCategory)?.id ?? null;
+	const hasExclusions = useAppState((state) => state.quickOptions.excludedCategoryIds.length > 0);
+
 	return (
 		<CardSurface>
 			<View
 				style={{ flexGrow: 1, justifyContent: "center", gap: SPACING.md, paddingTop: SPACING.lg }}
 			>
 				<AppText role="heading" variant="headlineLarge" colour={CARD_COLOURS.ink} isCentred>
-					{t("quick.emptyCategory")}
+					{t(categoryId ? "quick.emptyCategory" : "quick.emptyPool")}
 				</AppText>
 				<Row isWrapping style={{ justifyContent: "center" }}>
 					<ActionButton
@@ -30,12 +34,22 @@ export function EmptyCategoryCard({ categoryId }: { categoryId: string | null })
 						label={t("themes.add")}
 						onPress={() => navigation.navigate("ThemeEditor", { categoryId })}
 					/>
-					<ActionButton
-						variant="cardText"
-						icon="shuffle-variant"
-						label={t("quick.useRandom")}
-						onPress={() => updateQuickOptions(store, { categoryId: null })}
-					/>
+					{categoryId !== null && (
+						<ActionButton
+							variant="cardText"
+							icon="shuffle-variant"
+							label={t("quick.useRandom")}
+							onPress={() => updateQuickOptions(store, { categoryId: null })}
+						/>
+					)}
+					{categoryId === null && hasExclusions && (
+						<ActionButton
+							variant="cardText"
+							icon="filter-off-outline"
+							label={t("drawOptions.includeAll")}
+							onPress={() => updateQuickOptions(store, { excludedCategoryIds: [] })}
+						/>
+					)}
 				</Row>
 			</View>
 		</CardSurface>

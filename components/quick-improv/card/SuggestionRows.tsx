@@ -1,0 +1,55 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { AppIcon } from "@/components/ui/AppIcon";
+import { AppText } from "@/components/ui/AppText";
+import { IconButton } from "@/components/ui/IconButton";
+import { Row } from "@/components/ui/Row";
+import { useAppStore } from "@/contexts/store-context";
+import { listSuggestions } from "@/domain/quick-improv/suggestions";
+import { useAnnouncement } from "@/hooks/use-announcement";
+import { useLayout } from "@/hooks/use-layout";
+import type { SuggestionKind, Suggestions } from "@/models/suggestion";
+import { redrawSuggestion } from "@/store/quick-improv/quick-draw-actions";
+import type { IconName } from "@/theme/font-assets";
+import { CARD_COLOURS } from "@/theme/palettes";
+import { ICON_SIZE, SPACING } from "@/theme/tokens";
+
+const KIND_ICONS: Record<SuggestionKind, IconName> = {
+	place: "map-marker-outline",
+	relationship: "account-heart-outline",
+	character: "drama-masks",
+	emotion: "emoticon-outline",
+	object: "cube-outline",
+};
+
+function SuggestionRow({ kind, text }: { kind: SuggestionKind; text: string }): ReactNode {
+	const { t } = useTranslation();
+	const store = useAppStore();
+	const { isTablet } = useLayout();
+	const description = t("actions.choose", { name: t(`suggestions.kind.${kind}`), value: text });
+	useAnnouncement(description);
+
+	return (
+		<Row style={{ marginRight: -SPACING.md }}>
+			<AppIcon name={KIND_ICONS[kind]} colour={CARD_COLOURS.mutedInk} size={ICON_SIZE.sm} />
+			<AppText
+				accessibilityLabel={description}
+				variant={isTablet ? "headlineSmall" : "titleSmall"}
+				colour={CARD_COLOURS.ink}
+				style={{ flex: 1 }}
+			>
+				{text}
+			</AppText>
+			<IconButton
+				icon="refresh"
+				label={t(`suggestions.redraw.${kind}`)}
+				colour={CARD_COLOURS.accent}
+				onPress={() => redrawSuggestion(store, kind)}
+			/>
+		</Row>
+	);
+}
+
+export function SuggestionRows({ suggestions }: { suggestions?: Suggestions }): ReactNode {
+	return listSuggestions(suggestions).map((entry) => <SuggestionRow key={entry.kind} {...entry} />);
+}
