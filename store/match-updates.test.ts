@@ -194,7 +194,7 @@ describe("Undo of a foul called during a turn", () => {
 	it("does not return to a turn that has elapsed since", () => {
 		const store = createStoreAfterFoul();
 		jest.advanceTimersByTime(175_000);
-		finishElapsedCountdown(store, Date.now());
+		finishElapsedCountdown(store, Date.now(), true);
 
 		undoMatchChange(store);
 

@@ -5,7 +5,7 @@ const visitLaunchFaults: Tour = async ({ preview, sample, inspectState }) => {
 		await preview.open({ sample, fault });
 		await inspectState(fault);
 	}
-	for (const fault of ["failed-write", "failed-sound", "timer-crash"]) {
+	for (const fault of ["failed-write", "failed-background", "failed-sound", "timer-crash"]) {
 		await preview.open({ sample, fault });
 		await preview.press("home.drawTheme");
 		await preview.press("quick.start");

@@ -251,6 +251,16 @@ describe("Keep going", () => {
 		expect(screen.getByRole("timer")).toHaveTextContent("0:30");
 	});
 
+	it("shows the next card in the audience view", async () => {
+		await openQuickImprov({ durationSec: 30, autoAdvance: true });
+		await pressControls("Start", "Audience view");
+
+		await advanceTime(30_000);
+
+		expect(screen.getByText("Theme 2")).toBeOnTheScreen();
+		expect(screen.getByText("Get ready")).toBeOnTheScreen();
+	});
+
 	it("returns to Quick improv, with no countdown, on Stop", async () => {
 		await finishFirstScene();
 
