@@ -1,6 +1,7 @@
 import { timestampSchema } from "@/models/fields";
 import { MAJOR_FOUL_TYPES } from "@/models/foul";
 import type { CollectionName } from "@/models/stored-data";
+import { STARTER_CATEGORIES } from "./themes/starter-lists";
 
 // These functions run before validation. They pass on any value of an unexpected type, so that
 // validation reports it and recovery keeps the rest.
@@ -29,9 +30,11 @@ function migrateRows(content: unknown, migrateFields: (fields: Fields) => Fields
 	return Array.isArray(content) ? content.map((row) => migrateObject(row, migrateFields)) : content;
 }
 
+/** Version 1 had no minimum. A category that has a starter category's rule takes its minimum. */
 function migrateCategory({ defaultDurationSec, ...category }: Fields): Fields {
 	const defaultDurationsSec = defaultDurationSec === null ? [] : [defaultDurationSec];
-	return { ...category, defaultDurationsSec, minPlayerCount: 1 };
+	const starter = STARTER_CATEGORIES.find(({ values }) => values.rule === category.rule);
+	return { ...category, defaultDurationsSec, minPlayerCount: starter?.values.minPlayerCount ?? 1 };
 }
 
 function migrateQuickOptions(options: Fields): Fields {

@@ -1,14 +1,9 @@
 import type { Language } from "@/i18n/language";
 import type { RandomSource } from "@/models/random-source";
-import {
-	BLANK_CATEGORY_INPUT,
-	type CategoryInput,
-	type Theme,
-	type ThemeBank,
-} from "@/models/theme";
+import type { Category, Theme, ThemeBank } from "@/models/theme";
 import { getDuplicateKey } from "../text";
 import { addStarterThemes } from "./add-starter-themes";
-import { STARTER_LISTS } from "./starter-lists";
+import { STARTER_CATEGORIES } from "./starter-lists";
 
 export function createStarterBank(
 	language: Language,
@@ -17,8 +12,6 @@ export function createStarterBank(
 ): ThemeBank {
 	return addStarterThemes({ categories: [], themes: [] }, language, "all", random, nowMs);
 }
-
-const STARTER_CATEGORIES = Object.values(STARTER_LISTS).flat();
 
 const CATEGORY_KEYS_BY_THEME_TEXT = new Map<string, string[]>();
 for (const { values, themes } of STARTER_CATEGORIES) {
@@ -30,14 +23,14 @@ for (const { values, themes } of STARTER_CATEGORIES) {
 }
 
 /** Returns true when `category` is still as a starter list, in any language and version, made it. */
-export function isStarterCategory(category: CategoryInput): boolean {
+export function isStarterCategory(category: Category): boolean {
+	if (category.formerNames !== undefined) return false;
 	return STARTER_CATEGORIES.some(
 		({ values: starter }) =>
 			category.name === starter.name &&
 			category.rule === starter.rule &&
 			category.defaultDurationsSec.join() === starter.defaultDurationsSec.join() &&
-			// A category that was added before the list gave it a minimum has the blank one.
-			[starter, BLANK_CATEGORY_INPUT].some((row) => row.minPlayerCount === category.minPlayerCount),
+			category.minPlayerCount === starter.minPlayerCount,
 	);
 }
 

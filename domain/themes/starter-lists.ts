@@ -42,3 +42,6 @@ export const STARTER_LISTS: Record<Language, StarterCategory[]> = {
 	en: parseStarterList(englishStarterList),
 	fr: parseStarterList(frenchStarterList),
 };
+
+/** The categories of every language. */
+export const STARTER_CATEGORIES = Object.values(STARTER_LISTS).flat();

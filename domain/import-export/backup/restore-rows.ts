@@ -29,7 +29,8 @@ interface RestoredRows<Row> {
 	addedRows: Row[];
 	/** Maps the id of each backup row to the id of the same row after the restore. */
 	restoredIds: Map<string, string>;
-	counts: RestoreCounts;
+	/** The local rows that differ from the backup's and stay as they are. */
+	keptRows: Set<Row>;
 }
 
 /** A local row, with its text before and after the restore. */
@@ -94,18 +95,30 @@ export function restoreRows<Row extends BankRow>(
 		}
 	}
 
-	const counts = { ...NO_CHANGES, added: addedRows.length };
+	const keptRows = new Set<Row>();
 	const updatedRows = renames.map(({ localRow, text }) => {
 		const backupRow = findBackupRow(localRow);
 		if (!backupRow || hasEqualFields(localRow, backupRow)) return localRow;
 		const selectedRow = selectValues(localRow, backupRow);
 		const canTakeText = getDuplicateKey(getText(selectedRow)) === getDuplicateKey(text);
 		const row = canTakeText ? selectedRow : setText(selectedRow, text);
-		const isKept = hasEqualFields(row, localRow);
-		counts[isKept ? "kept" : "changed"] += 1;
-		return isKept ? localRow : row;
+		if (!hasEqualFields(row, localRow)) return row;
+		keptRows.add(localRow);
+		return localRow;
 	});
-	return { updatedRows, addedRows, restoredIds, counts };
+	return { updatedRows, addedRows, restoredIds, keptRows };
+}
+
+/** Compares the result of `restoreRows` with `storedRows`, the local rows as they are stored. */
+export function countRestoredRows<Row>(
+	storedRows: readonly Row[],
+	{ updatedRows, addedRows, keptRows }: RestoredRows<Row>,
+): RestoreCounts {
+	return {
+		added: addedRows.length,
+		changed: storedRows.filter((row, index) => row !== updatedRows[index]).length,
+		kept: storedRows.filter((row) => keptRows.has(row)).length,
+	};
 }
 
 /** Appends the rows whose id is new. Returns `localRows` itself when there are none. */

@@ -72,6 +72,12 @@ describe("banks from two versions of the starter list", () => {
 	])("have 800 themes after restoring %s", (_description, local, backup) => {
 		expect(restoreThemeBank(local, backup).bank.themes).toHaveLength(800);
 	});
+
+	it("keep the minPlayerCount of a category after restoring version 1 over version 2", () => {
+		const { categories } = restoreThemeBank(createStarters(1), earlierBank).bank;
+
+		expect(categories.find(({ name }) => name === "Sports commentary")?.minPlayerCount).toBe(3);
+	});
 });
 
 describe("a starter row", () => {
@@ -138,6 +144,19 @@ describe("a row that was edited on the device", () => {
 
 		expect(restoreThemeBank(local, backup).bank.themes).toBe(local.themes);
 	});
+
+	it("keeps a minPlayerCount that was lowered to 1", () => {
+		const index = backup.categories.findIndex(({ name }) => name === "Sports commentary");
+		const local = editCategory(backup, index, { minPlayerCount: 1 });
+
+		expect(restoreThemeBank(local, backup).bank.categories[index].minPlayerCount).toBe(1);
+	});
+
+	it("keeps the formerNames of a category that was renamed and renamed back", () => {
+		const local = editCategory(editCategory(backup, 1, { name: "Musical" }), 1, { name: "Sung" });
+
+		expect(restoreThemeBank(local, backup).bank.categories[1].formerNames).toEqual(["Musical"]);
+	});
 });
 
 describe("a theme without its category", () => {
@@ -152,6 +171,16 @@ describe("a theme without its category", () => {
 
 		expect(bank).toEqual(backup);
 		expect(counts.themes.changed).toBe(1);
+	});
+
+	it("is counted once when it was also reworded", () => {
+		const local = editTheme(loseCategory(backup, "sung"), 0, { text: "The lost key" });
+
+		expect(restoreThemeBank(local, backup).counts.themes).toEqual({
+			added: 0,
+			changed: 1,
+			kept: 0,
+		});
 	});
 
 	it("returns to its lost category when the backup lacks the theme", () => {

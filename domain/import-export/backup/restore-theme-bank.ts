@@ -5,7 +5,7 @@ import {
 	isStarterTheme,
 } from "@/domain/themes/starter-bank";
 import type { Category, Theme, ThemeBank } from "@/models/theme";
-import { type RestoreCounts, type RowRules, restoreRows } from "./restore-rows";
+import { countRestoredRows, type RestoreCounts, type RowRules, restoreRows } from "./restore-rows";
 
 export interface RestoredBank {
 	/** A collection that does not change keeps its reference. */
@@ -68,18 +68,18 @@ export function restoreThemeBank(local: ThemeBank, backup: ThemeBank): RestoredB
 		linkThemes(alignStarterWordings(backup.themes, local.themes), categoryIds),
 		createThemeRules([...local.categories, ...categories.addedRows]),
 	);
-	// Counted again, to include the themes whose missing category has returned.
-	const changedThemes = themes.updatedRows.filter((theme, index) => theme !== local.themes[index]);
-	const themeCounts = { ...themes.counts, changed: changedThemes.length };
+	const categoryCounts = countRestoredRows(local.categories, categories);
+	// Compared with the unlinked themes, so that one whose missing category returns counts as changed.
+	const themeCounts = countRestoredRows(local.themes, themes);
 
 	return {
 		bank: {
-			categories: hasChanges(categories.counts)
+			categories: hasChanges(categoryCounts)
 				? [...categories.updatedRows, ...categories.addedRows]
 				: local.categories,
 			themes: hasChanges(themeCounts) ? [...themes.addedRows, ...themes.updatedRows] : local.themes,
 		},
-		counts: { categories: categories.counts, themes: themeCounts },
+		counts: { categories: categoryCounts, themes: themeCounts },
 		restoredIds: { categories: categories.restoredIds, themes: themes.restoredIds },
 	};
 }
