@@ -21,12 +21,14 @@ import { useLayout } from "@/hooks/use-layout";
 import { usePalette } from "@/hooks/use-palette";
 import { SPACING, STROKE } from "@/theme/tokens";
 
-const SAMPLE_ROW_COUNT = { phone: 3, tablet: 8 };
+const SAMPLE_ROW_COUNT = { phone: 3, tablet: 6 };
 const MAX_CELL_LENGTH = 28;
 
 interface ImportGridProps {
 	kind: ImportKind;
 	table: Table;
+	/** The page margin that the grid scrolls over, so that the screen's edge cuts a column. */
+	bleedWidth: number;
 	onChangeRoles: (roles: ColumnRoles) => void;
 }
 
@@ -58,14 +60,12 @@ function GridCell({
 }
 
 /** The first rows of the table, with a selector for the role of each column. */
-export function ImportGrid({ kind, table, onChangeRoles }: ImportGridProps): ReactNode {
+export function ImportGrid({ kind, table, bleedWidth, onChangeRoles }: ImportGridProps): ReactNode {
 	const { t } = useTranslation();
-	const { isTablet, isTwoColumn, gutter } = useLayout();
+	const { isTablet } = useLayout();
 	const sampleRows = listDataRows(table.rows)
 		.filter((row) => countFilledCells(row) > 1 || parsePeriodHeading(row.text) === null)
 		.slice(0, isTablet ? SAMPLE_ROW_COUNT.tablet : SAMPLE_ROW_COUNT.phone);
-	// A column that is cut by the edge of the screen shows that the grid scrolls.
-	const bleedWidth = isTwoColumn ? 0 : gutter;
 	const hasHeaders = table.headers.some(Boolean);
 	const roleOptions = [
 		...COLUMN_ROLES[kind].map((role) => ({ value: role, label: t(`import.roles.${role}`) })),

@@ -35,7 +35,9 @@ export function ImportPreviewStep({
 	onConfirm,
 }: ImportPreviewStepProps): ReactNode {
 	const { t } = useTranslation();
-	const { isTwoColumn, isNarrow } = useLayout();
+	const { isTwoColumn, isLandscape, isNarrow, gutter } = useLayout();
+	// On an upright tablet the grid needs the whole width.
+	const isSideBySide = isTwoColumn && isLandscape;
 	const pageStyle = usePageStyle();
 	const { table } = preview.list;
 	const { headline, omissions, limitMessage, warning, confirmLabel, rows } = describePreview(
@@ -61,6 +63,7 @@ export function ImportPreviewStep({
 			<ImportGrid
 				kind={preview.kind}
 				table={table}
+				bleedWidth={isSideBySide ? 0 : gutter}
 				onChangeRoles={(roles) => onChangeOptions({ ...input.options, roles })}
 			/>
 			<ImportOptionFields table={table} options={input.options} onChange={onChangeOptions} />
@@ -84,7 +87,7 @@ export function ImportPreviewStep({
 			}
 		>
 			<View style={{ flex: 1, flexDirection: "row" }}>
-				{isTwoColumn && (
+				{isSideBySide && (
 					<ScrollView
 						style={{ flex: SUMMARY_WIDTH_SHARE }}
 						contentContainerStyle={[pageStyle, { paddingRight: 0 }]}
@@ -96,7 +99,7 @@ export function ImportPreviewStep({
 					data={rows}
 					style={{ flex: 1 }}
 					contentContainerStyle={pageStyle}
-					ListHeaderComponent={isTwoColumn ? undefined : summary}
+					ListHeaderComponent={isSideBySide ? undefined : summary}
 					renderItem={({ item }) => <PreviewListRow row={item} />}
 				/>
 			</View>
