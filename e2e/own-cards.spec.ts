@@ -38,7 +38,7 @@ test("pasted cards, one with several turns and one open, reach the match sheet",
 		await restartApp(preview);
 		await preview.openTab("Matches");
 		await preview.getControl(/^Improv match/).click();
-		await expect(preview.getControl(/^1 /)).toContainText(/heist.*Half-life.*1:00 \+ 2 more/);
+		await expect(preview.getControl(/^1 /)).toContainText(/heist.*Half-life.*1:00\s\+\s2\smore/);
 		await expect(preview.getControl(/^2 /)).toContainText(/salesman.*Captains.*Open/);
 		await preview.press("programme.start");
 	});

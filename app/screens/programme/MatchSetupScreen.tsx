@@ -26,7 +26,7 @@ import { useLayout } from "@/hooks/use-layout";
 import { applySetup, createMatch } from "@/store/programme/match-actions";
 import { updateSettings } from "@/store/settings/settings-actions";
 
-const MIN_TITLE_WIDTH = 150;
+const MIN_TITLE_WIDTH = 136;
 /** Paper leaves this much room above a text field's outline for its label. */
 const FIELD_LABEL_OVERHANG = 6;
 
