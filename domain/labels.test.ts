@@ -18,7 +18,7 @@ const { t } = createI18n("en");
 
 describe("joinDetails", () => {
 	it("isolates a right-to-left part from the figures after it", () => {
-		expect(joinDetails(["מערבון", null, "2 × 3:00"])).toBe("\u2068מערבון\u2069 · 2 × 3:00");
+		expect(joinDetails(["מערבון", null, "2 × 3:00"])).toBe("\u200e\u2068מערבון\u2069 · 2 × 3:00");
 	});
 });
 

@@ -20,7 +20,7 @@ describe("createI18n", () => {
 
 	it("isolates a right-to-left value from the text around it", () => {
 		expect(createI18n("en").t("match.pointsTo", { points: 1, team: "אריות" })).toBe(
-			"+1 \u2068אריות\u2069",
+			"+1 \u200e\u2068אריות\u2069",
 		);
 	});
 

@@ -8,7 +8,7 @@ describe("isolateText", () => {
 		["mixed-direction", "FC אריות 2"],
 		["overridden", "\u202eLions"],
 	])("isolates %s text", (_description, text) => {
-		expect(isolateText(text)).toBe(`\u2068${text}\u2069`);
+		expect(isolateText(text)).toBe(`\u200e\u2068${text}\u2069`);
 	});
 
 	it.each(["Les Œillets", "Львы", "獅子 🎭", ""])("returns %j unchanged", (text) => {
@@ -18,6 +18,8 @@ describe("isolateText", () => {
 
 describe("joinTexts", () => {
 	it("isolates each text separately", () => {
-		expect(joinTexts(["נועה", "Sam", "نور"], ", ")).toBe("\u2068נועה\u2069, Sam, \u2068نور\u2069");
+		expect(joinTexts(["נועה", "Sam", "نور"], ", ")).toBe(
+			"\u200e\u2068נועה\u2069, Sam, \u200e\u2068نور\u2069",
+		);
 	});
 });

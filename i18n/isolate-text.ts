@@ -1,3 +1,5 @@
+/** Sets the direction of a line that starts with the text: some renderers look inside an isolate. */
+const LEFT_TO_RIGHT_MARK = "\u200e";
 const FIRST_STRONG_ISOLATE = "\u2068";
 const POP_DIRECTIONAL_ISOLATE = "\u2069";
 
@@ -11,7 +13,7 @@ const RIGHT_TO_LEFT_CHARACTER =
  */
 export function isolateText(text: string): string {
 	return RIGHT_TO_LEFT_CHARACTER.test(text)
-		? FIRST_STRONG_ISOLATE + text + POP_DIRECTIONAL_ISOLATE
+		? LEFT_TO_RIGHT_MARK + FIRST_STRONG_ISOLATE + text + POP_DIRECTIONAL_ISOLATE
 		: text;
 }
 

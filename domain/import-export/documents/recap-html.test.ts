@@ -107,7 +107,7 @@ describe("buildRecapHtml", () => {
 	it("isolates a right-to-left player from the team name beside it", () => {
 		const stars = [{ teamId: "red", playerName: "נועה" }, null, null];
 
-		expect(buildTextContent({ stars })).toContain("\u2068נועה\u2069 · Red Herrings");
+		expect(buildTextContent({ stars })).toContain("\u200e\u2068נועה\u2069 · Red Herrings");
 	});
 
 	it("omits the referee's card notes", () => {

@@ -82,7 +82,9 @@ describe("buildRecapText", () => {
 			cards: createTestCards([{ winnerTeamId: "red" }]),
 		});
 
-		expect(result).toBe("\u2068אריות\u2069 win\n\u2068אריות\u2069 1 – 0 \u2068نسور\u2069");
+		expect(result).toBe(
+			"\u200e\u2068אריות\u2069 win\n\u200e\u2068אריות\u2069 1 – 0 \u200e\u2068نسور\u2069",
+		);
 	});
 
 	it("omits the referee's card notes", () => {

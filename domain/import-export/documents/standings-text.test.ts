@@ -23,6 +23,6 @@ describe("buildStandingsText", () => {
 	it("isolates a right-to-left team name from its rank", () => {
 		const matches = createResultMatches({ teams: ["אריות", "Owls"], votes: [1, 0] });
 
-		expect(buildStandingsText("all_time", matches, t)).toContain("1 · \u2068אריות\u2069\n");
+		expect(buildStandingsText("all_time", matches, t)).toContain("1 · \u200e\u2068אריות\u2069\n");
 	});
 });
