@@ -75,6 +75,8 @@ export function ImportGrid({ kind, table, bleedWidth, onChangeRoles }: ImportGri
 	return (
 		<ScrollView
 			horizontal
+			role="toolbar"
+			aria-label={t("import.columns")}
 			persistentScrollbar
 			style={{ flexGrow: 0, marginHorizontal: -bleedWidth }}
 			contentContainerStyle={{ flexGrow: 1, paddingHorizontal: bleedWidth }}

@@ -8,6 +8,7 @@ export const fileImport = {
 		pastedList: "Pasted list",
 		checkColumns: "Check what each column holds.",
 		nothingToAdd: "Nothing to add",
+		columns: "Columns",
 		column: "Column {{columnNumber}}",
 		ignoredColumn: "Ignored",
 		roles: {

@@ -10,6 +10,7 @@ export const fileImport: typeof english = {
 		pastedList: "Liste collée",
 		checkColumns: "Vérifiez ce que contient chaque colonne.",
 		nothingToAdd: "Rien à ajouter",
+		columns: "Colonnes",
 		column: "Colonne {{columnNumber}}",
 		ignoredColumn: "Ignorée",
 		roles: {
