@@ -18,7 +18,7 @@ import { selectHasRunningCountdown, updateAllCountdowns } from "./running-countd
 const TICK_INTERVAL_MS = 250;
 /** A smaller difference between the wall clock and the monotonic clock is jitter. */
 const MIN_CORRECTION_MS = 100;
-/** In the background, a later alert was due while the process was suspended, and stays silent. */
+/** A later alert was due while the process was suspended, or before an Undo, and stays silent. */
 const MAX_ALERT_DELAY_MS = 1500;
 
 interface ClockReading {
@@ -43,7 +43,7 @@ function selectWarnSec(state: AppState): readonly number[] {
 	return selectIsPreparing(state) ? [] : state.settings.warnSec;
 }
 
-/** Signals the latest alert since `sinceMs`. In the foreground, only the clock makes one late. */
+/** Signals the latest due alert, unless it was missed. */
 function signalDueAlert(
 	store: AppStore,
 	sinceMs: number,
@@ -53,7 +53,10 @@ function signalDueAlert(
 	const state = store.getState();
 	const countdown = selectActiveCountdown(state);
 	const alert = countdown && findDueAlert(countdown, selectWarnSec(state), sinceMs, nowMs);
-	if (!alert || (!wasInForeground && nowMs - alert.atMs > MAX_ALERT_DELAY_MS)) return;
+	if (!alert) return;
+	// In the foreground, a delay since the tick at `sinceMs` is a correction of the clock.
+	const delayMs = (wasInForeground ? sinceMs : nowMs) - alert.atMs;
+	if (delayMs > MAX_ALERT_DELAY_MS) return;
 
 	const endEvent = selectIsPreparing(state) ? "caucus" : "end";
 	const event = alert.remainingSec > 0 ? "warn" : endEvent;

@@ -1,24 +1,31 @@
-import { updateMatchCountdowns } from "@/domain/play/play";
+import { findMatchCountdown, updateMatchCountdowns } from "@/domain/play/play";
 import { type CountdownChange, isRunning } from "@/domain/timer/countdown";
 import type { AppState, AppStore } from "@/store/app-store";
-import { updateMatch } from "@/store/match-updates";
 import { updatePendingCountdown } from "@/store/quick-improv/auto-advance-actions";
 import { updateQuickCountdown } from "@/store/quick-improv/quick-run-actions";
 import { selectActiveCountdown } from "./active-countdown";
 
-// Beside the one active countdown, each match in progress may have a running periodCountdown.
+// Beside the one active countdown, each match in progress may have a running periodCountdown, and
+// the match that Undo restores may have a countdown that was stopped by mistake.
 
 export function selectHasRunningCountdown(state: AppState): boolean {
 	const periodCountdowns = Object.values(state.matchesById).map((match) => match.periodCountdown);
-	return [selectActiveCountdown(state), ...periodCountdowns].some(
+	const undoCountdown = state.previousMatch && findMatchCountdown(state.previousMatch);
+	return [selectActiveCountdown(state), undoCountdown, ...periodCountdowns].some(
 		(countdown) => countdown !== null && isRunning(countdown),
 	);
 }
 
+/** This is not a change by the user, so each match keeps its `updatedAt` and its Undo. */
 export function updateAllCountdowns(store: AppStore, change: CountdownChange): void {
 	updateQuickCountdown(store, change);
 	updatePendingCountdown(store, change);
-	for (const matchId of Object.keys(store.getState().matchesById)) {
-		updateMatch(store, matchId, (match) => updateMatchCountdowns(match, change));
+	for (const match of Object.values(store.getState().matchesById)) {
+		const changedMatch = updateMatchCountdowns(match, change);
+		if (changedMatch === match) continue;
+		store.setState({ matchesById: { ...store.getState().matchesById, [match.id]: changedMatch } });
 	}
+	const { previousMatch } = store.getState();
+	if (previousMatch)
+		store.setState({ previousMatch: updateMatchCountdowns(previousMatch, change) });
 }
