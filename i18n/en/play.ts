@@ -158,7 +158,7 @@ export const play = {
 		thisMatch: "Rules of this match",
 		thisMatchHint:
 			"A change applies to the whole match, earlier votes and fouls included. The score here shows the result.",
-		saved: "Rules saved",
+		changed: "Rules changed",
 		pointsPerWin: "Points per win",
 		pointsPerDraw: "Points for a draw",
 		pointsPerDrawHint: "To each team",

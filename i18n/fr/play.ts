@@ -160,7 +160,7 @@ export const play: typeof english = {
 		thisMatch: "Règles de ce match",
 		thisMatchHint:
 			"Une modification vaut pour tout le match, votes et fautes passés compris. Le score affiché en montre l’effet.",
-		saved: "Règles enregistrées",
+		changed: "Règles modifiées",
 		pointsPerWin: "Points par victoire",
 		pointsPerDraw: "Points en cas d’égalité",
 		pointsPerDrawHint: "Pour chaque équipe",

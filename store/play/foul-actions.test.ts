@@ -125,7 +125,7 @@ describe("the notice of editMatchRules", () => {
 
 		editMatchRules(store, "match-1", { ...DEFAULT_MATCH_RULES, expulsionFoulCount: 0 });
 
-		expect(listNoticeLines(store)).toEqual(["Rules saved", "Noor is no longer expelled"]);
+		expect(listNoticeLines(store)).toEqual(["Rules changed", "Noor is no longer expelled"]);
 	});
 });
 

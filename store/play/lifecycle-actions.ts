@@ -13,7 +13,7 @@ export function editMatchRules(store: AppStore, matchId: string, rules: MatchRul
 		store,
 		matchId,
 		(match) => lifecycle.editMatchRules(match, rules),
-		() => [{ key: "rules.saved" }],
+		() => [{ key: "rules.changed" }],
 		describeConsequences,
 	);
 }
