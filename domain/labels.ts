@@ -1,6 +1,5 @@
 import type { TFunction } from "i18next";
 import type { FoulOutcome } from "@/domain/play/fouls";
-import { calculatePlayingSec } from "@/domain/programme/programme";
 import { hasEqualDurations } from "@/domain/timer/turns";
 import { joinTexts } from "@/i18n/isolate-text";
 import { type Card, DRAW_VOTE, type Improvisation } from "@/models/card";
@@ -57,12 +56,12 @@ export function formatCardResult(match: Match, card: Card, t: TFunction): string
 	return findTeam(match, card.winnerTeamId)?.name ?? t("card.notPlayed");
 }
 
-/** Returns "4 cards · 17 min". */
-export function formatCardTotals(cards: Card[], t: TFunction): string {
-	if (cards.length === 0) return t("documents.noCards");
+/** Returns "4 cards · about 27 min". */
+export function formatCardTotals(cardCount: number, estimatedSec: number, t: TFunction): string {
+	if (cardCount === 0) return t("documents.noCards");
 	return joinDetails([
-		t("card.count", { count: cards.length }),
-		formatRoundedDuration(calculatePlayingSec(cards), t),
+		t("card.count", { count: cardCount }),
+		t("programme.estimate", { duration: formatRoundedDuration(estimatedSec, t) }),
 	]);
 }
 

@@ -7,7 +7,7 @@ export function createDocumentContext(
 	language: Language = "en",
 	categories: Category[] = [],
 ): DocumentContext {
-	return { t: createI18n(language).t, language, categories };
+	return { t: createI18n(language).t, language, categories, caucusSec: 30 };
 }
 
 /** Returns `markup` with one space in place of its head and of each run of tags and whitespace. */

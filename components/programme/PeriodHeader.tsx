@@ -5,8 +5,7 @@ import { View } from "react-native";
 import { IconButton } from "@/components/ui/IconButton";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useAppState } from "@/contexts/store-context";
-import { formatRoundedDuration } from "@/domain/durations";
-import { formatPeriodName, joinDetails } from "@/domain/labels";
+import { formatCardTotals, formatPeriodName } from "@/domain/labels";
 import { isOvertime } from "@/domain/match-queries";
 import {
 	estimatePeriod,
@@ -26,14 +25,8 @@ function formatEstimate(
 	limitSec: number | null,
 	t: TFunction,
 ): string {
-	if (cards.length === 0) return t("documents.noCards");
-	if (limitSec !== null) {
-		return t("programme.estimateOf", { minutes: roundedSec / 60, limitMinutes: limitSec / 60 });
-	}
-	return joinDetails([
-		t("card.count", { count: cards.length }),
-		t("programme.estimate", { duration: formatRoundedDuration(roundedSec, t) }),
-	]);
+	if (limitSec === null || cards.length === 0) return formatCardTotals(cards.length, roundedSec, t);
+	return t("programme.estimateOf", { minutes: roundedSec / 60, limitMinutes: limitSec / 60 });
 }
 
 export function PeriodHeader({ match, period }: { match: Match; period: number }): ReactNode {

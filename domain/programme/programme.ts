@@ -1,7 +1,6 @@
 import { createCard, insertCard, replaceCards, updateCard } from "@/domain/card-list";
 import { findCard, isEditable, listPeriodCards, listPeriods } from "@/domain/match-queries";
-import { listTurns } from "@/domain/timer/turns";
-import type { Card, CardContent, Improvisation } from "@/models/card";
+import type { Card, CardContent } from "@/models/card";
 import { MAX_COUNT } from "@/models/limits";
 import type { Match } from "@/models/match";
 
@@ -71,9 +70,4 @@ export function getAdjacentPosition(
 	if (!listOpenPeriods(match).includes(period)) return null;
 	if (staysInPeriod) return { period, order };
 	return direction === "up" ? { period } : { period, order: 0 };
-}
-
-/** Returns the total duration of the timed turns of `cards`. */
-export function calculatePlayingSec(cards: readonly Improvisation[]): number {
-	return cards.flatMap(listTurns).reduce((totalSec, turn) => totalSec + (turn.durationSec ?? 0), 0);
 }

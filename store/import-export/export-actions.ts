@@ -72,7 +72,8 @@ export async function runDataExport(
 }
 
 function getDocumentContext(store: AppStore, t: TFunction): DocumentContext {
-	return { t, language: getLanguage(store), categories: store.getState().categories };
+	const { categories, settings } = store.getState();
+	return { t, language: getLanguage(store), categories, caucusSec: settings.caucusSec };
 }
 
 export function buildMatchText(

@@ -7,4 +7,6 @@ export interface DocumentContext {
 	language: Language;
 	/** A card stores only its category's name; the rule is looked up here. */
 	categories: readonly Category[];
+	/** Part of the estimated running time of each card. */
+	caucusSec: number;
 }

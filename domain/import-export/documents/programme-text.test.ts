@@ -20,21 +20,25 @@ describe("buildProgrammeText", () => {
 	it("lists a period's time and cards, numbered from the start of the match", () => {
 		expect(
 			buildParagraphs([{}, { period: 2, durationsSec: [120], categoryName: "Sung" }]),
-		).toContain("Period 2: 1 card · 2\u00a0min\n2 · Card 2\nMixed · Unlimited · Sung · 2:00");
+		).toContain("Period 2: 1 card · about 4\u00a0min\n2 · Card 2\nMixed · Unlimited · Sung · 2:00");
 	});
 
-	it("counts a compared card twice in the total", () => {
+	it("adds up the rounded estimates of the periods in the total", () => {
 		const paragraphs = buildParagraphs([{}, { period: 2, nature: "compared" }]);
 
-		expect(paragraphs.at(-1)).toBe("Total: 2 cards · 9\u00a0min");
+		expect(paragraphs.at(-1)).toBe("Total: 2 cards · about 13\u00a0min");
+	});
+
+	it("estimates the time of an untimed card", () => {
+		expect(buildParagraphs([{ durationsSec: [] }]).at(-1)).toBe("Total: 1 card · about 7\u00a0min");
 	});
 
 	it("omits a discarded card from its period and from the total", () => {
 		expect(buildParagraphs([{ state: "discarded" }, {}]).slice(1)).toEqual([
-			"Period 1: 1 card · 3\u00a0min\n2 · Card 2\nMixed · Unlimited · 3:00",
+			"Period 1: 1 card · about 5\u00a0min\n2 · Card 2\nMixed · Unlimited · 3:00",
 			"Period 2: No cards",
 			"Period 3: No cards",
-			"Total: 1 card · 3\u00a0min",
+			"Total: 1 card · about 5\u00a0min",
 		]);
 	});
 

@@ -4,7 +4,7 @@ import { createStarterBank } from "@/domain/themes/starter-bank";
 import type { Card } from "@/models/card";
 import { createTestCards, createTestMatch, TEST_NOW_MS } from "@/test/factories";
 import { createGenerationContext } from "@/test/generation-context";
-import { calculatePlayingSec } from "../programme";
+import { estimatePlayingSec } from "../estimate";
 import { arrangeCards } from "./arrange";
 import { generateProgramme } from "./generate";
 
@@ -52,7 +52,11 @@ describe("3 × 4 programmes of the starter themes, over 1,000 seeds", () => {
 
 	it("have a median difference of at most 2 minutes between the longest and shortest period", () => {
 		const differencesSec = programmes
-			.map((periods) => periods.map(calculatePlayingSec))
+			.map((periods) =>
+				periods.map((cards) =>
+					cards.reduce((sumSec, card) => sumSec + estimatePlayingSec(card), 0),
+				),
+			)
 			.map((lengthsSec) => Math.max(...lengthsSec) - Math.min(...lengthsSec))
 			.sort((first, second) => first - second);
 

@@ -1,4 +1,5 @@
 import { compareIsoDates } from "@/domain/compare-iso-dates";
+import { getOriginalId } from "@/domain/import-export/backup/restore-matches";
 import { memoizeByReference } from "@/domain/memoize";
 import { listMatches } from "@/domain/programme/match-list";
 import type { Match, MatchesById } from "@/models/match";
@@ -16,19 +17,6 @@ function getSeasonStartYear(calendarDate: string): number {
 	return month >= FIRST_MONTH ? year : year - 1;
 }
 
-/** Returns the id that `match` and its copies have in common, also after the original is deleted. */
-function getOriginalId(match: Match, matchesById: MatchesById): string {
-	const visitedIds = new Set([match.id]);
-	let originalId = match.id;
-	let parentId = match.copiedFromId;
-	while (parentId !== null && !visitedIds.has(parentId)) {
-		visitedIds.add(parentId);
-		originalId = parentId;
-		parentId = matchesById[parentId]?.copiedFromId ?? null;
-	}
-	return originalId;
-}
-
 /** Orders the versions of one match by `updatedAt`. With equal values, the original is last. */
 function compareVersions(first: Match, second: Match): number {
 	return (
@@ -41,9 +29,7 @@ function compareVersions(first: Match, second: Match): number {
 const listCountedMatches = memoizeByReference((matchesById: MatchesById): Match[] => {
 	const finishedMatches = listMatches(matchesById).filter(({ status }) => status === "finished");
 	const latestVersions = new Map(
-		[...finishedMatches]
-			.sort(compareVersions)
-			.map((match) => [getOriginalId(match, matchesById), match]),
+		[...finishedMatches].sort(compareVersions).map((match) => [getOriginalId(match), match]),
 	);
 	const countedMatches = new Set(latestVersions.values());
 	return finishedMatches.filter((match) => countedMatches.has(match));
