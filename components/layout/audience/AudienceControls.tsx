@@ -96,6 +96,9 @@ export function AudienceControls({
 	const { showMenu } = useSheets();
 	const palette = usePalette();
 	const { isLandscape } = useLayout();
+	const mainActions = primary ? [...secondary, primary] : secondary;
+	// In portrait the buttons take several rows, and the slide would show between them.
+	const hasTray = !isLandscape && mainActions.length > 0;
 	const opacity = useSharedValue(1);
 	const fadeStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
 
@@ -165,8 +168,7 @@ export function AudienceControls({
 				isWrapping
 				style={[
 					{ alignItems: "flex-end" },
-					// In portrait the buttons take several rows, and the slide would show between them.
-					!isLandscape && {
+					hasTray && {
 						padding: SPACING.sm,
 						borderRadius: CORNER.xl,
 						backgroundColor: palette.raised,
@@ -174,7 +176,7 @@ export function AudienceControls({
 				]}
 			>
 				{renderGroup(tools, "left")}
-				{renderGroup(primary ? [...secondary, primary] : secondary, "right")}
+				{renderGroup(mainActions, "right")}
 			</Row>
 		</Animated.View>
 	);

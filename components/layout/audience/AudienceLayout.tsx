@@ -13,6 +13,8 @@ import { usePalette } from "@/hooks/use-palette";
 import { type AudienceActions, AudienceControls } from "./AudienceControls";
 
 const CONTROLS_DURATION_MS = 6000;
+/** On a phone the controls would cover the card's details, so the slide leaves them this share of the height. */
+const PHONE_CONTROLS_SHARE = 0.2;
 
 /** The least space that a slide has at a scale of 1, without the band and with it. */
 const SLIDE_SIZE = { width: 640, height: 540 };
@@ -54,8 +56,9 @@ export function AudienceLayout({
 }: AudienceLayoutProps): ReactNode {
 	const { t } = useTranslation();
 	const palette = usePalette();
-	const { isLandscape } = useLayout();
-	const windowScale = getScale(useWindowDimensions(), WINDOW_SIZE);
+	const { isLandscape, isTablet } = useLayout();
+	const windowSize = useWindowDimensions();
+	const windowScale = getScale(windowSize, WINDOW_SIZE);
 	const [slideSize, measureSlide] = useMeasuredSize();
 	const [controls, setControls] = useExpiringState(true, CONTROLS_DURATION_MS);
 	// When the panel closes, the slide that follows it is uncovered.
@@ -64,6 +67,8 @@ export function AudienceLayout({
 	usePreventRemove(Boolean(panel), () => onClosePanel?.());
 	useAudienceSubject(subjectId);
 	useKeepAwake(true);
+
+	const marginBottom = controls && !isTablet ? PHONE_CONTROLS_SHARE * windowSize.height : 0;
 
 	function handleAction(): void {
 		setControls(true);
@@ -87,7 +92,7 @@ export function AudienceLayout({
 				<View
 					testID="audience-slide"
 					onLayout={measureSlide}
-					style={[styles.inert, { flex: 1, overflow: "hidden" }]}
+					style={[styles.inert, { flex: 1, marginBottom, overflow: "hidden" }]}
 				>
 					<AudienceScaleContext value={slideSize ? getScale(slideSize, SLIDE_SIZE) : windowScale}>
 						{children}

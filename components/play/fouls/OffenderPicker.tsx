@@ -94,8 +94,10 @@ function PlayerChoice({
 			onPress={() => onChange({ teamId: team.id, playerName: isSelected ? null : playerName })}
 			style={{
 				minHeight: cellHeight,
-				flexDirection: "column",
-				gap: SPACING.hair,
+				flexWrap: "wrap",
+				alignContent: "center",
+				columnGap: SPACING.xs,
+				rowGap: 0,
 				paddingHorizontal: SPACING.hair,
 			}}
 		>
