@@ -56,7 +56,7 @@ export function AudienceLayout({
 }: AudienceLayoutProps): ReactNode {
 	const { t } = useTranslation();
 	const palette = usePalette();
-	const { isLandscape, isTablet } = useLayout();
+	const { isLandscape, isTablet, isNarrow } = useLayout();
 	const windowSize = useWindowDimensions();
 	const windowScale = getScale(windowSize, WINDOW_SIZE);
 	const [slideSize, measureSlide] = useMeasuredSize();
@@ -68,7 +68,9 @@ export function AudienceLayout({
 	useAudienceSubject(subjectId);
 	useKeepAwake(true);
 
-	const marginBottom = controls && !isTablet ? PHONE_CONTROLS_SHARE * windowSize.height : 0;
+	// On a narrow phone, a long card needs the full height.
+	const reservesSpace = controls !== null && !isTablet && !isNarrow;
+	const marginBottom = reservesSpace ? PHONE_CONTROLS_SHARE * windowSize.height : 0;
 
 	function handleAction(): void {
 		setControls(true);

@@ -9,6 +9,9 @@ import { CONTROL_HEIGHT, SPACING } from "@/theme/tokens";
 import { FoulTypePicker } from "./FoulTypePicker";
 import { OffenderPicker } from "./OffenderPicker";
 
+/** A longer word would break inside a cell of the roster's usual width. */
+const LONG_WORD_PATTERN = /[^\s-]{11}/;
+
 interface FoulFieldsProps {
 	match: Match;
 	form: FoulForm;
@@ -22,6 +25,7 @@ export function FoulFields({ match, form, arrangement }: FoulFieldsProps): React
 	const { isNarrow, isTablet, gutter } = useLayout();
 	const isSideBySide = arrangement === "side_by_side";
 	const extraColumnCount = arrangement === "dense" ? 1 : 0;
+	const hasLongName = match.teams.some(({ players }) => LONG_WORD_PATTERN.test(players.join(" ")));
 	const groupStyle = { flex: isSideBySide ? 1 : undefined, gap: SPACING.xs };
 	const pickerProps = {
 		values: form.values,
@@ -33,7 +37,11 @@ export function FoulFields({ match, form, arrangement }: FoulFieldsProps): React
 		<View style={isSideBySide ? { flexDirection: "row", gap: gutter } : { gap: SPACING.md }}>
 			<View style={groupStyle}>
 				<FieldMessage error={form.getError("teamId") && t("foul.teamRequired")} />
-				<OffenderPicker {...pickerProps} match={match} columnCount={2 + extraColumnCount} />
+				<OffenderPicker
+					{...pickerProps}
+					match={match}
+					columnCount={(hasLongName ? 1 : 2) + extraColumnCount}
+				/>
 			</View>
 			<View style={groupStyle} onLayout={form.measureTypes}>
 				<FieldMessage error={form.getError("type") && t("foul.typeRequired")} />

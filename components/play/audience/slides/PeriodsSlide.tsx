@@ -14,7 +14,7 @@ import { AUDIENCE_SIZE, CORNER } from "@/theme/tokens";
 
 /** The `flex` of the columns. A period's is 1. */
 const NAME_FLEX = 3;
-const TOTAL_FLEX = 1.4;
+const TOTAL_FLEX = 1.8;
 
 function TeamRow({ match, score }: { match: Match; score: TeamScore }): ReactNode {
 	const scale = useAudienceScale();
