@@ -1,4 +1,5 @@
 import { expect } from "@playwright/test";
+import { DISPLAYS } from "./support/displays";
 import { dragVertically, swipeHorizontally } from "./support/gestures";
 import { type Preview, test } from "./support/preview";
 
@@ -105,6 +106,23 @@ test("a double tap on the Undo of a foul does not vote", async ({ preview }) => 
 	await doubleTap(preview, "Undo");
 
 	await expect(preview.getText("Who won the vote?")).toBeVisible();
+});
+
+test("a notice leaves the vote targets whole on a phone in landscape", async ({
+	preview,
+	page,
+}) => {
+	await page.setViewportSize(DISPLAYS["phone-landscape"].viewport);
+	await revealMixedCard(preview);
+	await preview.press("actions.more");
+	await preview.press("board.voteWithoutTimer");
+
+	for (const name of ["Foul", /^Red Herrings/, "Cliché", "Cliché on Red Herrings"])
+		await preview.getControl(name).first().click();
+
+	await expect(preview.getControl("Undo")).toBeVisible();
+	// A short timeout, since the targets regain their height when the notice expires.
+	await expect(preview.getControl("Blue Moons")).toBeInViewport({ ratio: 1, timeout: 1000 });
 });
 
 test("a tap on the selected tab scrolls its list to the top", async ({ preview, page }) => {

@@ -22,7 +22,9 @@ import { SPACING } from "@/theme/tokens";
 
 export function VoteScreen({ match, card }: { match: Match; card: Card }): ReactNode {
 	const { t } = useTranslation();
-	const { isTwoColumn } = useLayout();
+	const { isTwoColumn, isShort } = useLayout();
+	// On a short screen, fouls above the targets would leave no height for a notice under them.
+	const hasFoulsBeside = isTwoColumn && isShort;
 	const foulAction = useFoulAction(match.id);
 	const { createTeamAction, drawAction } = useVoteActions(match.id);
 	useAnnouncement(t("vote.title"));
@@ -35,13 +37,14 @@ export function VoteScreen({ match, card }: { match: Match; card: Card }): React
 		>
 			<ScreenBody noticeMode="inline">
 				<ScrollBody contentContainerStyle={{ gap: SPACING.sm }}>
-					<SceneFouls match={match} card={card} />
+					{!hasFoulsBeside && <SceneFouls match={match} card={card} />}
 					<AppText variant="titleSmall" isMuted isCentred numberOfLines={2}>
 						{card.themeText}
 					</AppText>
 					<View
 						style={{ flexGrow: 1, flexDirection: isTwoColumn ? "row" : "column", gap: SPACING.sm }}
 					>
+						{hasFoulsBeside && <SceneFouls match={match} card={card} style={{ width: "40%" }} />}
 						{calculateScores(match).map((score) => (
 							<VoteTarget
 								key={score.team.id}

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import type { ViewProps } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { ColourMark } from "@/components/ui/ColourMark";
 import { Panel } from "@/components/ui/Panel";
@@ -40,15 +41,20 @@ function SceneFoulRow({ match, outcome }: { match: Match; outcome: FoulOutcome }
 	);
 }
 
+interface SceneFoulsProps extends Pick<ViewProps, "style"> {
+	match: Match;
+	card: Card;
+}
+
 /** The fouls of the card in play, which the referee announces before the vote. */
-export function SceneFouls({ match, card }: { match: Match; card: Card }): ReactNode {
+export function SceneFouls({ match, card, style }: SceneFoulsProps): ReactNode {
 	const { t } = useTranslation();
 	const palette = usePalette();
 	const outcomes = listCardFoulOutcomes(match, card);
 
 	if (outcomes.length === 0) return null;
 	return (
-		<Panel style={{ gap: SPACING.sm, paddingVertical: SPACING.md }}>
+		<Panel style={[{ gap: SPACING.sm, paddingVertical: SPACING.md }, style]}>
 			<AppText role="heading" variant="labelMedium" colour={palette.warning}>
 				{t("vote.announceFirst")}
 			</AppText>
