@@ -21,7 +21,7 @@ describe("the deck", () => {
 	it("accepts an added card when empty", async () => {
 		await resumeMatch({ currentPeriod: 2 }, BANK);
 
-		await pressControls("Add card", "Draw a theme", "Save");
+		await pressControls("Add card", "Draw", "Save");
 
 		expect(screen.getByText("1 card left in this period")).toBeOnTheScreen();
 	});
@@ -62,7 +62,7 @@ describe("a revealed card", () => {
 		const cards = createTestCards([{ state: "revealed", themeText: "" }]);
 		await resumeMatch({ cards }, BANK);
 
-		await pressControls("Set theme", "Draw a theme", "Save", "Play");
+		await pressControls("Set theme", "Draw", "Save", "Play");
 
 		expect(screen.getByRole("heading", { name: "Caucus" })).toBeOnTheScreen();
 		expect(screen.getByText("The spare key")).toBeOnTheScreen();
@@ -72,6 +72,18 @@ describe("a revealed card", () => {
 		await resumeMatch({ cards: createTestCards([{ state: "revealed", categoryName: null }]) });
 
 		expect(screen.getByText("Free")).toBeOnTheScreen();
+	});
+});
+
+describe("a revealed card whose category was renamed", () => {
+	it("still shows the rule", async () => {
+		const cards = createTestCards([{ state: "revealed", categoryName: "Sung" }]);
+		const category = { ...BANK.categories[0], name: "Opera", formerNames: ["Sung"] };
+		await resumeMatch({ cards }, { categories: [category] });
+
+		await pressControls(/^Show the rule/);
+
+		expect(screen.getByText("Every line is sung.")).toBeOnTheScreen();
 	});
 });
 
