@@ -94,8 +94,8 @@ describe("a restart after an hour closed", () => {
 
 	it("keeps an edited roster", async () => {
 		const device = await revealCard();
-		await pressControls("More actions", "Teams and details");
-		await fillField("Team 2 players", "Jules, Priya, Zoé");
+		await pressControls("More actions", "Teams and details", "Team 2 players: Add players");
+		await fillField("Team 2 players", "Zoé");
 		await pressControls("Save");
 
 		await openRecapAfterRestart(device);

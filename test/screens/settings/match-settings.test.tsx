@@ -90,7 +90,7 @@ describe("card backs", () => {
 	it("preselect the chosen one in the setup of a new match", async () => {
 		await openMatchSettings();
 
-		await pressControls("Ice rink", "Back", "New match");
+		await pressControls("Ice rink", "Back", "New match", "More");
 
 		expect(getControl("Ice rink")).toBeChecked();
 	});
