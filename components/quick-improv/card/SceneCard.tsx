@@ -8,6 +8,7 @@ import { joinDetails } from "@/domain/labels";
 import { formatScenePlayers } from "@/domain/quick-improv/run-labels";
 import { useSceneCategory } from "@/hooks/quick-improv/use-quick-scene";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { useLayout } from "@/hooks/use-layout";
 import type { QuickScene } from "@/models/session";
 import { CARD_COLOURS, LIGHT_PALETTE } from "@/theme/palettes";
 import { ICON_SIZE, SPACING } from "@/theme/tokens";
@@ -42,6 +43,9 @@ interface SceneCardProps {
 export function SceneCard({ scene, isEditable }: SceneCardProps): ReactNode {
 	const { t } = useTranslation();
 	const [isTyping, setIsTyping] = useState(false);
+	// On a short screen the card scrolls, and the names matter more than its details.
+	const { isShort } = useLayout();
+	const lineup = <LineupRows scene={scene} />;
 	useAnnouncement(isTyping ? null : joinDetails([scene.themeText, scene.categoryName]));
 
 	return (
@@ -50,11 +54,16 @@ export function SceneCard({ scene, isEditable }: SceneCardProps): ReactNode {
 			blankText={t("quick.noTheme")}
 			actions={isEditable && <ThemeActions isTyping={isTyping} onTypingChange={setIsTyping} />}
 			themeInput={isTyping && <ThemeInput onClose={() => setIsTyping(false)} />}
-			belowTheme={<SuggestionRows suggestions={scene.suggestions} />}
+			belowTheme={
+				<>
+					{isShort && lineup}
+					<SuggestionRows suggestions={scene.suggestions} />
+				</>
+			}
 			belowDetails={
 				<>
 					<PlayerShortage players={scene.players} />
-					<LineupRows scene={scene} />
+					{!isShort && lineup}
 				</>
 			}
 		/>
