@@ -17,7 +17,7 @@ function sumValues(values: number[]): number {
 	return values.reduce((total, value) => total + value, 0);
 }
 
-function calculateVotePoints(match: Match, card: Card, team: Team): number {
+export function calculateVotePoints(match: Match, card: Card, team: Team): number {
 	if (card.winnerTeamId === DRAW_VOTE) return match.rules.pointsPerDraw;
 	return card.winnerTeamId === team.id ? match.rules.pointsPerWin : 0;
 }
