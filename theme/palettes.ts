@@ -71,6 +71,14 @@ export const CARD_COLOURS = {
 	shadow: "0 1px 5px rgba(0, 0, 0, 0.25)",
 } as const;
 
+/** The puck is rubber grey in both schemes: a black one would vanish on the dark page. */
+export const PUCK_COLOURS = {
+	top: "#43474E",
+	side: "#17191C",
+	highlight: "#5B606A",
+	shadow: "rgba(0, 0, 0, 0.3)",
+} as const;
+
 /** The colours of the logo and of the built-in card backs. */
 export const ARTWORK_COLOURS = {
 	ink: INK,

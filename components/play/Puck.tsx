@@ -1,109 +1,122 @@
 import { type ReactNode, useEffect } from "react";
-import { View } from "react-native";
+import { View, type ViewStyle } from "react-native";
 import Animated, {
 	Easing,
-	type SharedValue,
+	interpolate,
 	useAnimatedStyle,
 	useSharedValue,
+	withSequence,
 	withTiming,
 } from "react-native-reanimated";
 import { FittedBox } from "@/components/ui/FittedBox";
-import { FittedText } from "@/components/ui/FittedText";
 import { SPIN_DURATION_MS } from "@/hooks/play/use-puck-result";
 import { usePalette } from "@/hooks/use-palette";
-import { useTeamFill } from "@/hooks/use-team-fill";
 import type { Team } from "@/models/team";
-import { ARTWORK_COLOURS } from "@/theme/palettes";
-import { getTeamTextColour } from "@/theme/team-colours";
+import { PUCK_COLOURS } from "@/theme/palettes";
 import { STROKE } from "@/theme/tokens";
+import { PUCK_THICKNESS, PuckBody } from "./PuckBody";
+import { getPuckPose, REST_ANGLE } from "./puck-pose";
 
-const TURNS_PER_TOSS = 4;
+const FLIGHT = { duration: SPIN_DURATION_MS, easing: Easing.linear };
+const LANDING = { duration: 650, easing: Easing.linear };
 
-// Sizes as fractions of the available square.
-const PUCK_SIZE = 0.86;
-const RIM_SIZE = 0.06;
-const NAME_INSET = 0.11;
-const NAME_SIZE = 0.15;
+// Multiples of the puck's diameter.
+const SCENE_HEIGHT = 1.65;
+const FLOOR_DIAMETER = 1.4;
+const REST_TOP = 0.5;
+const TOSS_HEIGHT = 0.62;
+const SHADOW_DIAMETER = 1.08;
 
-interface PuckFaceProps {
-	team: Team;
-	sideLength: number;
-	turnCount: SharedValue<number>;
-	/** 0 for the face that lands upwards, 0.5 for the other. */
-	turnOffset: number;
+/** The fraction of its size that the puck loses at the top of the toss. */
+const APEX_SHRINKAGE = 0.3;
+const FLOOR_SCALE_Y = Math.cos(REST_ANGLE);
+
+/** Returns the style of a circle centred under the puck at rest, before its foreshortening. */
+function getFloorCircleStyle(puckDiameter: number, relativeDiameter: number): ViewStyle {
+	const floorCentre = REST_TOP + (1 + Math.sin(REST_ANGLE) * PUCK_THICKNESS) / 2;
+	return {
+		position: "absolute",
+		top: (floorCentre - relativeDiameter / 2) * puckDiameter,
+		width: relativeDiameter * puckDiameter,
+		height: relativeDiameter * puckDiameter,
+		borderRadius: puckDiameter,
+	};
 }
 
-function PuckFace({ team, sideLength, turnCount, turnOffset }: PuckFaceProps): ReactNode {
-	const palette = usePalette();
-	const fillStyle = useTeamFill(team.colour);
-	const animatedStyle = useAnimatedStyle(() => {
-		const projection = Math.cos((turnCount.get() + turnOffset) * 2 * Math.PI);
-		return {
-			opacity: projection > 0 ? 1 : 0,
-			transform: [{ scaleY: Math.max(RIM_SIZE, projection) }],
-		};
-	});
-
-	return (
-		<Animated.View
-			aria-hidden
-			style={[
-				{
-					position: "absolute",
-					width: sideLength * PUCK_SIZE,
-					height: sideLength * PUCK_SIZE,
-					padding: sideLength * RIM_SIZE,
-					borderRadius: sideLength,
-					borderWidth: STROKE.selection,
-					borderColor: palette.divider,
-					backgroundColor: ARTWORK_COLOURS.ink,
-				},
-				animatedStyle,
-			]}
-		>
-			<View
-				style={[fillStyle, { flex: 1, padding: sideLength * NAME_INSET, borderRadius: sideLength }]}
-			>
-				<FittedText
-					text={team.name}
-					maxFontSize={sideLength * NAME_SIZE}
-					colour={getTeamTextColour(team.colour)}
-					isCentred
-				/>
-			</View>
-		</Animated.View>
-	);
-}
-
-interface PuckProps {
-	/** Each increment spins the puck again. */
-	tossNumber: number;
+interface TossProps {
 	winner: Team;
 	loser: Team;
 }
 
-/** A puck with one team on each face. It spins whole turns, so it settles on `winner`. */
-export function Puck({ tossNumber, winner, loser }: PuckProps): ReactNode {
-	const turnCount = useSharedValue(0);
+/** Plays one toss when it mounts. With reduced motion, the puck is at rest at once. */
+function Toss({ diameter, winner, loser }: TossProps & { diameter: number }): ReactNode {
+	const palette = usePalette();
+	const progress = useSharedValue(0);
 	useEffect(() => {
-		// Starting edge-on hides the result until the puck is spinning.
-		turnCount.set((tossNumber - 1) * TURNS_PER_TOSS + 0.25);
-		turnCount.set(
-			withTiming(tossNumber * TURNS_PER_TOSS, {
-				duration: SPIN_DURATION_MS,
-				easing: Easing.out(Easing.quad),
-			}),
-		);
-	}, [tossNumber, turnCount]);
+		progress.set(withSequence(withTiming(1, FLIGHT), withTiming(2, LANDING)));
+	}, [progress]);
+
+	const ringStyle = useAnimatedStyle(() => {
+		const scale = interpolate(progress.get(), [1, 1.5], [1 / FLOOR_DIAMETER, 1], "clamp");
+		return {
+			opacity: progress.get() < 1 ? 0 : 1,
+			transform: [{ scale }, { scaleY: FLOOR_SCALE_Y }],
+		};
+	});
+	const shadowStyle = useAnimatedStyle(() => {
+		const scale = 1 - getPuckPose(progress.get()).height / 2;
+		return { opacity: scale, transform: [{ scale }, { scaleY: FLOOR_SCALE_Y }] };
+	});
+	const bodyStyle = useAnimatedStyle(() => {
+		const { height } = getPuckPose(progress.get());
+		return {
+			transform: [
+				{ translateY: -height * TOSS_HEIGHT * diameter },
+				{ scale: 1 - height * APEX_SHRINKAGE },
+			],
+		};
+	});
+	const floorStyle = getFloorCircleStyle(diameter, FLOOR_DIAMETER);
 
 	return (
-		<FittedBox>
-			{(sideLength) => (
-				<>
-					<PuckFace team={loser} sideLength={sideLength} turnCount={turnCount} turnOffset={0.5} />
-					<PuckFace team={winner} sideLength={sideLength} turnCount={turnCount} turnOffset={0} />
-				</>
-			)}
+		<View
+			aria-hidden
+			style={{
+				width: diameter * FLOOR_DIAMETER,
+				height: diameter * SCENE_HEIGHT,
+				alignItems: "center",
+			}}
+		>
+			<View
+				style={[
+					floorStyle,
+					{ backgroundColor: palette.raisedHigh, transform: [{ scaleY: FLOOR_SCALE_Y }] },
+				]}
+			/>
+			<Animated.View
+				style={[floorStyle, { borderWidth: STROKE.stripe, borderColor: winner.colour }, ringStyle]}
+			/>
+			<Animated.View
+				style={[
+					getFloorCircleStyle(diameter, SHADOW_DIAMETER),
+					{ backgroundColor: PUCK_COLOURS.shadow },
+					shadowStyle,
+				]}
+			/>
+			<Animated.View
+				style={[{ marginTop: diameter * REST_TOP, width: diameter, height: diameter }, bodyStyle]}
+			>
+				<PuckBody diameter={diameter} progress={progress} winner={winner} loser={loser} />
+			</Animated.View>
+		</View>
+	);
+}
+
+/** A puck that is tossed and lands on `winner`, again for each new `tossNumber`. */
+export function Puck({ tossNumber, ...teams }: TossProps & { tossNumber: number }): ReactNode {
+	return (
+		<FittedBox aspectRatio={FLOOR_DIAMETER / SCENE_HEIGHT}>
+			{(height) => <Toss key={tossNumber} diameter={height / SCENE_HEIGHT} {...teams} />}
 		</FittedBox>
 	);
 }

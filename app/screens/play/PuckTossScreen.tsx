@@ -3,12 +3,14 @@ import { useTranslation } from "react-i18next";
 import { MainPaneLayout } from "@/components/layout/MainPaneLayout";
 import { Puck } from "@/components/play/Puck";
 import { PeriodStatus } from "@/components/play/period/PeriodStatus";
+import { Scoreboard } from "@/components/results/scores/Scoreboard";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { FittedText } from "@/components/ui/FittedText";
 import { useAppStore } from "@/contexts/store-context";
 import { getOpponent, getStartingTeam } from "@/domain/match-queries";
 import { usePuckResult } from "@/hooks/play/use-puck-result";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { useLayout } from "@/hooks/use-layout";
 import type { Match } from "@/models/match";
 import { tossPuck } from "@/store/play/play-actions";
 import { DISPLAY_SIZE } from "@/theme/tokens";
@@ -18,6 +20,7 @@ export function PuckTossScreen({ match }: { match: Match }): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const navigation = useAppNavigation();
+	const { isTablet } = useLayout();
 	const [tossNumber, setTossNumber] = useState(1);
 	const winner = getStartingTeam(match);
 	const result = usePuckResult(tossNumber, winner);
@@ -31,8 +34,13 @@ export function PuckTossScreen({ match }: { match: Match }): ReactNode {
 		<MainPaneLayout
 			title={t("puck.title")}
 			subtitle={<PeriodStatus match={match} />}
+			above={isTablet && <Scoreboard match={match} isFlexible />}
 			below={
-				<FittedText text={result ?? t("puck.question")} maxFontSize={DISPLAY_SIZE.xl} isCentred />
+				<FittedText
+					text={result ?? t("puck.question")}
+					maxFontSize={isTablet ? DISPLAY_SIZE.xxl : DISPLAY_SIZE.xl}
+					isCentred
+				/>
 			}
 			footer={
 				<ButtonRow
