@@ -8,6 +8,7 @@ export const programme = {
 			draft: "Drafts",
 			finished: "Finished",
 		},
+		finalScore: "Final score",
 		emptyTitle: "No matches yet",
 		emptyBody:
 			"Name two teams, and Kazoo writes the programme, keeps the score and fills in the match sheet.",

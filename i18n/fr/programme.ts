@@ -10,6 +10,7 @@ export const programme: typeof english = {
 			draft: "Brouillons",
 			finished: "Terminés",
 		},
+		finalScore: "Score final",
 		emptyTitle: "Aucun match pour l’instant",
 		emptyBody:
 			"Nommez deux équipes\u00a0: Kazoo écrit le programme, tient le score et remplit la feuille de match.",

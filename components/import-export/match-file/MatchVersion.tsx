@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { MatchTeamLines } from "@/components/programme/match-list/MatchTeamLines";
+import { MatchScoreBar } from "@/components/programme/match-list/MatchScoreBar";
 import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
 import { useLanguage } from "@/contexts/language-context";
@@ -31,8 +31,8 @@ export function MatchVersion({ match, showsUpdateTime }: MatchVersionProps): Rea
 						match.venue,
 					])}
 				</AppText>
-				<MatchTeamLines match={match} />
 			</View>
+			<MatchScoreBar match={match} />
 			{showsUpdateTime && (
 				<AppText variant="bodyMedium" isMuted>
 					{t("matchFile.updated", {

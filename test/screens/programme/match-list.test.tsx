@@ -55,6 +55,16 @@ describe("Match List", () => {
 		]);
 	});
 
+	it.each([
+		[/^Autumn final/, /Final score.*Red Herrings0Blue Moons1$/],
+		[/^Winter cup/, /Period 1 of 3.*Red Herrings0Blue Moons0$/],
+		[/^Spring gala/, /0 cards.*Red HerringsBlue Moons$/],
+	])("shows the status and score of %s", async (name, expectedText) => {
+		await openMatchList();
+
+		expect(getControl(name)).toHaveTextContent(expectedText);
+	});
+
 	it("labels only the restored copy of a match", async () => {
 		const copy = createTestMatch({ id: "copy", copiedFromId: "autumn" });
 

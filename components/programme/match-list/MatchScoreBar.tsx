@@ -1,0 +1,75 @@
+import type { ReactNode } from "react";
+import { View } from "react-native";
+import { ColourMark } from "@/components/ui/ColourMark";
+import { DisplayText } from "@/components/ui/DisplayText";
+import { calculateResult, calculateScores, type TeamScore } from "@/domain/results/scores";
+import { usePalette } from "@/hooks/use-palette";
+import { useTeamFill } from "@/hooks/use-team-fill";
+import type { Match } from "@/models/match";
+import { getTeamTextColour } from "@/theme/team-colours";
+import { CONTROL_HEIGHT, CORNER, DISPLAY_SIZE, SPACING } from "@/theme/tokens";
+
+const SIDE_STYLES = {
+	left: { flexDirection: "row", borderTopLeftRadius: CORNER.md, borderBottomLeftRadius: CORNER.md },
+	right: {
+		flexDirection: "row-reverse",
+		borderTopRightRadius: CORNER.md,
+		borderBottomRightRadius: CORNER.md,
+	},
+} as const;
+
+interface TeamHalfProps {
+	match: Match;
+	score: TeamScore;
+	side: keyof typeof SIDE_STYLES;
+}
+
+function TeamHalf({ match, score: { team, totalPoints }, side }: TeamHalfProps): ReactNode {
+	const palette = usePalette();
+	const isDraft = match.status === "draft";
+	const hasLost =
+		match.status === "finished" && totalPoints < calculateResult(match).leading.totalPoints;
+	const isFilled = !isDraft && !hasLost;
+	const fillStyle = useTeamFill(isFilled ? team.colour : palette.raisedHigh);
+	const colour = isFilled ? getTeamTextColour(team.colour) : palette.text;
+
+	return (
+		<View
+			style={[
+				fillStyle,
+				SIDE_STYLES[side],
+				{
+					flex: 1,
+					alignItems: "center",
+					gap: SPACING.sm,
+					minHeight: CONTROL_HEIGHT.regular,
+					padding: SPACING.sm,
+				},
+			]}
+		>
+			{!isFilled && <ColourMark shape="stripe" colour={team.colour} />}
+			<DisplayText fontSize={DISPLAY_SIZE.xs} colour={colour} style={{ flex: 1, textAlign: side }}>
+				{team.name}
+			</DisplayText>
+			{!isDraft && (
+				<DisplayText fontSize={DISPLAY_SIZE.md} colour={colour}>
+					{totalPoints}
+				</DisplayText>
+			)}
+		</View>
+	);
+}
+
+/**
+ * A scoreboard for lists, with no animation and no store subscription. A team's colour fills its
+ * half from the start of the match, unless it lost.
+ */
+export function MatchScoreBar({ match }: { match: Match }): ReactNode {
+	const [firstScore, secondScore] = calculateScores(match);
+	return (
+		<View style={{ flexDirection: "row", gap: SPACING.hair }}>
+			<TeamHalf match={match} score={firstScore} side="left" />
+			<TeamHalf match={match} score={secondScore} side="right" />
+		</View>
+	);
+}
