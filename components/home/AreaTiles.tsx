@@ -38,12 +38,12 @@ function AreaTile({
 				flexDirection: "column",
 				alignItems: "flex-start",
 				gap: 0,
-				paddingVertical: SPACING.lg,
+				paddingVertical: SPACING.md,
 				paddingHorizontal: isNarrow ? SPACING.sm : SPACING.md,
 			}}
 		>
 			<AppIcon name={icon} colour={palette.primary} size={ICON_SIZE.lg} />
-			<AppText variant={isNarrow ? "labelLarge" : "titleMedium"} style={{ marginTop: SPACING.md }}>
+			<AppText variant={isNarrow ? "labelLarge" : "titleMedium"} style={{ marginTop: SPACING.sm }}>
 				{label}
 			</AppText>
 			<AppText variant="bodyMedium" isMuted>

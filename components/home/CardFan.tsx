@@ -12,19 +12,18 @@ const FAN_CARDS: { cardBackId: BuiltInCardBackId; offset: number }[] = [
 ];
 const FAN_ASPECT_RATIO = 1.5;
 const STEP_DEGREES = 14;
-const MIN_HEIGHT = 56;
+const MIN_HEIGHT = 72;
 
 // Fractions of the fan's height.
-const CARD_HEIGHT = 0.8;
+const CARD_HEIGHT = 0.86;
 const STEP_X = 0.34;
 const STEP_Y = 0.04;
 
-/** An illustration for the free space of Home, when there is enough of it. */
+/** An illustration that fills the free space of Home. */
 export function CardFan(): ReactNode {
 	return (
-		<FittedBox aspectRatio={FAN_ASPECT_RATIO} minHeight={0}>
+		<FittedBox aspectRatio={FAN_ASPECT_RATIO} minHeight={MIN_HEIGHT}>
 			{(height) =>
-				height >= MIN_HEIGHT &&
 				FAN_CARDS.map(({ cardBackId, offset }) => (
 					<View
 						key={cardBackId}

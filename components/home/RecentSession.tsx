@@ -1,25 +1,28 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
-import { Panel } from "@/components/ui/Panel";
-import { TitledGroup } from "@/components/ui/TitledGroup";
+import { DisplayText } from "@/components/ui/DisplayText";
 import { useLanguage } from "@/contexts/language-context";
 import { formatShortDate } from "@/domain/dates";
 import { formatMinutesSeconds } from "@/domain/durations";
 import { joinDetails } from "@/domain/labels";
 import type { SessionRecord } from "@/models/session";
-import { SPACING } from "@/theme/tokens";
+import { DISPLAY_SIZE } from "@/theme/tokens";
+import { ActivityPanel } from "./ActivityPanel";
 
 export function RecentSession({ session }: { session: SessionRecord }): ReactNode {
 	const { t } = useTranslation();
 	const language = useLanguage();
 	return (
-		<TitledGroup
+		<ActivityPanel
 			title={t("home.lastSession")}
 			details={formatShortDate(session.startedAt, language)}
 		>
-			<Panel style={{ gap: SPACING.hair }}>
-				<AppText variant="titleMedium">{session.themeText || t("quick.noTheme")}</AppText>
+			<View>
+				<DisplayText fontSize={DISPLAY_SIZE.md}>
+					{session.themeText || t("quick.noTheme")}
+				</DisplayText>
 				<AppText isMuted>
 					{joinDetails([
 						session.categoryName,
@@ -27,7 +30,7 @@ export function RecentSession({ session }: { session: SessionRecord }): ReactNod
 						formatMinutesSeconds(session.actualSec),
 					])}
 				</AppText>
-			</Panel>
-		</TitledGroup>
+			</View>
+		</ActivityPanel>
 	);
 }

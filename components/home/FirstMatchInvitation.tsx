@@ -1,0 +1,53 @@
+import type { ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { ActionButton } from "@/components/ui/ActionButton";
+import { AppIcon } from "@/components/ui/AppIcon";
+import { AppText } from "@/components/ui/AppText";
+import { FittedBox } from "@/components/ui/FittedBox";
+import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { usePalette } from "@/hooks/use-palette";
+import { ActivityPanel } from "./ActivityPanel";
+
+// Fractions of the illustration's height.
+const DISC_SIZE = 0.7;
+const ICON_SIZE = 0.42;
+
+function WhistleIllustration(): ReactNode {
+	const palette = usePalette();
+	return (
+		<FittedBox>
+			{(height) => (
+				<View
+					style={{
+						width: height * DISC_SIZE,
+						height: height * DISC_SIZE,
+						alignItems: "center",
+						justifyContent: "center",
+						borderRadius: height,
+						backgroundColor: palette.primaryContainer,
+					}}
+				>
+					<AppIcon name="whistle" colour={palette.primary} size={height * ICON_SIZE} />
+				</View>
+			)}
+		</FittedBox>
+	);
+}
+
+export function FirstMatchInvitation({ isFlexible }: { isFlexible: boolean }): ReactNode {
+	const { t } = useTranslation();
+	const navigation = useAppNavigation();
+	return (
+		<ActivityPanel title={t("home.firstMatchTitle")} isFlexible={isFlexible}>
+			<AppText isMuted>{t("home.firstMatchBody")}</AppText>
+			{isFlexible && <WhistleIllustration />}
+			<ActionButton
+				variant="tonal"
+				icon="plus"
+				label={t("matches.new")}
+				onPress={() => navigation.navigate("MatchSetup", {})}
+			/>
+		</ActivityPanel>
+	);
+}
