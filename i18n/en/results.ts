@@ -10,6 +10,19 @@ export const results = {
 		clearStar: "Remove this star",
 		addPlayers: "Add players to the teams",
 	},
+	leadChart: {
+		title: "The lead, card by card",
+		changeCount_zero: "No lead change",
+		changeCount_one: "{{count}} lead change",
+		changeCount_other: "{{count}} lead changes",
+		largestLead_zero: "Never led",
+		largestLead_one: "Led by {{count}}",
+		largestLead_other: "Led by up to {{count}}",
+		penalty: "Point from the other team’s fouls",
+		summary: "Score after each vote and penalty: {{scores}}",
+		score: "{{first}} to {{second}}",
+		period: "P{{period}}",
+	},
 	history: {
 		pane: {
 			sessions: "Sessions",

@@ -12,6 +12,19 @@ export const results: typeof english = {
 		clearStar: "Retirer cette étoile",
 		addPlayers: "Ajouter des joueurs aux équipes",
 	},
+	leadChart: {
+		title: "L’écart, carton par carton",
+		changeCount_zero: "Aucun renversement",
+		changeCount_one: "{{count}} renversement",
+		changeCount_other: "{{count}} renversements",
+		largestLead_zero: "Jamais en tête",
+		largestLead_one: "{{count}} point d’avance",
+		largestLead_other: "Jusqu’à {{count}} points d’avance",
+		penalty: "Point dû aux fautes de l’autre équipe",
+		summary: "Score après chaque vote et pénalité\u00a0: {{scores}}",
+		score: "{{first}} à {{second}}",
+		period: "P{{period}}",
+	},
 	history: {
 		pane: {
 			sessions: "Impros",

@@ -5,7 +5,6 @@ import { ScrollBody } from "@/components/layout/ScrollBody";
 import { MatchLog } from "@/components/play/log/MatchLog";
 import { PeriodStatus } from "@/components/play/period/PeriodStatus";
 import { ScoreOverview } from "@/components/results/scores/ScoreOverview";
-import { Columns } from "@/components/ui/Columns";
 import type { Match } from "@/models/match";
 
 export function MatchLogScreen({ match }: { match: Match }): ReactNode {
@@ -16,7 +15,9 @@ export function MatchLogScreen({ match }: { match: Match }): ReactNode {
 			subtitle={<PeriodStatus match={match} label={t("log.hint")} />}
 		>
 			<ScrollBody>
-				<Columns first={<ScoreOverview match={match} />} second={<MatchLog match={match} />} />
+				<ScoreOverview match={match}>
+					<MatchLog match={match} />
+				</ScoreOverview>
 			</ScrollBody>
 		</ScreenLayout>
 	);

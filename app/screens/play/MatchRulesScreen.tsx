@@ -5,7 +5,6 @@ import { PeriodStatus } from "@/components/play/period/PeriodStatus";
 import { ScoreOverview } from "@/components/results/scores/ScoreOverview";
 import { MatchRulesFields } from "@/components/settings/MatchRulesFields";
 import { AppText } from "@/components/ui/AppText";
-import { Columns } from "@/components/ui/Columns";
 import { useAppStore } from "@/contexts/store-context";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useForm } from "@/hooks/use-form";
@@ -28,17 +27,12 @@ export function MatchRulesScreen({ match }: { match: Match }): ReactNode {
 
 	return (
 		<FormLayout title={t("rules.thisMatch")} subtitle={<PeriodStatus match={match} />} form={form}>
-			<Columns
-				first={<ScoreOverview match={{ ...match, rules: form.values }} />}
-				second={
-					<>
-						<AppText variant="bodyMedium" isMuted>
-							{t("rules.thisMatchHint")}
-						</AppText>
-						<MatchRulesFields rules={form.values} onChange={form.updateValues} />
-					</>
-				}
-			/>
+			<ScoreOverview match={{ ...match, rules: form.values }}>
+				<AppText variant="bodyMedium" isMuted>
+					{t("rules.thisMatchHint")}
+				</AppText>
+				<MatchRulesFields rules={form.values} onChange={form.updateValues} />
+			</ScoreOverview>
 		</FormLayout>
 	);
 }

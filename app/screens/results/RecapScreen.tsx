@@ -7,6 +7,7 @@ import { MatchDetails } from "@/components/results/recap/MatchDetails";
 import { PeriodRecap } from "@/components/results/recap/PeriodRecap";
 import { ResultBanner } from "@/components/results/recap/ResultBanner";
 import { StarList } from "@/components/results/recap/StarList";
+import { LeadChart } from "@/components/results/scores/LeadChart";
 import { PeriodTable } from "@/components/results/scores/PeriodTable";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { Columns } from "@/components/ui/Columns";
@@ -78,6 +79,7 @@ export function RecapScreen({ match }: { match: Match }): ReactNode {
 					first={
 						<>
 							<ResultBanner match={match} />
+							<LeadChart match={match} isAnimated />
 							<PeriodTable match={match} />
 							<StarList match={match} />
 							{isTwoColumn && <MatchDetails match={match} />}

@@ -1,6 +1,7 @@
-import type { ReactNode } from "react";
+import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-native-reanimated";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { AppText } from "@/components/ui/AppText";
 import { DisplayText } from "@/components/ui/DisplayText";
@@ -11,7 +12,20 @@ import { useTeamFill } from "@/hooks/use-team-fill";
 import type { Match } from "@/models/match";
 import { getTeamTextColour } from "@/theme/team-colours";
 import { CORNER, DISPLAY_SIZE, ICON_SIZE, SPACING } from "@/theme/tokens";
+import { Confetti } from "./Confetti";
+import { Sunburst } from "./Sunburst";
 
+const SPRING = { duration: 600, dampingRatio: 0.45 };
+
+/** Grows its content into place when it mounts. */
+function SpringIn({ children }: { children: ReactNode }): ReactNode {
+	const scale = useSharedValue(0);
+	const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));
+	useEffect(() => scale.set(withSpring(1, SPRING)), [scale]);
+	return <Animated.View style={animatedStyle}>{children}</Animated.View>;
+}
+
+/** The result, in the winner's colour. A win opens with confetti; a draw does not. */
 export function ResultBanner({ match }: { match: Match }): ReactNode {
 	const { t } = useTranslation();
 	const palette = usePalette();
@@ -29,11 +43,20 @@ export function ResultBanner({ match }: { match: Match }): ReactNode {
 					paddingVertical: SPACING.lg,
 					paddingHorizontal: SPACING.sm,
 					borderRadius: CORNER.xl,
+					overflow: "hidden",
 				},
 			]}
 		>
-			<AppIcon name={isDraw ? "handshake" : "trophy"} colour={colour} size={ICON_SIZE.lg} />
-			<AppText variant="titleLarge" colour={colour} isCentred>
+			{!isDraw && (
+				<>
+					<Sunburst teamColour={leading.team.colour} />
+					<Confetti />
+				</>
+			)}
+			<SpringIn>
+				<AppIcon name={isDraw ? "handshake" : "trophy"} colour={colour} size={ICON_SIZE.xl} />
+			</SpringIn>
+			<AppText variant="headlineMedium" colour={colour} isCentred>
 				{formatMatchResult(match, t)}
 			</AppText>
 			<DisplayText fontSize={DISPLAY_SIZE.xxl} colour={colour} isCentred>

@@ -35,6 +35,16 @@ describe("Recap", () => {
 		expect(screen.getByText("2 – 1")).toBeOnTheScreen();
 	});
 
+	it("describes the lead chart by its scores, up to the final one", async () => {
+		await openRecap();
+
+		expect(
+			screen.getByRole("img", {
+				name: "Score after each vote and penalty: 0 to 1, 1 to 1, 1 to 2",
+			}),
+		).toBeOnTheScreen();
+	});
+
 	it("shows the points of each period, overtime included", async () => {
 		await openRecap();
 
