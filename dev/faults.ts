@@ -26,9 +26,11 @@ async function replaceStoredText(
 const FAULTS: Record<string, (target: FaultTarget) => void | Promise<void>> = {
 	"failed-write": ({ keyValueStore }) => {
 		keyValueStore.setItem = rejectCall;
+		keyValueStore.multiSet = rejectCall;
 	},
 	"failed-read": ({ keyValueStore }) => {
 		const { getItem } = keyValueStore;
+		keyValueStore.multiGet = rejectCall;
 		keyValueStore.getItem = (key) => (key === COLLECTION_KEYS.themes ? rejectCall() : getItem(key));
 	},
 	"failed-storage": ({ keyValueStore }) => {

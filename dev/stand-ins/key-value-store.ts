@@ -1,4 +1,4 @@
-import { createStore, del, get, keys, set } from "idb-keyval";
+import { createStore, del, get, getMany, keys, set, setMany } from "idb-keyval";
 import type { KeyValueStore } from "@/services/storage/key-value-store";
 
 /** Uses IndexedDB: in a browser AsyncStorage uses localStorage, whose 5 MB cannot hold ten seasons. */
@@ -8,6 +8,11 @@ export function createBrowserKeyValueStore(): KeyValueStore {
 		getAllKeys: () => keys<string>(objectStore),
 		getItem: async (key) => (await get<string>(key, objectStore)) ?? null,
 		setItem: (key, value) => set(key, value, objectStore),
+		async multiGet(itemKeys) {
+			const values = await getMany<string>([...itemKeys], objectStore);
+			return itemKeys.map((key, index) => [key, values[index] ?? null]);
+		},
+		multiSet: (entries) => setMany(entries, objectStore),
 		removeItem: (key) => del(key, objectStore),
 	};
 }

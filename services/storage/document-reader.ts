@@ -3,7 +3,7 @@ import type { CollectionName } from "@/models/stored-data";
 import type { StorageProblem } from "../repository";
 import { backUpDocument } from "./document-backup";
 import { decodeDocument, encodeDocument } from "./document-format";
-import { COLLECTION_KEYS } from "./document-keys";
+import { COLLECTION_KEYS, getKeyCollection } from "./document-keys";
 import type { KeyValueStore } from "./key-value-store";
 import type { Recovery } from "./recover-content";
 
@@ -25,12 +25,30 @@ interface DocumentReader {
 	): Promise<Record<string, Value>>;
 }
 
+/** Resolves to the text of each key, or to null for one that is unreadable. */
+async function readTexts(
+	store: KeyValueStore,
+	keys: string[],
+): Promise<Map<string, string | null>> {
+	if (keys.length === 0) return new Map();
+	// One unreadable row fails the whole batch, so the keys that it lacks are read one by one.
+	const texts = new Map(await store.multiGet(keys).catch(() => []));
+	const unreadKeys = keys.filter((key) => !texts.get(key));
+	await Promise.all(
+		unreadKeys.map(async (key) => texts.set(key, await store.getItem(key).catch(() => null))),
+	);
+	return texts;
+}
+
 /** Reads the documents whose key starts with `layerPrefix`. */
 export async function createDocumentReader(
 	store: KeyValueStore,
 	layerPrefix: string,
 ): Promise<DocumentReader> {
-	const allKeys = await store.getAllKeys();
+	const layerKeys = (await store.getAllKeys()).filter(
+		(key) => key.startsWith(layerPrefix) && getKeyCollection(key.slice(layerPrefix.length)),
+	);
+	const texts = await readTexts(store, layerKeys);
 	const problems: StorageProblem[] = [];
 
 	async function replaceCorruptDocument(key: string, text: string, value: unknown): Promise<void> {
@@ -48,10 +66,8 @@ export async function createDocumentReader(
 		keySuffix = "",
 	): Promise<Value | null> {
 		const key = layerPrefix + COLLECTION_KEYS[collection] + keySuffix;
-		if (!allKeys.includes(key)) return null;
-
-		// One read per key: on Android a single oversized row fails a whole multiGet.
-		const text = await store.getItem(key).catch(() => null);
+		const text = texts.get(key);
+		if (text === undefined) return null;
 		if (text === null) {
 			problems.push({ kind: "unreadable", key, collection });
 			return null;
@@ -75,7 +91,7 @@ export async function createDocumentReader(
 	): Promise<Record<string, Value>> {
 		const prefix = layerPrefix + COLLECTION_KEYS[collection];
 		const values: Record<string, Value> = {};
-		const keys = allKeys.filter((key) => key.startsWith(prefix));
+		const keys = layerKeys.filter((key) => key.startsWith(prefix));
 		await Promise.all(
 			keys.map(async (key) => {
 				const keySuffix = key.slice(prefix.length);

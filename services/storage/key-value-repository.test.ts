@@ -54,13 +54,13 @@ function listWrittenKeys(): string[] {
 	return store.writes.map((write) => write.key);
 }
 
-/** Resolves, once the next setItem has started, to the function that completes it. */
+/** Resolves, once the next write has started, to the function that completes it. */
 function suspendNextWrite(): Promise<() => void> {
-	const { setItem } = store;
+	const { multiSet } = store;
 	return new Promise((resolveStart) => {
-		jest.spyOn(store, "setItem").mockImplementationOnce(async (key, value) => {
+		jest.spyOn(store, "multiSet").mockImplementationOnce(async (entries) => {
 			await new Promise<void>((resume) => resolveStart(resume));
-			await setItem(key, value);
+			await multiSet(entries);
 		});
 	});
 }
@@ -200,6 +200,15 @@ describe("failed writes", () => {
 		expect(listWrittenKeys()).toEqual(["kazoo/themes"]);
 	});
 
+	it("writes the other documents of a failed batch", async () => {
+		store.shouldRejectWrite = (key) => key === MATCH_KEY;
+		const twoMatches = { ...matchesById, "match-2": createTestMatch({ id: "match-2" }) };
+
+		await expect(saveCollections({ matchesById: twoMatches })).rejects.toThrow("matchesById");
+
+		expect(listWrittenKeys()).toEqual(["kazoo/matches/match-2"]);
+	});
+
 	it("removes unrelated documents after a failed removal", async () => {
 		await seedCollections({ matchesById, sessionsByMonth });
 		store.shouldRejectWrite = (key) => key === MATCH_KEY;
@@ -211,7 +220,7 @@ describe("failed writes", () => {
 
 	it("writes an undo after a rejected write that took effect", async () => {
 		await seedCollections({ matchesById });
-		jest.spyOn(store, "setItem").mockImplementationOnce(async (key, value) => {
+		jest.spyOn(store, "multiSet").mockImplementationOnce(async ([[key, value]]) => {
 			store.entries.set(key, value);
 			throw new Error("manifest write failed");
 		});
@@ -309,6 +318,25 @@ describe("ten seasons of data", () => {
 			data: largeData,
 			problems: [],
 		});
+	});
+
+	it("writes 500 matches in one call", async () => {
+		jest.spyOn(store, "multiSet");
+
+		await saveCollections({ matchesById: largeData.matchesById });
+
+		expect(store.multiSet).toHaveBeenCalledTimes(1);
+	});
+
+	it("reads every document in one call", async () => {
+		await repository.saveData(largeData);
+		jest.spyOn(store, "multiGet");
+		jest.spyOn(store, "getItem");
+
+		await repository.loadData();
+
+		expect(store.multiGet).toHaveBeenCalledTimes(1);
+		expect(store.getItem).not.toHaveBeenCalled();
 	});
 
 	it("writes the same bytes for a vote as with no other data", async () => {

@@ -19,6 +19,19 @@ const PREREQUISITES: Partial<Record<CollectionName, CollectionName>> = {
 /** The saved value of a key until its write succeeds: on iOS a rejected write can still take effect. */
 const UNKNOWN_VALUE = Symbol("unknown");
 
+type StoredDocument = [key: string, value: unknown];
+
+function encodeWithinLimit(key: string, value: unknown): string {
+	const text = encodeDocument(value);
+	const sizeBytes = getByteLength(text);
+	if (sizeBytes > MAX_BYTES.document) {
+		throw new RangeError(
+			`${key} must be at most ${MAX_BYTES.document} bytes, received ${sizeBytes}`,
+		);
+	}
+	return text;
+}
+
 export function createKeyValueRepository(store: KeyValueStore): Repository {
 	let savedValues = splitIntoDocuments(EMPTY_STORED_DATA);
 	let unreadKeys = new Set<string>();
@@ -60,30 +73,44 @@ export function createKeyValueRepository(store: KeyValueStore): Repository {
 		return { data, problems };
 	}
 
-	/** Sets `key` to `text`, or removes it when `text` is null. */
-	async function replaceText(key: string, text: string | null): Promise<void> {
+	/** Resolves once the text under `key` may be replaced. */
+	async function backUpCorruptText(key: string): Promise<void> {
 		const corruptText = corruptTexts.get(key);
 		if (corruptText !== undefined) await backUpDocument(store, key, corruptText);
 		corruptTexts.delete(key);
-		await (text === null ? store.removeItem(key) : store.setItem(key, text));
 	}
 
-	async function writeDocument(key: string, value: unknown): Promise<void> {
-		const text = encodeDocument(value);
-		const sizeBytes = getByteLength(text);
-		if (sizeBytes > MAX_BYTES.document) {
-			throw new RangeError(
-				`${key} must be at most ${MAX_BYTES.document} bytes, received ${sizeBytes}`,
-			);
+	async function removeText(key: string): Promise<void> {
+		await backUpCorruptText(key);
+		await store.removeItem(key);
+	}
+
+	/** Writes `documents` in one call. After a rejection, each one counts as unsaved. */
+	async function writeDocuments(documents: StoredDocument[]): Promise<void> {
+		const entries = documents.map(([key, value]): [string, string] => [
+			getWritableKey(key, unreadKeys),
+			encodeWithinLimit(key, value),
+		]);
+		for (const [key] of documents) savedValues.set(key, UNKNOWN_VALUE);
+		for (const [key] of entries) await backUpCorruptText(key);
+		await store.multiSet(entries);
+		for (const [key, value] of documents) savedValues.set(key, value);
+	}
+
+	/** Resolves to the errors. A failed batch is retried by document, so that one cannot stop the others. */
+	async function writeCollection(documents: StoredDocument[]): Promise<unknown[]> {
+		try {
+			await writeDocuments(documents);
+			return [];
+		} catch (error) {
+			if (documents.length === 1) return [error];
+			return (await Promise.all(documents.map((document) => writeCollection([document])))).flat();
 		}
-		savedValues.set(key, UNKNOWN_VALUE);
-		await replaceText(getWritableKey(key, unreadKeys), text);
-		savedValues.set(key, value);
 	}
 
 	async function removeDocument(key: string): Promise<void> {
 		savedValues.set(key, UNKNOWN_VALUE);
-		await replaceText(getWritableKey(key, unreadKeys), null);
+		await removeText(getWritableKey(key, unreadKeys));
 		savedValues.delete(key);
 	}
 
@@ -96,19 +123,12 @@ export function createKeyValueRepository(store: KeyValueStore): Repository {
 		for (const key of [...savedValues.keys()].filter((savedKey) => !values.has(savedKey))) {
 			await removeDocument(key).catch((error) => errors.set(getKeyCollection(key), error));
 		}
-		const changedKeys = [...values.keys()].filter(
-			(key) => savedValues.get(key) !== values.get(key),
-		);
+		const changedDocuments = [...values].filter(([key, value]) => savedValues.get(key) !== value);
 		for (const collection of WRITE_ORDER) {
 			const prerequisite = PREREQUISITES[collection];
-			if (prerequisite && errors.has(prerequisite)) continue;
-			// The documents of one collection are independent, and a restore changes hundreds.
-			const writes = changedKeys
-				.filter((key) => getKeyCollection(key) === collection)
-				.map((key) =>
-					writeDocument(key, values.get(key)).catch((error) => errors.set(collection, error)),
-				);
-			await Promise.all(writes);
+			const documents = changedDocuments.filter(([key]) => getKeyCollection(key) === collection);
+			if (documents.length === 0 || (prerequisite && errors.has(prerequisite))) continue;
+			for (const error of await writeCollection(documents)) errors.set(collection, error);
 		}
 		if (errors.size > 0) {
 			throw new Error(`write failed for ${[...errors.keys()].join(", ")}`, {
@@ -118,7 +138,7 @@ export function createKeyValueRepository(store: KeyValueStore): Repository {
 
 		// Only now is everything that these documents hold stored elsewhere.
 		for (const key of mergedKeys) {
-			await replaceText(key, null);
+			await removeText(key);
 			mergedKeys.delete(key);
 		}
 	}

@@ -11,7 +11,7 @@ export interface FakeKeyValueStore extends KeyValueStore {
 	/** The successful sets and removals in order; a removal has a null value. */
 	writes: { key: string; value: string | null }[];
 	maxDatabaseBytes: number;
-	/** Applies to setItem and removeItem. */
+	/** Applies to sets and removals. */
 	shouldRejectWrite: (key: string) => boolean;
 	shouldRejectRead: (key: string) => boolean;
 }
@@ -27,6 +27,29 @@ function calculateDatabaseBytes(entries: ReadonlyMap<string, string>): number {
 export function createFakeKeyValueStore(
 	initialEntries: Record<string, string> = {},
 ): FakeKeyValueStore {
+	function readValue(key: string): string | null {
+		if (store.shouldRejectRead(key)) throw new Error(`read of ${key} rejected`);
+		const value = store.entries.get(key) ?? null;
+		if (value !== null && Buffer.byteLength(value) > MAX_READABLE_BYTES) {
+			throw new Error(`value of ${key} exceeds ${MAX_READABLE_BYTES} bytes`);
+		}
+		return value;
+	}
+
+	/** One transaction: it writes all of `entries` or none. */
+	function writeEntries(entries: [string, string][]): void {
+		const keys = entries.map(([key]) => key);
+		if (keys.some((key) => store.shouldRejectWrite(key)))
+			throw new Error(`write of ${keys} rejected`);
+		if (calculateDatabaseBytes(new Map([...store.entries, ...entries])) > store.maxDatabaseBytes) {
+			throw new Error(`write of ${keys} exceeds maxDatabaseBytes ${store.maxDatabaseBytes}`);
+		}
+		for (const [key, value] of entries) {
+			store.entries.set(key, value);
+			store.writes.push({ key, value });
+		}
+	}
+
 	const store: FakeKeyValueStore = {
 		entries: new Map(Object.entries(initialEntries)),
 		writes: [],
@@ -37,22 +60,10 @@ export function createFakeKeyValueStore(
 		async getAllKeys() {
 			return [...store.entries.keys()];
 		},
-		async getItem(key) {
-			if (store.shouldRejectRead(key)) throw new Error(`read of ${key} rejected`);
-			const value = store.entries.get(key) ?? null;
-			if (value !== null && Buffer.byteLength(value) > MAX_READABLE_BYTES) {
-				throw new Error(`value of ${key} exceeds ${MAX_READABLE_BYTES} bytes`);
-			}
-			return value;
-		},
-		async setItem(key, value) {
-			if (store.shouldRejectWrite(key)) throw new Error(`write of ${key} rejected`);
-			if (calculateDatabaseBytes(new Map(store.entries).set(key, value)) > store.maxDatabaseBytes) {
-				throw new Error(`write of ${key} exceeds maxDatabaseBytes ${store.maxDatabaseBytes}`);
-			}
-			store.entries.set(key, value);
-			store.writes.push({ key, value });
-		},
+		getItem: async (key) => readValue(key),
+		setItem: async (key, value) => writeEntries([[key, value]]),
+		multiGet: async (keys) => keys.map((key) => [key, readValue(key)]),
+		multiSet: async (entries) => writeEntries(entries),
 		async removeItem(key) {
 			if (store.shouldRejectWrite(key)) throw new Error(`removal of ${key} rejected`);
 			store.entries.delete(key);
