@@ -8,12 +8,12 @@ export function createCategoryIdMap(categories: readonly Category[]): CategoryId
 }
 
 function linkTheme(theme: Theme, categoryIds: CategoryIdMap): Theme {
-	const { missingCategoryId, ...fields } = theme;
-	const linkedId = theme.categoryId ?? missingCategoryId;
+	const linkedId = theme.categoryId ?? theme.missingCategoryId;
 	if (linkedId === undefined) return theme;
 
 	const categoryId = categoryIds.get(linkedId) ?? null;
 	if (categoryId === theme.categoryId) return theme;
+	const { missingCategoryId: _previousId, ...fields } = theme;
 	return categoryId === null
 		? { ...fields, categoryId, missingCategoryId: linkedId }
 		: { ...fields, categoryId };

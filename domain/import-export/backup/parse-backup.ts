@@ -22,9 +22,10 @@ export function parseBackup(text: string): { backup: Backup } | { error: BackupE
 	if (newerFormatSchema.safeParse(content).success) return { error: "newer_format" };
 
 	const version1Backup = version1Schema.safeParse(content).data;
-	const backup = backupSchema.safeParse(
-		version1Backup ? migrateVersion1Backup(version1Backup) : content,
-	).data;
+	// Compiled here, so that a launch does not pay for it.
+	const backup = z
+		.compile(backupSchema)
+		.safeParse(version1Backup ? migrateVersion1Backup(version1Backup) : content).data;
 	if (!backup) return { error: "damaged" };
 
 	const version1MatchHashes =

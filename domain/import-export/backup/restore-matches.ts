@@ -46,20 +46,22 @@ export function listMissingMatches(
 	backupMatches: readonly Match[],
 	version1Hashes?: ReadonlyMap<string, string>,
 ): Match[] {
-	const localMatches = Object.values(localMatchesById);
-	const localIds = new Set(Object.keys(localMatchesById));
+	const localCopies = Object.values(localMatchesById).filter(
+		(match) => match.copiedFromId !== null,
+	);
+	const localMatches = new Map(Object.entries(localMatchesById));
 
 	return backupMatches.flatMap((match) => {
-		if (!localIds.has(match.id)) return [match];
+		const localMatch = localMatches.get(match.id);
+		if (!localMatch) return [match];
 		const content = serializeContent(match);
 		const hashes = [calculateHash(content), version1Hashes?.get(match.id)];
-		const isRestored = localMatches
-			.filter(({ id, copiedFromId }) => id === match.id || copiedFromId === getOriginalId(match))
-			.some(
-				(version) =>
-					hashes.some((hash) => hash === version.sourceContentHash) ||
-					serializeContent(version) === content,
-			);
+		const copies = localCopies.filter(({ copiedFromId }) => copiedFromId === getOriginalId(match));
+		const isRestored = [localMatch, ...copies].some(
+			(version) =>
+				hashes.some((hash) => hash === version.sourceContentHash) ||
+				serializeContent(version) === content,
+		);
 		return isRestored ? [] : [createCopy(match)];
 	});
 }
