@@ -13,6 +13,8 @@ interface DataSize {
 	matchCount: number;
 }
 
+const GROUP_SIZE = 30;
+
 /** Returns generated data of a given size, for the benchmark. */
 export function createSizedData(
 	language: Language,
@@ -43,9 +45,13 @@ export function createSizedData(
 		const draft = createDraft(createLeagueSetup(fixture, language), bank, random, fixture.startMs);
 		return simulateMatch(draft, "ABaAbBA=BaAAbBAB.", random);
 	});
+	const playerNames = Array.from({ length: GROUP_SIZE }, (_value, index) => `Player ${index + 1}`);
 	return {
 		...EMPTY_STORED_DATA,
 		...bank,
+		playerGroups: [{ id: random.createId(), name: "Workshop", playerNames, absentNames: [] }],
+		// With unlimited players, no names are drawn from a group.
+		quickOptions: { ...EMPTY_STORED_DATA.quickOptions, players: 4 },
 		sessionsByMonth: simulateSessions(sessionCount, bank, random, nowMs),
 		matchesById: Object.fromEntries(matches.map((match) => [match.id, match])),
 	};
