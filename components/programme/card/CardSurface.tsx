@@ -6,7 +6,8 @@ import { CARD_COLOURS } from "@/theme/palettes";
 import { CORNER, SPACING, STROKE } from "@/theme/tokens";
 import { RefereeStripes } from "./RefereeStripes";
 
-const STRIPE_WIDTH = 18;
+const STRIPE_HEIGHT = 18;
+const STRIPE_COUNT = { phone: 19, tablet: 31 };
 
 interface CardSurfaceProps {
 	style?: StyleProp<ViewStyle>;
@@ -16,9 +17,9 @@ interface CardSurfaceProps {
 /** The background of the referee's card: cream, with a striped band at the top. */
 export function CardSurface({ style, children }: CardSurfaceProps): ReactNode {
 	const palette = usePalette();
-	const { isShort, gutter } = useLayout();
+	const { isShort, isTablet, gutter } = useLayout();
 	const bandInset = isShort ? SPACING.sm : SPACING.sm + SPACING.hair;
-	const stripeHeight = isShort ? SPACING.md : STRIPE_WIDTH;
+	const stripeHeight = isShort ? SPACING.md : STRIPE_HEIGHT;
 	return (
 		<View
 			style={[
@@ -44,7 +45,10 @@ export function CardSurface({ style, children }: CardSurfaceProps): ReactNode {
 					overflow: "hidden",
 				}}
 			>
-				<RefereeStripes stripeWidth={STRIPE_WIDTH} height={stripeHeight} />
+				<RefereeStripes
+					stripeCount={isTablet ? STRIPE_COUNT.tablet : STRIPE_COUNT.phone}
+					height={stripeHeight}
+				/>
 			</View>
 			<View
 				style={{

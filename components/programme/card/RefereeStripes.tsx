@@ -1,29 +1,29 @@
 import type { ReactNode } from "react";
-import Svg, { Line } from "react-native-svg";
+import Svg, { Path } from "react-native-svg";
 import { usePalette } from "@/hooks/use-palette";
 
-/** Wider than any screen: a percentage would not be resolved again after a rotation. */
-const BAND_LENGTH = 4096;
-
 interface RefereeStripesProps {
-	stripeWidth: number;
+	/** Dark and cream together. An odd count makes both ends dark. */
+	stripeCount: number;
 	height: number;
 }
 
 /** Cream stripes across the width of a dark parent. */
-export function RefereeStripes({ stripeWidth, height }: RefereeStripesProps): ReactNode {
+export function RefereeStripes({ stripeCount, height }: RefereeStripesProps): ReactNode {
 	const palette = usePalette();
+	const stripeOffsets = Array.from(
+		{ length: Math.floor(stripeCount / 2) },
+		(_value, index) => 2 * index + 1,
+	);
 	return (
-		<Svg aria-hidden width="100%" height={height}>
-			<Line
-				x1={stripeWidth}
-				x2={BAND_LENGTH}
-				y1={0}
-				y2={0}
-				stroke={palette.card}
-				strokeWidth={2 * height}
-				strokeDasharray={[stripeWidth, stripeWidth]}
-			/>
+		<Svg
+			aria-hidden
+			width="100%"
+			height={height}
+			viewBox={`0 0 ${stripeCount} 1`}
+			preserveAspectRatio="none"
+		>
+			<Path d={stripeOffsets.map((x) => `M${x} 0h1v1h-1z`).join("")} fill={palette.card} />
 		</Svg>
 	);
 }

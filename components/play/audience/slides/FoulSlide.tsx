@@ -19,6 +19,8 @@ import type { Match } from "@/models/match";
 import { AUDIENCE_SIZE, ICON_SIZE, SPACING } from "@/theme/tokens";
 import { TeamPill } from "../TeamSurfaces";
 
+const STRIPE_COUNT = 31;
+
 /** A foul without its note. A running scene keeps its countdown in the corner. */
 export function FoulSlide({ match, outcome }: { match: Match; outcome: FoulOutcome }): ReactNode {
 	const { t } = useTranslation();
@@ -33,7 +35,7 @@ export function FoulSlide({ match, outcome }: { match: Match; outcome: FoulOutco
 
 	return (
 		<>
-			<RefereeStripes stripeWidth={SPACING.xl * scale} height={ICON_SIZE.lg * scale} />
+			<RefereeStripes stripeCount={STRIPE_COUNT} height={ICON_SIZE.lg * scale} />
 			<Slide style={{ alignItems: "center", justifyContent: "center" }}>
 				<Row style={{ gap: SPACING.md * scale }}>
 					<AppIcon name="bullhorn" colour={palette.warning} size={ICON_SIZE.xl * scale} />
