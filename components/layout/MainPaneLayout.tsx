@@ -1,5 +1,5 @@
-import type { ReactNode } from "react";
-import { View } from "react-native";
+import type { ReactNode, RefObject } from "react";
+import { type ScrollViewInstance, View } from "react-native";
 import { useLayout } from "@/hooks/use-layout";
 import { SPACING } from "@/theme/tokens";
 import { ScreenBody } from "./ScreenBody";
@@ -13,29 +13,35 @@ const MAIN_PANE_GROWTH = 3;
 
 interface MainPaneLayoutProps extends ScreenFrameProps {
 	above?: ReactNode;
+	/** Follows `above`. On a short screen it follows the pane, which a long text would push out of view. */
+	heading?: ReactNode;
 	below?: ReactNode;
 	footer?: ReactNode;
+	scrollRef?: RefObject<ScrollViewInstance | null>;
 }
 
 /**
  * A screen with one large pane, such as a card or a countdown. A notice never covers a countdown.
- * In landscape, `above`, `below` and `footer` move to a column beside it.
+ * In landscape, the other parts move to a column beside it.
  */
 export function MainPaneLayout({
 	above,
+	heading,
 	below,
 	footer,
+	scrollRef,
 	children,
 	...frameProps
 }: MainPaneLayoutProps): ReactNode {
-	const { isTwoColumn, isLandscape, isTablet } = useLayout();
+	const { isTwoColumn, isLandscape, isTablet, isShort } = useLayout();
 	const hasSidePanel = isTwoColumn && isLandscape;
 	return (
 		<ScreenFrame {...frameProps}>
 			<View style={{ flex: 1, flexDirection: "row" }}>
 				<ScreenBody noticeMode={frameProps.showsCountdown ? "inline" : "overlay"}>
-					<ScrollBody>
+					<ScrollBody scrollRef={scrollRef}>
 						{!hasSidePanel && above}
+						{!hasSidePanel && !isShort && heading}
 						<View
 							style={{
 								flexGrow: MAIN_PANE_GROWTH,
@@ -44,12 +50,14 @@ export function MainPaneLayout({
 						>
 							{children}
 						</View>
+						{!hasSidePanel && isShort && heading}
 						{!hasSidePanel && below}
 					</ScrollBody>
 				</ScreenBody>
 				{hasSidePanel && (
 					<SidePanel footer={footer}>
 						{above}
+						{heading}
 						{below}
 					</SidePanel>
 				)}

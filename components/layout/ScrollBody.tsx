@@ -1,21 +1,25 @@
 import { useScrollToTop } from "@react-navigation/native";
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, type RefObject, useRef } from "react";
 import { ScrollView, type ScrollViewInstance, type ScrollViewProps } from "react-native";
 import { usePageStyle } from "@/hooks/use-page-style";
 import { SPACING } from "@/theme/tokens";
 
 interface ScrollBodyProps extends ScrollViewProps {
 	isSingleColumn?: boolean;
+	/** For a screen that scrolls the body itself. */
+	scrollRef?: RefObject<ScrollViewInstance | null>;
 }
 
 /** A screen's body, inside the page margins. It fills the screen, and scrolls when it is taller. */
 export function ScrollBody({
 	isSingleColumn,
+	scrollRef: externalRef,
 	contentContainerStyle,
 	...scrollProps
 }: ScrollBodyProps): ReactNode {
 	const pageStyle = usePageStyle(isSingleColumn);
-	const scrollRef = useRef<ScrollViewInstance>(null);
+	const internalRef = useRef<ScrollViewInstance>(null);
+	const scrollRef = externalRef ?? internalRef;
 	useScrollToTop(scrollRef);
 	return (
 		<ScrollView

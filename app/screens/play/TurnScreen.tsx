@@ -22,22 +22,15 @@ interface TurnScreenProps {
 /** The caucus, each turn, and the wait between two turns. */
 export function TurnScreen({ match, card, phase }: TurnScreenProps): ReactNode {
 	const { t } = useTranslation();
-	const { isTablet, isShort } = useLayout();
-	const heading = <ImprovisationHeading improvisation={card} />;
+	const { isTablet } = useLayout();
 	return (
 		<MainPaneLayout
 			title={formatPhaseTitle(match, t)}
 			subtitle={<PeriodStatus match={match} />}
 			headerActions={<MatchHeaderActions match={match} />}
 			showsCountdown
-			above={
-				<>
-					{isTablet ? <Scoreboard match={match} /> : <CompactScoreboard match={match} />}
-					{!isShort && heading}
-				</>
-			}
-			// On a short screen, a long theme above the dial would move it out of the viewport.
-			below={isShort && heading}
+			above={isTablet ? <Scoreboard match={match} /> : <CompactScoreboard match={match} />}
+			heading={<ImprovisationHeading improvisation={card} />}
 			// The key cancels a press that began in the previous phase.
 			footer={<TurnControls key={phase.kind} match={match} />}
 		>

@@ -26,7 +26,7 @@ export function PendingRunScreen({ pendingRun }: { pendingRun: PendingRun }): Re
 				title={t("autoAdvance.nextTurn")}
 				subtitle={formatRunTurn(nextRun, t)}
 				showsCountdown
-				above={<RunHeading run={nextRun} />}
+				heading={<RunHeading run={nextRun} />}
 				footer={controls}
 			>
 				<CountdownDial

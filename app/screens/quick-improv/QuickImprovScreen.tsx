@@ -12,6 +12,7 @@ import { useAppState, useAppStore } from "@/contexts/store-context";
 import { formatActiveOptions } from "@/domain/quick-improv/run-labels";
 import { useQuickScene } from "@/hooks/quick-improv/use-quick-scene";
 import { useSceneDraw } from "@/hooks/quick-improv/use-scene-draw";
+import { useThemeScroll } from "@/hooks/quick-improv/use-theme-scroll";
 import { useExclusiveCountdown } from "@/hooks/timer/use-exclusive-countdown";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { drawQuickTheme } from "@/store/quick-improv/quick-draw-actions";
@@ -28,6 +29,7 @@ export function QuickImprovScreen(): ReactNode {
 	);
 	const scene = useQuickScene();
 	useSceneDraw();
+	const scrollRef = useThemeScroll(scene?.themeText);
 
 	function startTimer(): void {
 		if (!scene) return;
@@ -47,6 +49,7 @@ export function QuickImprovScreen(): ReactNode {
 			title={t("quick.title")}
 			subtitle={activeOptions || undefined}
 			headerActions={<QuickHeaderActions />}
+			scrollRef={scrollRef}
 			below={<QuickOptionFields />}
 			footer={
 				<ButtonRow

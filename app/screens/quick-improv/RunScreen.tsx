@@ -34,7 +34,7 @@ export function RunScreen({ run }: { run: QuickRun }): ReactNode {
 					</>
 				}
 				showsCountdown
-				above={<RunHeading run={run} />}
+				heading={<RunHeading run={run} />}
 				footer={<CountdownControls {...actions} />}
 			>
 				<CountdownDial countdown={run.countdown} />

@@ -32,7 +32,7 @@ export function SummaryScreen({ finishedRun }: { finishedRun: FinishedRun }): Re
 			title={isSaving ? t("timer.title") : saveOutcome}
 			subtitle={formatRunTurn(run, t)}
 			showsCountdown
-			above={<RunHeading run={run} />}
+			heading={<RunHeading run={run} />}
 			footer={
 				<>
 					{nextTurnAction && <ActionButton variant="filled" {...nextTurnAction} />}
