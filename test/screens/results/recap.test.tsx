@@ -59,10 +59,11 @@ describe("Recap", () => {
 		expect(screen.getByRole("heading", { name: "Overtime" })).toBeOnTheScreen();
 	});
 
-	it("lists unplayed cards", async () => {
+	it("counts the unplayed cards without showing their themes", async () => {
 		await openRecap();
 
-		expect(screen.getByText("Not played")).toBeOnTheScreen();
+		expect(screen.getByText("1 card not played")).toBeOnTheScreen();
+		expect(screen.queryByText("Card 2")).not.toBeOnTheScreen();
 	});
 
 	it("lists the fouls with their penalty", async () => {
