@@ -15,7 +15,8 @@ const visitRestore: Tour = async ({ preview, sample, inspectState }) => {
 	await preview.getControl(preview.t("backup.restore")).waitFor();
 	await inspectState("preview");
 	await preview.press("backup.restore");
-	await preview.getControl(preview.t("actions.done")).waitFor();
+	// The backup's settings switch the app to French.
+	await preview.getControl("Terminé").waitFor();
 	await inspectState("result");
 };
 
