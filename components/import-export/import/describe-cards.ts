@@ -1,9 +1,10 @@
 import type { TFunction } from "i18next";
 import type { CardWarning } from "@/domain/import-export/import/parse-card";
-import type { CardImportPlan, PlannedCard } from "@/domain/import-export/import/plan-card-import";
+import type { PlannedCard } from "@/domain/import-export/import/plan-card-import";
+import type { ColumnRoles } from "@/domain/import-export/import/table/column-roles";
 import { formatCardTheme, formatPeriodName } from "@/domain/labels";
 import { MAX_COUNT, MAX_TEXT_LENGTH, RANGES } from "@/models/limits";
-import type { Match } from "@/models/match";
+import type { ImportPreview } from "@/store/import-export/import-actions";
 import { createExcerpt, createSection, type ValueDescription } from "./preview-rows";
 
 function formatWarning({ role, text }: CardWarning, t: TFunction): string {
@@ -14,8 +15,12 @@ function formatWarning({ role, text }: CardWarning, t: TFunction): string {
 	});
 }
 
-/** Names the first cell that was not understood, and counts the others and the missing natures. */
-function summariseWarnings(cards: readonly PlannedCard[], t: TFunction): string | null {
+/** Names the first cell that was not understood, counts the others, and says what takes a default. */
+function summariseWarnings(
+	cards: readonly PlannedCard[],
+	roles: ColumnRoles,
+	t: TFunction,
+): string | null {
 	const warnings = cards.flatMap(({ rowNumber, warnings }) =>
 		warnings.map((warning) => ({ ...warning, rowNumber })),
 	);
@@ -25,11 +30,15 @@ function summariseWarnings(cards: readonly PlannedCard[], t: TFunction): string 
 		first && t("import.row", { rowNumber: first.rowNumber, text: formatWarning(first, t) }),
 		others.length > 0 && t("import.cards.otherWarnings", { count: others.length }),
 		missingNatureCount > 0 && t("import.cards.missingNatures", { count: missingNatureCount }),
+		cards.length > 0 && !roles.includes("duration") && t("import.cards.missingDurations"),
 	];
 	return sentences.filter(Boolean).join(" ") || null;
 }
 
-export function describeCards(match: Match, plan: CardImportPlan, t: TFunction): ValueDescription {
+export function describeCards(
+	{ match, list, plan }: Extract<ImportPreview, { kind: "cards" }>,
+	t: TFunction,
+): ValueDescription {
 	const count = plan.addedCards.length;
 	const periods = [...new Set(plan.addedCards.map((card) => card.period))].sort();
 	// A draft gains the periods that it lacks, so none of them is overtime.
@@ -58,7 +67,7 @@ export function describeCards(match: Match, plan: CardImportPlan, t: TFunction):
 		limitMessage: plan.exceedsLimit
 			? t("import.cards.limit", { maximum: MAX_COUNT.cardsPerMatch })
 			: null,
-		warning: summariseWarnings(plan.addedCards, t),
+		warning: summariseWarnings(plan.addedCards, list.table.roles, t),
 		rows,
 		duplicateTexts: plan.duplicateCards.map(({ content }) => formatCardTheme(content, t)),
 	};

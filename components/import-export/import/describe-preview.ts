@@ -42,7 +42,7 @@ function describeRoster({ roster }: RosterList, t: TFunction): ValueDescription 
 
 function describeValues(preview: ImportPreview, t: TFunction): ValueDescription {
 	if (preview.kind === "themes") return describeThemes(preview.list, preview.plan, t);
-	if (preview.kind === "cards") return describeCards(preview.match, preview.plan, t);
+	if (preview.kind === "cards") return describeCards(preview, t);
 	return describeRoster(preview.list, t);
 }
 

@@ -74,6 +74,10 @@ describe("parseCardList with each kind of source", () => {
 			"unknown labels",
 			"Quoi;Pitch;Qui;Comment jouer;Chrono\nM;Low tide;ill.;L;3 min\nC;Room 13;2;Sung;2:30",
 		],
+		[
+			"abbreviated labels",
+			"M/C;Titre;Nb J.;Cat.;Tps\nM;Low tide;ill.;#N/A;3\nC;Room 13;2;Sung;150",
+		],
 		["no header", "M;Low tide;ill.;L;3 min\nC;Room 13;2 / éq.;Sung;2x2 min 30"],
 		["no header and bare numbers", "1\tM\tLow tide\t0\t\t3\n2\tC\tRoom 13\t2\tSung\t150"],
 		[
@@ -121,6 +125,51 @@ describe("parseCardList with each kind of source", () => {
 		]);
 	});
 
+	it("keeps a range of players together in MonPacing's shared text", () => {
+		expect(parseContents("#1 - Mixed - 2 - 3 - 2:30 - Sung - Fog")).toMatchObject([
+			{ playersLabel: "2 - 3", durationsSec: [150], categoryName: "Sung", themeText: "Fog" },
+		]);
+	});
+
+	it("refuses a line under a card of MonPacing's shared text, which may be part of its note", () => {
+		expect(parseCardList("Final\n#1 - Mixed - 2 - 3:00 - Free - Fog\nSlow", [])).toMatchObject({
+			skippedRows: [{ text: "Final" }],
+			refusedRows: [{ text: "Slow" }],
+		});
+	});
+
+	it("reads MonPacing's shared text with its fields in another order", () => {
+		const text =
+			"#1 - Mixed - Free - Low tide - 3:00 - Unlimited\n#2 - Compared - Sung - Room 13 - 2:30 - 2";
+
+		expect(parseContents(text)).toMatchObject(EXPECTED_CARDS);
+	});
+
+	it("refuses a typed line that a dash in its title has shifted", () => {
+		const text = "M - Fog - 2 - Free - 3 min\nM - Paris - Brest - 2 - Free - 4 min";
+
+		expect(parseCardList(text, []).refusedRows).toMatchObject([
+			{ rowNumber: 2, reason: "extra_cells" },
+		]);
+	});
+
+	it("does not take a column with a free category for the themes", () => {
+		expect(parseContents("M;Libre;Fog\nC;Sans paroles;Dawn")).toMatchObject([
+			{ themeText: "Fog", categoryName: null },
+			{ themeText: "Dawn", categoryName: "Sans paroles" },
+		]);
+	});
+
+	it("joins every column of remarks in the note", () => {
+		const text = "Theme;Category;Contrainte;Consignes;Remarks\nFog;Sung;No props;Slow;Last";
+
+		expect(parseContents(text)).toMatchObject([{ note: "No props · Slow · Last" }]);
+	});
+
+	it("does not read a truncated pacing inside a JSON string as a theme", () => {
+		expect(parseCardList(JSON.stringify(PACING).slice(0, 80), []).error).toBe("invalid_json");
+	});
+
 	it("has no column for MonPacing's integration fields", () => {
 		const text = '{"improvisations": [{"theme": "Fog", "integrationAdditionalData": "token"}]}';
 
@@ -149,6 +198,7 @@ describe("parseCardList with one row", () => {
 		["alternating teams for equal durations", "C;Fog;;;4x30 s;", { alternatesTeams: true }],
 		["no alternation for unequal durations", "C;Fog;;;1:00 + 0:30;", { alternatesTeams: false }],
 		["an empty title", "C;;2;;3;From the audience", { themeText: "", note: "From the audience" }],
+		["a title that could name a total", "M;Total;;;3;", { themeText: "Total" }],
 		["only a nature", "Comparée;;;;;", { nature: "compared", themeText: "" }],
 	])("reads %s", (_description, row, expectedContent) => {
 		expect(parseRow(row)).toMatchObject({ content: expectedContent, warnings: [] });
@@ -180,12 +230,31 @@ describe("parseCardList with one row", () => {
 	it.each([
 		["theme_too_long", `M;${"t".repeat(201)};;;3;`],
 		["missing_theme", "Total;;;;25 min;"],
-	])("refuses a row as %s", (reason, row) => {
+		["missing_theme", ";Durée totale;;;25 min;"],
+		["missing_theme", ";;;Total :;25 min;"],
+		["missing_theme", "TOTAL;12 cards;;;25 min;"],
+		["missing_theme", ";Entracte;;;15 min;"],
+	])("refuses as %s the row %#", (reason, row) => {
 		expect(parseCardList(`${HEADER}\n${row}`, [])).toMatchObject({
 			cards: [],
 			refusedRows: [{ rowNumber: 2, reason }],
 		});
 	});
+});
+
+describe("parseCardList with rows that are not cards", () => {
+	it("does not read minutes as seconds because their total reaches an hour", () => {
+		expect(parseContents(`${HEADER}\nM;Fog;;;0:20:00;\nTotal;;;;1:05:00;`)).toMatchObject([
+			{ durationsSec: [1200] },
+		]);
+	});
+
+	it.each(["Total", "Intermission", "Une partie"])(
+		"keeps the title %j in a plain list",
+		(title) => {
+			expect(parseContents(title)).toMatchObject([{ themeText: title }]);
+		},
+	);
 });
 
 describe("parseCardList with periods", () => {
@@ -198,6 +267,9 @@ describe("parseCardList with periods", () => {
 		["## Period 1", "-- Period 2 (30 min) --"],
 		["1re période", "Deuxième période"],
 		["First half", "2nd half"],
+		["PÉRIODE I", "Period two"],
+		["1ère partie", "Round 2"],
+		["Période 1 - 30 min", "2ème période : les classiques"],
 		["Pe\u0301riode 1", "Pe\u0301riode 2"],
 		["Period 1\t\t25 min", "Period 2\t\t20 min"],
 	])("reads the headings %j and %j", (firstHeading, secondHeading) => {
@@ -210,6 +282,12 @@ describe("parseCardList with periods", () => {
 		expect(parsePeriods(`Période 1\n${HEADER}\nM;Fog\nPériode 2\n${HEADER}\nM;Low tide`)).toEqual([
 			1, 2,
 		]);
+	});
+
+	it("reads a heading in the first cell of each repetition of the header", () => {
+		const text = "Period 1;Nature;Theme\n1;M;Fog\n2;C;Dawn\nPeriod 2;Nature;Theme\n1;M;Low tide";
+
+		expect(parsePeriods(text)).toEqual([1, 1, 2]);
 	});
 
 	it("applies a period cell to the empty cells under it", () => {

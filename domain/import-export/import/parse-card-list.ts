@@ -30,8 +30,21 @@ export interface CardList extends ImportReport {
 	cards: ImportedCard[];
 }
 
+const TOTAL =
+	/^((duree|temps|sous|sub|grand)[ -]?)?totale?( (duration|time|(de la )?period.*))?\W*$/;
+const INTERMISSION = /^\W*(entracte|pause|mi-temps|intermission|interval|break|half-?time)\W*$/;
+
+/** Returns true for a total or an intermission. With a nature, the same word is a card's title. */
+function isScheduleRow(table: Table, row: GridRow): boolean {
+	if (parseNature(getCell(table, row, "nature"))) return false;
+	const keys = row.cells.filter(Boolean).map(getSearchKey);
+	const isTotal = keys.length > 1 && keys.some((key) => TOTAL.test(key));
+	return isTotal || (table.roles.includes("nature") && INTERMISSION.test(keys[0] ?? ""));
+}
+
 /** Returns one card for each theme of `row`. Without a theme, a nature or a category makes a card. */
 function listCardCells(table: Table, row: GridRow): CardCells[] {
+	if (isScheduleRow(table, row)) return [];
 	const cells: CardCells = {
 		nature: getCell(table, row, "nature"),
 		theme: "",
@@ -52,7 +65,10 @@ function listCardCells(table: Table, row: GridRow): CardCells[] {
 
 /** Returns the first cell of a row that may be a heading: it has one cell, or is not a card. */
 function getHeadingText(table: Table, row: GridRow): string {
-	const canBeHeading = countFilledCells(row) === 1 || listCardCells(table, row).length === 0;
+	const canBeHeading =
+		countFilledCells(row) === 1 ||
+		row.exclusion === "skipped" ||
+		listCardCells(table, row).length === 0;
 	return canBeHeading ? (row.cells.find(Boolean) ?? "") : "";
 }
 
@@ -65,7 +81,9 @@ export function parseCardList(
 	const report = createReport(source, "cards", options);
 	const { table } = report;
 	const categoriesByKey = new Map(categories.map((row) => [getSearchKey(row.name), row]));
-	const durationFormat = getDurationFormat(table, "duration");
+	// A total that reaches an hour must not change how the cards' times are read.
+	const cardRows = table.rows.filter((row) => listCardCells(table, row).length > 0);
+	const durationFormat = getDurationFormat(table, cardRows, "duration");
 	const cards: ImportedCard[] = [];
 	// Both apply to the rows below, as a merged period cell does.
 	let period: number | null = null;

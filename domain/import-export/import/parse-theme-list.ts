@@ -64,7 +64,7 @@ function parseCategory(
 export function parseThemeList(source: ImportSource, options: TableOptions = {}): ThemeList {
 	const report = createReport(source, "themes", options);
 	const { table } = report;
-	const format = getDurationFormat(table, "defaultDuration");
+	const format = getDurationFormat(table, table.rows, "defaultDuration");
 	const themesByKey = new Map<string, ImportedTheme>();
 	const categoriesByKey = new Map<string, CategoryInput>();
 	const duplicateTexts: string[] = [];

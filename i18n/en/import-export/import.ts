@@ -134,6 +134,7 @@ export const fileImport = {
 			},
 			otherWarnings_one: "{{count}} more cell is marked in the list.",
 			otherWarnings_other: "{{count}} more cells are marked in the list.",
+			missingDurations: "No column is the duration, so each card takes its category’s, or 3:00.",
 			missingNatures_one: "{{count}} card has no nature, so it is mixed.",
 			missingNatures_other: "{{count}} cards have no nature, so they are mixed.",
 		},

@@ -56,6 +56,15 @@ describe("My cards", () => {
 		expect(screen.getByText(/^Row 2: “a while” is not a duration/)).toBeOnTheScreen();
 	});
 
+	it("says that the cards take a default when no column is the duration", async () => {
+		await openNewMatch();
+		await pressControls("My cards");
+
+		await previewCards("Nature\tTheme\tMin\tSec\nM\tFog\t2\t30");
+
+		expect(screen.getByText(/^No column is the duration/)).toBeOnTheScreen();
+	});
+
 	it("names the limit and disables the button for 101 cards", async () => {
 		await openNewMatch();
 		await pressControls("My cards");

@@ -6,12 +6,21 @@ const TRAILING_COLON = /:[*_ ]*$/;
 const NATURE_HEADING =
 	/^[\W\d]*(?:(?:impro(?:visation)?|th[eè]me)s?\s)?(?:(mixtes?|mixed)|compar[ée]e?s?|compared)(?:\s(?:improv(?:isation)?|theme)s?)?[\W\d]*$/i;
 
-const PERIOD_WORD = "(?:p[ée]riode?|half|mi-temps|manche)";
-const ORDINALS = [/^(prem|first)/i, /^(deux|sec)/i, /^(trois|third)/i, /^(quatr|fourth)/i];
-const ORDINAL = "\\d\\S{0,4}|premi[eè]re|(?:deux|trois|quatr)i[eè]me|seconde?|first|third|fourth";
-/** "Période 2", "2nd half" or "Première période (30 min)", with punctuation around it. */
+const PERIOD_WORD = "(?:p[ée]riode?|half|mi-temps|tiers-temps|manche|partie|round)";
+const CARDINAL = "\\d|\\b(?:i{1,3}|iv|one|two|three|four|une?|deux|trois|quatre)";
+const ORDINAL = "\\d\\S{0,4}|premi[eè]re?|(?:deux|trois|quatr)i[eè]me|seconde?|first|third|fourth";
+/** The start of the cardinals and ordinals of each number from 1 to 4. */
+const NUMBER_WORDS = [
+	/^(i$|one|un|prem|first)/i,
+	/^(ii$|two|deux|sec)/i,
+	/^(iii|th|trois)/i,
+	/^(iv|four|quatr)/i,
+];
+/** A remark has no cell delimiter, so that a row that starts with its period is not a heading. */
+const REMARK = "\\s*[(:–—-][^;,|\\t]*";
+/** "Période 2", "2nd half" or "Period II (30 min)", with punctuation around it. */
 const PERIOD_HEADING = new RegExp(
-	`^\\W*(?:${PERIOD_WORD}\\s*(?:n°|#)?\\s*(\\d)|(${ORDINAL})\\s${PERIOD_WORD})(?:\\s*\\([^()]*\\))?\\W*$`,
+	`^\\W*(?:${PERIOD_WORD}\\s*(?:n°|#)?\\s*(${CARDINAL})|(${ORDINAL})\\s${PERIOD_WORD})(?:${REMARK})?\\W*$`,
 	"i",
 );
 
@@ -21,14 +30,12 @@ export function parseNatureHeading(text: string): Nature | null {
 	return match[1] ? "mixed" : "compared";
 }
 
-/** Returns the number of the period that `text` names and nothing else, or null. */
+/** Returns the number of the period that `text` names as a heading, or null. */
 export function parsePeriodHeading(text: string): number | null {
 	const match = PERIOD_HEADING.exec(text.normalize("NFC"));
 	if (!match) return null;
-	const [, digit, ordinal = ""] = match;
-	return (
-		Number.parseInt(digit ?? ordinal, 10) || ORDINALS.findIndex((word) => word.test(ordinal)) + 1
-	);
+	const number = match[1] ?? match[2] ?? "";
+	return Number.parseInt(number, 10) || NUMBER_WORDS.findIndex((word) => word.test(number)) + 1;
 }
 
 export function isSectionHeading(text: string): boolean {

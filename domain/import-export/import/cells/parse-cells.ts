@@ -6,7 +6,7 @@ import { parseNatureHeading, parsePeriodHeading } from "./headings";
 /** A no-break space that keeps French punctuation with its word, or any other run of white space. */
 const SPACING = /((?<=«)[\u00a0\u202f](?=\S)|[\u00a0\u202f](?=[?!:;»%]))|\s+/g;
 
-const NO_CATEGORY = /^(l|aucune?|none|n\/a|[-–—/])?$/i;
+const NO_CATEGORY = /^(l|aucune?|none|#?n\/a|[-–—/])?$/i;
 const UNLIMITED_PLAYERS = /^(ill\.?|illim\.?|illimitee?s?|unlimited|any|∞|[-–—/])$/;
 const PLAYER_COUNT =
 	/^(\d{1,2})(?:[.,]0+)?(?: ?(?:j\.?|joueu(?:r|se)s?|players?))?(?: ?(?:\/|par|per) ?(?:eq\.?|equipe|team))?$/;

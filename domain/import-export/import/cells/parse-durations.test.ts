@@ -38,7 +38,7 @@ describe("parseDurations with one duration", () => {
 
 	it.each([
 		...["un bon moment", "0", "4 s", "31 min", "3:75", "2.30", "2-3 min", "13 x 10 s", "0x1 min"],
-		...["1:00 +", "à la discrétion, max 5 min", "30 s per player"],
+		...["1:00 +", "à la discrétion, max 5 min", "30 s per player", "1/2 min", "2/3"],
 	])("returns null for %j", (cell) => {
 		expect(parseDurations(cell)).toBeNull();
 	});
@@ -53,6 +53,11 @@ describe("parseDurations with several durations", () => {
 		["3x1 min", [60, 60, 60]],
 		["30 s × 2", [30, 30]],
 		["2 x 1:00 + 0:30", [60, 60, 30]],
+		["20 + 10 + 5 s", [20, 10, 5]],
+		["60/30/15", [60, 30, 15]],
+		["1 min + 30", [60, 30]],
+		["3x30", [30, 30, 30]],
+		["3/2/1", [180, 120, 60]],
 	])("reads %j on a mixed card", (cell, expectedSec) => {
 		expect(parseDurations(cell, { nature: "mixed" })).toEqual(expectedSec);
 	});
@@ -66,6 +71,10 @@ describe("parseDurations with several durations", () => {
 		["2x1 min par équipe", [60, 60]],
 	])("reads %j on a compared card as each team's durations", (cell, expectedSec) => {
 		expect(parseDurations(cell, { nature: "compared" })).toEqual(expectedSec);
+	});
+
+	it("returns null for a duration for each on a mixed card, which may mean each player", () => {
+		expect(parseDurations("30 s chacun", { nature: "mixed" })).toBeNull();
 	});
 
 	it.each([
@@ -96,6 +105,10 @@ describe("parseDurations with the format of its column", () => {
 			expect(parseColumn(header, ["60 + 30 + 10"])).toEqual([[60, 30, 10]]);
 		},
 	);
+
+	it("takes no unit from a header that names both", () => {
+		expect(parseColumn("Durée (min:sec)", ["3", "45"])).toEqual([[180], [45]]);
+	});
 
 	it("returns null for a bare number over 30 under a header in minutes", () => {
 		expect(parseColumn("Durée (min)", ["45"])).toEqual([null]);

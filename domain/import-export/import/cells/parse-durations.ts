@@ -31,6 +31,8 @@ const OPEN = /^(open|ouverte?|libre|free|illimitee?|unlimited|∞|.*\bdiscretion
 const PER_PLAYER = / ?(?:\/|par|per) ?(?:joueu(?:r|se)|player|personne|person)$/;
 const PER_TEAM = / ?(?:(?:\/|par|per) ?(?:equipe|eq\.?|team)|chacune?|chaque|each)$/;
 const SEQUENCE_SEPARATOR = / ?(?:\+|\/|;|,(?!\d)| puis | then ) ?/;
+/** "1/2 min" and "2/3" are a fraction or a range, and not two durations. */
+const FRACTION = new RegExp(`^\\d ?/ ?\\d ?${MINUTES}?$`);
 const TIMES = " ?(?:[x×*]|fois|times) ?";
 const LEADING_COUNT = new RegExp(`^(\\d{1,2})${TIMES}(.+)$`);
 const TRAILING_COUNT = new RegExp(`^(.+?)${TIMES}(\\d{1,2})$`);
@@ -38,8 +40,17 @@ const REPEATED_GROUP = new RegExp(`^\\d{1,2}${TIMES}\\(.+\\)$`);
 
 export function detectDurationFormat(header: string, cells: readonly string[]): DurationFormat {
 	const hasHoursForMinutes = cells.some((cell) => Number(CLOCK.exec(cell)?.[1]) >= 1);
-	if (/sec|\(s\)/i.test(header)) return { unit: "seconds", hasHoursForMinutes };
-	return { unit: /\bmin|minutes/i.test(header) ? "minutes" : undefined, hasHoursForMinutes };
+	const namesSeconds = /sec|\(s\)/i.test(header);
+	const namesMinutes = /\bmin|minutes/i.test(header);
+	if (namesSeconds === namesMinutes) return { hasHoursForMinutes };
+	return { unit: namesSeconds ? "seconds" : "minutes", hasHoursForMinutes };
+}
+
+/** Several durations are short, so the bare numbers of "20 + 10 s" and "60/30/15" are seconds. */
+function getSequenceFormat(terms: readonly string[], format: DurationFormat): DurationFormat {
+	const endsInSeconds = Boolean(QUANTITY.exec(terms.at(-1) ?? "")?.[2]);
+	const hasLargeNumber = !format.unit && terms.some((term) => Number(term) >= MAX_BARE_MINUTES);
+	return endsInSeconds || hasLargeNumber ? { ...format, unit: "seconds" } : format;
 }
 
 /** Returns the seconds of one duration, or NaN. */
@@ -75,12 +86,15 @@ function splitCount(text: string): { count: number; rest: string } | null {
 /** With `isSharedByTeams`, an even count that applies to all of `text` is for both teams together. */
 function parseSequence(text: string, format: DurationFormat, isSharedByTeams = false): number[] {
 	const terms = REPEATED_GROUP.test(text) ? [text] : text.split(SEQUENCE_SEPARATOR);
-	if (terms.length > 1) return terms.flatMap((term) => parseSequence(term, format));
+	if (terms.length > 1) {
+		const sequenceFormat = getSequenceFormat(terms, format);
+		return terms.flatMap((term) => parseSequence(term, sequenceFormat));
+	}
 
 	const repetition = splitCount(text);
 	if (!repetition) return [parseSeconds(text, format)];
 	const { count, rest } = repetition;
-	const durationsSec = parseSequence(rest, format);
+	const durationsSec = parseSequence(rest, getSequenceFormat([rest], format));
 	if (durationsSec.length > MAX_COUNT.durationsPerCard) return [Number.NaN];
 	return repeatDurations(durationsSec, isSharedByTeams && count % 2 === 0 ? count / 2 : count);
 }
@@ -92,6 +106,7 @@ export function parseDurations(cell: string, context: DurationContext = {}): num
 	if (OPEN.test(text)) return /\d/.test(text) ? null : [];
 
 	const { nature, players = 0 } = context;
+	if (FRACTION.test(text) || (nature === "mixed" && PER_TEAM.test(text))) return null;
 	const isCompared = nature === "compared";
 	// A compared card gives its durations to each team; on a mixed card both teams' players share them.
 	const durationsSec = PER_PLAYER.test(text)

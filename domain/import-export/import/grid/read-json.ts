@@ -3,8 +3,8 @@ import { parseJson } from "@/domain/parse-json";
 import { MAX_COUNT } from "@/models/limits";
 import { createRows, type Grid, type GridError } from "./grid";
 
-/** Excludes a first line such as "[x] Title" or "[Untitled]". */
-const JSON_START = /^\s*[[{]\s*["'“[{]/;
+/** Includes JSON inside a JSON string. Excludes a first line such as "[x] Title" or "[Untitled]". */
+const JSON_START = /^\s*([[{]\s*["'“[{]|"\{\\")/;
 /** A backup or a match file, also a truncated one. */
 const KAZOO_SIGNATURE = /^\s*\{\s*"format"\s*:\s*"kazoo-(backup)?/;
 /** MonPacing's integration fields can hold a service token, and its tags are not a list to import. */

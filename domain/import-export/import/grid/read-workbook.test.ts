@@ -39,6 +39,32 @@ describe("readWorkbook", () => {
 		expect(grid.rows[0].cells).toEqual([expectedCell]);
 	});
 
+	it("writes a time cell of a workbook that counts its dates from 1904", async () => {
+		const cells = new Map([["0,0", { value: 150 / 86_400, style: { numFmt: "mm:ss" } }]]);
+		const sheets = [{ name: "Times", rows: [[0]], cells }];
+
+		const grids = await readWorkbook(await writeXlsx({ sheets, dateSystem: "1904" }));
+
+		expect(grids).toMatchObject([{ rows: [{ cells: ["0:02:30"] }] }]);
+	});
+
+	it.each([
+		[".xlsx", writeXlsx],
+		[".ods", writeOds],
+	])("repeats a merged cell of an %s file in each filled row under it", async (_name, write) => {
+		const rows = [
+			["Sung", "Fog"],
+			[null, "Low tide"],
+			[null, null],
+			[null, "Room 13"],
+		];
+		const merges = [{ startRow: 0, endRow: 2, startCol: 0, endCol: 0 }];
+
+		const [grid] = await readSheets([{ name: "Themes", rows, merges }], write);
+
+		expect(grid.rows.map((row) => row.text)).toEqual(["Sung · Fog", "Sung · Low tide", "Room 13"]);
+	});
+
 	it("writes an OpenDocument time as hours, minutes and seconds", async () => {
 		const [grid] = await readSheets([{ name: "Times", rows: [["PT00H02M30S"]] }], writeOds);
 
@@ -63,6 +89,16 @@ describe("readWorkbook", () => {
 			sheetNames: ["Help", "Cards"],
 			sheetIndex: 1,
 		});
+	});
+
+	it("lets the import start on the sheet of themes that follows a sheet of categories", async () => {
+		const rows = [
+			["Category", "Description"],
+			["Sung", "Sing it."],
+		];
+		const grids = await readSheets([{ name: "Categories", rows }, CARD_SHEET]);
+
+		expect(parseCardList(grids, []).table.sheetIndex).toBe(1);
 	});
 
 	it("returns workbook_too_large when the sheets together unpack to over 20 MB", async () => {

@@ -1,5 +1,5 @@
 import { readOds } from "hucre/ods";
-import { type CellValue, type ReadOptions, readXlsx } from "hucre/xlsx";
+import { type CellValue, type ReadOptions, readXlsx, type Sheet } from "hucre/xlsx";
 import { formatMinutesSeconds } from "@/domain/durations";
 import { MAX_BYTES, MAX_COUNT } from "@/models/limits";
 import { createRows, type Grid } from "./grid";
@@ -16,8 +16,8 @@ const READ_OPTIONS: ReadOptions = {
 /** An OpenDocument file starts with the uncompressed entry "mimetype". */
 const ODS_SIGNATURE = "mimetypeapplication/vnd.oasis";
 const ODS_TIME = /^PT(\d+)H(\d+)M(\d+)(?:\.\d+)?S$/;
-/** An .xlsx time cell is a date that counts from this day. */
-const XLSX_EPOCH_MS = Date.UTC(1899, 11, 31);
+/** An .xlsx time cell is a date that counts from the first day of the workbook's date system. */
+const EPOCHS_MS = { 1900: Date.UTC(1899, 11, 31), 1904: Date.UTC(1904, 0, 1) };
 /** A typed 30:00 is stored as 30 hours. A later value is a calendar date. */
 const MAX_TIME_SEC = 100 * 3600;
 
@@ -51,13 +51,25 @@ function formatTime(totalSec: number): string {
 	return `${Math.floor(totalSec / 3600)}:${formatMinutesSeconds(totalSec % 3600).padStart(5, "0")}`;
 }
 
-function formatCell(value: CellValue): string {
+function formatCell(value: CellValue, epochMs: number): string {
 	if (value instanceof Date) {
-		const totalSec = Math.round((value.getTime() - XLSX_EPOCH_MS) / 1000);
+		const totalSec = Math.round((value.getTime() - epochMs) / 1000);
 		const isTime = totalSec >= 0 && totalSec < MAX_TIME_SEC;
 		return isTime ? formatTime(totalSec) : value.toISOString().slice(0, 10);
 	}
 	return String(value ?? "").replace(ODS_TIME, "$1:$2:$3");
+}
+
+/** A merged range has its value in its first cell only. Each filled row of the range repeats it. */
+function formatSheet({ rows, merges = [] }: Sheet, epochMs: number): string[][] {
+	const cellRows = rows.map((cells) => cells.map((cell) => formatCell(cell, epochMs)));
+	for (const { startRow, endRow, startCol } of merges) {
+		const mergedCell = cellRows[startRow]?.[startCol] ?? "";
+		for (const cells of cellRows.slice(startRow + 1, endRow + 1)) {
+			if (cells.some(Boolean)) cells[startCol] = mergedCell;
+		}
+	}
+	return cellRows;
 }
 
 /** Returns one grid for each visible sheet of an .xlsx or .ods file that has content. */
@@ -65,12 +77,12 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Grid[] | Workbook
 	try {
 		if (getUnpackedByteLength(bytes) > MAX_BYTES.unpackedWorkbook) return "workbook_too_large";
 		const isOds = String.fromCharCode(...bytes.subarray(0, 100)).includes(ODS_SIGNATURE);
-		const { sheets } = await (isOds ? readOds : readXlsx)(bytes, READ_OPTIONS);
+		const { sheets, dateSystem = "1900" } = await (isOds ? readOds : readXlsx)(bytes, READ_OPTIONS);
 		const grids = sheets.map(
-			({ name, rows }): Grid => ({
-				rows: createRows(rows.map((cells) => cells.map(formatCell))),
+			(sheet): Grid => ({
+				rows: createRows(formatSheet(sheet, EPOCHS_MS[dateSystem])),
 				separator: null,
-				sheetName: name,
+				sheetName: sheet.name,
 			}),
 		);
 		if (grids.some((grid) => grid.rows.length > MAX_COUNT.importRows)) return "too_many_rows";

@@ -22,8 +22,10 @@ const UNESCAPED_PIPE = /(?<!\\)\|/;
 const LINE_BREAK_TAG = /<br ?\/?>/gi;
 const BOLD_TEXT = /\*\*([^*]+)\*\*/g;
 
-export const MONPACING_LINE = /^#\d+ - [^-]+ - .{0,100}? - \d+:\d\d/;
+/** A card with its fields in MonPacing's default order. Its players may be a range: "2 - 3". */
+export const MONPACING_LINE = /^(#\d+) - ([^-]+) - (\d+ - \d+|(?:(?! - ).)+) - (\d+:\d\d.*)$/;
 const MONPACING_LABELS = ["No", "Nature", "Players", "Duration", "Category", "Theme", "Notes"];
+const SPACED_HYPHEN = / -(?: |$)/;
 /** Phones and word processors replace a typed hyphen with a dash. */
 export const SPACED_DASH = / [-–—](?: |$)/;
 
@@ -76,7 +78,8 @@ export function splitList(text: string): Grid {
 /** Splits each line at its spaced dashes. MonPacing's shared text has known columns. */
 export function splitAtDashes(text: string): Grid {
 	const lines = listLines(text);
-	if (!lines.some((line) => MONPACING_LINE.test(line.text))) {
+	const firstCardIndex = lines.findIndex((line) => MONPACING_LINE.test(line.text));
+	if (firstCardIndex === -1) {
 		const rows = listItems(text).map((row) => ({
 			...row,
 			cells: row.cells.flatMap((line) => line.split(SPACED_DASH)).map((cell) => cell.trim()),
@@ -84,12 +87,13 @@ export function splitAtDashes(text: string): Grid {
 		return { rows, separator: "dash" };
 	}
 
-	const notesIndex = MONPACING_LABELS.length - 1;
-	const rows = lines.map((line): GridRow => {
-		if (!MONPACING_LINE.test(line.text)) return { ...line, exclusion: "skipped" };
-		const cells = line.text.split(/ -(?= |$)/).map((cell) => cell.trim());
-		const notes = cells.slice(notesIndex).join(DELIMITERS.dash);
-		return { ...line, cells: [...cells.slice(0, notesIndex), notes] };
+	const rows = lines.map((line, lineIndex): GridRow => {
+		if (lineIndex < firstCardIndex) return { ...line, exclusion: "skipped" };
+		const [, number = "", nature = "", players = "", rest] = MONPACING_LINE.exec(line.text) ?? [];
+		if (!rest) return { ...line, exclusion: "missing_theme" };
+		const [duration = "", category = "", theme = "", ...notes] = rest.split(SPACED_HYPHEN);
+		const cells = [number, nature, players, duration, category, theme, notes.join(DELIMITERS.dash)];
+		return { ...line, cells };
 	});
 	return { rows, labels: MONPACING_LABELS, separator: "dash" };
 }

@@ -1,4 +1,5 @@
 import { getSearchKey } from "@/domain/text";
+import { isFreeCategory } from "@/domain/themes/free-category";
 import { MAX_TEXT_LENGTH, RANGES } from "@/models/limits";
 import {
 	isCategoryPlaceholder,
@@ -87,6 +88,6 @@ export const isInPeriodOrder: ColumnTest = ({ values }) => {
 
 /** Themes differ from row to row and are mostly short phrases; categories and natures repeat. */
 export function calculateThemeScore({ values }: Column): number {
-	const texts = [...new Set(values)].filter((value) => WORD.test(value));
+	const texts = [...new Set(values)].filter((value) => WORD.test(value) && !isFreeCategory(value));
 	return texts.length + texts.filter((text) => SHORT_PHRASE.test(text)).length * SHORT_PHRASE_BONUS;
 }

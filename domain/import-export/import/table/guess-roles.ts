@@ -1,3 +1,4 @@
+import { preferItems } from "@/domain/prefer-items";
 import { parseNatureHeading } from "../cells/headings";
 import { parseNature } from "../cells/parse-cells";
 import type { ImportKind } from "../grid/grid";
@@ -64,7 +65,7 @@ const CARD_GUESSES: Guess[] = [
 	["players", hasLabel("players")],
 	["duration", hasLabel("duration", "defaultDuration")],
 	["period", hasLabel("period")],
-	["note", hasLabel("note", "description", "rule")],
+	["note", hasLabel("note", "description", "rule", "style")],
 	["players", isUnlabelled, mentionsLabel("players")],
 	["duration", isUnlabelled, mentionsLabel("duration")],
 	["period", isUnlabelled, isFirst, isInPeriodOrder],
@@ -101,9 +102,16 @@ function listGuesses(columns: readonly Column[], kind: ImportKind): Guess[] {
 	return isCategoryList(columns) ? CATEGORY_GUESSES : THEME_GUESSES;
 }
 
-function findThemeColumn(columns: readonly Column[]): Column | undefined {
-	const scores = columns.map(calculateThemeScore);
-	return columns[scores.indexOf(Math.max(...scores))];
+/** Returns the `candidates` that take `role`: all of them for a note, else the likeliest one. */
+function selectColumns(candidates: Column[], role: ColumnRole, themeIndex: number): Column[] {
+	if (role === "note" || candidates.length < 2) return candidates;
+	if (role === "theme") {
+		const scores = candidates.map(calculateThemeScore);
+		const bestIndex = scores.indexOf(Math.max(...scores));
+		return candidates.slice(bestIndex, bestIndex + 1);
+	}
+	// The other values of a row usually follow its theme.
+	return preferItems(candidates, ({ index }) => index > themeIndex).slice(0, 1);
 }
 
 /** Returns a role for each column, from its header, else from what its values parse as. */
@@ -131,10 +139,9 @@ export function guessRoles(
 		const candidates = columns.filter(
 			(column) => roles[column.index] === null && tests.every((test) => test(column)),
 		);
-		// The other values of a row usually follow its theme.
-		const nextColumn = candidates.find(({ index }) => index > roles.indexOf("theme"));
-		const column = role === "theme" ? findThemeColumn(candidates) : (nextColumn ?? candidates[0]);
-		if (column) roles[column.index] = role;
+		for (const { index } of selectColumns(candidates, role, roles.indexOf("theme"))) {
+			roles[index] = role;
+		}
 	}
 	return roles;
 }

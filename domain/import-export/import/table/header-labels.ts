@@ -7,7 +7,7 @@ import { collapseWhitespace, getSearchKey } from "@/domain/text";
 const LABEL_PATTERNS = {
 	theme:
 		/^((nom|texte|titre|intitule) du )?(theme|title|titre|subject|sujet|topic|prompt)s?$|^(theme|improv|scene) ?(title|text|name)s?$|^(nom|intitule|name)s? (de l|de la|des|d|of the|of) (impro\w*|scenes?)$/,
-	category: /^(category( ?name)?|(nom de la )?categories?)$/,
+	category: /^(category( ?name)?|(nom de la )?categories?|cat)$/,
 	style: /^(style|genre|contrainte)s?$/,
 	text: /^(text|texte|intitule|libelle|suggestion|proposition|idea|idee|impro|improv|improvisation)s?$/,
 	name: /^((full |player )?name|nom( complet| du joueur)?)s?$/,
@@ -17,10 +17,10 @@ const LABEL_PATTERNS = {
 	players:
 		/^((n\w* (of |de )?)?(players?|joueu(r|se)s?|participants|performers)|participation|nb)$/,
 	minPlayers: /^(min\w* (of |de )?(players|joueurs)|joueurs min\w*)$/,
-	duration: /^(duration|duree|time|temps|length)s?( (in |en )?(sec|min)\w*)?$/,
+	duration: /^(duration|duree|time|temps|tps|length)s?( (in |en )?(sec|min)\w*)?$|^minutes$/,
 	defaultDuration: /^(default durations?|durees? par defaut)$/,
 	period: /^(periode?|half|mi-temps|manche)$/,
-	note: /^(note|comment|commentaire|remarque)s?$/,
+	note: /^(note|comment|commentaire|remark|remarque|consigne)s?$/,
 	rule: /^(rule|regle)s?$/,
 	description: /^(description|definition|explication|explanation)s?$/,
 	hidden: /^(hidden|masque)$/,

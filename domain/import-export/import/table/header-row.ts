@@ -1,5 +1,5 @@
 import { MAX_COUNT } from "@/models/limits";
-import { parseNatureHeading } from "../cells/headings";
+import { parseNatureHeading, parsePeriodHeading } from "../cells/headings";
 import { countFilledCells, type GridRow, type ImportKind } from "../grid/grid";
 import { isCardValue } from "./column-tests";
 import { getHeaderLabel, type HeaderLabel } from "./header-labels";
@@ -89,12 +89,18 @@ export function findUnlabelledHeader(rows: readonly GridRow[]): GridRow | undefi
 	return headsValues ? row : undefined;
 }
 
+/** The header of each period may start with its name: "Period 1", then "Period 2". */
+function isSameLabel(first: string, second = ""): boolean {
+	return (
+		first.toLowerCase() === second.toLowerCase() ||
+		(parsePeriodHeading(first) !== null && parsePeriodHeading(second) !== null)
+	);
+}
+
 /** Quoting must match too: export quotes a theme "Theme" of category "Category", but no header. */
 export function isRepeatedHeader(row: GridRow, header: GridRow): boolean {
 	return (
 		row.text.includes('"') === header.text.includes('"') &&
-		header.cells.every(
-			(cell, columnIndex) => cell.toLowerCase() === (row.cells[columnIndex] ?? "").toLowerCase(),
-		)
+		header.cells.every((cell, columnIndex) => isSameLabel(cell, row.cells[columnIndex]))
 	);
 }

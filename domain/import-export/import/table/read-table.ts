@@ -22,6 +22,7 @@ import {
 	findUnlabelledHeader,
 	isRepeatedHeader,
 	isTitleRow,
+	listLabels,
 } from "./header-row";
 import type { ImportReport, Table } from "./table";
 
@@ -45,6 +46,15 @@ function detectHeader(grid: Grid, kind: ImportKind): GridRow | undefined {
 	return grid.header ?? findLabelledHeader(rows, kind) ?? findUnlabelledHeader(rows);
 }
 
+/** A workbook often starts with instructions, which have no header, or with its categories. */
+function detectSheetIndex(grids: readonly Grid[], kind: ImportKind): number {
+	if (grids.length < 2) return 0;
+	const headers = grids.map((grid) => detectHeader(grid, kind));
+	const themesIndex = headers.findIndex((header) => header && listLabels(header).includes("theme"));
+	if (kind !== "roster" && themesIndex !== -1) return themesIndex;
+	return Math.max(0, headers.findIndex(Boolean));
+}
+
 function selectHeader(grid: Grid, kind: ImportKind, hasHeader?: boolean): GridRow | undefined {
 	if (grid.labels || hasHeader === false) return undefined;
 	const rows = listDataRows(grid.rows);
@@ -53,8 +63,7 @@ function selectHeader(grid: Grid, kind: ImportKind, hasHeader?: boolean): GridRo
 
 /** Returns true when an unquoted delimiter in a title has shifted the cells of `row`. */
 function hasExtraCells(row: GridRow, cellCount: number, separator: Grid["separator"]): boolean {
-	const canOccurInTitle =
-		separator === "comma" || separator === "semicolon" || separator === "pipe";
+	const canOccurInTitle = separator !== null && separator !== "none" && separator !== "tab";
 	// A first row of one cell does not give the width of the table.
 	if (!canOccurInTitle || cellCount === 1) return false;
 	// An empty extra cell is a trailing delimiter in "Fog,Sung," but a shift in "Yes, and,".
@@ -104,9 +113,7 @@ function readTable(
 	const grids = typeof source === "string" ? readText(source, kind, options.separator) : source;
 	if (typeof grids === "string") return { ...readTable([], kind, {}), error: grids };
 
-	// A workbook often starts with a sheet of instructions, which has no header.
-	const headedIndex = grids.length > 1 ? grids.findIndex((grid) => detectHeader(grid, kind)) : 0;
-	const sheetIndex = options.sheetIndex ?? Math.max(0, headedIndex);
+	const sheetIndex = options.sheetIndex ?? detectSheetIndex(grids, kind);
 	const grid = grids[sheetIndex] ?? EMPTY_GRID;
 	const header = selectHeader(grid, kind, options.hasHeader);
 	const labels = grid.labels ?? header?.cells ?? [];

@@ -52,10 +52,14 @@ export function listCells(
 	});
 }
 
-/** Returns what the column that has `role`, as a whole, says about each of its durations. */
-export function getDurationFormat(table: Table, role: ColumnRole): DurationFormat {
+/** Returns what the column that has `role` says, over all of `rows`, about each of its durations. */
+export function getDurationFormat(
+	table: Table,
+	rows: readonly GridRow[],
+	role: ColumnRole,
+): DurationFormat {
 	const header = table.headers[table.roles.indexOf(role)] ?? "";
-	const cells = listDataRows(table.rows).map((row) => getCell(table, row, role));
+	const cells = listDataRows(rows).map((row) => getCell(table, row, role));
 	return detectDurationFormat(header, cells);
 }
 
