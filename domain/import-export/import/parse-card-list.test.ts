@@ -216,6 +216,10 @@ describe("parseCardList with one row", () => {
 		});
 	});
 
+	it.each(["M;Fog;2 min", "M;Fog;2;2 min"])("flags the duration in another column of %j", (row) => {
+		expect(parseRow(row).warnings).toEqual([{ role: "misplacedDuration", text: "2 min" }]);
+	});
+
 	it("flags a missing nature", () => {
 		expect(parseRow(";Fog;;;3;").warnings).toEqual([{ role: "nature", text: "" }]);
 	});

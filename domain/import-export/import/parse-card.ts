@@ -14,6 +14,7 @@ import {
 	truncateText,
 } from "./cells/parse-cells";
 import { type DurationFormat, parseDurations } from "./cells/parse-durations";
+import { isDurationValue } from "./table/column-predicates";
 
 export type CardCells = Record<
 	"nature" | "theme" | "players" | "category" | "duration" | "note",
@@ -22,7 +23,7 @@ export type CardCells = Record<
 
 /** A cell that was not understood, or a note that was cut. `text` is empty for a missing nature. */
 export interface CardWarning {
-	role: "nature" | "players" | "category" | "duration" | "period" | "note";
+	role: "nature" | "players" | "category" | "duration" | "misplacedDuration" | "period" | "note";
 	text: string;
 }
 
@@ -74,6 +75,12 @@ export function parseCard(
 		? defaultDurationsSec
 		: (parseDurations(cells.duration, { ...context.durationFormat, nature, players }) ??
 			flagCell("duration", []));
+
+	// A typed row that omits a cell has its duration further left.
+	const misplacedDuration = [playersLabel, writtenCategory].find(isDurationValue);
+	if (misplacedDuration && cells.duration === "" && !category) {
+		warnings.push({ role: "misplacedDuration", text: misplacedDuration });
+	}
 
 	const note = joinDetails([...warnings.map(({ text }) => text), parseText(cells.note)]);
 	if (note.length > MAX_TEXT_LENGTH.note) warnings.push({ role: "note", text: note });

@@ -5,7 +5,7 @@ import type { ImportKind } from "../grid/grid";
 import type { ColumnRole } from "./column-roles";
 import {
 	type Column,
-	type ColumnTest,
+	type ColumnPredicate,
 	calculateThemeScore,
 	hasLabel,
 	hasMostly,
@@ -20,11 +20,11 @@ import {
 	isPlayersValue,
 	isUnlabelled,
 	mentionsLabel,
-} from "./column-tests";
+} from "./column-predicates";
 import { getHeaderLabel, SUBJECT_LABELS } from "./header-labels";
 
-/** Tried in order: if no column has the role yet, one that has none and passes every test takes it. */
-type Guess = [ColumnRole, ...ColumnTest[]];
+/** Tried in order: if no column has the role yet, one that has none and meets every predicate takes it. */
+type Guess = [ColumnRole, ...ColumnPredicate[]];
 
 const LABELLED_THEME_GUESSES: Guess[] = [
 	["theme", hasLabel("theme")],
@@ -134,10 +134,10 @@ export function guessRoles(
 		kind !== "roster" && parseNatureHeading(column.header) && hasWords(column) ? "theme" : null,
 	);
 
-	for (const [role, ...tests] of listGuesses(columns, kind)) {
+	for (const [role, ...predicates] of listGuesses(columns, kind)) {
 		if (roles.includes(role)) continue;
 		const candidates = columns.filter(
-			(column) => roles[column.index] === null && tests.every((test) => test(column)),
+			(column) => roles[column.index] === null && predicates.every((predicate) => predicate(column)),
 		);
 		for (const { index } of selectColumns(candidates, role, roles.indexOf("theme"))) {
 			roles[index] = role;

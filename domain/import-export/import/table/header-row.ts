@@ -1,7 +1,7 @@
 import { MAX_COUNT } from "@/models/limits";
 import { parseNatureHeading, parsePeriodHeading } from "../cells/headings";
 import { countFilledCells, type GridRow, type ImportKind } from "../grid/grid";
-import { isCardValue } from "./column-tests";
+import { isCardValue } from "./column-predicates";
 import { getHeaderLabel, type HeaderLabel } from "./header-labels";
 
 const MAX_TITLE_ROW_COUNT = 3;

@@ -21,7 +21,7 @@ export interface Column {
 	isInLabelledTable: boolean;
 }
 
-export type ColumnTest = (column: Column) => boolean;
+export type ColumnPredicate = (column: Column) => boolean;
 
 const SAMPLE_VALUE_COUNT = 200;
 const WORD = /\p{L}{2}/u;
@@ -55,28 +55,28 @@ export function isCategoryValue(value: string): boolean {
 	return isCategoryPlaceholder(value) || (isName && value.length <= MAX_TEXT_LENGTH.categoryName);
 }
 
-export function hasLabel(...labels: (HeaderLabel | null)[]): ColumnTest {
+export function hasLabel(...labels: (HeaderLabel | null)[]): ColumnPredicate {
 	return (column) => labels.includes(column.label);
 }
 
-export function mentionsLabel(...labels: (HeaderLabel | null)[]): ColumnTest {
+export function mentionsLabel(...labels: (HeaderLabel | null)[]): ColumnPredicate {
 	return (column) => labels.includes(inferHeaderLabel(column.header));
 }
 
-export function hasMostly(isValue: (value: string) => unknown): ColumnTest {
+export function hasMostly(isValue: (value: string) => unknown): ColumnPredicate {
 	return ({ values }) =>
 		hasMajority(values.slice(0, SAMPLE_VALUE_COUNT), (value) => Boolean(isValue(value)));
 }
 
 export const isUnlabelled = hasLabel(null);
-export const hasWords: ColumnTest = ({ values }) => values.some((value) => WORD.test(value));
-export const isInUnlabelledTable: ColumnTest = (column) => !column.isInLabelledTable;
+export const hasWords: ColumnPredicate = ({ values }) => values.some((value) => WORD.test(value));
+export const isInUnlabelledTable: ColumnPredicate = (column) => !column.isInLabelledTable;
 /** Bare numbers and dashes could be players, durations or the numbers of the cards. */
-export const hasUnits: ColumnTest = ({ values }) =>
+export const hasUnits: ColumnPredicate = ({ values }) =>
 	values.some((value) => !INTEGER.test(value) && !isCategoryPlaceholder(value));
-export const isFirst: ColumnTest = ({ index }) => index === 0;
-export const isNotFirst: ColumnTest = ({ index }) => index > 0;
-export const isInPeriodOrder: ColumnTest = ({ values }) => {
+export const isFirst: ColumnPredicate = ({ index }) => index === 0;
+export const isNotFirst: ColumnPredicate = ({ index }) => index > 0;
+export const isInPeriodOrder: ColumnPredicate = ({ values }) => {
 	const periods = values.map((value) => parsePeriod(value) ?? Number.NaN);
 	return (
 		new Set(periods).size < periods.length &&
