@@ -272,7 +272,7 @@ describe("parseCardList with periods", () => {
 		["1re période", "Deuxième période"],
 		["First half", "2nd half"],
 		["PÉRIODE I", "Period two"],
-		["1ère partie", "Round 2"],
+		["1ère partie", "Round 2 (30 min, 6 cards)"],
 		["Période 1 - 30 min", "2ème période : les classiques"],
 		["Pe\u0301riode 1", "Pe\u0301riode 2"],
 		["Period 1\t\t25 min", "Period 2\t\t20 min"],

@@ -130,7 +130,8 @@ export const fileImport = {
 					"“{{text}}” is over {{categoryName}} characters. The card is free, and its note keeps the words.",
 				period:
 					"“{{text}}” is not a period from 1 to {{maxPeriod}}. The card follows the one above, and its note keeps the words.",
-				misplacedDuration: "“{{text}}” looks like a duration in another column. A cell may be missing from the row.",
+				misplacedDuration:
+					"“{{text}}” looks like a duration in another column. A cell may be missing from the row.",
 				note: "The note is cut at {{note}} characters.",
 			},
 			otherWarnings_one: "{{count}} more cell is marked in the list.",

@@ -134,7 +134,8 @@ export const fileImport: typeof english = {
 					"«\u00a0{{text}}\u00a0» dépasse {{categoryName}} caractères. Le carton est libre, et sa note garde ces mots.",
 				period:
 					"«\u00a0{{text}}\u00a0» n’est pas une période de 1 à {{maxPeriod}}. Le carton suit le précédent, et sa note garde ces mots.",
-				misplacedDuration: "«\u00a0{{text}}\u00a0» ressemble à une durée dans une autre colonne. Il manque peut-être une cellule à la ligne.",
+				misplacedDuration:
+					"«\u00a0{{text}}\u00a0» ressemble à une durée dans une autre colonne. Il manque peut-être une cellule à la ligne.",
 				note: "La note est coupée à {{note}} caractères.",
 			},
 			otherWarnings_one: "{{count}} autre cellule est signalée dans la liste.",

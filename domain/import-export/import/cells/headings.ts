@@ -16,8 +16,8 @@ const NUMBER_WORDS = [
 	/^(iii|th|trois)/i,
 	/^(iv|four|quatr)/i,
 ];
-/** A remark has no cell delimiter, so that a row that starts with its period is not a heading. */
-const REMARK = "\\s*[(:–—-][^;,|\\t]*";
+/** In parentheses, or without a cell delimiter: a row that starts with its period is no heading. */
+const REMARK = "\\s*(?:\\([^()]*\\)|[:–—-][^;,|\\t]{0,80})";
 /** "Période 2", "2nd half" or "Period II (30 min)", with punctuation around it. */
 const PERIOD_HEADING = new RegExp(
 	`^\\W*(?:${PERIOD_WORD}\\s*(?:n°|#)?\\s*(${CARDINAL})|(${ORDINAL})\\s${PERIOD_WORD})(?:${REMARK})?\\W*$`,

@@ -2,7 +2,6 @@ import { preferItems } from "@/domain/prefer-items";
 import { parseNatureHeading } from "../cells/headings";
 import { parseNature } from "../cells/parse-cells";
 import type { ImportKind } from "../grid/grid";
-import type { ColumnRole } from "./column-roles";
 import {
 	type Column,
 	type ColumnPredicate,
@@ -21,6 +20,7 @@ import {
 	isUnlabelled,
 	mentionsLabel,
 } from "./column-predicates";
+import type { ColumnRole } from "./column-roles";
 import { getHeaderLabel, SUBJECT_LABELS } from "./header-labels";
 
 /** Tried in order: if no column has the role yet, one that has none and meets every predicate takes it. */
@@ -137,7 +137,8 @@ export function guessRoles(
 	for (const [role, ...predicates] of listGuesses(columns, kind)) {
 		if (roles.includes(role)) continue;
 		const candidates = columns.filter(
-			(column) => roles[column.index] === null && predicates.every((predicate) => predicate(column)),
+			(column) =>
+				roles[column.index] === null && predicates.every((predicate) => predicate(column)),
 		);
 		for (const { index } of selectColumns(candidates, role, roles.indexOf("theme"))) {
 			roles[index] = role;
