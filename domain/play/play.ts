@@ -8,18 +8,20 @@ import {
 	isBetweenCards,
 	isBlankCard,
 } from "@/domain/match-queries";
+import { memoizeByReference } from "@/domain/memoize";
 import { pickRandom } from "@/domain/random";
 import {
 	applyCountdownCommand,
 	type CountdownChange,
 	type CountdownCommand,
 	getDeadlineMs,
+	isRunning,
 	startCountdown,
 } from "@/domain/timer/countdown";
 import { listTurns, type Turn } from "@/domain/timer/turns";
 import { DRAW_VOTE } from "@/models/card";
 import type { Countdown } from "@/models/countdown";
-import type { Match, PlayPhase } from "@/models/match";
+import type { Match, MatchesById, PlayPhase } from "@/models/match";
 import type { RandomSource } from "@/models/random-source";
 import type { Team } from "@/models/team";
 
@@ -29,6 +31,16 @@ import type { Team } from "@/models/team";
 export function findMatchCountdown(match: Match): Countdown | null {
 	return match.phase && "countdown" in match.phase ? match.phase.countdown : null;
 }
+
+function hasCountdown(match: Match): boolean {
+	const isPeriodRunning = match.periodCountdown !== null && isRunning(match.periodCountdown);
+	return isPeriodRunning || findMatchCountdown(match) !== null;
+}
+
+/** The matches with a timed phase or a running period. Cached, since each state change reads them. */
+export const listMatchesWithCountdown = memoizeByReference((matchesById: MatchesById) =>
+	Object.values(matchesById).filter(hasCountdown),
+);
 
 /** Returns the index of the running or next turn. */
 export function getTurnIndex({ phase }: Match): number {

@@ -1,5 +1,5 @@
 import { startOfDay } from "date-fns/startOfDay";
-import { listSessions } from "@/domain/results/session-history";
+import { listSessionsSince } from "@/domain/results/session-history";
 import { type PlayerRename, resolveRenames } from "@/domain/roster";
 import type { PlayerGroup } from "@/models/player-group";
 import type { SessionRecord, SessionsByMonth } from "@/models/session";
@@ -43,8 +43,7 @@ export function listTodaySessions(
 	sessionsByMonth: SessionsByMonth,
 	nowMs: number,
 ): SessionRecord[] {
-	const midnight = startOfDay(nowMs).toISOString();
-	return listSessions(sessionsByMonth).filter((session) => session.startedAt >= midnight);
+	return listSessionsSince(sessionsByMonth, startOfDay(nowMs).toISOString());
 }
 
 /** Applies `renames` to the group's sessions of the day, so that a corrected name keeps its count. */

@@ -1,5 +1,12 @@
 import { createTestSession } from "@/test/factories";
-import { addSessions, deleteSession, groupSessionsByDay, listSessions } from "./session-history";
+import {
+	addSession,
+	addSessions,
+	deleteSession,
+	groupSessionsByDay,
+	listSessions,
+	listSessionsSince,
+} from "./session-history";
 
 const january9 = createTestSession({ id: "january-9", startedAt: "2027-01-09T19:00:00.000Z" });
 const january20 = createTestSession({ id: "january-20", startedAt: "2027-01-20T19:00:00.000Z" });
@@ -33,6 +40,26 @@ describe("addSessions", () => {
 		addSessions({ "2027-01": january }, [january20]);
 
 		expect(january).toEqual([january9]);
+	});
+});
+
+describe("addSession", () => {
+	it("adds the session to its month, and keeps the other months", () => {
+		expect(addSession({ "2027-01": [january9], "2027-02": [february1] }, january20)).toEqual({
+			"2027-01": [january20, january9],
+			"2027-02": [february1],
+		});
+	});
+});
+
+describe("listSessionsSince", () => {
+	it("returns the sessions from the timestamp on, across months", () => {
+		const sessionsByMonth = { "2027-01": [january20, january9], "2027-02": [february1] };
+
+		expect(listSessionsSince(sessionsByMonth, "2027-01-20T19:00:00.000Z")).toEqual([
+			february1,
+			january20,
+		]);
 	});
 });
 

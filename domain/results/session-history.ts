@@ -8,8 +8,8 @@ export interface SessionDay {
 	sessions: SessionRecord[];
 }
 
-function getMonthKey(session: SessionRecord): string {
-	return session.startedAt.slice(0, "YYYY-MM".length);
+function getMonthKey(timestamp: string): string {
+	return timestamp.slice(0, "YYYY-MM".length);
 }
 
 /** Returns every session, newest first. */
@@ -17,6 +17,19 @@ export function listSessions(sessionsByMonth: SessionsByMonth): SessionRecord[] 
 	return Object.entries(sessionsByMonth)
 		.sort(([firstMonth], [secondMonth]) => compareIsoDates(secondMonth, firstMonth))
 		.flatMap(([_month, sessions]) => sessions);
+}
+
+/** Returns the sessions that started at or after the timestamp `since`, newest first. */
+export function listSessionsSince(
+	sessionsByMonth: SessionsByMonth,
+	since: string,
+): SessionRecord[] {
+	const recentMonths = Object.entries(sessionsByMonth).filter(
+		([month]) => month >= getMonthKey(since),
+	);
+	return listSessions(Object.fromEntries(recentMonths)).filter(
+		({ startedAt }) => startedAt >= since,
+	);
 }
 
 /** Adds the sessions whose id is new. The other months keep their reference, so they are not rewritten. */
@@ -29,7 +42,7 @@ export function addSessions(
 	for (const session of sessions) {
 		if (knownIds.has(session.id)) continue;
 		knownIds.add(session.id);
-		const month = getMonthKey(session);
+		const month = getMonthKey(session.startedAt);
 		changedMonths[month] ??= [...(sessionsByMonth[month] ?? [])];
 		changedMonths[month].push(session);
 	}
@@ -39,11 +52,23 @@ export function addSessions(
 	return { ...sessionsByMonth, ...changedMonths };
 }
 
+/** Like `addSessions`, but reads only the month of `session`. */
+export function addSession(
+	sessionsByMonth: SessionsByMonth,
+	session: SessionRecord,
+): SessionsByMonth {
+	const month = getMonthKey(session.startedAt);
+	return {
+		...sessionsByMonth,
+		...addSessions({ [month]: sessionsByMonth[month] ?? [] }, [session]),
+	};
+}
+
 export function deleteSession(
 	sessionsByMonth: SessionsByMonth,
 	session: SessionRecord,
 ): SessionsByMonth {
-	const month = getMonthKey(session);
+	const month = getMonthKey(session.startedAt);
 	const { [month]: monthSessions = [], ...otherMonths } = sessionsByMonth;
 	const remainingSessions = monthSessions.filter(({ id }) => id !== session.id);
 	return remainingSessions.length === 0

@@ -1,4 +1,5 @@
 import * as period from "@/domain/play/period-countdown";
+import { listMatchesWithCountdown } from "@/domain/play/play";
 import type { AppStore } from "@/store/app-store";
 import { updateMatch, updateMatchWithUndo } from "@/store/match-updates";
 
@@ -28,7 +29,7 @@ export function resetPeriodCountdown(store: AppStore, matchId: string): void {
 
 /** Signals a period that reached zero after `sinceMs`. It has no sound, since a scene may be running. */
 export function signalPeriodDeadline(store: AppStore, sinceMs: number, nowMs: number): void {
-	const hasDeadlinePassed = Object.values(store.getState().matchesById)
+	const hasDeadlinePassed = listMatchesWithCountdown(store.getState().matchesById)
 		.map(period.findPeriodDeadlineMs)
 		.some((deadlineMs) => deadlineMs !== null && sinceMs < deadlineMs && deadlineMs <= nowMs);
 	if (hasDeadlinePassed) store.services.haptics.triggerHaptic("warning");

@@ -1,5 +1,5 @@
 import * as quickRuns from "@/domain/quick-improv/quick-run";
-import { addSessions, listSessions } from "@/domain/results/session-history";
+import { addSession, listSessions } from "@/domain/results/session-history";
 import { type CountdownChange, type CountdownCommand, isUnplayed } from "@/domain/timer/countdown";
 import type { QuickRun, QuickScene } from "@/models/session";
 import type { AppStore } from "@/store/app-store";
@@ -57,7 +57,7 @@ export function finishQuickRun(store: AppStore): void {
 	}
 	const session = quickRuns.createSessionRecord(run, Date.now());
 	store.setState({
-		sessionsByMonth: addSessions(sessionsByMonth, [session]),
+		sessionsByMonth: addSession(sessionsByMonth, session),
 		quickRun: null,
 		finishedRun: { session, run, isSaving: true },
 		notices: expireNotices(notices, RUN_SUBJECT_ID),

@@ -1,4 +1,4 @@
-import { findMatchCountdown } from "@/domain/play/play";
+import { findMatchCountdown, listMatchesWithCountdown } from "@/domain/play/play";
 import type { Countdown } from "@/models/countdown";
 import type { Match } from "@/models/match";
 import type { AppState, AppStore } from "@/store/app-store";
@@ -9,7 +9,9 @@ import { finishQuickRun } from "@/store/quick-improv/quick-run-actions";
 
 /** Returns the match whose caucus or turn has a countdown. */
 export function selectTimedMatch(state: AppState): Match | undefined {
-	return Object.values(state.matchesById).find((match) => findMatchCountdown(match) !== null);
+	return listMatchesWithCountdown(state.matchesById).find(
+		(match) => findMatchCountdown(match) !== null,
+	);
 }
 
 /** Returns true when the active countdown leads into a scene. It then has no warnings. */

@@ -1,4 +1,8 @@
-import { findMatchCountdown, updateMatchCountdowns } from "@/domain/play/play";
+import {
+	findMatchCountdown,
+	listMatchesWithCountdown,
+	updateMatchCountdowns,
+} from "@/domain/play/play";
 import { type CountdownChange, isRunning } from "@/domain/timer/countdown";
 import type { AppState, AppStore } from "@/store/app-store";
 import { updatePendingCountdown } from "@/store/quick-improv/auto-advance-actions";
@@ -9,7 +13,9 @@ import { selectActiveCountdown } from "./active-countdown";
 // the match that Undo restores may have a countdown that was stopped by mistake.
 
 export function selectHasRunningCountdown(state: AppState): boolean {
-	const periodCountdowns = Object.values(state.matchesById).map((match) => match.periodCountdown);
+	const periodCountdowns = listMatchesWithCountdown(state.matchesById).map(
+		(match) => match.periodCountdown,
+	);
 	const undoCountdown = state.previousMatch && findMatchCountdown(state.previousMatch);
 	return [selectActiveCountdown(state), undoCountdown, ...periodCountdowns].some(
 		(countdown) => countdown !== null && isRunning(countdown),
