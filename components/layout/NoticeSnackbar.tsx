@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Snackbar, useTheme } from "react-native-paper";
@@ -6,6 +5,7 @@ import { AppText } from "@/components/ui/AppText";
 import { PressGuard } from "@/components/ui/PressGuard";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { useIsScreenVisible } from "@/hooks/use-is-screen-visible";
 import { useMeasuredSize } from "@/hooks/use-measured-size";
 import { translateMessage } from "@/i18n/message";
 import { dismissNotice } from "@/store/notices";
@@ -21,10 +21,10 @@ export function NoticeSnackbar({ mode }: { mode: NoticeMode }): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const { inverseOnSurface } = useTheme().colors;
-	const isFocused = useIsFocused();
+	const isVisible = useIsScreenVisible();
 	const [snackbarSize, measureSnackbar] = useMeasuredSize();
 	const notice = useAppState(({ notices: [firstNotice] }) => {
-		const isHidden = !isFocused || (mode === "withoutUndo" && firstNotice?.undo !== undefined);
+		const isHidden = !isVisible || (mode === "withoutUndo" && firstNotice?.undo !== undefined);
 		return isHidden ? undefined : firstNotice;
 	});
 	const text = notice?.messages.map((message) => translateMessage(message, t)).join("\n") ?? null;

@@ -1,9 +1,9 @@
-import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Callout } from "@/components/ui/Callout";
 import { useAppState, useAppStore } from "@/contexts/store-context";
+import { useIsScreenVisible } from "@/hooks/use-is-screen-visible";
 import { usePageStyle } from "@/hooks/use-page-style";
 import { saveChanges } from "@/store/persistence";
 import { SPACING } from "@/theme/tokens";
@@ -12,10 +12,10 @@ export function SaveFailureCallout(): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const pageStyle = usePageStyle();
-	const isFocused = useIsFocused();
+	const isVisible = useIsScreenVisible();
 	const hasSaveFailed = useAppState((state) => state.hasSaveFailed);
 
-	if (!hasSaveFailed || !isFocused) return null;
+	if (!hasSaveFailed || !isVisible) return null;
 	return (
 		<View style={[pageStyle, { paddingBottom: SPACING.sm }]}>
 			<Callout

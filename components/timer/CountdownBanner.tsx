@@ -1,4 +1,3 @@
-import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AppIcon } from "@/components/ui/AppIcon";
@@ -10,6 +9,7 @@ import { Touchable } from "@/components/ui/Touchable";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { useIsScreenVisible } from "@/hooks/use-is-screen-visible";
 import { usePageStyle } from "@/hooks/use-page-style";
 import { usePalette } from "@/hooks/use-palette";
 import type { Countdown } from "@/models/countdown";
@@ -66,10 +66,10 @@ export function CountdownBanner(): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const navigation = useAppNavigation();
-	const isFocused = useIsFocused();
-	const countdown = useAppState((state) => (isFocused ? selectActiveCountdown(state) : null));
-	const elapsedTurn = useAppState((state) => (isFocused ? selectElapsedTurn(state) : null));
-	const hasFinishedRun = useAppState((state) => isFocused && state.finishedRun !== null);
+	const isVisible = useIsScreenVisible();
+	const countdown = useAppState((state) => (isVisible ? selectActiveCountdown(state) : null));
+	const elapsedTurn = useAppState((state) => (isVisible ? selectElapsedTurn(state) : null));
+	const hasFinishedRun = useAppState((state) => isVisible && state.finishedRun !== null);
 
 	function openCountdown(matchId: string | undefined): void {
 		if (matchId) navigation.navigate("Match", { matchId }, { pop: true });

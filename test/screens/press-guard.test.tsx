@@ -48,6 +48,15 @@ describe("a control that replaced another", () => {
 		expect(screen.getByRole("heading", VOTE_HEADING)).toBeOnTheScreen();
 	});
 
+	it("ignores a touch on the board right after the vote", async () => {
+		await openCard("Play", "Skip", "Stop");
+		await touchControl("Draw");
+
+		await touchControl("Foul");
+
+		expect(screen.queryByRole("heading", { name: "Foul" })).not.toBeOnTheScreen();
+	});
+
 	it("ignores Resume right after Pause", async () => {
 		await openCard("Play", "Skip");
 		await touchControl("Pause");

@@ -20,10 +20,10 @@ import { SPACING } from "@/theme/tokens";
 export function BoardScreen({ match }: { match: Match }): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useAppNavigation();
-	const actions = useBoardActions(match, () =>
-		navigation.navigate("PuckToss", { matchId: match.id }),
-	);
-	const card = findRevealedCard(match);
+	const matchId = match.id;
+	const actions = useBoardActions(match, () => navigation.navigate("PuckToss", { matchId }));
+	// While a card is in play the board is hidden, and already holds the deck that follows the vote.
+	const card = match.phase ? undefined : findRevealedCard(match);
 	return (
 		<BoardLayout
 			match={match}

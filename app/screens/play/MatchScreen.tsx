@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ProgrammeScreen } from "@/app/screens/programme/ProgrammeScreen";
 import { RecapScreen } from "@/app/screens/results/RecapScreen";
+import { RetainedScreen } from "@/components/layout/RetainedScreen";
 import { findRevealedCard } from "@/domain/match-queries";
 import { calculateScores } from "@/domain/results/scores";
 import { useElapsedTurnDismissal } from "@/hooks/play/use-elapsed-turn-dismissal";
@@ -11,11 +12,19 @@ import { BoardScreen } from "./BoardScreen";
 import { TurnScreen } from "./TurnScreen";
 import { VoteScreen } from "./VoteScreen";
 
+/** Returns null between two cards. */
+function renderPhaseScreen(match: Match): ReactNode {
+	const { phase } = match;
+	const card = findRevealedCard(match);
+	if (!card || !phase) return null;
+	if (phase.kind === "vote") return <VoteScreen match={match} card={card} />;
+	return <TurnScreen match={match} card={card} phase={phase} />;
+}
+
 /** What is on screen follows from the stored status and phase, so a restart needs no navigation history. */
 export function MatchScreen({ match }: { match: Match }): ReactNode {
 	const { t } = useTranslation();
-	const { status, phase } = match;
-	const card = findRevealedCard(match);
+	const { status } = match;
 	const scoreLines = calculateScores(match).map(
 		({ team, totalPoints }) => `${team.name}, ${t("match.pointCount", { count: totalPoints })}`,
 	);
@@ -24,7 +33,9 @@ export function MatchScreen({ match }: { match: Match }): ReactNode {
 
 	if (status === "draft") return <ProgrammeScreen match={match} />;
 	if (status === "finished") return <RecapScreen match={match} />;
-	if (!card || !phase) return <BoardScreen match={match} />;
-	if (phase.kind === "vote") return <VoteScreen match={match} card={card} />;
-	return <TurnScreen match={match} card={card} phase={phase} />;
+	return (
+		<RetainedScreen replacement={renderPhaseScreen(match)}>
+			<BoardScreen match={match} />
+		</RetainedScreen>
+	);
 }

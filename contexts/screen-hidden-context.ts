@@ -1,0 +1,4 @@
+import { createContext } from "react";
+
+/** true inside a RetainedScreen that is hidden. */
+export const ScreenHiddenContext = createContext(false);
