@@ -13,6 +13,7 @@ const VOTES_BY_PERIOD = [
 async function playTopCard(preview: Preview, vote: string, foulCount: number): Promise<string> {
 	const theme = preview.page.getByTestId("card-theme");
 	await swipeHorizontally(preview.getControl("Top card, face down"), 140);
+	await expect(theme).not.toBeEmpty();
 	const themeText = await theme.innerText();
 	const isCompared = await preview.getText("Compared improvisation").isVisible();
 	await swipeHorizontally(theme, 140);

@@ -12,8 +12,11 @@ export function useMeasuredSize(): [Size | null, (event: LayoutChangeEvent) => v
 
 	function measureSize(event: LayoutChangeEvent): void {
 		const { width, height } = event.nativeEvent.layout;
-		// A screen that is covered by another can report an empty layout.
-		if (width > 0) setSize({ width, height });
+		// A covered screen can report an empty layout, and then its previous size again.
+		if (width === 0) return;
+		setSize((previous) =>
+			previous?.width === width && previous.height === height ? previous : { width, height },
+		);
 	}
 
 	return [size, measureSize];

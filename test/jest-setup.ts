@@ -6,6 +6,10 @@ jest.mock(
 	"react-native-safe-area-context",
 	() => require("react-native-safe-area-context/jest/mock").default,
 );
+// jest runs no layout, and fitted content renders only once its box is measured.
+jest.mock("@/hooks/use-measured-size", () => ({
+	useMeasuredSize: () => [{ width: 320, height: 320 }, undefined],
+}));
 
 // React Native's preset installs a `jest.fn` here, which retains every call that React makes while
 // it renders. A constant also stops React from renewing its quota of owner stack traces each second.

@@ -6,6 +6,7 @@ interface FittedBoxProps {
 	/** Width divided by height. */
 	aspectRatio?: number;
 	minHeight?: number;
+	/** Called once the free space is measured. */
 	children: (height: number) => ReactNode;
 }
 
@@ -16,20 +17,15 @@ export function FittedBox({
 	children,
 }: FittedBoxProps): ReactNode {
 	const [space, measureSpace] = useMeasuredSize();
-	const height = space ? Math.floor(Math.min(space.width / aspectRatio, space.height)) : minHeight;
 	return (
 		<View onLayout={measureSpace} style={{ flexGrow: 1, alignSelf: "stretch", minHeight }}>
-			<View
-				style={{
-					position: "absolute",
-					inset: 0,
-					alignItems: "center",
-					justifyContent: "center",
-					opacity: space ? 1 : 0,
-				}}
-			>
-				{children(height)}
-			</View>
+			{space && (
+				<View
+					style={{ position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" }}
+				>
+					{children(Math.floor(Math.min(space.width / aspectRatio, space.height)))}
+				</View>
+			)}
 		</View>
 	);
 }

@@ -44,15 +44,17 @@ export function FittedText({
 			<View
 				style={{ position: "absolute", inset: 0, justifyContent: "center", opacity: box ? 1 : 0 }}
 			>
-				<DisplayText
-					fontSize={fontSize}
-					colour={colour}
-					isCentred={isCentred}
-					allowFontScaling={false}
-					style={style}
-				>
-					{text}
-				</DisplayText>
+				{box && (
+					<DisplayText
+						fontSize={fontSize}
+						colour={colour}
+						isCentred={isCentred}
+						allowFontScaling={false}
+						style={style}
+					>
+						{text}
+					</DisplayText>
+				)}
 				{caption && (
 					<View onLayout={measureCaption} style={{ paddingTop: SPACING.xs }}>
 						{caption}

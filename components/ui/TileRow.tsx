@@ -7,31 +7,36 @@ import { AppText } from "./AppText";
 import { Row } from "./Row";
 import { Touchable } from "./Touchable";
 
-/** Secondary actions as equal tiles, each with its icon above its label. */
-export function TileRow({ actions }: { actions: ButtonAction[] }): ReactNode {
+function Tile({ label, icon, onPress }: ButtonAction): ReactNode {
 	const palette = usePalette();
 	return (
+		<Touchable
+			aria-label={label}
+			onPress={onPress}
+			style={{
+				flex: 1,
+				minHeight: CONTROL_HEIGHT.main,
+				borderRadius: CORNER.lg,
+				backgroundColor: palette.raisedHigh,
+				flexDirection: "column",
+				gap: 0,
+				padding: SPACING.xs,
+			}}
+		>
+			<AppIcon name={icon} colour={palette.text} />
+			<AppText variant="labelMedium" isCentred>
+				{label}
+			</AppText>
+		</Touchable>
+	);
+}
+
+/** Secondary actions as equal tiles, each with its icon above its label. */
+export function TileRow({ actions }: { actions: ButtonAction[] }): ReactNode {
+	return (
 		<Row style={{ alignItems: "stretch" }}>
-			{actions.map(({ label, icon, onPress }) => (
-				<Touchable
-					key={label}
-					aria-label={label}
-					onPress={onPress}
-					style={{
-						flex: 1,
-						minHeight: CONTROL_HEIGHT.main,
-						borderRadius: CORNER.lg,
-						backgroundColor: palette.raisedHigh,
-						flexDirection: "column",
-						gap: 0,
-						padding: SPACING.xs,
-					}}
-				>
-					<AppIcon name={icon} colour={palette.text} />
-					<AppText variant="labelMedium" isCentred>
-						{label}
-					</AppText>
-				</Touchable>
+			{actions.map((action) => (
+				<Tile key={action.label} {...action} />
 			))}
 		</Row>
 	);

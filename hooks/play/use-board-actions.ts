@@ -31,13 +31,14 @@ export function useBoardActions(match: Match, showToss: () => void): BoardAction
 	const { confirmEndPeriod } = useEndDialogs(match);
 	const playCard = usePlayCard(match);
 	const listMoveItems = usePeriodMoveItems(match);
+	const matchId = match.id;
 	const card = findRevealedCard(match);
 
 	const toss: ButtonAction = {
 		label: t("puck.title"),
 		icon: "hockey-puck",
 		onPress: () => {
-			tossPuck(store, match.id);
+			tossPuck(store, matchId);
 			showToss();
 		},
 	};
@@ -56,7 +57,7 @@ export function useBoardActions(match: Match, showToss: () => void): BoardAction
 			primary: {
 				label: t("board.reveal"),
 				icon: "cards",
-				onPress: () => revealCard(store, match.id),
+				onPress: () => revealCard(store, matchId),
 			},
 			secondary: [],
 			tools: [toss, endPeriod],
@@ -67,7 +68,7 @@ export function useBoardActions(match: Match, showToss: () => void): BoardAction
 	const discard: ButtonAction = {
 		label: t("board.discard"),
 		icon: "close",
-		onPress: () => discardCard(store, match.id),
+		onPress: () => discardCard(store, matchId),
 	};
 	const move: ButtonAction = {
 		label: t("board.move"),
@@ -77,7 +78,7 @@ export function useBoardActions(match: Match, showToss: () => void): BoardAction
 	const swap: ButtonAction = {
 		label: t("board.swap"),
 		icon: "swap-horizontal",
-		onPress: () => swapStartingTeam(store, match.id),
+		onPress: () => swapStartingTeam(store, matchId),
 	};
 	return {
 		primary: {

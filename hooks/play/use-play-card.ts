@@ -11,9 +11,10 @@ export function usePlayCard(match: Match): (card: Card) => void {
 	const store = useAppStore();
 	const runExclusively = useExclusiveCountdown();
 	const { openCard } = useCardEditor(match);
+	const matchId = match.id;
 
 	return (card) => {
 		if (isBlankCard(card)) openCard(card);
-		else runExclusively(() => startCaucus(store, match.id));
+		else runExclusively(() => startCaucus(store, matchId));
 	};
 }
