@@ -69,6 +69,11 @@ export function formatPeriodName(match: Match, period: number, t: TFunction): st
 	return isOvertime(match, period) ? t("match.overtime") : t("match.period", { period });
 }
 
+/** Returns "P2" or "OT". */
+export function formatShortPeriodName(match: Match, period: number, t: TFunction): string {
+	return isOvertime(match, period) ? t("match.overtimeShort") : t("match.periodShort", { period });
+}
+
 /** Returns "Period 2 of 3" or "Overtime". */
 export function formatCurrentPeriod(match: Match, t: TFunction): string {
 	if (isOvertime(match, match.currentPeriod)) return t("match.overtime");

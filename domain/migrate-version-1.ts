@@ -9,7 +9,7 @@ import { STARTER_CATEGORIES } from "./themes/starter-lists";
 type Fields = Record<string, unknown>;
 type Migration = (content: unknown) => unknown;
 
-/** Version 1 could not tell this default from a duration that the user chose. */
+/** Version 1 could not distinguish this default from a duration that the user chose. */
 const DEFAULT_QUICK_DURATION_SEC = 180;
 /** Version 1 named a restored copy `<original id>-copy-<content hash>`. */
 const COPY_ID_INFIX = "-copy-";

@@ -38,7 +38,7 @@ export const MAX_BYTES = {
 	themeBank: 1_500_000,
 	/** Android cannot read back an AsyncStorage value over 2 MB. */
 	document: 1_900_000,
-	themeFile: 5_000_000,
+	importFile: 5_000_000,
 	unpackedWorkbook: 20_000_000,
 	matchFile: 1_000_000,
 	backupFile: 50_000_000,

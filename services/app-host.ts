@@ -8,7 +8,7 @@ export interface AppHost {
 	subscribeToForeground(listener: () => void): () => void;
 	/** Returns the user's language codes ("fr", "en") in order of preference. */
 	getLanguageCodes(): string[];
-	/** Has the screen reader speak `text` after what it is saying. */
+	/** Queues `text` as a screen-reader announcement. */
 	announceText(text: string): void;
 	/** Applies the appearance setting to the keyboard and the system pickers. */
 	setNativeAppearance(appearance: Settings["appearance"]): void;

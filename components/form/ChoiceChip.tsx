@@ -11,7 +11,7 @@ interface ChoiceChipProps {
 	onPress: () => void;
 	/** "checkbox" when several chips can be selected together. */
 	role?: "radio" | "checkbox";
-	/** Says to a screen reader what `labelStyle` and `children` show. */
+	/** The accessibility hint: the text equivalent of `labelStyle` and `children`. */
 	hint?: string;
 	style?: StyleProp<ViewStyle>;
 	labelStyle?: StyleProp<TextStyle>;
@@ -19,7 +19,7 @@ interface ChoiceChipProps {
 	children?: ReactNode;
 }
 
-/** One option of a choice. An outline marks the selection, so it does not rest on colour. */
+/** One option of a choice. An outline marks the selection, so it does not depend on colour. */
 export function ChoiceChip({
 	label,
 	isSelected,

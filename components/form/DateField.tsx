@@ -1,7 +1,7 @@
 import { parseISO } from "date-fns/parseISO";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ScrollView, View } from "react-native";
+import { FlatList, View } from "react-native";
 import { ThemeProvider, useTheme } from "react-native-paper";
 import { Calendar, en, fr, registerTranslation } from "react-native-paper-dates";
 import { AppIcon } from "@/components/ui/AppIcon";
@@ -32,22 +32,30 @@ function MonthCalendar({ date, onChange }: DateFieldProps): ReactNode {
 	const selectedDate = parseISO(date);
 	// The calendar draws its month label at 70% opacity, which needs the full text colour.
 	const colors = { ...paperTheme.colors, onSurfaceVariant: paperTheme.colors.onSurface };
+	const calendar = (
+		<View testID="calendar" style={{ height: CALENDAR_HEIGHT, marginHorizontal: SPACING.xs }}>
+			<ThemeProvider theme={{ ...paperTheme, colors }}>
+				<Calendar
+					mode="single"
+					locale={language}
+					startWeekOnMonday
+					startYear={selectedDate.getFullYear() - YEAR_RANGE}
+					endYear={selectedDate.getFullYear() + YEAR_RANGE}
+					date={selectedDate}
+					onChange={(day) => day.date && onChange(toCalendarDate(day.date.getTime()))}
+				/>
+			</ThemeProvider>
+		</View>
+	);
+
+	// The year picker is a FlatList, and React Native logs an error for one inside a plain ScrollView.
 	return (
-		<ScrollView alwaysBounceVertical={false}>
-			<View testID="calendar" style={{ height: CALENDAR_HEIGHT, marginHorizontal: SPACING.xs }}>
-				<ThemeProvider theme={{ ...paperTheme, colors }}>
-					<Calendar
-						mode="single"
-						locale={language}
-						startWeekOnMonday
-						startYear={selectedDate.getFullYear() - YEAR_RANGE}
-						endYear={selectedDate.getFullYear() + YEAR_RANGE}
-						date={selectedDate}
-						onChange={(day) => day.date && onChange(toCalendarDate(day.date.getTime()))}
-					/>
-				</ThemeProvider>
-			</View>
-		</ScrollView>
+		<FlatList
+			data={[]}
+			renderItem={() => null}
+			ListHeaderComponent={calendar}
+			alwaysBounceVertical={false}
+		/>
 	);
 }
 

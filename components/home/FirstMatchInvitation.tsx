@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { NewMatchButton } from "@/components/programme/NewMatchButton";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { AppText } from "@/components/ui/AppText";
 import { FittedBox } from "@/components/ui/FittedBox";
-import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { usePalette } from "@/hooks/use-palette";
 import { ActivityPanel } from "./ActivityPanel";
 
@@ -37,17 +36,11 @@ function WhistleIllustration(): ReactNode {
 
 export function FirstMatchInvitation({ isFlexible }: { isFlexible: boolean }): ReactNode {
 	const { t } = useTranslation();
-	const navigation = useAppNavigation();
 	return (
 		<ActivityPanel title={t("home.firstMatchTitle")} isFlexible={isFlexible}>
 			<AppText isMuted>{t("home.firstMatchBody")}</AppText>
 			{isFlexible && <WhistleIllustration />}
-			<ActionButton
-				variant="tonal"
-				icon="plus"
-				label={t("matches.new")}
-				onPress={() => navigation.navigate("MatchSetup", {})}
-			/>
+			<NewMatchButton variant="tonal" />
 		</ActivityPanel>
 	);
 }

@@ -6,7 +6,7 @@ import { useSheets } from "@/contexts/sheet-context";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { describeOmissions } from "@/domain/import-export/backup/describe-omissions";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
-import { exportBackup, findBackupOmissions } from "@/store/import-export/export-actions";
+import { exportBackup, findBackupOmissions } from "@/store/import-export/backup-actions";
 
 export function DataSettings(): ReactNode {
 	const { t } = useTranslation();

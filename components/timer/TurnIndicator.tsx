@@ -35,7 +35,7 @@ interface TurnIndicatorProps {
 	turnIndex: number;
 }
 
-/** One segment per turn; nothing for a single turn. The screen's header says the same in words. */
+/** One segment per turn; nothing for a single turn. The screen's header is its text equivalent. */
 export function TurnIndicator({ colours, turnIndex }: TurnIndicatorProps): ReactNode {
 	if (colours.length < 2) return null;
 	const segments = colours.map((colour, index) => ({ colour, offset: index - turnIndex }));

@@ -1,4 +1,4 @@
-import type { FilePicker } from "@/services/file-picker";
+import type { FilePicker, PickedFile } from "@/services/file-picker";
 
 async function chooseFile(): Promise<File | undefined> {
 	const input = document.createElement("input");
@@ -14,16 +14,19 @@ async function chooseFile(): Promise<File | undefined> {
 	return input.files?.[0];
 }
 
+export function toPickedFile(file: File): PickedFile {
+	return {
+		name: file.name,
+		sizeBytes: file.size,
+		readBytes: async () => new Uint8Array(await file.arrayBuffer()),
+	};
+}
+
 export function createBrowserFilePicker(): FilePicker {
 	return {
 		async pickFile() {
 			const file = await chooseFile();
-			if (!file) return null;
-			return {
-				name: file.name,
-				sizeBytes: file.size,
-				readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-			};
+			return file ? toPickedFile(file) : null;
 		},
 	};
 }

@@ -1,4 +1,5 @@
 import type { FileReceiver } from "@/services/file-receiver";
+import { toPickedFile } from "./file-picker";
 
 /** Dropping a file on the page stands in for opening it from another app. */
 export function createBrowserFileReceiver(): FileReceiver {
@@ -8,10 +9,7 @@ export function createBrowserFileReceiver(): FileReceiver {
 				const file = event.dataTransfer?.files[0];
 				if (!file) return;
 				event.preventDefault();
-				listener({
-					sizeBytes: file.size,
-					readBytes: async () => new Uint8Array(await file.arrayBuffer()),
-				});
+				listener(toPickedFile(file));
 			}
 
 			const controller = new AbortController();

@@ -2,13 +2,15 @@ import Papa from "papaparse";
 import { FORMULA_START } from "./import/grid/formula-escape";
 import { DELIMITERS } from "./import/grid/grid";
 
+export type CsvSeparator = "comma" | "semicolon";
+
 const LINE_END = "\r\n";
 
 /** Returns a CSV file for a spreadsheet. Every text of `rows` is quoted, and never read as a formula. */
 export function formatCsv(
 	headers: readonly string[],
 	rows: readonly (string | number | undefined)[][],
-	separator: "comma" | "semicolon",
+	separator: CsvSeparator,
 ): string {
 	const delimiter = DELIMITERS[separator];
 	const headerLine = Papa.unparse([headers], { delimiter });

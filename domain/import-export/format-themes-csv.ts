@@ -2,7 +2,7 @@ import type { TFunction } from "i18next";
 import { COLUMN_ROLES } from "@/domain/import-export/import/table/column-roles";
 import { formatDurations } from "@/domain/labels";
 import { BLANK_CATEGORY_INPUT, type ThemeBank } from "@/models/theme";
-import { formatCsv } from "./format-csv";
+import { type CsvSeparator, formatCsv } from "./format-csv";
 
 type CsvRow = Partial<Record<(typeof COLUMN_ROLES.themes)[number], string>>;
 
@@ -28,11 +28,7 @@ function listRows({ categories, themes }: ThemeBank): CsvRow[] {
 }
 
 /** Returns a CSV file that imports back as `bank`. */
-export function formatThemesCsv(
-	bank: ThemeBank,
-	separator: "comma" | "semicolon",
-	t: TFunction,
-): string {
+export function formatThemesCsv(bank: ThemeBank, separator: CsvSeparator, t: TFunction): string {
 	const roles = COLUMN_ROLES.themes;
 	return formatCsv(
 		roles.map((role) => t(`import.roles.${role}`)),

@@ -37,7 +37,7 @@ describe("reopenPeriod", () => {
 		expect(reopenPeriod(secondPeriod).currentPeriod).toBe(1);
 	});
 
-	it("takes back the cards that were carried over", () => {
+	it("moves the carried cards into the reopened period", () => {
 		expect(reopenPeriod(endPeriod(match, "carry_over", TEST_NOW_MS)).cards).toEqual(match.cards);
 	});
 

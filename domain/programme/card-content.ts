@@ -1,6 +1,6 @@
-import { findCardCategory } from "@/domain/themes/card-category";
+import { findCardCategory, getDefaultDurationsSec } from "@/domain/themes/card-category";
 import { createTiming } from "@/domain/timer/turns";
-import { type CardContent, DEFAULT_DURATION_SEC, type Improvisation } from "@/models/card";
+import type { CardContent, Improvisation } from "@/models/card";
 import type { Category, Theme } from "@/models/theme";
 
 export function hasDurations(card: Improvisation, durationsSec: readonly number[]): boolean {
@@ -18,12 +18,6 @@ export function setDurations(content: CardContent, durationsSec: number[]): Card
 	return content.alternatesTeams === defaultAlternation
 		? { ...content, ...createTiming(durationsSec) }
 		: { ...content, durationsSec };
-}
-
-function getDefaultDurationsSec(category: Category | undefined): number[] {
-	return category?.defaultDurationsSec.length
-		? category.defaultDurationsSec
-		: [DEFAULT_DURATION_SEC];
 }
 
 /** The durations follow the category while they are still the default of the previous one. */

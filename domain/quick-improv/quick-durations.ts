@@ -1,3 +1,4 @@
+import { getDefaultDurationsSec } from "@/domain/themes/card-category";
 import { DEFAULT_DURATION_SEC } from "@/models/card";
 import { RANGES } from "@/models/limits";
 import type { Category } from "@/models/theme";
@@ -7,9 +8,7 @@ export function resolveQuickDurationsSec(
 	chosenSec: number | null,
 	category: Category | null | undefined,
 ): number[] {
-	if (chosenSec !== null) return [chosenSec];
-	const defaultDurationsSec = category?.defaultDurationsSec ?? [];
-	return defaultDurationsSec.length > 0 ? defaultDurationsSec : [DEFAULT_DURATION_SEC];
+	return chosenSec === null ? getDefaultDurationsSec(category) : [chosenSec];
 }
 
 /** Returns the value that the duration picker steps from: the first turn's, rounded into its range. */

@@ -130,7 +130,7 @@ describe("swapPlayer", () => {
 		expect(swapPlayer(lineup, "Ana", request, random).playerNames).toEqual(["Dee", "Ben"]);
 	});
 
-	it("reaches everyone before it returns to the first player", () => {
+	it("selects every other player before it repeats one", () => {
 		const firstSwap = swapPlayer(lineup, "Ana", request, random);
 
 		expect(swapPlayer(firstSwap, "Dee", request, random).playerNames).toEqual(["Cy", "Ben"]);

@@ -1,4 +1,5 @@
 import { getDuplicateKey } from "@/domain/text";
+import { DEFAULT_DURATION_SEC } from "@/models/card";
 import type { Category } from "@/models/theme";
 import { findCategoryByName } from "./theme-bank";
 
@@ -13,4 +14,11 @@ export function findCardCategory(
 		findCategoryByName(categories, categoryName) ??
 		categories.find(({ formerNames }) => formerNames?.some((name) => getDuplicateKey(name) === key))
 	);
+}
+
+/** Returns the default durations of `category`, or DEFAULT_DURATION_SEC when it has none. */
+export function getDefaultDurationsSec(category: Category | null | undefined): number[] {
+	return category?.defaultDurationsSec.length
+		? category.defaultDurationsSec
+		: [DEFAULT_DURATION_SEC];
 }

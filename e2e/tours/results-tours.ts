@@ -48,7 +48,7 @@ const visitRecap: Tour = async ({ preview, sample, inspectState }) => {
 	await preview.getControl(new RegExp(preview.t("match.star.first"))).click();
 	await inspectState("star-menu");
 	await preview.closeSheet();
-	await preview.getText(preview.t("leadChart.period", { period: 1 })).scrollIntoViewIfNeeded();
+	await preview.getText(preview.t("match.periodShort", { period: 1 })).scrollIntoViewIfNeeded();
 	await inspectState("lead-chart");
 	await preview.getText(preview.t("match.period", { period: 2 })).scrollIntoViewIfNeeded();
 	await inspectState("periods");

@@ -58,14 +58,14 @@ export function useImportPreview(target: ImportTarget): ImportPreviewControls {
 	}
 
 	async function previewText(text: string): Promise<void> {
-		if (getByteLength(text) > MAX_BYTES.themeFile) return showError("too_large");
+		if (getByteLength(text) > MAX_BYTES.importFile) return showError("too_large");
 		setStep({ name: "progress" });
 		await showPreview({ source: text, options: {} });
 	}
 
 	async function previewFile(): Promise<void> {
 		setStep({ name: "progress" });
-		const file = await pickFile(store, MAX_BYTES.themeFile);
+		const file = await pickFile(store, MAX_BYTES.importFile);
 		if (!file) return setStep({ name: "source" });
 		if ("error" in file) return showError(file.error);
 		const content = await readImportFile(file.bytes);

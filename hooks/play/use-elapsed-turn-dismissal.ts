@@ -7,8 +7,8 @@ import { dismissElapsedTurn } from "@/store/play/play-actions";
 export function useElapsedTurnDismissal(matchId: string): void {
 	const store = useAppStore();
 	const isFocused = useIsFocused();
-	const isSeen = useAppState((state) => isFocused && state.elapsedTurn?.matchId === matchId);
+	const shouldDismiss = useAppState((state) => isFocused && state.elapsedTurn?.matchId === matchId);
 	useLayoutEffect(() => {
-		if (isSeen) dismissElapsedTurn(store);
-	}, [isSeen, store]);
+		if (shouldDismiss) dismissElapsedTurn(store);
+	}, [shouldDismiss, store]);
 }

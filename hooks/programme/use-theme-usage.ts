@@ -8,7 +8,7 @@ import { createPlayHistory, findLastPlayedAt } from "@/domain/themes/play-histor
 import type { Match } from "@/models/match";
 
 /**
- * Returns a function that tells where a theme was already used: on a card of `match` other than
+ * Returns a function that describes where a theme was already used: on a card of `match` other than
  * the one with `cardId`, or in an earlier match.
  */
 export function useThemeUsage(

@@ -24,7 +24,6 @@ export const common = {
 	},
 	form: {
 		date: "Date",
-		optional: "Optional",
 		required: "This field is required",
 		tooLong: "Use {{maximum}} characters or fewer",
 		invalid: "Check the highlighted fields",
@@ -65,6 +64,7 @@ export const common = {
 	match: {
 		period: "Period {{period}}",
 		periodOf: "Period {{period}} of {{periods}}",
+		periodShort: "P{{period}}",
 		periodLabel: "Period",
 		overtime: "Overtime",
 		overtimeShort: "OT",

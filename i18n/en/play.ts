@@ -150,7 +150,6 @@ export const play = {
 		showControls: "Show the controls",
 		hideControls: "Hide the controls",
 		periodEnd: "End of period {{period}}",
-		periodShort: "P{{period}}",
 	},
 	rules: {
 		title: "League rules",

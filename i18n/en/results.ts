@@ -21,7 +21,6 @@ export const results = {
 		penalty: "Point from the other team’s fouls",
 		summary: "Score after each vote and penalty: {{scores}}",
 		score: "{{first}} to {{second}}",
-		period: "P{{period}}",
 	},
 	history: {
 		pane: {

@@ -26,7 +26,6 @@ export const common: typeof english = {
 	},
 	form: {
 		date: "Date",
-		optional: "Facultatif",
 		required: "Ce champ est obligatoire",
 		tooLong: "{{maximum}} caractères au maximum",
 		invalid: "Vérifiez les champs signalés",
@@ -67,6 +66,7 @@ export const common: typeof english = {
 	match: {
 		period: "Période {{period}}",
 		periodOf: "Période {{period}} sur {{periods}}",
+		periodShort: "P{{period}}",
 		periodLabel: "Période",
 		overtime: "Prolongation",
 		overtimeShort: "Prol.",

@@ -152,7 +152,6 @@ export const play: typeof english = {
 		showControls: "Afficher les commandes",
 		hideControls: "Masquer les commandes",
 		periodEnd: "Fin de la période {{period}}",
-		periodShort: "P{{period}}",
 	},
 	rules: {
 		title: "Règles de la ligue",

@@ -23,7 +23,6 @@ export const results: typeof english = {
 		penalty: "Point dû aux fautes de l’autre équipe",
 		summary: "Score après chaque vote et pénalité\u00a0: {{scores}}",
 		score: "{{first}} à {{second}}",
-		period: "P{{period}}",
 	},
 	history: {
 		pane: {

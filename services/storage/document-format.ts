@@ -1,5 +1,6 @@
 import * as z from "zod";
 import { migrateVersion1Document } from "@/domain/migrate-version-1";
+import { parseJson } from "@/domain/parse-json";
 import { type CollectionName, FORMAT_VERSION } from "@/models/stored-data";
 
 /** `data` is optional, so that a newer format is recognised whatever its other fields are. */
@@ -15,20 +16,12 @@ export function encodeDocument(value: unknown): string {
 	return JSON.stringify({ formatVersion: FORMAT_VERSION, data: value });
 }
 
-function parseEnvelope(text: string): z.infer<typeof envelopeSchema> | null {
-	try {
-		return envelopeSchema.parse(JSON.parse(text));
-	} catch {
-		return null;
-	}
-}
-
 export function decodeDocument<Value>(
 	text: string,
 	collection: CollectionName,
 	schema: z.ZodType<Value>,
 ): DecodedDocument<Value> {
-	const envelope = parseEnvelope(text);
+	const envelope = envelopeSchema.safeParse(parseJson(text)).data;
 	if (!envelope) return { status: "corrupt", content: undefined };
 	if (envelope.formatVersion > FORMAT_VERSION) return { status: "newer_format" };
 

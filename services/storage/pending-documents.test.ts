@@ -147,7 +147,7 @@ describe("a pending document", () => {
 		expect((await loadData()).themes).toHaveLength(2);
 	});
 
-	it("does not bring back a row that is deleted after the merge", async () => {
+	it("does not restore a row that is deleted after the merge", async () => {
 		await saveChanges({ themes: [] });
 
 		expect((await loadData()).themes).toEqual([]);

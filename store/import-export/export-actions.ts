@@ -1,25 +1,22 @@
 import type { TFunction } from "i18next";
 import { toCalendarDate } from "@/domain/dates";
-import type { BackupOmissions } from "@/domain/import-export/backup/backup-format";
-import { formatBackup } from "@/domain/import-export/backup/format-backup";
 import type { DocumentContext } from "@/domain/import-export/documents/document-context";
 import { buildMatchFileName, createSlug } from "@/domain/import-export/documents/file-name";
-import { buildProgrammeHtml } from "@/domain/import-export/documents/programme-html";
-import { buildProgrammeText } from "@/domain/import-export/documents/programme-text";
-import { buildRecapHtml } from "@/domain/import-export/documents/recap-html";
-import { buildRecapText } from "@/domain/import-export/documents/recap-text";
+import { buildProgrammeHtml } from "@/domain/import-export/documents/programme/programme-html";
+import { buildProgrammeText } from "@/domain/import-export/documents/programme/programme-text";
+import { buildRecapHtml } from "@/domain/import-export/documents/recap/recap-html";
+import { buildRecapText } from "@/domain/import-export/documents/recap/recap-text";
 import { formatSeasonCsv } from "@/domain/import-export/documents/season-csv";
 import { buildStandingsText } from "@/domain/import-export/documents/standings-text";
+import type { CsvSeparator } from "@/domain/import-export/format-csv";
 import { formatThemesCsv } from "@/domain/import-export/format-themes-csv";
 import { formatSeason } from "@/domain/results/season/season-labels";
 import { listSeasonMatches, type Season } from "@/domain/results/season/seasons";
-import { getByteLength } from "@/domain/text";
-import { MAX_BYTES } from "@/models/limits";
 import type { Match } from "@/models/match";
-import type { AppStore, ExportKind } from "@/store/app-store";
-import { showNotice } from "@/store/notices";
+import type { AppStore } from "@/store/app-store";
 import { getLanguage } from "@/store/settings/settings-actions";
 import { getThemeBank } from "@/store/themes/bank-updates";
+import { type ExportOutcome, runDataExport, runExport } from "./run-export";
 
 const RECAP = {
 	buildHtml: buildRecapHtml,
@@ -40,36 +37,6 @@ const MATCH_EXPORTS = {
 };
 
 export type MatchExportKind = keyof typeof MATCH_EXPORTS;
-
-type ExportOutcome = "shared" | "failed" | "busy";
-
-/** Runs one export at a time: on Android, concurrent prints hang and concurrent shares throw. */
-async function runExport(
-	store: AppStore,
-	kind: ExportKind,
-	shareFile: () => Promise<void>,
-): Promise<ExportOutcome> {
-	if (store.getState().activeExport) return "busy";
-	store.setState({ activeExport: kind });
-	try {
-		await shareFile();
-		return "shared";
-	} catch {
-		return "failed";
-	} finally {
-		store.setState({ activeExport: null });
-	}
-}
-
-/** Like `runExport`, and reports a failure in a notice. */
-export async function runDataExport(
-	store: AppStore,
-	kind: ExportKind,
-	shareFile: () => Promise<void>,
-): Promise<void> {
-	if ((await runExport(store, kind, shareFile)) === "failed")
-		showNotice(store, { messages: [{ key: "export.failed" }] });
-}
 
 function getDocumentContext(store: AppStore, t: TFunction): DocumentContext {
 	const { categories, settings } = store.getState();
@@ -102,7 +69,7 @@ export function exportMatch(
 }
 
 /** Excel splits a CSV at the list separator of its locale. */
-function getCsvSeparator(store: AppStore): "comma" | "semicolon" {
+function getCsvSeparator(store: AppStore): CsvSeparator {
 	return getLanguage(store) === "fr" ? "semicolon" : "comma";
 }
 
@@ -132,42 +99,5 @@ export function exportSeason(
 				: buildStandingsText(season, matches, t);
 		const baseName = createSlug(t("season.fileName", { season: formatSeason(season, t) }));
 		return store.services.fileExporter.shareText(baseName, fileType, text);
-	});
-}
-
-/** Returns what a backup made now would lack. */
-export function findBackupOmissions(store: AppStore): BackupOmissions {
-	const { photoStore, repository } = store.services;
-	const missingPhotos = store
-		.getState()
-		.cardBacks.filter(({ imageFileName }) => photoStore.getPhotoUri(imageFileName) === null);
-	return {
-		// No backup has the running timer.
-		unreadCollections: repository.listUnreadCollections().filter((name) => name !== "quickRun"),
-		photoCount: missingPhotos.length,
-	};
-}
-
-export function exportBackup(store: AppStore, t: TFunction): Promise<void> {
-	const { fileExporter, photoStore } = store.services;
-	return runDataExport(store, "backup", async () => {
-		const photos: Record<string, string> = {};
-		for (const { imageFileName } of store.getState().cardBacks) {
-			const jpegBase64 = await photoStore.readPhoto(imageFileName);
-			if (jpegBase64 !== null) photos[imageFileName] = jpegBase64;
-		}
-		const { unreadCollections } = findBackupOmissions(store);
-		const text = formatBackup(store.getState(), photos, Date.now(), unreadCollections);
-		// Restore refuses a larger file, so it is not exported.
-		if (getByteLength(text) > MAX_BYTES.backupFile) {
-			const values = { megabytes: MAX_BYTES.backupFile / 1e6 };
-			showNotice(store, { messages: [{ key: "export.backupTooLarge", values }] });
-			return;
-		}
-		await fileExporter.shareText(
-			t("export.backupFileName", { date: toCalendarDate(Date.now()) }),
-			"json",
-			text,
-		);
 	});
 }

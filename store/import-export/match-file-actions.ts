@@ -14,8 +14,8 @@ import type { PickedFile } from "@/services/file-picker";
 import type { AppStore } from "@/store/app-store";
 import { setMatch, updateMatchWithUndo } from "@/store/match-updates";
 import { getThemeBank, replaceBank } from "@/store/themes/bank-updates";
-import { runDataExport } from "./export-actions";
 import { type FileContent, type PickError, pickFile, readFile } from "./file-actions";
+import { runDataExport } from "./run-export";
 
 export type MatchFileResult = { file: MatchFile } | { error: MatchFileError | PickError };
 

@@ -19,7 +19,7 @@ import {
 } from "@/test/factories";
 import { launchStore, restartStore } from "@/test/launch-store";
 import { createPickedFile } from "@/test/picked-file";
-import { exportBackup } from "./export-actions";
+import { exportBackup } from "./backup-actions";
 import { pickBackup, type RestoreResult, restoreBackup } from "./restore-actions";
 
 const PHOTO_BASE64 = "cGhvdG8=";

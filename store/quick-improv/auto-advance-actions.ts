@@ -15,7 +15,7 @@ import { typeQuickTheme } from "./quick-theme-actions";
 
 const START_DELAY_SEC = 10;
 
-/** Only a user who can see the screen may have a scene started for them. */
+/** The delay is paused unless `isInForeground`, so that no scene starts in the background. */
 function createStartDelay(isInForeground: boolean): Countdown {
 	return isInForeground
 		? startCountdown(START_DELAY_SEC, Date.now())

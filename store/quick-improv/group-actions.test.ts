@@ -53,7 +53,7 @@ describe("the lineup", () => {
 		expect(getLineup(store)).toEqual(["Inès"]);
 	});
 
-	it("drops a player who is unticked", async () => {
+	it("omits a player who is marked absent", async () => {
 		const { store } = await launchWorkshop();
 
 		setPresence(store, "group-1", ["Noor", "Inès"], false);

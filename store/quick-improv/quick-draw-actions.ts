@@ -95,7 +95,7 @@ export function updateQuickOptions(store: AppStore, changes: Partial<QuickOption
 	if (changes.autoAdvance === false) store.setState({ pendingRun: null });
 }
 
-/** Has Quick Improv draw a new scene. The scene of a pending run stays. */
+/** Clears `sceneDraft`, which triggers a new draw, unless a pending run uses it. */
 export function clearSceneDraft(store: AppStore): void {
 	if (!store.getState().pendingRun) store.setState({ sceneDraft: EMPTY_SCENE_DRAFT });
 }

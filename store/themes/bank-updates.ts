@@ -30,7 +30,7 @@ function setThemeBank(
 /** Stores `bank`. When it exceeds a limit, names the limit in a notice and returns false. */
 export function replaceBank(store: AppStore, bank: ThemeBank): boolean {
 	const { categories, themes } = store.getState();
-	// The merge of pending documents can leave the bank over a limit, which only deletions mend.
+	// The merge of pending documents can leave the bank over a limit, so a deletion is always accepted.
 	const isDeletion =
 		bank.themes.length < themes.length || bank.categories.length < categories.length;
 	const exceededLimit = isDeletion ? null : findExceededLimit(bank);

@@ -13,7 +13,7 @@ async function generateProgramme(): Promise<FakeDevice> {
 	return device;
 }
 
-describe("acceptance check 5: programme generation", () => {
+describe("programme generation", () => {
 	it("generates 3 periods of 4 cards with distinct themes", async () => {
 		const device = await generateProgramme();
 
@@ -24,7 +24,7 @@ describe("acceptance check 5: programme generation", () => {
 	});
 });
 
-describe("acceptance check 6: discard", () => {
+describe("discard", () => {
 	it("stores the card as discarded", async () => {
 		const device = await resumeMatch({ cards: createTestCards([{}]) });
 
@@ -43,7 +43,7 @@ describe("acceptance check 6: discard", () => {
 	});
 });
 
-describe("acceptance check 7: move to another period", () => {
+describe("move to another period", () => {
 	it("puts the card at the end of period 3's deck", async () => {
 		await resumeMatch({ currentPeriod: 2, cards: createTestCards([{ period: 2 }, { period: 3 }]) });
 
@@ -55,7 +55,7 @@ describe("acceptance check 7: move to another period", () => {
 	});
 });
 
-describe("acceptance check 8: puck toss", () => {
+describe("puck toss", () => {
 	it("shows both teams in 20 tosses and stores the last as the starting team", async () => {
 		const device = await generateProgramme();
 		await pressControls("Start match");
@@ -74,7 +74,7 @@ describe("acceptance check 8: puck toss", () => {
 	});
 });
 
-describe("acceptance check 9: foul threshold", () => {
+describe("foul threshold", () => {
 	it.each([
 		[2, "Blue Moons, 0 points, 0 fouls"],
 		[3, "Blue Moons, 1 point, 0 fouls"],
@@ -89,7 +89,7 @@ describe("acceptance check 9: foul threshold", () => {
 	});
 });
 
-describe("acceptance check 10: draw vote", () => {
+describe("draw vote", () => {
 	it("changes neither score", async () => {
 		const device = await resumeMatch({ cards: createTestCards([{ winnerTeamId: "red" }, {}]) });
 		await pressControls("Reveal card", "Play", "Skip", "Stop");
@@ -106,7 +106,7 @@ describe("acceptance check 10: draw vote", () => {
 	});
 });
 
-describe("acceptance check 11: export and reopen", () => {
+describe("export and reopen", () => {
 	async function finishMatch(): Promise<FakeDevice> {
 		const cards = createTestCards([
 			{ winnerTeamId: "red" },
@@ -151,7 +151,7 @@ describe("acceptance check 11: export and reopen", () => {
 	});
 });
 
-describe("acceptance check 12: custom card back", () => {
+describe("custom card back", () => {
 	it("shows the picked image on the deck", async () => {
 		const device = await renderApp(
 			{},

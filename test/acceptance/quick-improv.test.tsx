@@ -4,7 +4,7 @@ import { openTab, pressControls } from "../interactions";
 import { startQuickTimer } from "../open-screens";
 import { advanceTime, readStoredData, renderApp, suspendApp } from "../render-app";
 
-describe("acceptance check 1: empty bank", () => {
+describe("empty bank", () => {
 	it("shows the prompt on a fresh install", async () => {
 		await renderApp();
 
@@ -23,7 +23,7 @@ describe("acceptance check 1: empty bank", () => {
 	});
 });
 
-describe("acceptance check 2: category filter", () => {
+describe("category filter", () => {
 	it("draws only the three themes of the chosen category", async () => {
 		await renderApp({
 			categories: [createTestCategory({ id: "a", name: "A" })],
@@ -41,7 +41,7 @@ describe("acceptance check 2: category filter", () => {
 	});
 });
 
-describe("acceptance check 3: session saved", () => {
+describe("session saved", () => {
 	it.each([
 		[19_999, []],
 		[20_000, ["warn"]],
@@ -77,7 +77,7 @@ describe("acceptance check 3: session saved", () => {
 	});
 });
 
-describe("acceptance check 4: background timing", () => {
+describe("background timing", () => {
 	it("shows 1:00 of 2:00 after 60 s in the background", async () => {
 		const device = await startQuickTimer(120);
 

@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { MainPaneLayout } from "@/components/layout/MainPaneLayout";
-import { Puck } from "@/components/play/Puck";
 import { PeriodStatus } from "@/components/play/period/PeriodStatus";
+import { Puck } from "@/components/play/puck/Puck";
 import { Scoreboard } from "@/components/results/scores/Scoreboard";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { FittedText } from "@/components/ui/FittedText";

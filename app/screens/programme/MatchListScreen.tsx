@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { MatchList } from "@/components/programme/match-list/MatchList";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { NewMatchButton } from "@/components/programme/NewMatchButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { IconButton } from "@/components/ui/IconButton";
 import { listMatches } from "@/domain/programme/match-list";
@@ -34,14 +34,7 @@ export function MatchListScreen(): ReactNode {
 					/>
 				</>
 			}
-			footer={
-				<ActionButton
-					variant="filled"
-					icon="plus"
-					label={t("matches.new")}
-					onPress={() => navigation.navigate("MatchSetup", {})}
-				/>
-			}
+			footer={<NewMatchButton variant="filled" />}
 		>
 			{matches.length === 0 ? (
 				<EmptyState icon="whistle" title={t("matches.emptyTitle")} body={t("matches.emptyBody")} />

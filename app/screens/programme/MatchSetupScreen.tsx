@@ -43,13 +43,16 @@ export function MatchSetupScreen({ route, navigation }: ScreenProps<"MatchSetup"
 		toSetupValues(match ?? createDefaultSetup(settings, t), settings),
 	);
 
-	function rememberFormat({ setup: { periodDurationSec }, freeCardShare }: SetupSubmission): void {
+	function saveFormatDefaults({
+		setup: { periodDurationSec },
+		freeCardShare,
+	}: SetupSubmission): void {
 		const isNewDuration = periodDurationSec !== initialValues.periodDurationSec;
 		updateSettings(store, { freeCardShare, ...(isNewDuration && { periodDurationSec }) });
 	}
 
 	function saveSetup(submission: SetupSubmission): void {
-		rememberFormat(submission);
+		saveFormatDefaults(submission);
 		if (match) {
 			applySetup(store, match.id, submission.setup, submission.renames);
 			navigation.goBack();
@@ -59,7 +62,7 @@ export function MatchSetupScreen({ route, navigation }: ScreenProps<"MatchSetup"
 	}
 
 	function openCardImport(submission: SetupSubmission): void {
-		rememberFormat(submission);
+		saveFormatDefaults(submission);
 		navigation.navigate("Import", { kind: "cards", setup: submission.setup });
 	}
 

@@ -15,7 +15,7 @@ import { MAX_BYTES, MAX_COUNT, MAX_TEXT_LENGTH } from "@/models/limits";
 const LIST_FIELD_HEIGHT = { short: 120, phone: 200, tablet: 420 };
 
 const ERROR_VALUES = {
-	megabytes: MAX_BYTES.themeFile / 1e6,
+	megabytes: MAX_BYTES.importFile / 1e6,
 	unpackedMegabytes: MAX_BYTES.unpackedWorkbook / 1e6,
 	rowCount: MAX_COUNT.importRows,
 	columnCount: MAX_COUNT.importColumns,

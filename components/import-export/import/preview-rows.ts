@@ -6,7 +6,7 @@ export type PreviewRow =
 	| { kind: "added"; title: string; details?: string; teamColour?: string }
 	| { kind: "card"; card: CardContent; warnings: string[] };
 
-/** What the preview says about the values of one kind of import. */
+/** The texts and rows of the preview that depend on the kind of import. */
 export interface ValueDescription {
 	headline: string;
 	/** null when there is nothing to add. */

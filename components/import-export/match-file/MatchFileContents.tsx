@@ -10,7 +10,7 @@ import { isUnplayed } from "@/domain/match-queries";
 import { usePalette } from "@/hooks/use-palette";
 import { DISPLAY_SIZE } from "@/theme/tokens";
 
-/** Counts what `file` holds. The counts that concern a secret are listed even when they are 0. */
+/** The row counts of `file`. Those of unplayed cards and notes are listed even when they are 0. */
 export function MatchFileContents({ file }: { file: MatchFile }): ReactNode {
 	const { t } = useTranslation();
 	const palette = usePalette();
@@ -22,7 +22,7 @@ export function MatchFileContents({ file }: { file: MatchFile }): ReactNode {
 		{ name: "players", icon: "account-group", count: teams.flatMap((team) => team.players).length },
 		{ name: "rules", icon: "drama-masks", count: file.categories.length },
 	] as const;
-	const secretRows = [
+	const privateRows = [
 		{ name: "unplayedCards", icon: "cards-outline", count: unplayedCount },
 		{ name: "notes", icon: "lock-outline", count: cards.filter(({ note }) => note !== "").length },
 	] as const;
@@ -30,7 +30,7 @@ export function MatchFileContents({ file }: { file: MatchFile }): ReactNode {
 	return (
 		<View>
 			<SectionHeader title={t("matchFile.contents.title")} />
-			{[...secretRows, ...publicRows.filter(({ count }) => count > 0)].map(
+			{[...privateRows, ...publicRows.filter(({ count }) => count > 0)].map(
 				({ name, icon, count }) => (
 					<ListRow
 						key={name}

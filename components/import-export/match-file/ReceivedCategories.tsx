@@ -24,7 +24,7 @@ function joinNames(categories: MatchFile["categories"]): string {
 	);
 }
 
-/** What happens to the category rules of `file`. */
+/** The categories of `file` that are new, and those whose local rule is kept. */
 export function ReceivedCategories({ file, value, onChange }: ReceivedCategoriesProps): ReactNode {
 	const { t } = useTranslation();
 	const localCategories = useAppState((state) => state.categories);

@@ -5,7 +5,7 @@ import { AudienceFittedText, AudienceText } from "@/components/layout/audience/A
 import { AppIcon } from "@/components/ui/AppIcon";
 import { Row } from "@/components/ui/Row";
 import { useAudienceScale } from "@/contexts/audience-scale-context";
-import { STAR_RANKS } from "@/domain/results/stars";
+import { listAwardedStars } from "@/domain/results/result-labels";
 import { useLayout } from "@/hooks/use-layout";
 import { usePalette } from "@/hooks/use-palette";
 import type { Match } from "@/models/match";
@@ -17,10 +17,7 @@ export function StarBand({ match }: { match: Match }): ReactNode {
 	const palette = usePalette();
 	const { isLandscape } = useLayout();
 	const scale = useAudienceScale();
-	const stars = STAR_RANKS.flatMap((rank, starIndex) => {
-		const player = match.stars[starIndex];
-		return player ? [{ rank, playerName: player.playerName }] : [];
-	});
+	const stars = listAwardedStars(match, t);
 
 	if (stars.length === 0) return null;
 	return (
@@ -32,18 +29,18 @@ export function StarBand({ match }: { match: Match }): ReactNode {
 				paddingVertical: SPACING.lg * scale,
 			}}
 		>
-			{stars.map(({ rank, playerName }) => (
+			{stars.map(({ label, player }) => (
 				<Row
-					key={rank}
+					key={label}
 					accessible
 					style={{ flex: isLandscape ? 1 : undefined, gap: SPACING.lg * scale }}
 				>
 					<AppIcon name="star" colour={palette.warning} size={AUDIENCE_SIZE.title * scale} />
 					<View style={{ flex: 1, minHeight: AUDIENCE_SIZE.headline * scale }}>
 						<AudienceText size="caption" isMuted>
-							{t(`match.star.${rank}`)}
+							{label}
 						</AudienceText>
-						<AudienceFittedText text={playerName} maxSize="title" isCentred={false} />
+						<AudienceFittedText text={player.playerName} maxSize="title" isCentred={false} />
 					</View>
 				</Row>
 			))}

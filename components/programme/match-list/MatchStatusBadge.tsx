@@ -14,7 +14,7 @@ function formatStatus(match: Match, t: TFunction): string {
 	return t(calculateResult(match).isDraw ? "match.draw" : "matches.finalScore");
 }
 
-/** How far a match has come: its number of cards, then its period, then its outcome. */
+/** The card count of a draft, the period of a match in progress, or the outcome of a finished one. */
 export function MatchStatusBadge({ match }: { match: Match }): ReactNode {
 	const { t } = useTranslation();
 	const palette = usePalette();

@@ -52,7 +52,7 @@ interface MoreFieldsProps {
 	isDraft: boolean;
 }
 
-/** The fields that most matches leave alone. With one column, they are behind a toggle. */
+/** The optional fields. With one column, they are behind a toggle. */
 export function MoreFields({ form, isDraft }: MoreFieldsProps): ReactNode {
 	const { t } = useTranslation();
 	const { isTwoColumn } = useLayout();

@@ -51,7 +51,7 @@ function TeamRow({ label, playerNames }: { label: string; playerNames: string[] 
 	);
 }
 
-/** Who plays the scene. A press on a name swaps that player for the next one off stage. */
+/** The players of `scene`. A press on a name swaps that player for the next one off stage. */
 export function LineupRows({ scene }: { scene: QuickScene }): ReactNode {
 	const { t } = useTranslation();
 	const [firstTeam = [], secondTeam = []] = splitIntoTeams(scene.playerNames ?? [], scene.nature);

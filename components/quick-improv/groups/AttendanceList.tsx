@@ -57,7 +57,7 @@ function AttendanceRow({
 	);
 }
 
-/** Who is here, and what each has played today. */
+/** One checkbox per player of `group`, with their scene count and played time today. */
 export function AttendanceList({ group }: { group: PlayerGroup }): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();

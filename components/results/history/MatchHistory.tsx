@@ -1,17 +1,15 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { MatchRow } from "@/components/programme/match-list/MatchRow";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { NewMatchButton } from "@/components/programme/NewMatchButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { ListHeader } from "@/components/ui/ListHeader";
 import { VirtualList } from "@/components/ui/VirtualList";
 import { listMatchesWithStatus } from "@/domain/programme/match-list";
-import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useFocusedAppState } from "@/hooks/use-focused-app-state";
 
 export function MatchHistory(): ReactNode {
 	const { t } = useTranslation();
-	const navigation = useAppNavigation();
 	const matches = listMatchesWithStatus(
 		useFocusedAppState((state) => state.matchesById),
 		"finished",
@@ -24,12 +22,7 @@ export function MatchHistory(): ReactNode {
 				title={t("history.noMatchesTitle")}
 				body={t("history.noMatchesBody")}
 			>
-				<ActionButton
-					variant="tonal"
-					icon="plus"
-					label={t("matches.new")}
-					onPress={() => navigation.navigate("MatchSetup", {})}
-				/>
+				<NewMatchButton variant="tonal" />
 			</EmptyState>
 		);
 	}

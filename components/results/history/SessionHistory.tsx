@@ -2,16 +2,33 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { ListHeader } from "@/components/ui/ListHeader";
 import { PressGuard } from "@/components/ui/PressGuard";
 import { VirtualList } from "@/components/ui/VirtualList";
-import { groupSessionsByDay, listSessions } from "@/domain/results/session-history";
+import { useLanguage } from "@/contexts/language-context";
+import { formatLongDate } from "@/domain/dates";
+import {
+	groupSessionsByDay,
+	listSessions,
+	type SessionDay,
+} from "@/domain/results/session-history";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useFocusedAppState } from "@/hooks/use-focused-app-state";
-import { DayHeader } from "./DayHeader";
 import { SessionRow } from "./SessionRow";
 
 /** Sessions are grouped a page at a time, so that opening the list does not parse every date. */
 const PAGE_SIZE = 200;
+
+function DayHeader({ day }: { day: SessionDay }): ReactNode {
+	const { t } = useTranslation();
+	const language = useLanguage();
+	return (
+		<ListHeader
+			title={formatLongDate(day.date, language)}
+			details={t("history.sessionCount", { count: day.sessions.length })}
+		/>
+	);
+}
 
 export function SessionHistory(): ReactNode {
 	const { t } = useTranslation();

@@ -5,7 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withSpring } from "react-na
 import { AppIcon } from "@/components/ui/AppIcon";
 import { AppText } from "@/components/ui/AppText";
 import { DisplayText } from "@/components/ui/DisplayText";
-import { formatMatchResult } from "@/domain/import-export/documents/recap-labels";
+import { formatMatchResult, formatResultTeams } from "@/domain/results/result-labels";
 import { calculateResult } from "@/domain/results/scores";
 import { usePalette } from "@/hooks/use-palette";
 import { useTeamFill } from "@/hooks/use-team-fill";
@@ -63,10 +63,7 @@ export function ResultBanner({ match }: { match: Match }): ReactNode {
 				{leading.totalPoints} – {trailing.totalPoints}
 			</DisplayText>
 			<AppText colour={colour} isCentred>
-				{t(isDraw ? "recap.between" : "recap.against", {
-					team: leading.team.name,
-					opponent: trailing.team.name,
-				})}
+				{formatResultTeams(match, t)}
 			</AppText>
 		</View>
 	);

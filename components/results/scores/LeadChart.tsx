@@ -6,7 +6,7 @@ import { AppText } from "@/components/ui/AppText";
 import { ColourMark } from "@/components/ui/ColourMark";
 import { ListHeader } from "@/components/ui/ListHeader";
 import { Row } from "@/components/ui/Row";
-import { isOvertime } from "@/domain/match-queries";
+import { formatShortPeriodName } from "@/domain/labels";
 import {
 	calculateLargestLeads,
 	countLeadChanges,
@@ -132,9 +132,7 @@ export function LeadChart({
 							))}
 						</View>
 						<AppText variant="bodySmall" allowFontScaling={false} isMuted isCentred>
-							{isOvertime(match, period)
-								? t("match.overtimeShort")
-								: t("leadChart.period", { period })}
+							{formatShortPeriodName(match, period, t)}
 						</AppText>
 					</View>
 				))}

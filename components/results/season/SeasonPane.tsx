@@ -1,12 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { NewMatchButton } from "@/components/programme/NewMatchButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { calculatePlayerTotals } from "@/domain/results/season/player-totals";
 import { calculateStandings } from "@/domain/results/season/standings";
 import type { SeasonState } from "@/hooks/results/use-season-state";
-import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useLayout } from "@/hooks/use-layout";
 import { SPACING } from "@/theme/tokens";
 import { PlayerLeaders } from "./PlayerLeaders";
@@ -15,19 +14,13 @@ import { StandingsTable } from "./StandingsTable";
 
 export function SeasonPane({ seasonState }: { seasonState: SeasonState }): ReactNode {
 	const { t } = useTranslation();
-	const navigation = useAppNavigation();
 	const { isTwoColumn, gutter } = useLayout();
 	const { season, matches } = seasonState;
 
 	if (matches.length === 0) {
 		return (
 			<EmptyState icon="podium" title={t("season.emptyTitle")} body={t("season.emptyBody")}>
-				<ActionButton
-					variant="tonal"
-					icon="plus"
-					label={t("matches.new")}
-					onPress={() => navigation.navigate("MatchSetup", {})}
-				/>
+				<NewMatchButton variant="tonal" />
 			</EmptyState>
 		);
 	}

@@ -11,7 +11,7 @@ export function getOriginalId(match: Match): string {
 	return match.copiedFromId ?? match.id;
 }
 
-/** Omits what a running countdown changes, and what tells a copy from its original. */
+/** Omits the fields that a running countdown changes, and those that distinguish a copy. */
 function serializeContent(match: Match): string {
 	const content: Match = {
 		...match,

@@ -1,5 +1,5 @@
 import type { TFunction } from "i18next";
-import { formatCsv } from "@/domain/import-export/format-csv";
+import { type CsvSeparator, formatCsv } from "@/domain/import-export/format-csv";
 import { getTeam } from "@/domain/match-queries";
 import { listExpelledPlayers } from "@/domain/play/fouls";
 import { calculateResult, calculateScores } from "@/domain/results/scores";
@@ -50,7 +50,7 @@ function listMatchCells(match: Match): (string | number)[] {
 /** Returns one row per match, oldest first. `matches` must be newest first. */
 export function formatSeasonCsv(
 	matches: readonly Match[],
-	separator: "comma" | "semicolon",
+	separator: CsvSeparator,
 	t: TFunction,
 ): string {
 	return formatCsv(listHeaders(t), matches.map(listMatchCells).reverse(), separator);

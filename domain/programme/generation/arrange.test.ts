@@ -13,7 +13,7 @@ function arrangeEntries(entries: Partial<Card>[], perPeriod: number) {
 }
 
 describe("arrangeCards", () => {
-	it("opens with the shortest card and evens out the periods", () => {
+	it("opens with the shortest card and equalises the period lengths", () => {
 		const entries = [480, 300, 120, 60].map((durationSec) => ({ durationsSec: [durationSec] }));
 
 		const durationsSec = arrangeEntries(entries, 2).flatMap((card) => card.durationsSec);

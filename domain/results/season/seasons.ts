@@ -1,7 +1,7 @@
 import { compareIsoDates } from "@/domain/compare-iso-dates";
 import { getOriginalId } from "@/domain/import-export/backup/restore-matches";
 import { memoizeByReference } from "@/domain/memoize";
-import { listMatches } from "@/domain/programme/match-list";
+import { listMatchesWithStatus } from "@/domain/programme/match-list";
 import type { Match, MatchesById } from "@/models/match";
 
 /** The year in which a season starts, or every season. */
@@ -27,7 +27,7 @@ function compareVersions(first: Match, second: Match): number {
 
 /** Returns the finished matches, newest first. Of a match and its copies, only the last updated. */
 const listCountedMatches = memoizeByReference((matchesById: MatchesById): Match[] => {
-	const finishedMatches = listMatches(matchesById).filter(({ status }) => status === "finished");
+	const finishedMatches = listMatchesWithStatus(matchesById, "finished");
 	const latestVersions = new Map(
 		[...finishedMatches].sort(compareVersions).map((match) => [getOriginalId(match), match]),
 	);

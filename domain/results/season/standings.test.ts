@@ -10,7 +10,7 @@ function listRanks(...results: Parameters<typeof createResultMatches>): string[]
 }
 
 describe("calculateStandings", () => {
-	it("equals the table worked out from six results", () => {
+	it("returns the expected table for six results", () => {
 		const matches = createResultMatches(
 			{ teams: ["Owls", "Foxes"], votes: [6, 4], fouls: [1, 2] },
 			{ teams: ["Bears", "Owls"], votes: [5, 5], fouls: [0, 1] },

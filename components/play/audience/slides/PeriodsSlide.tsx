@@ -5,6 +5,7 @@ import { AudienceFittedText, AudienceText } from "@/components/layout/audience/A
 import { Slide } from "@/components/layout/audience/Slide";
 import { Row } from "@/components/ui/Row";
 import { useAudienceScale } from "@/contexts/audience-scale-context";
+import { formatShortPeriodName } from "@/domain/labels";
 import { isOvertime, listPeriods } from "@/domain/match-queries";
 import { calculateScores, type TeamScore } from "@/domain/results/scores";
 import { useTeamFill } from "@/hooks/use-team-fill";
@@ -68,9 +69,7 @@ export function PeriodsSlide({ match }: { match: Match }): ReactNode {
 				<View style={{ flex: NAME_FLEX }} />
 				{listPeriods(match).map((period) => (
 					<AudienceText key={period} {...headerProps} style={{ flex: 1 }}>
-						{isOvertime(match, period)
-							? t("match.overtimeShort")
-							: t("audience.periodShort", { period })}
+						{formatShortPeriodName(match, period, t)}
 					</AudienceText>
 				))}
 				<AudienceText {...headerProps} style={{ flex: TOTAL_FLEX }}>

@@ -5,7 +5,7 @@ import { AudienceFittedText, AudienceText } from "@/components/layout/audience/A
 import { Slide } from "@/components/layout/audience/Slide";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { useAudienceScale } from "@/contexts/audience-scale-context";
-import { formatMatchResult } from "@/domain/import-export/documents/recap-labels";
+import { formatMatchResult, formatResultTeams } from "@/domain/results/result-labels";
 import { calculateResult } from "@/domain/results/scores";
 import { usePalette } from "@/hooks/use-palette";
 import { useTeamFill } from "@/hooks/use-team-fill";
@@ -35,10 +35,7 @@ export function ResultSlide({ match }: { match: Match }): ReactNode {
 				{leading.totalPoints} – {trailing.totalPoints}
 			</AudienceText>
 			<AudienceText size="label" colour={colour} isCentred>
-				{t(isDraw ? "recap.between" : "recap.against", {
-					team: leading.team.name,
-					opponent: trailing.team.name,
-				})}
+				{formatResultTeams(match, t)}
 			</AudienceText>
 		</Slide>
 	);

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AudienceFittedText } from "@/components/layout/audience/AudienceText";
 import { Slide } from "@/components/layout/audience/Slide";
-import { Puck } from "@/components/play/Puck";
+import { Puck } from "@/components/play/puck/Puck";
 import { getOpponent, getStartingTeam } from "@/domain/match-queries";
 import { usePuckResult } from "@/hooks/play/use-puck-result";
 import type { Match } from "@/models/match";

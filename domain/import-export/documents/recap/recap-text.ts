@@ -2,22 +2,21 @@ import type { TFunction } from "i18next";
 import { formatCardResult, formatPeriodName, joinDetails } from "@/domain/labels";
 import { getTeam, listPeriods } from "@/domain/match-queries";
 import { type FoulOutcome, listExpelledPlayers, listFoulOutcomes } from "@/domain/play/fouls";
+import { formatMatchResult, listAwardedStars } from "@/domain/results/result-labels";
 import { calculateScores } from "@/domain/results/scores";
 import { isolateText, joinTexts } from "@/i18n/isolate-text";
 import type { Match } from "@/models/match";
 import type { TeamPlayer } from "@/models/team";
-import { getRecapCards } from "./document-cards";
-import type { DocumentContext } from "./document-context";
-import { formatField, listMatchDetails } from "./document-labels";
+import { getRecapCards } from "../document-cards";
+import type { DocumentContext } from "../document-context";
+import { formatField, listMatchDetails } from "../document-labels";
+import { buildTextDocument, listCardLines } from "../text-document";
 import {
 	formatFoulTotalLabel,
 	formatFoulType,
-	formatMatchResult,
-	listAwardedStars,
 	listFoulPenalties,
 	listRuleLabels,
 } from "./recap-labels";
-import { buildTextDocument, listCardLines } from "./text-document";
 
 /** A section without lines has no heading either. */
 function buildSection(heading: string, lines: string[]): string[] {

@@ -17,7 +17,7 @@ async function revealCardAndWait(durationMs: number) {
 	return device;
 }
 
-describe("the period clock", () => {
+describe("the period countdown", () => {
 	it("is in the header of the foul form, the turn and the vote", async () => {
 		await revealCardAndWait(19 * MINUTE_MS);
 

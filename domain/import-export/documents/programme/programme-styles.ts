@@ -1,5 +1,5 @@
 import { CARD_COLOURS } from "@/theme/palettes";
-import { html } from "./html";
+import { html } from "../html";
 
 const { ink, mutedInk, rule, accent } = CARD_COLOURS;
 

@@ -5,10 +5,10 @@ import { findCardCategory } from "@/domain/themes/card-category";
 import type { Card } from "@/models/card";
 import type { Match } from "@/models/match";
 import type { Category } from "@/models/theme";
+import type { DocumentContext } from "../document-context";
+import { type Html, html } from "../html";
+import { renderStripes } from "../html-document";
 import { fitsFieldRow, getCardFontSizePt, getRuleFontSizePt } from "./card-font-sizes";
-import type { DocumentContext } from "./document-context";
-import { type Html, html } from "./html";
-import { renderStripes } from "./html-document";
 
 const STRIPE_COUNT = 19;
 const WRITING_LINE = html`<div class="writing-line"></div>`;

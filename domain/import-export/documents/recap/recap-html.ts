@@ -1,10 +1,10 @@
 import { formatShortDate } from "@/domain/dates";
 import { joinDetails } from "@/domain/labels";
 import type { Match } from "@/models/match";
-import type { DocumentContext } from "./document-context";
-import { listMatchDetails } from "./document-labels";
-import { type Html, html } from "./html";
-import { buildHtmlDocument, renderStripes } from "./html-document";
+import type { DocumentContext } from "../document-context";
+import { listMatchDetails } from "../document-labels";
+import { type Html, html } from "../html";
+import { buildHtmlDocument, renderStripes } from "../html-document";
 import { listRuleLabels } from "./recap-labels";
 import { RECAP_STYLES } from "./recap-styles";
 import { renderExpulsions, renderSummary } from "./recap-summary-html";

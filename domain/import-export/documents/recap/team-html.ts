@@ -1,7 +1,7 @@
 import type { Team } from "@/models/team";
 import { LIGHT_PALETTE } from "@/theme/palettes";
 import { getTeamTextColour, needsHairline } from "@/theme/team-colours";
-import { type Html, html } from "./html";
+import { type Html, html } from "../html";
 
 /** Returns the `style` attribute of an element that is filled with the team's colour. */
 export function getTeamStyle({ colour }: Team): string {

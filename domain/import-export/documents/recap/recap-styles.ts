@@ -1,5 +1,5 @@
 import { LIGHT_PALETTE } from "@/theme/palettes";
-import { html } from "./html";
+import { html } from "../html";
 
 const { text, mutedText, primary, raised, divider, outline } = LIGHT_PALETTE;
 

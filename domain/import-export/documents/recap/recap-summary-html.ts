@@ -1,11 +1,12 @@
 import type { TFunction } from "i18next";
 import { getTeam, isOvertime, listPeriods } from "@/domain/match-queries";
 import { listExpelledPlayers } from "@/domain/play/fouls";
+import { formatMatchResult, listAwardedStars } from "@/domain/results/result-labels";
 import { calculateScores, type TeamScore } from "@/domain/results/scores";
 import type { Match } from "@/models/match";
 import type { Team, TeamPlayer } from "@/models/team";
-import { type Html, html } from "./html";
-import { formatFoulTotalLabel, formatMatchResult, listAwardedStars } from "./recap-labels";
+import { type Html, html } from "../html";
+import { formatFoulTotalLabel } from "./recap-labels";
 import { getTeamStyle, renderTeamLabel } from "./team-html";
 
 function renderTeamScore({ team, totalPoints }: TeamScore): Html {

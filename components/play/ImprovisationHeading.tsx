@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { formatPlayers, joinDetails } from "@/domain/labels";
 import type { Improvisation } from "@/models/card";
-import { ThemeHeading } from "./ThemeHeading";
+import { ThemeHeading } from "../timer/ThemeHeading";
 
 /** The theme being played, with its category and number of players. */
 export function ImprovisationHeading({

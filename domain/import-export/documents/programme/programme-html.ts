@@ -1,9 +1,9 @@
 import { joinDetails } from "@/domain/labels";
 import type { Match } from "@/models/match";
-import { listProgrammeCards } from "./document-cards";
-import type { DocumentContext } from "./document-context";
-import { type Html, html } from "./html";
-import { buildHtmlDocument } from "./html-document";
+import { listProgrammeCards } from "../document-cards";
+import type { DocumentContext } from "../document-context";
+import { type Html, html } from "../html";
+import { buildHtmlDocument } from "../html-document";
 import { renderCard, renderRuleCards } from "./programme-card-html";
 import { PROGRAMME_STYLES } from "./programme-styles";
 

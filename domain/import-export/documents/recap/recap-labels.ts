@@ -1,29 +1,8 @@
 import type { TFunction } from "i18next";
 import { getOpponent } from "@/domain/match-queries";
 import type { FoulOutcome } from "@/domain/play/fouls";
-import { calculateResult } from "@/domain/results/scores";
-import { STAR_RANKS } from "@/domain/results/stars";
 import type { Match } from "@/models/match";
 import type { MatchRules } from "@/models/match-rules";
-import type { TeamPlayer } from "@/models/team";
-
-interface AwardedStar {
-	label: string;
-	player: TeamPlayer;
-}
-
-export function formatMatchResult(match: Match, t: TFunction): string {
-	if (match.status !== "finished") return t("documents.unfinished");
-	const { isDraw, leading } = calculateResult(match);
-	return isDraw ? t("match.drawnMatch") : t("match.winner", { team: leading.team.name });
-}
-
-export function listAwardedStars(match: Match, t: TFunction): AwardedStar[] {
-	return STAR_RANKS.flatMap((rank, starIndex) => {
-		const player = match.stars[starIndex];
-		return player ? [{ label: t(`match.star.${rank}`), player }] : [];
-	});
-}
 
 /** Returns "Cliché" or "Obstruction (major)". */
 export function formatFoulType({ foul, countsAsMajor }: FoulOutcome, t: TFunction): string {

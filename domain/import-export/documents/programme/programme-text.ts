@@ -3,10 +3,10 @@ import { listPeriods } from "@/domain/match-queries";
 import { estimateMatchSec, estimatePeriod } from "@/domain/programme/estimate";
 import { joinTexts } from "@/i18n/isolate-text";
 import type { Match } from "@/models/match";
-import { listProgrammeCards } from "./document-cards";
-import type { DocumentContext } from "./document-context";
-import { formatField, listMatchDetails } from "./document-labels";
-import { buildTextDocument, listCardLines } from "./text-document";
+import { listProgrammeCards } from "../document-cards";
+import type { DocumentContext } from "../document-context";
+import { formatField, listMatchDetails } from "../document-labels";
+import { buildTextDocument, listCardLines } from "../text-document";
 
 function listPeriodLines(
 	match: Match,

@@ -10,8 +10,8 @@ import { findTeam, getCardNumber, getTeam, listPeriods } from "@/domain/match-qu
 import { type FoulOutcome, listFoulOutcomes } from "@/domain/play/fouls";
 import type { Card } from "@/models/card";
 import type { Match } from "@/models/match";
-import { getRecapCards } from "./document-cards";
-import { type Html, html } from "./html";
+import { getRecapCards } from "../document-cards";
+import { type Html, html } from "../html";
 import { formatFoulType, listFoulPenalties } from "./recap-labels";
 import { renderTeamLabel } from "./team-html";
 
