@@ -2,11 +2,12 @@ import { listExpelledPlayers } from "@/domain/play/fouls";
 import { calculateScores } from "@/domain/results/scores";
 import type { Match } from "@/models/match";
 import { createFakeKeyValueStore } from "@/test/fakes/fake-key-value-store";
-import documentsByKey from "@/test/fixtures/stored-data-v1.json";
+import version1Documents from "@/test/fixtures/stored-data-v1.json";
+import version2Documents from "@/test/fixtures/stored-data-v2.json";
 import type { LoadResult } from "../repository";
 import { createKeyValueRepository } from "./key-value-repository";
 
-function loadFixture(): Promise<LoadResult> {
+function loadFixture(documentsByKey: object): Promise<LoadResult> {
 	const entries = Object.entries(documentsByKey).map(([key, value]) => [
 		key,
 		JSON.stringify(value),
@@ -14,20 +15,20 @@ function loadFixture(): Promise<LoadResult> {
 	return createKeyValueRepository(createFakeKeyValueStore(Object.fromEntries(entries))).loadData();
 }
 
-async function loadFixtureMatch(matchId: string): Promise<Match> {
-	const match = (await loadFixture()).data.matchesById[matchId];
+async function loadFixtureMatch(documentsByKey: object, matchId: string): Promise<Match> {
+	const match = (await loadFixture(documentsByKey)).data.matchesById[matchId];
 	if (!match) throw new Error(`matchId ${matchId} did not load`);
 	return match;
 }
 
-// The fixture represents data on users' devices: a failure here needs a migration, not a new fixture.
+// Each fixture represents data on users' devices: a failure here needs a migration, not a new fixture.
 describe("stored data of format version 1", () => {
 	it("opens without a problem", async () => {
-		expect((await loadFixture()).problems).toEqual([]);
+		expect((await loadFixture(version1Documents)).problems).toEqual([]);
 	});
 
 	it("keeps its settings and card backs", async () => {
-		expect((await loadFixture()).data).toMatchObject({
+		expect((await loadFixture(version1Documents)).data).toMatchObject({
 			settings: {
 				pointsPerWin: 2,
 				pointsPerDraw: 1,
@@ -51,7 +52,7 @@ describe("stored data of format version 1", () => {
 	});
 
 	it("keeps its theme bank", async () => {
-		expect((await loadFixture()).data).toMatchObject({
+		expect((await loadFixture(version1Documents)).data).toMatchObject({
 			categories: [
 				{ id: "sung", name: "Chantée", rule: "Tout est chanté.", defaultDurationsSec: [120] },
 				{ id: "free", name: "Free", rule: "", defaultDurationsSec: [] },
@@ -65,7 +66,7 @@ describe("stored data of format version 1", () => {
 	});
 
 	it("keeps its paused quick improvisation", async () => {
-		expect((await loadFixture()).data).toMatchObject({
+		expect((await loadFixture(version1Documents)).data).toMatchObject({
 			quickOptions: { categoryId: "sung", nature: "compared", players: 2, durationSec: 90 },
 			quickRun: {
 				themeText: "Low tide",
@@ -76,14 +77,14 @@ describe("stored data of format version 1", () => {
 	});
 
 	it("keeps its sessions", async () => {
-		expect((await loadFixture()).data.sessionsByMonth).toMatchObject({
+		expect((await loadFixture(version1Documents)).data.sessionsByMonth).toMatchObject({
 			"2027-01": [{ categoryName: "Chantée", plannedSec: 120, actualSec: 150, completed: true }],
 			"2027-02": [{ themeText: "Low tide", plannedSec: 90, actualSec: 41, completed: false }],
 		});
 	});
 
 	it("keeps its draft", async () => {
-		expect(await loadFixtureMatch("draft")).toMatchObject({
+		expect(await loadFixtureMatch(version1Documents, "draft")).toMatchObject({
 			title: "Spring final",
 			date: "2027-05-01",
 			status: "draft",
@@ -99,7 +100,7 @@ describe("stored data of format version 1", () => {
 	});
 
 	it("keeps the turn of its match in progress", async () => {
-		expect(await loadFixtureMatch("mid-turn")).toMatchObject({
+		expect(await loadFixtureMatch(version1Documents, "mid-turn")).toMatchObject({
 			status: "in_progress",
 			currentPeriod: 2,
 			startingTeamId: "blue",
@@ -119,14 +120,14 @@ describe("stored data of format version 1", () => {
 	});
 
 	it("keeps the score of its finished match", async () => {
-		expect(calculateScores(await loadFixtureMatch("finished"))).toMatchObject([
+		expect(calculateScores(await loadFixtureMatch(version1Documents, "finished"))).toMatchObject([
 			{ totalPoints: 2, periodPoints: [1, 1, 0], foulTotal: 3 },
 			{ totalPoints: 3, periodPoints: [0, 2, 1], foulTotal: 1 },
 		]);
 	});
 
 	it("keeps the recap details of its finished match", async () => {
-		const match = await loadFixtureMatch("finished");
+		const match = await loadFixtureMatch(version1Documents, "finished");
 
 		expect(match).toMatchObject({
 			status: "finished",
@@ -140,5 +141,120 @@ describe("stored data of format version 1", () => {
 			],
 		});
 		expect(listExpelledPlayers(match)).toEqual([{ teamId: "red", playerName: "Noor" }]);
+	});
+});
+
+describe("stored data of format version 2", () => {
+	it("opens without a problem", async () => {
+		expect((await loadFixture(version2Documents)).problems).toEqual([]);
+	});
+
+	it("keeps its settings and card backs", async () => {
+		expect((await loadFixture(version2Documents)).data).toMatchObject({
+			settings: {
+				backgroundAlertsOn: false,
+				audienceSubjectId: "mid-turn",
+				freeCardShare: "third",
+				periodDurationSec: 1800,
+			},
+			cardBacks: [{ id: "photo-1", imageFileName: "photo-1.webp" }],
+		});
+	});
+
+	it("keeps its theme bank", async () => {
+		expect((await loadFixture(version2Documents)).data).toMatchObject({
+			categories: [
+				{
+					name: "Half-life",
+					defaultDurationsSec: [10, 5],
+					minPlayerCount: 2,
+					formerNames: ["Halves"],
+				},
+			],
+			themes: [
+				{ text: "Room 13", categoryId: "half-life", isHidden: true },
+				{ text: "Low tide", categoryId: null, missingCategoryId: "sung" },
+			],
+		});
+	});
+
+	it("keeps its group and quick options", async () => {
+		expect((await loadFixture(version2Documents)).data).toMatchObject({
+			playerGroups: [
+				{
+					id: "tuesday",
+					name: "Tuesday class",
+					playerNames: ["Noor", "Sam", "Inès"],
+					absentNames: ["Inès"],
+				},
+			],
+			quickOptions: {
+				durationSec: null,
+				excludedCategoryIds: ["half-life"],
+				suggestionKinds: ["place", "emotion"],
+				groupId: "tuesday",
+				autoAdvance: true,
+			},
+		});
+	});
+
+	it("keeps its paused quick improvisation", async () => {
+		expect((await loadFixture(version2Documents)).data.quickRun).toMatchObject({
+			durationsSec: [10, 5],
+			alternatesTeams: false,
+			turnIndex: 1,
+			playerNames: ["Noor", "Sam"],
+			sceneId: "session-1",
+			countdown: { plannedSec: 5, accumulatedMs: 2500, resumedAtMs: null },
+		});
+	});
+
+	it("keeps its sessions", async () => {
+		expect((await loadFixture(version2Documents)).data.sessionsByMonth).toMatchObject({
+			"2027-04": [
+				{
+					themeText: "",
+					plannedSec: 10,
+					playerNames: ["Noor"],
+					groupId: "tuesday",
+					sceneId: "session-1",
+					suggestions: { place: "A lighthouse", emotion: "Envy" },
+				},
+			],
+		});
+	});
+
+	it("keeps the cards, the foul and the turn of its match in progress", async () => {
+		expect(await loadFixtureMatch(version2Documents, "mid-turn")).toMatchObject({
+			cards: [
+				{ playersLabel: "Captains", durationsSec: [] },
+				{ durationsSec: [60, 30], alternatesTeams: false, note: "Dim the lights" },
+			],
+			fouls: [{ cardId: "card-1", isMajor: true }],
+			phase: { kind: "turn", turnIndex: 2, countdown: { accumulatedMs: 20_000 } },
+			updatedAt: "2027-04-10T19:45:00.000Z",
+		});
+	});
+
+	it("keeps the period countdowns of its match in progress", async () => {
+		expect(await loadFixtureMatch(version2Documents, "mid-turn")).toMatchObject({
+			periodDurationSec: 1800,
+			periodCountdown: { plannedSec: null, resumedAtMs: Date.parse("2027-04-10T19:40:00.000Z") },
+			endedPeriods: [{ countdown: { accumulatedMs: 1_500_000 }, carriedCardIds: ["card-2"] }],
+		});
+	});
+
+	it("keeps the score of its match in progress", async () => {
+		expect(calculateScores(await loadFixtureMatch(version2Documents, "mid-turn"))).toMatchObject([
+			{ totalPoints: 2, foulTotal: 0 },
+			{ totalPoints: 0, foulTotal: 2 },
+		]);
+	});
+
+	it("keeps the origin of its restored copy", async () => {
+		expect(await loadFixtureMatch(version2Documents, "winter-copy-1f2e")).toMatchObject({
+			copiedFromId: "winter",
+			sourceContentHash: "1f2e",
+		});
 	});
 });

@@ -2,8 +2,9 @@ import { readFileSync } from "node:fs";
 import { createTestFoul, createTestMatch, createTestTheme } from "@/test/factories";
 import { parseBackup } from "./parse-backup";
 
-// Users keep files of this version: when a model changes, convert them rather than edit the fixture.
+// Users keep files of both versions: when a model changes, convert them rather than edit a fixture.
 const VERSION_1_TEXT = readFileSync(require.resolve("@/test/fixtures/backup-v1.json"), "utf8");
+const VERSION_2_TEXT = readFileSync(require.resolve("@/test/fixtures/backup-v2.json"), "utf8");
 
 function overrideFields(fields: Record<string, unknown>): string {
 	return JSON.stringify({ ...JSON.parse(VERSION_1_TEXT), ...fields });
@@ -30,6 +31,31 @@ describe("parseBackup", () => {
 					},
 				],
 				cardBacks: [{ imageFileName: "photo-1.jpg", jpegBase64: expect.stringMatching(/^\/9j\//) }],
+			},
+		});
+	});
+
+	it("opens a file of format version 2", () => {
+		expect(parseBackup(VERSION_2_TEXT)).toMatchObject({
+			backup: {
+				createdAt: "2027-04-10T19:50:00.000Z",
+				omissions: { unreadCollections: ["recentThemeIds"], photoCount: 1 },
+				settings: { backgroundAlertsOn: false, freeCardShare: "third", periodDurationSec: 1800 },
+				quickOptions: { durationSec: null, excludedCategoryIds: ["half-life"], autoAdvance: true },
+				categories: [{ defaultDurationsSec: [10, 5], minPlayerCount: 2, formerNames: ["Halves"] }],
+				themes: [{ isHidden: true }, { missingCategoryId: "sung" }],
+				playerGroups: [{ name: "Tuesday class", absentNames: ["Inès"] }],
+				sessions: [{ playerNames: ["Noor"], suggestions: { place: "A lighthouse" } }],
+				matches: [
+					{
+						cards: [{ playersLabel: "Captains", durationsSec: [] }, { durationsSec: [60, 30] }],
+						fouls: [{ cardId: "card-1" }],
+						phase: { kind: "turn", turnIndex: 2 },
+						endedPeriods: [{ carriedCardIds: ["card-2"] }],
+					},
+					{ copiedFromId: "winter", sourceContentHash: "1f2e" },
+				],
+				cardBacks: [{ imageFileName: "photo-1.webp", jpegBase64: expect.stringMatching(/^UklGR/) }],
 			},
 		});
 	});

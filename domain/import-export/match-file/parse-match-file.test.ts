@@ -1,5 +1,6 @@
 import { calculateScores } from "@/domain/results/scores";
 import { createTestCard, createTestMatch } from "@/test/factories";
+import inProgressFixture from "@/test/fixtures/match-file-in-progress-v2.json";
 import fixture from "@/test/fixtures/match-file-v2.json";
 import { createMatchFile } from "./create-match-file";
 import { parseMatchFile } from "./parse-match-file";
@@ -18,7 +19,7 @@ describe("parseMatchFile", () => {
 		expect(parseMatchFile(JSON.stringify(file))).toEqual({ file });
 	});
 
-	// The fixture represents files in users' chats: a failure here needs a migration.
+	// Each fixture represents files in users' chats: a failure here needs a migration.
 	it("reads the score of a version-2 file", () => {
 		const result = parseMatchFile(JSON.stringify(fixture));
 
@@ -26,6 +27,24 @@ describe("parseMatchFile", () => {
 			{ totalPoints: 1 },
 			{ totalPoints: 2 },
 		]);
+	});
+
+	it("reads a version-2 file of a match in progress", () => {
+		expect(parseMatchFile(JSON.stringify(inProgressFixture))).toMatchObject({
+			file: {
+				match: {
+					cards: [
+						{ playersLabel: "Captains", durationsSec: [] },
+						{ durationsSec: [60, 30], alternatesTeams: false, note: "Dim the lights" },
+					],
+					phase: { kind: "turn", turnIndex: 2 },
+					periodDurationSec: 1800,
+					periodCountdown: { resumedAtMs: Date.parse("2027-04-10T19:40:00.000Z") },
+					endedPeriods: [{ carriedCardIds: ["card-2"] }],
+				},
+				categories: [{ name: "Halves", rule: "Replay the scene in half the time." }],
+			},
+		});
 	});
 
 	it.each([
