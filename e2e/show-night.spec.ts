@@ -42,7 +42,7 @@ test.describe("on a projector", () => {
 
 		await test.step("show the teams before the match", async () => {
 			await expect(slide).toContainText("Show night");
-			await expect(slide).toContainText("Camille · Noor · Léo · Maya · Ada · Hugo");
+			await expect(slide).toContainText("Camille · Noor\nLéo · Maya\nAda · Hugo");
 			await expect(periodDigits).toHaveText("30:00");
 		});
 

@@ -7,6 +7,7 @@ describe("estimateTextHeight", () => {
 	it.each([
 		["one line for words that fit", "soon soon", 23],
 		["a second line for a word that does not fit", "soon soon soon", 46],
+		["a second line after a line break", "so\non", 46],
 		["three lines for a word over twice the width", "o".repeat(25), 69],
 		["one line for 12 narrow letters", "i".repeat(12), 23],
 		["two lines for 12 wide letters", "W".repeat(12), 46],
@@ -27,6 +28,10 @@ describe("fitFontSize", () => {
 
 	it("steps down to keep a long word on one line", () => {
 		expect(fitFontSize("Anticonstitutionnellement", { width: 318, height: 1000 }, 60)).toBe(28);
+	});
+
+	it("steps down to keep each line of a text with line breaks whole", () => {
+		expect(fitFontSize("soon soon soon\nsoon", { width: 318, height: 1000 }, 60)).toBe(46);
 	});
 
 	it("steps down to the height of the box", () => {

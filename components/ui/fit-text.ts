@@ -21,16 +21,23 @@ function estimateLineCount(text: string, lineWidthEm: number): number {
 }
 
 export function estimateTextHeight(text: string, fontSize: number, width: number): number {
-	return estimateLineCount(text, width / fontSize) * Math.ceil(fontSize * DISPLAY_LINE_HEIGHT);
+	const lineCount = text
+		.split("\n")
+		.reduce((count, line) => count + estimateLineCount(line, width / fontSize), 0);
+	return lineCount * Math.ceil(fontSize * DISPLAY_LINE_HEIGHT);
 }
 
-/** Returns the largest size, up to `maxFontSize`, at which `text` fits `box` with its words whole. */
+/**
+ * Returns the largest size, up to `maxFontSize`, at which `text` fits `box` with its words whole,
+ * or with its lines whole if it contains line breaks.
+ */
 export function fitFontSize(text: string, box: Size, maxFontSize: number): number {
-	const longestWordEm = Math.max(...text.split(" ").map((word) => estimateTextWidth(word)));
+	const segments = text.split(text.includes("\n") ? "\n" : " ");
+	const longestSegmentEm = Math.max(...segments.map((segment) => estimateTextWidth(segment)));
 	const fittedSize = FITTED_SIZES.find(
 		(fontSize) =>
 			fontSize <= maxFontSize &&
-			longestWordEm * fontSize <= box.width &&
+			longestSegmentEm * fontSize <= box.width &&
 			estimateTextHeight(text, fontSize, box.width) <= box.height,
 	);
 	return fittedSize ?? MIN_FITTED_SIZE;

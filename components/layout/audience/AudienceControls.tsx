@@ -55,6 +55,7 @@ function ControlButton({ action, isPrimary, onPress }: ControlButtonProps): Reac
 			aria-label={action.label}
 			onPress={onPress}
 			style={{
+				flexGrow: 1,
 				maxWidth: "100%",
 				gap: SPACING.xs,
 				paddingHorizontal: SPACING.md,
@@ -117,6 +118,7 @@ export function AudienceControls({
 				style={[
 					{ flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm, maxWidth: "100%" },
 					side === "right" && { marginLeft: "auto", justifyContent: "flex-end" },
+					hasTray && { flexGrow: 1 },
 				]}
 			>
 				{actions.map((action) => (

@@ -39,7 +39,7 @@ function BandHalf({ match, score, side }: ScoreHalfProps): ReactNode {
 				paddingHorizontal: SPACING.xl * scale,
 			}}
 		>
-			<View style={{ flex: 1, alignSelf: "stretch", paddingVertical: SPACING.sm * scale }}>
+			<View style={{ flex: 1, alignSelf: "stretch", paddingBottom: SPACING.lg * scale }}>
 				<AudienceFittedText
 					text={score.team.name}
 					maxSize="title"

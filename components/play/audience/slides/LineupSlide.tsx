@@ -1,7 +1,8 @@
 import type { ReactNode } from "react";
 import { AudienceFittedText } from "@/components/layout/audience/AudienceText";
 import { Slide } from "@/components/layout/audience/Slide";
-import { joinDetails } from "@/domain/labels";
+import { getOpponent } from "@/domain/match-queries";
+import { formatRosterLines } from "@/domain/play/roster-lines";
 import type { Match } from "@/models/match";
 import type { Team } from "@/models/team";
 import { getTeamTextColour } from "@/theme/team-colours";
@@ -14,16 +15,17 @@ export function LineupSlide({ match }: { match: Match }): ReactNode {
 			<>
 				<AudienceFittedText
 					text={team.name}
+					siblingText={getOpponent(match, team.id).name}
 					maxSize="headline"
 					maxLineCount={1.5}
 					colour={colour}
 				/>
 				{team.players.length > 0 && (
 					<AudienceFittedText
-						text={joinDetails(team.players)}
+						text={formatRosterLines(team.players)}
 						maxSize="title"
 						colour={colour}
-						growth={1.5}
+						growth={2}
 					/>
 				)}
 			</>

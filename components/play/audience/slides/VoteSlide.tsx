@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AudienceFittedText, AudienceText } from "@/components/layout/audience/AudienceText";
 import { Slide } from "@/components/layout/audience/Slide";
+import { getOpponent } from "@/domain/match-queries";
 import type { Card } from "@/models/card";
 import type { Match } from "@/models/match";
 import { getTeamTextColour } from "@/theme/team-colours";
@@ -19,6 +20,7 @@ export function VoteSlide({ match, card }: { match: Match; card: Card }): ReactN
 				renderTeam={(team) => (
 					<AudienceFittedText
 						text={team.name}
+						siblingText={getOpponent(match, team.id).name}
 						maxSize="hero"
 						colour={getTeamTextColour(team.colour)}
 					/>
