@@ -43,7 +43,7 @@ export function useEndDialogs(match: Match): EndDialogs {
 		};
 		showDialog({
 			title: t("board.endMatchTitle"),
-			body: sentences.join(" "),
+			body: sentences.join("\n"),
 			actions: canPlayOvertime(match) ? [overtimeAction, finishAction] : [finishAction],
 		});
 	}

@@ -9,8 +9,8 @@ import { MatchHeaderActions } from "@/components/play/board/MatchHeaderActions";
 import { PeriodStatus } from "@/components/play/period/PeriodStatus";
 import { SceneFouls } from "@/components/play/vote/SceneFouls";
 import { VoteTarget } from "@/components/play/vote/VoteTarget";
-import { AppText } from "@/components/ui/AppText";
 import { ButtonRow } from "@/components/ui/ButtonRow";
+import { DisplayText } from "@/components/ui/DisplayText";
 import { calculateScores } from "@/domain/results/scores";
 import { useFoulAction } from "@/hooks/play/use-foul-action";
 import { useVoteActions } from "@/hooks/play/use-vote-actions";
@@ -18,13 +18,14 @@ import { useAnnouncement } from "@/hooks/use-announcement";
 import { useLayout } from "@/hooks/use-layout";
 import type { Card } from "@/models/card";
 import type { Match } from "@/models/match";
-import { SPACING } from "@/theme/tokens";
+import { DISPLAY_SIZE, SPACING } from "@/theme/tokens";
 
 export function VoteScreen({ match, card }: { match: Match; card: Card }): ReactNode {
 	const { t } = useTranslation();
-	const { isTwoColumn, isShort } = useLayout();
+	const { isTwoColumn, isShort, isTablet } = useLayout();
 	// On a short screen, fouls above the targets would leave no height for a notice under them.
 	const hasFoulsBeside = isTwoColumn && isShort;
+	const phoneThemeSize = isShort ? DISPLAY_SIZE.xs : DISPLAY_SIZE.md;
 	const foulAction = useFoulAction(match.id);
 	const { createTeamAction, drawAction } = useVoteActions(match.id);
 	useAnnouncement(t("vote.title"));
@@ -37,10 +38,14 @@ export function VoteScreen({ match, card }: { match: Match; card: Card }): React
 		>
 			<ScreenBody noticeMode="inline">
 				<ScrollBody contentContainerStyle={{ gap: SPACING.sm }}>
-					{!hasFoulsBeside && <SceneFouls match={match} card={card} />}
-					<AppText variant="titleSmall" isMuted isCentred numberOfLines={2}>
+					<DisplayText
+						fontSize={isTablet ? DISPLAY_SIZE.lg : phoneThemeSize}
+						isCentred
+						numberOfLines={2}
+					>
 						{card.themeText}
-					</AppText>
+					</DisplayText>
+					{!hasFoulsBeside && <SceneFouls match={match} card={card} />}
 					<View
 						style={{ flexGrow: 1, flexDirection: isTwoColumn ? "row" : "column", gap: SPACING.sm }}
 					>

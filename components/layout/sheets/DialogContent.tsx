@@ -20,7 +20,7 @@ export function DialogContent({ dialog, onClose }: DialogContentProps): ReactNod
 					{dialog.body}
 				</AppText>
 			</ScrollView>
-			<View style={{ gap: SPACING.sm, paddingHorizontal: SPACING.lg, paddingTop: SPACING.lg }}>
+			<View style={{ gap: SPACING.sm, paddingHorizontal: SPACING.xl, paddingTop: SPACING.lg }}>
 				{dialog.actions.map(({ label, variant, onPress }) => (
 					<ActionButton
 						key={label}

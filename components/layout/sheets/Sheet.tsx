@@ -48,7 +48,7 @@ export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
 					role="heading"
 					variant="titleLarge"
 					numberOfLines={2}
-					style={{ margin: SPACING.xl, marginBottom: SPACING.sm, flexShrink: 0 }}
+					style={{ margin: SPACING.xl, marginBottom: SPACING.md, flexShrink: 0 }}
 				>
 					{title}
 				</AppText>

@@ -54,7 +54,7 @@ export function FoulTypePicker(props: FoulTypePickerProps): ReactNode {
 				label={t(`foulTypes.${type}`)}
 				isSelected={type === values.type}
 				onPress={() => onChange({ type, isMajor: MAJOR_FOUL_TYPES.includes(type) })}
-				style={{ minHeight: cellHeight, paddingHorizontal: SPACING.hair }}
+				style={{ minHeight: cellHeight, paddingHorizontal: SPACING.xs }}
 			/>
 		);
 	}
@@ -68,7 +68,7 @@ export function FoulTypePicker(props: FoulTypePickerProps): ReactNode {
 					hasMajorSwitch ? [...minorCells, <MajorSwitch key="major" {...props} />] : minorCells
 				}
 			/>
-			<AppText variant="labelMedium" colour={palette.warning}>
+			<AppText variant="labelMedium" colour={palette.warning} style={{ marginTop: SPACING.xs }}>
 				{t("foul.serious")}
 			</AppText>
 			<ChoiceGrid columnCount={columnCount} cells={MAJOR_FOUL_TYPES.map(renderChoice)} />

@@ -15,7 +15,7 @@ import { useTeamFill } from "@/hooks/use-team-fill";
 import type { Match } from "@/models/match";
 import type { Team } from "@/models/team";
 import { getTeamTextColour } from "@/theme/team-colours";
-import { CONTROL_HEIGHT, CORNER, ICON_SIZE, SPACING, STROKE } from "@/theme/tokens";
+import { CONTROL_HEIGHT, CORNER, ICON_SIZE, SPACING } from "@/theme/tokens";
 import { ChoiceGrid } from "./ChoiceGrid";
 
 interface OffenderPickerProps {
@@ -33,7 +33,9 @@ function TeamChoice({ match, team, values, cellHeight, onChange }: TeamProps): R
 	const { t } = useTranslation();
 	const palette = usePalette();
 	const isSelected = values.teamId === team.id;
-	const colour = getTeamTextColour(team.colour);
+	const isOpponentSelected = !isSelected && values.teamId !== undefined;
+	const teamFill = useTeamFill(team.colour);
+	const colour = isOpponentSelected ? palette.text : getTeamTextColour(team.colour);
 	const foulTotal = calculateFoulTotal(match, team.id);
 	return (
 		<Touchable
@@ -43,31 +45,30 @@ function TeamChoice({ match, team, values, cellHeight, onChange }: TeamProps): R
 			accessibilityHint={formatFoulTotal(match.rules, foulTotal, t)}
 			onPress={() => onChange({ teamId: team.id, playerName: null })}
 			style={[
-				useTeamFill(team.colour),
+				isOpponentSelected ? { backgroundColor: palette.raised } : teamFill,
 				{
 					flex: 1,
-					minHeight: cellHeight + SPACING.xs,
+					minHeight: cellHeight,
 					flexDirection: "column",
 					gap: SPACING.hair,
-					padding: SPACING.xs,
+					paddingHorizontal: SPACING.xs,
+					paddingVertical: SPACING.hair,
 					borderRadius: CORNER.md,
-					borderWidth: STROKE.selection,
 				},
-				isSelected && { borderColor: palette.text },
 			]}
 		>
-			<Row style={{ gap: SPACING.xs }}>
-				{isSelected && <AppIcon name="check-circle" colour={colour} size={ICON_SIZE.sm} />}
-				<AppText
-					variant={cellHeight > CONTROL_HEIGHT.regular ? "titleLarge" : "titleSmall"}
-					colour={colour}
-					isCentred
-					style={{ flexShrink: 1 }}
-				>
-					{team.name}
-				</AppText>
+			<AppText
+				variant={cellHeight > CONTROL_HEIGHT.regular ? "titleLarge" : "titleSmall"}
+				colour={colour}
+				isCentred
+			>
+				{team.name}
+			</AppText>
+			{/* Beside the name, the check mark could wrap it and move the grid under the finger. */}
+			<Row style={{ gap: SPACING.xs, minHeight: ICON_SIZE.xs }}>
+				{isSelected && <AppIcon name="check-bold" colour={colour} size={ICON_SIZE.xs} />}
+				<FoulDots foulTotal={foulTotal} foulThreshold={match.rules.foulThreshold} colour={colour} />
 			</Row>
-			<FoulDots foulTotal={foulTotal} foulThreshold={match.rules.foulThreshold} colour={colour} />
 		</Touchable>
 	);
 }
