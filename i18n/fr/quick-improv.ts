@@ -22,13 +22,13 @@ export const quickImprov: typeof english = {
 		themeKnown: "Déjà dans vos thèmes",
 		themeMenu: "Autres actions pour ce thème",
 		hideTheme: "Masquer ce thème des tirages",
-		excludeCategory: "Exclure «\u00a0{{category}}\u00a0» du hasard",
+		excludeCategory: "Exclure «\u00a0{{category}}\u00a0» du tirage",
 		onePlayer: "1\u00a0joueur",
 		needsPlayers: "«\u00a0{{category}}\u00a0» demande au moins {{minimum}} joueurs",
 	},
 	drawOptions: {
 		title: "Options d’atelier",
-		excluded: "Exclues du hasard",
+		excluded: "Catégories exclues du tirage",
 		excludedHint:
 			"Touchez les catégories qui ne conviennent pas à ce groupe. Vous pourrez toujours les choisir vous-même.",
 		excludedCount_one: "{{count}} catégorie exclue",

@@ -10,9 +10,9 @@ export const settings: typeof english = {
 		sound: "Son",
 		playSounds: "Activer les sons",
 		playSoundsHint: "Même en mode silencieux, et par-dessus votre musique.",
-		backgroundAlerts: "Alertes écran verrouillé",
+		backgroundAlerts: "Alertes en arrière-plan",
 		backgroundAlertsHint:
-			"Le chrono sonne aussi quand l’écran est verrouillé ou dans une autre app.",
+			"Le chrono sonne même si l’écran est verrouillé ou si une autre app est ouverte.",
 		volume: "Volume",
 		testSound: "Tester",
 		display: "Affichage",

@@ -56,7 +56,7 @@ export const fileImport = {
 			name_too_long: "the name is over {{personName}} characters",
 			invalid_duration: "the default duration is not one such as 3:00",
 			invalid_player_count: "the minimum of players is not a number up to {{maxPlayerCount}}",
-			missing_theme: "it holds no theme",
+			missing_theme: "it has no theme",
 			unclosed_quote: "a quotation mark is not closed",
 			extra_cells: "it has more cells than the table has columns",
 			above_table: "it comes before the table",
@@ -109,7 +109,7 @@ export const fileImport = {
 			fromText: "Paste your cards",
 			textHint:
 				"Cells copied from a spreadsheet, with the columns in any order, or text shared from MonPacing.",
-			fileHint: "A spreadsheet (.xlsx, .ods, CSV), a text file or a MonPacing pacing.",
+			fileHint: "A spreadsheet (.xlsx, .ods, CSV), a text file or a MonPacing export.",
 			fromScratch: "Or write them here",
 			startEmpty: "Start an empty programme",
 			nothingNew: "No new card",

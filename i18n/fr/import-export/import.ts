@@ -111,7 +111,7 @@ export const fileImport: typeof english = {
 			fromText: "Collez vos cartons",
 			textHint:
 				"Des cellules copiées depuis un tableur, dans n’importe quel ordre de colonnes, ou un texte partagé depuis MonPacing.",
-			fileHint: "Un tableur (.xlsx, .ods, CSV), un fichier texte ou un pacing MonPacing.",
+			fileHint: "Un tableur (.xlsx, .ods, CSV), un fichier texte ou un export MonPacing.",
 			fromScratch: "Ou écrivez-les ici",
 			startEmpty: "Partir d’un programme vide",
 			nothingNew: "Aucun nouveau carton",
