@@ -2,11 +2,12 @@ import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
 import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/Row";
+import { useLayout } from "@/hooks/use-layout";
 import { SPACING } from "@/theme/tokens";
 
 const LABEL_CHARACTER_WIDTH = 8;
 const MIN_HINT_WIDTH = 120;
-const CONTROL_WIDTH = { regular: 208, compact: 160 };
+const CONTROL_WIDTH = { regular: 208, compact: 168 };
 
 interface FieldLabelProps {
 	label: string;
@@ -35,15 +36,24 @@ interface FieldRowProps extends FieldLabelProps {
 	children: ReactNode;
 }
 
-/** A label beside its control, or above it when they do not fit on one line. */
+/**
+ * A label beside its control, or above it when they do not fit on one line.
+ * In a narrow window the hint takes a line of its own.
+ */
 export function FieldRow({ label, hint, isCompact, children }: FieldRowProps): ReactNode {
 	const { fontScale } = useWindowDimensions();
+	const { isNarrow } = useLayout();
 	const controlWidth =
 		(isCompact ? CONTROL_WIDTH.compact : CONTROL_WIDTH.regular) * Math.max(1, fontScale);
 	return (
 		<Row isWrapping style={{ rowGap: SPACING.xs, justifyContent: "flex-end" }}>
-			<FieldLabel label={label} hint={hint} />
+			<FieldLabel label={label} hint={isNarrow ? undefined : hint} />
 			<View style={{ width: controlWidth, maxWidth: "100%" }}>{children}</View>
+			{isNarrow && hint !== undefined && (
+				<AppText variant="bodyMedium" isMuted style={{ width: "100%" }}>
+					{hint}
+				</AppText>
+			)}
 		</Row>
 	);
 }

@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
-import { AppIcon } from "@/components/ui/AppIcon";
 import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/Row";
 import { Touchable } from "@/components/ui/Touchable";
 import { usePalette } from "@/hooks/use-palette";
-import { CORNER, ICON_SIZE, SPACING } from "@/theme/tokens";
+import { CORNER, SPACING, STROKE } from "@/theme/tokens";
 
 interface SegmentedControlProps<Value extends string> {
 	/** The accessible name of the group. */
@@ -15,7 +14,10 @@ interface SegmentedControlProps<Value extends string> {
 	onChange: (value: Value) => void;
 }
 
-/** Unlike Paper's SegmentedButtons, its segments are thumb-sized and wrap their labels. */
+/**
+ * Unlike Paper's SegmentedButtons, its segments are thumb-sized and wrap their labels.
+ * An outline marks the selection, as on a ChoiceChip, so the segments keep their widths.
+ */
 export function SegmentedControl<Value extends string>({
 	label,
 	options,
@@ -28,7 +30,12 @@ export function SegmentedControl<Value extends string>({
 		<Row
 			role="radiogroup"
 			aria-label={label}
-			style={{ gap: 0, alignItems: "stretch", borderRadius: CORNER.xl, overflow: "hidden" }}
+			style={{
+				gap: 0,
+				alignItems: "stretch",
+				borderRadius: CORNER.xl,
+				backgroundColor: palette.raised,
+			}}
 		>
 			{options.map((option) => {
 				const isSelected = option === value;
@@ -44,11 +51,12 @@ export function SegmentedControl<Value extends string>({
 							flexGrow: 1,
 							flexShrink: 1,
 							backgroundColor: isSelected ? palette.primaryContainer : palette.raised,
-							gap: SPACING.xs,
+							borderRadius: CORNER.xl,
+							borderWidth: STROKE.selection,
+							borderColor: isSelected ? palette.primary : palette.raised,
 							paddingHorizontal: SPACING.sm,
 						}}
 					>
-						{isSelected && <AppIcon name="check" colour={colour} size={ICON_SIZE.sm} />}
 						<AppText variant="labelLarge" colour={colour} isCentred style={{ flexShrink: 1 }}>
 							{formatOption(option)}
 						</AppText>

@@ -2,6 +2,7 @@ import type { ComponentProps, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppIcon } from "@/components/ui/AppIcon";
+import { DetailLine } from "@/components/ui/DetailLine";
 import { DisplayText } from "@/components/ui/DisplayText";
 import { ListRow } from "@/components/ui/ListRow";
 import { formatMinutesSeconds } from "@/domain/durations";
@@ -53,11 +54,15 @@ export function CardRow({ card, cardNumber, ...rowProps }: CardRowProps): ReactN
 	return (
 		<ListRow
 			title={formatCardTheme(card, t)}
-			details={joinDetails([
-				card.categoryName ?? (!isBlankCard(card) && t("card.free")),
-				formatPlayers(card, t),
-				!hasTrailingDuration && shortDuration,
-			])}
+			details={
+				<DetailLine
+					parts={[
+						card.categoryName ?? (!isBlankCard(card) && t("card.free")),
+						formatPlayers(card, t),
+						!hasTrailingDuration && shortDuration,
+					]}
+				/>
+			}
 			note={card.note}
 			isMuted={isBlankCard(card)}
 			leading={<NatureBadge card={card} cardNumber={cardNumber} />}

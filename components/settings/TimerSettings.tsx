@@ -66,6 +66,7 @@ export function TimerSettings(): ReactNode {
 					/>
 					<ActionButton
 						variant="text"
+						isAtRowEnd
 						icon="volume-high"
 						label={t("settings.testSound")}
 						onPress={() => playSound(store, "warn")}

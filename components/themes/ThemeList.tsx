@@ -32,6 +32,7 @@ function ResultHeader({ listState }: { listState: ThemeListState }): ReactNode {
 				selectedIds && (
 					<ActionButton
 						variant="text"
+						isAtRowEnd
 						label={t("themes.selectAll")}
 						onPress={() =>
 							setSelectedIds(new Set([...selectedIds, ...listedThemes.map(({ id }) => id)]))

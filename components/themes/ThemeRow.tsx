@@ -66,6 +66,7 @@ export function ThemeRow({ theme, lastPlayedAt, isSelected, onToggle }: ThemeRow
 					theme.isHidden && (
 						<ActionButton
 							variant="text"
+							isAtRowEnd
 							label={t("themes.unhide")}
 							accessibleName={t("themes.unhideNamed", { theme: theme.text })}
 							onPress={() => setThemeHidden(store, theme.id, false)}

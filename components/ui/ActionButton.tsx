@@ -21,6 +21,8 @@ interface ActionButtonProps {
 	icon?: IconName;
 	isDisabled?: boolean;
 	isLoading?: boolean;
+	/** Aligns the label of a text button with the right edge of its row. */
+	isAtRowEnd?: boolean;
 	style?: StyleProp<ViewStyle>;
 }
 
@@ -48,6 +50,7 @@ export function ActionButton({
 	icon,
 	isDisabled,
 	isLoading,
+	isAtRowEnd,
 	style,
 }: ActionButtonProps): ReactNode {
 	const { fill, text } = getButtonColours(variant, usePalette());
@@ -66,6 +69,7 @@ export function ActionButton({
 					paddingHorizontal: fill ? SPACING.lg : SPACING.md,
 					paddingVertical: SPACING.xs,
 				},
+				isAtRowEnd && { paddingRight: 0, borderRadius: CORNER.md },
 				style,
 			]}
 		>

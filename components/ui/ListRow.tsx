@@ -1,4 +1,4 @@
-import type { ReactNode } from "react";
+import { isValidElement, type ReactElement, type ReactNode } from "react";
 import { View, type ViewProps, type ViewStyle } from "react-native";
 import { usePalette } from "@/hooks/use-palette";
 import { CONTROL_HEIGHT, SPACING, STROKE } from "@/theme/tokens";
@@ -9,14 +9,14 @@ import { Touchable } from "./Touchable";
 
 const CONTENT_STYLE: ViewStyle = {
 	flex: 1,
-	minHeight: CONTROL_HEIGHT.row,
+	minHeight: CONTROL_HEIGHT.regular,
 	paddingVertical: SPACING.md,
 	gap: SPACING.md,
 };
 
 interface ListRowProps {
 	title: string;
-	details?: string;
+	details?: string | ReactElement;
 	/** A third line, for the user's own note. */
 	note?: string;
 	/** A short muted text at the end of the row. */
@@ -59,11 +59,13 @@ export function ListRow(props: ListRowProps): ReactNode {
 				<AppText variant="titleSmall" isMuted={isMuted}>
 					{title}
 				</AppText>
-				{Boolean(details) && (
-					<AppText variant="bodyMedium" isMuted>
-						{details}
-					</AppText>
-				)}
+				{isValidElement(details)
+					? details
+					: Boolean(details) && (
+							<AppText variant="bodyMedium" isMuted>
+								{details}
+							</AppText>
+						)}
 				{Boolean(note) && <AppText variant="bodyMedium">{note}</AppText>}
 				{props.children}
 			</View>

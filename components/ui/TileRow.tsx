@@ -19,8 +19,10 @@ function Tile({ label, icon, onPress }: ButtonAction): ReactNode {
 				borderRadius: CORNER.lg,
 				backgroundColor: palette.raisedHigh,
 				flexDirection: "column",
+				justifyContent: "flex-start",
 				gap: 0,
 				padding: SPACING.xs,
+				paddingTop: SPACING.xs + SPACING.hair,
 			}}
 		>
 			<AppIcon name={icon} colour={palette.text} />

@@ -29,7 +29,7 @@ export function CardActions({
 					<AppText variant="titleSmall" style={{ flex: 1 }}>
 						{t("board.starts", { team: startingTeam.name })}
 					</AppText>
-					<ActionButton variant="text" {...swap} />
+					<ActionButton variant="text" isAtRowEnd {...swap} />
 				</Row>
 			)}
 			<ButtonRow

@@ -67,6 +67,7 @@ export function CardBackPicker({ cardBackId, onChange }: CardBackPickerProps): R
 			action={
 				<ActionButton
 					variant="text"
+					isAtRowEnd
 					icon="image-plus"
 					label={t("cardBacks.add")}
 					isLoading={pickResult?.status === "pending"}

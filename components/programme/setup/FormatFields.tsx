@@ -4,6 +4,7 @@ import { View } from "react-native";
 import { StepperField } from "@/components/form/StepperField";
 import { formatExactDuration } from "@/domain/durations";
 import type { Form } from "@/hooks/use-form";
+import { useLayout } from "@/hooks/use-layout";
 import { RANGES } from "@/models/limits";
 import type { Match } from "@/models/match";
 import { SPACING } from "@/theme/tokens";
@@ -23,6 +24,7 @@ interface FormatFieldsProps {
 
 export function FormatFields({ form, match }: FormatFieldsProps): ReactNode {
 	const { t } = useTranslation();
+	const { isNarrow } = useLayout();
 	const { values, updateValues } = form;
 	const status = match?.status ?? "draft";
 	const needsRegeneration = match !== undefined && values.perPeriod !== match.perPeriod;
@@ -36,6 +38,7 @@ export function FormatFields({ form, match }: FormatFieldsProps): ReactNode {
 						label={t("setup.periods")}
 						value={values.periods}
 						range={RANGES.periods}
+						isCompact={isNarrow}
 						onChange={(periods) => updateValues({ periods })}
 					/>
 					<StepperField
@@ -43,6 +46,7 @@ export function FormatFields({ form, match }: FormatFieldsProps): ReactNode {
 						hint={needsRegeneration ? t("setup.regenerateHint") : undefined}
 						value={values.perPeriod}
 						range={RANGES.perPeriod}
+						isCompact={isNarrow}
 						onChange={(perPeriod) => updateValues({ perPeriod })}
 					/>
 				</>
@@ -52,6 +56,7 @@ export function FormatFields({ form, match }: FormatFieldsProps): ReactNode {
 				value={values.periodDurationSec ?? 0}
 				range={PERIOD_DURATION_RANGES[values.periodDurationSec === null ? "off" : "on"]}
 				formatValue={(sec) => (sec === 0 ? t("setup.periodClockOff") : formatExactDuration(sec, t))}
+				isCompact={isNarrow}
 				onChange={(sec) => updateValues({ periodDurationSec: sec === 0 ? null : sec })}
 			/>
 		</View>

@@ -16,7 +16,7 @@ import { formatWorkshopDetails } from "@/domain/quick-improv/run-labels";
 import { usePalette } from "@/hooks/use-palette";
 import type { SessionRecord } from "@/models/session";
 import { deleteSession } from "@/store/results/session-actions";
-import { DISPLAY_SIZE } from "@/theme/tokens";
+import { DISPLAY_SIZE, STROKE } from "@/theme/tokens";
 
 const DELETE_PANEL_WIDTH = 160;
 
@@ -26,6 +26,8 @@ function DeletePanel(): ReactNode {
 		<View
 			style={{
 				width: DELETE_PANEL_WIDTH,
+				// Where a row ends on a fraction of a pixel, the panel would tint the divider.
+				marginVertical: STROKE.hairline,
 				alignItems: "center",
 				justifyContent: "center",
 				backgroundColor: palette.error,

@@ -4,8 +4,8 @@ import { View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { AppText } from "@/components/ui/AppText";
+import { ColourMark } from "@/components/ui/ColourMark";
 import { ListHeader } from "@/components/ui/ListHeader";
-import { ListRow } from "@/components/ui/ListRow";
 import { Row } from "@/components/ui/Row";
 import {
 	type PlayerOrder,
@@ -16,7 +16,7 @@ import type { Season } from "@/domain/results/season/seasons";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useLayout } from "@/hooks/use-layout";
 import { usePalette } from "@/hooks/use-palette";
-import { ICON_SIZE, SPACING } from "@/theme/tokens";
+import { CONTROL_HEIGHT, ICON_SIZE, SPACING, STROKE } from "@/theme/tokens";
 
 const LEADER_COUNT = { phone: 3, tablet: 4 };
 /** A higher count is a number and one icon. */
@@ -56,6 +56,31 @@ function FoulCount({ player }: { player: PlayerTotals }): ReactNode {
 	);
 }
 
+function LeaderRow({ player, order }: { player: PlayerTotals; order: PlayerOrder }): ReactNode {
+	const palette = usePalette();
+	return (
+		<Row
+			accessible
+			style={{
+				minHeight: CONTROL_HEIGHT.regular,
+				paddingVertical: SPACING.sm,
+				gap: SPACING.md,
+				borderBottomWidth: STROKE.hairline,
+				borderColor: palette.divider,
+			}}
+		>
+			<ColourMark shape="stripe" colour={player.team.colour} />
+			<Row isWrapping style={{ flex: 1, alignItems: "baseline", rowGap: 0 }}>
+				<AppText variant="titleSmall">{player.playerName}</AppText>
+				<AppText variant="bodyMedium" isMuted>
+					{player.team.name}
+				</AppText>
+			</Row>
+			{order === "stars" ? <StarCount player={player} /> : <FoulCount player={player} />}
+		</Row>
+	);
+}
+
 interface PlayerLeadersProps {
 	season: Season;
 	players: readonly PlayerTotals[];
@@ -80,24 +105,16 @@ export function PlayerLeaders({ season, players, order }: PlayerLeadersProps): R
 					leaders.length > 0 && (
 						<ActionButton
 							variant="text"
+							isAtRowEnd
 							label={t("season.allPlayers")}
 							accessibleName={t("documents.field", { label: t("season.allPlayers"), value: title })}
 							onPress={() => navigation.navigate("SeasonPlayers", { season, order })}
-							style={{ paddingHorizontal: 0 }}
 						/>
 					)
 				}
 			/>
 			{leaders.map((player) => (
-				<ListRow
-					key={player.id}
-					title={player.playerName}
-					details={player.team.name}
-					stripeColour={player.team.colour}
-					trailing={
-						order === "stars" ? <StarCount player={player} /> : <FoulCount player={player} />
-					}
-				/>
+				<LeaderRow key={player.id} player={player} order={order} />
 			))}
 			{leaders.length === 0 && (
 				<AppText variant="bodyMedium" isMuted style={{ paddingVertical: SPACING.md }}>

@@ -32,8 +32,8 @@ export function StandingRow({ standing, columns, onPress }: StandingRowProps): R
 		<Touchable
 			onPress={onPress}
 			style={{
-				minHeight: CONTROL_HEIGHT.row,
-				paddingVertical: SPACING.md,
+				minHeight: CONTROL_HEIGHT.main,
+				paddingVertical: SPACING.sm,
 				borderBottomWidth: STROKE.hairline,
 				borderColor: palette.divider,
 			}}
