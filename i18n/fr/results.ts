@@ -41,7 +41,7 @@ export const results: typeof english = {
 		clearBody_one: "{{count}} impro sera supprimée définitivement. Les matchs sont conservés.",
 		clearBody_other:
 			"{{count}} impros seront supprimées définitivement. Les matchs sont conservés.",
-		emptyTitle: "Aucune impro pour l’instant",
+		emptyTitle: "Pas encore d’impro",
 		emptyBody: "Chaque impro rapide que vous chronométrez est conservée ici, jour par jour.",
 		matchHistory: "Historique des matchs",
 		noMatchesTitle: "Aucun match terminé",
@@ -65,7 +65,7 @@ export const results: typeof english = {
 			expulsions: { label: "Expulsions", shortLabel: "Exp." },
 		},
 		outcome: { won: "Victoire", drawn: "Match nul", lost: "Défaite" },
-		ranking: "Ordre\u00a0: matchs gagnés, nuls, écart, puis le moins de fautes.",
+		ranking: "Classement aux victoires, puis aux nuls, à l’écart et aux fautes.",
 		rank: "Rang {{rank}} sur {{teamCount}}",
 		pane: { matches: "Matchs", players: "Joueurs" },
 		opponent: "Adversaire",

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { AppIcon } from "@/components/ui/AppIcon";
+import { ListHeader } from "@/components/ui/ListHeader";
 import { ListRow } from "@/components/ui/ListRow";
 import { Row } from "@/components/ui/Row";
-import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useAppStore } from "@/contexts/store-context";
 import { formatRoundedDuration } from "@/domain/durations";
 import { joinDetails } from "@/domain/labels";
@@ -68,7 +68,7 @@ export function AttendanceList({ group }: { group: PlayerGroup }): ReactNode {
 
 	return (
 		<View>
-			<SectionHeader
+			<ListHeader
 				title={t("groups.presentCount", {
 					count: presentNames.length,
 					total: group.playerNames.length,
@@ -76,6 +76,7 @@ export function AttendanceList({ group }: { group: PlayerGroup }): ReactNode {
 				action={
 					<ActionButton
 						variant="text"
+						isAtRowEnd
 						label={t(isEveryonePresent ? "groups.untickAll" : "groups.tickAll")}
 						onPress={() => setPresence(store, group.id, group.playerNames, !isEveryonePresent)}
 					/>

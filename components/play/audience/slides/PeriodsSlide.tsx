@@ -6,7 +6,7 @@ import { Slide } from "@/components/layout/audience/Slide";
 import { Row } from "@/components/ui/Row";
 import { useAudienceScale } from "@/contexts/audience-scale-context";
 import { formatShortPeriodName } from "@/domain/labels";
-import { isOvertime, listPeriods } from "@/domain/match-queries";
+import { getOpponent, isOvertime, listPeriods } from "@/domain/match-queries";
 import { calculateScores, type TeamScore } from "@/domain/results/scores";
 import { useTeamFill } from "@/hooks/use-team-fill";
 import type { Match } from "@/models/match";
@@ -33,6 +33,7 @@ function TeamRow({ match, score }: { match: Match; score: TeamScore }): ReactNod
 				<Slide style={{ paddingVertical: 0, paddingRight: 0 }}>
 					<AudienceFittedText
 						text={team.name}
+						siblingText={getOpponent(match, team.id).name}
 						maxSize="headline"
 						colour={colour}
 						isCentred={false}
