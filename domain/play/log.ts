@@ -1,5 +1,5 @@
 import { compareIsoDates } from "@/domain/compare-iso-dates";
-import { listPeriodCards } from "@/domain/match-queries";
+import { listPeriodCards, listStartedPeriods } from "@/domain/match-queries";
 import type { Card } from "@/models/card";
 import type { Match } from "@/models/match";
 import { type FoulOutcome, listFoulOutcomes } from "./fouls";
@@ -22,4 +22,10 @@ export function listLogEntries(match: Match, period: number): LogEntry[] {
 	return [...foulEntries, ...cardEntries].sort((first, second) =>
 		compareIsoDates(first.at, second.at),
 	);
+}
+
+export function findLogEntry(match: Match, entryId: string): LogEntry | undefined {
+	return listStartedPeriods(match)
+		.flatMap((period) => listLogEntries(match, period))
+		.find(({ id }) => id === entryId);
 }

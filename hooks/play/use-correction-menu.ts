@@ -2,15 +2,18 @@ import { useTranslation } from "react-i18next";
 import { type MenuItem, useSheets } from "@/contexts/sheet-context";
 import { useAppStore } from "@/contexts/store-context";
 import { formatCardTheme, formatFoulTitle } from "@/domain/labels";
-import type { LogEntry } from "@/domain/play/log";
+import { findLogEntry } from "@/domain/play/log";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { type Card, DRAW_VOTE } from "@/models/card";
 import type { Match } from "@/models/match";
 import { deleteFoul } from "@/store/play/foul-actions";
 import { changeVote, returnDiscardedCard } from "@/store/play/play-actions";
 
-/** Returns a function that shows the corrections of a log entry. */
-export function useCorrectionMenu(match: Match): (entry: LogEntry) => void {
+/**
+ * Returns a function that shows the corrections of a log entry. It reads the match when it is called,
+ * so that a change of the match does not render every row again.
+ */
+export function useCorrectionMenu(matchId: string): (entryId: string) => void {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const navigation = useAppNavigation();
@@ -21,13 +24,13 @@ export function useCorrectionMenu(match: Match): (entry: LogEntry) => void {
 			{
 				label: t("foul.edit"),
 				icon: "pencil-outline",
-				onPress: () => navigation.navigate("Foul", { matchId: match.id, foulId }),
+				onPress: () => navigation.navigate("Foul", { matchId, foulId }),
 			},
 			{
 				label: t("foul.delete"),
 				icon: "delete-outline",
 				isDestructive: true,
-				onPress: () => deleteFoul(store, match.id, foulId),
+				onPress: () => deleteFoul(store, matchId, foulId),
 			},
 		];
 	}
@@ -36,17 +39,17 @@ export function useCorrectionMenu(match: Match): (entry: LogEntry) => void {
 		return {
 			label,
 			isSelected: card.winnerTeamId === vote,
-			onPress: () => changeVote(store, match.id, card.id, vote),
+			onPress: () => changeVote(store, matchId, card.id, vote),
 		};
 	}
 
-	function listCardItems(card: Card): MenuItem[] {
+	function listCardItems(match: Match, card: Card): MenuItem[] {
 		if (card.state === "discarded") {
 			return [
 				{
 					label: t("log.returnCard"),
 					icon: "arrow-u-left-top",
-					onPress: () => returnDiscardedCard(store, match.id, card.id),
+					onPress: () => returnDiscardedCard(store, matchId, card.id),
 				},
 			];
 		}
@@ -56,10 +59,14 @@ export function useCorrectionMenu(match: Match): (entry: LogEntry) => void {
 		];
 	}
 
-	return (entry) =>
+	return (entryId) => {
+		const match = store.getState().matchesById[matchId];
+		const entry = match && findLogEntry(match, entryId);
+		if (!entry) return;
 		showMenu(
 			entry.kind === "foul"
 				? { title: formatFoulTitle(entry.outcome, t), items: listFoulItems(entry.id) }
-				: { title: formatCardTheme(entry.card, t), items: listCardItems(entry.card) },
+				: { title: formatCardTheme(entry.card, t), items: listCardItems(match, entry.card) },
 		);
+	};
 }

@@ -7,13 +7,15 @@ import { FoulRow } from "./FoulRow";
 interface LogEntryRowProps {
 	match: Match;
 	entry: LogEntry;
-	onPress?: () => void;
+	onPress?: (entryId: string) => void;
 }
 
-export function LogEntryRow({ entry, ...rowProps }: LogEntryRowProps): ReactNode {
+export function LogEntryRow({ match, entry, onPress }: LogEntryRowProps): ReactNode {
+	const entryId = entry.id;
+	const handlePress = onPress && (() => onPress(entryId));
 	return entry.kind === "card" ? (
-		<CardResultRow {...rowProps} card={entry.card} />
+		<CardResultRow match={match} onPress={handlePress} card={entry.card} />
 	) : (
-		<FoulRow {...rowProps} outcome={entry.outcome} />
+		<FoulRow match={match} onPress={handlePress} outcome={entry.outcome} />
 	);
 }

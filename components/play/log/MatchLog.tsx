@@ -13,7 +13,7 @@ import { PeriodLogHeader } from "./PeriodLogHeader";
 /** The log entries of the match, newest first. A press on an entry opens its corrections. */
 export function MatchLog({ match }: { match: Match }): ReactNode {
 	const { t } = useTranslation();
-	const showCorrections = useCorrectionMenu(match);
+	const showCorrections = useCorrectionMenu(match.id);
 	const startedPeriods = listStartedPeriods(match);
 
 	return startedPeriods.reverse().map((period) => {
@@ -22,12 +22,7 @@ export function MatchLog({ match }: { match: Match }): ReactNode {
 			<View key={period}>
 				<PeriodLogHeader match={match} period={period} />
 				{entries.map((entry) => (
-					<LogEntryRow
-						key={entry.id}
-						match={match}
-						entry={entry}
-						onPress={() => showCorrections(entry)}
-					/>
+					<LogEntryRow key={entry.id} match={match} entry={entry} onPress={showCorrections} />
 				))}
 				{entries.length === 0 && period === match.currentPeriod && (
 					<AppText isMuted style={{ paddingVertical: SPACING.md }}>
