@@ -5,7 +5,7 @@ import { advanceTime } from "./render-app";
 
 const CONTROL_ROLES = /^(button|checkbox|menuitem|radio|switch)$/;
 
-/** On iOS a tab has the role "button", so only its tab list tells it from a control of the same name. */
+/** On iOS a tab has the role "button", so only its tab list distinguishes it from a control of the same name. */
 function isTab(element: TestInstance): boolean {
 	return element.parent?.parent?.props.role === "tablist";
 }

@@ -1,4 +1,5 @@
 import * as z from "zod";
+import { hasUniqueIds } from "@/domain/import-export/file-format";
 import { cardBackSchema } from "@/models/card-back";
 import { idSchema, timestampSchema } from "@/models/fields";
 import { matchSchema } from "@/models/match";
@@ -10,17 +11,10 @@ import { categorySchema, themeSchema } from "@/models/theme";
 
 export const BACKUP_FORMAT = "kazoo-backup";
 
-const BACKUP_SIGNATURE = new RegExp(`"format"\\s*:\\s*"${BACKUP_FORMAT}"`);
-
 function createCollectionSchema<Row extends { id: string }>(
 	rowSchema: z.ZodType<Row>,
 ): z.ZodType<Row[]> {
-	return z
-		.array(rowSchema)
-		.refine(
-			(rows) => new Set(rows.map((row) => row.id)).size === rows.length,
-			"ids must be unique",
-		);
+	return z.array(rowSchema).refine(hasUniqueIds, "ids must be unique");
 }
 
 /** What the device held but could not put in the backup. */
@@ -49,9 +43,4 @@ export const backupSchema = z.object({
 export interface Backup extends z.infer<typeof backupSchema> {
 	/** Not in the file: calculated when a version-1 backup is parsed. */
 	version1MatchHashes?: ReadonlyMap<string, string>;
-}
-
-/** Identifies a backup without parsing it, so that a truncated one is identified too. */
-export function hasBackupSignature(text: string): boolean {
-	return BACKUP_SIGNATURE.test(text);
 }

@@ -1,25 +1,24 @@
 import * as z from "zod";
+import { hasFormatSignature, hasNewerFormatVersion } from "@/domain/import-export/file-format";
 import { migrateVersion1Backup } from "@/domain/migrate-version-1";
 import { parseJson } from "@/domain/parse-json";
-import { FORMAT_VERSION } from "@/models/stored-data";
-import { BACKUP_FORMAT, type Backup, backupSchema, hasBackupSignature } from "./backup-format";
+import { BACKUP_FORMAT, type Backup, backupSchema } from "./backup-format";
 import { calculateVersion1MatchHashes } from "./version-1-match-hashes";
 
 type BackupError = "damaged" | "foreign" | "newer_format";
 
 const BACKUP_PREFIX = `{"format":"${BACKUP_FORMAT}"`;
 
-const newerFormatSchema = z.object({ formatVersion: z.int().gt(FORMAT_VERSION) });
 const version1Schema = z.looseObject({ formatVersion: z.literal(1) });
 
 export function parseBackup(text: string): { backup: Backup } | { error: BackupError } {
-	if (!hasBackupSignature(text)) {
+	if (!hasFormatSignature(text, BACKUP_FORMAT)) {
 		const isTruncatedInSignature = BACKUP_PREFIX.startsWith(text);
 		return { error: isTruncatedInSignature ? "damaged" : "foreign" };
 	}
 
 	const content = parseJson(text);
-	if (newerFormatSchema.safeParse(content).success) return { error: "newer_format" };
+	if (hasNewerFormatVersion(content)) return { error: "newer_format" };
 
 	const version1Backup = version1Schema.safeParse(content).data;
 	// Compiled here, so that a launch does not pay for it.

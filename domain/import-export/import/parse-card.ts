@@ -1,8 +1,9 @@
 import { joinDetails } from "@/domain/labels";
 import { getSearchKey } from "@/domain/text";
+import { getDefaultDurationsSec } from "@/domain/themes/card-category";
 import { isFreeCategory } from "@/domain/themes/free-category";
 import { createTiming } from "@/domain/timer/turns";
-import { type CardContent, DEFAULT_DURATION_SEC } from "@/models/card";
+import type { CardContent } from "@/models/card";
 import type { Nature } from "@/models/fields";
 import { MAX_TEXT_LENGTH } from "@/models/limits";
 import type { Category } from "@/models/theme";
@@ -68,11 +69,8 @@ export function parseCard(
 	const writtenCategory = isFree ? "" : parseWords("category", MAX_TEXT_LENGTH.categoryName);
 	const category = context.categoriesByKey.get(getSearchKey(writtenCategory));
 
-	const defaultDurationsSec = category?.defaultDurationsSec.length
-		? category.defaultDurationsSec
-		: [DEFAULT_DURATION_SEC];
 	const durationsSec = EMPTY_DURATION.test(cells.duration)
-		? defaultDurationsSec
+		? getDefaultDurationsSec(category)
 		: (parseDurations(cells.duration, { ...context.durationFormat, nature, players }) ??
 			flagCell("duration", []));
 

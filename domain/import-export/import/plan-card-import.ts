@@ -22,11 +22,11 @@ export function getLastNamedPeriod(cards: readonly ImportedCard[]): number {
 	return cards.reduce((lastPeriod, card) => Math.max(lastPeriod, card.period ?? 0), 0);
 }
 
-/** A theme can return under other terms, so the key has everything that the referee announces. */
+/** Two cards can share a theme, so the key has every announced field. */
 function getCardKey(card: CardContent): string {
 	const { nature, themeText, categoryName, players, playersLabel, durationsSec } = card;
-	const terms = [nature, themeText, categoryName, players, playersLabel, durationsSec];
-	return getDuplicateKey(JSON.stringify(terms));
+	const fields = [nature, themeText, categoryName, players, playersLabel, durationsSec];
+	return getDuplicateKey(JSON.stringify(fields));
 }
 
 /**

@@ -1,3 +1,4 @@
+import { hasEqualFields } from "@/domain/equal-fields";
 import { getCachedDuplicateKey, getDuplicateKey } from "@/domain/text";
 import { type BankLimit, findExceededLimit } from "@/domain/themes/theme-bank";
 import type { RandomSource } from "@/models/random-source";
@@ -35,7 +36,7 @@ function completeCategory(category: Category, input: CategoryInput): Category | 
 			defaultDurationsSec.length > 0 ? defaultDurationsSec : input.defaultDurationsSec,
 		minPlayerCount: hasMinimum ? minPlayerCount : input.minPlayerCount,
 	};
-	return JSON.stringify(completedCategory) === JSON.stringify(category) ? null : completedCategory;
+	return hasEqualFields(completedCategory, category) ? null : completedCategory;
 }
 
 function replaceRows<Row extends { id: string }>(rows: Row[], changedRows: Row[]): Row[] {

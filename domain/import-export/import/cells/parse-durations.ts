@@ -2,7 +2,7 @@ import { getSearchKey } from "@/domain/text";
 import { durationsSecSchema, type Nature } from "@/models/fields";
 import { MAX_COUNT } from "@/models/limits";
 
-/** What the other cells of a column say about one of its cells. */
+/** How the durations of one column are written, as inferred from all of its cells. */
 export interface DurationFormat {
 	/** The unit of a number that has none, when the header names it. */
 	unit?: "seconds" | "minutes";
@@ -23,7 +23,7 @@ const DECIMAL_STEP_SEC = 5;
 
 const MINUTES = "(?:minutes?|mins?\\.?|mn|m|'|′)";
 const SECONDS = "(?:secondes?|seconds?|secs?\\.?|s|''|[\"”″])";
-const CLOCK = /^(?:(\d{1,2}):)?(\d{1,2}):([0-5]\d)(?: ?(?:minutes?|mins?\.?|mn))?$/;
+const COLON_TIME = /^(?:(\d{1,2}):)?(\d{1,2}):([0-5]\d)(?: ?(?:minutes?|mins?\.?|mn))?$/;
 const MINUTES_SECONDS = new RegExp(`^(\\d+) ?${MINUTES} ?(?:et |and )?([0-5]?\\d) ?${SECONDS}?$`);
 const QUANTITY = new RegExp(`^(\\d+(?:[.,]\\d+)?) ?(?:(${SECONDS})|(${MINUTES}))?$`);
 
@@ -39,7 +39,7 @@ const TRAILING_COUNT = new RegExp(`^(.+?)${TIMES}(\\d{1,2})$`);
 const REPEATED_GROUP = new RegExp(`^\\d{1,2}${TIMES}\\(.+\\)$`);
 
 export function detectDurationFormat(header: string, cells: readonly string[]): DurationFormat {
-	const hasHoursForMinutes = cells.some((cell) => Number(CLOCK.exec(cell)?.[1]) >= 1);
+	const hasHoursForMinutes = cells.some((cell) => Number(COLON_TIME.exec(cell)?.[1]) >= 1);
 	const namesSeconds = /sec|\(s\)/i.test(header);
 	const namesMinutes = /\bmin|minutes/i.test(header);
 	if (namesSeconds === namesMinutes) return { hasHoursForMinutes };
@@ -55,7 +55,7 @@ function getSequenceFormat(terms: readonly string[], format: DurationFormat): Du
 
 /** Returns the seconds of one duration, or NaN. */
 function parseSeconds(text: string, { unit, hasHoursForMinutes }: DurationFormat): number {
-	const [, hours, minutes, seconds] = CLOCK.exec(text) ?? [];
+	const [, hours, minutes, seconds] = COLON_TIME.exec(text) ?? [];
 	if (hours && seconds === "00" && hasHoursForMinutes) return Number(hours) * 60 + Number(minutes);
 	if (seconds) return Number(hours ?? 0) * 3600 + Number(minutes) * 60 + Number(seconds);
 

@@ -69,7 +69,7 @@ export function splitList(text: string): Grid {
 	for (const row of rows) {
 		const items = listQuotedItems(row).map((item) => ({ ...row, cells: [item.trim()] }));
 		itemRows.push(...(items.length === 0 ? [row] : items));
-		// The caller refuses such a grid, so the rest is not worth its memory.
+		// The caller refuses such a grid, so the remaining rows are not read.
 		if (itemRows.length > MAX_COUNT.importRows) break;
 	}
 	return { rows: itemRows, separator: "none" };

@@ -57,10 +57,10 @@ function isLikelyHeader(row: GridRow, rows: readonly GridRow[], kind: ImportKind
 		((labels.includes("category") || labels.includes("text")) && countFilledCells(row) > 1);
 	const sharesCell = (otherRow: GridRow): boolean =>
 		otherRow.cells.some((cell, columnIndex) => cell !== "" && cell === row.cells[columnIndex]);
-	const recurs = rows.some(
+	const hasRepeatedCell = rows.some(
 		(other) => other !== row && sharesCell(other) && listLabels(other).length === 0,
 	);
-	return hasLabels && !recurs;
+	return hasLabels && !hasRepeatedCell;
 }
 
 /** Returns the header row of `rows`, if its labels show it to be one. */
@@ -82,11 +82,11 @@ export function findUnlabelledHeader(rows: readonly GridRow[]): GridRow | undefi
 	const row = findFirstWideRow(rows);
 	if (!row?.cells.every((cell) => SHORT_LABEL.test(cell) && !isCardValue(cell))) return undefined;
 	const rowsBelow = rows.slice(rows.indexOf(row) + 1, SAMPLE_ROW_COUNT);
-	const headsValues = row.cells.some((cell, columnIndex) => {
+	const isAboveValues = row.cells.some((cell, columnIndex) => {
 		const values = rowsBelow.flatMap(({ cells }) => cells[columnIndex] || []);
 		return cell !== "" && values.length > 1 && values.every(isCardValue);
 	});
-	return headsValues ? row : undefined;
+	return isAboveValues ? row : undefined;
 }
 
 /** The header of each period may start with its name: "Period 1", then "Period 2". */

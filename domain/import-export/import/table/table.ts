@@ -52,7 +52,7 @@ export function listCells(
 	});
 }
 
-/** Returns what the column that has `role` says, over all of `rows`, about each of its durations. */
+/** Infers the duration format of the column that has `role` from its cells in `rows`. */
 export function getDurationFormat(
 	table: Table,
 	rows: readonly GridRow[],
