@@ -222,6 +222,27 @@ describe("editFoul", () => {
 		expect(calculateScores(match)[1].periodPoints).toEqual([0, 1, 0]);
 	});
 
+	describe("after the clock was set back between two fouls", () => {
+		const fouls = [
+			createTestFoul({ id: "foul-1", at: "2027-01-09T19:30:00.000Z" }),
+			createTestFoul({ id: "foul-2", at: "2027-01-09T18:35:00.000Z" }),
+			createTestFoul({ id: "foul-3", at: "2027-01-09T18:50:00.000Z", period: 2 }),
+		];
+		const match = createTestMatch({ currentPeriod: 2, fouls });
+
+		it("keeps the order of the fouls when only a note changes", () => {
+			const editedMatch = editFoul(match, "foul-2", { ...fouls[1], note: "Late entry" });
+
+			expect(editedMatch.fouls.map(({ id }) => id)).toEqual(["foul-1", "foul-2", "foul-3"]);
+		});
+
+		it("keeps the order of the other fouls when one changes period", () => {
+			const editedMatch = editFoul(match, "foul-3", { ...fouls[2], period: 1 });
+
+			expect(editedMatch.fouls.map(({ id }) => id)).toEqual(["foul-1", "foul-2", "foul-3"]);
+		});
+	});
+
 	it("clears cardId when the period changes", () => {
 		const fouls = [createTestFoul({ period: 2, cardId: "card-1" })];
 

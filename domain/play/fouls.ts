@@ -109,29 +109,33 @@ export function recordFoul(match: Match, input: FoulInput, foulId: string, nowMs
 	return { ...match, fouls: [...match.fouls, foul] };
 }
 
-function canCorrectFoul(match: Match, foulId: string): boolean {
-	return match.status === "in_progress" && match.fouls.some((foul) => foul.id === foulId);
+function findCorrectableFoul(match: Match, foulId: string): Foul | undefined {
+	return match.status === "in_progress" ? match.fouls.find(({ id }) => id === foulId) : undefined;
 }
 
 function compareFouls(first: Foul, second: Foul): number {
 	return first.period - second.period || compareIsoDates(first.at, second.at);
 }
 
+/** `fouls` is in the order of the calls, which differs from that of `at` after a correction of the clock. */
+function insertFoul(fouls: readonly Foul[], foul: Foul): Foul[] {
+	const index = fouls.map((other) => compareFouls(other, foul) <= 0).lastIndexOf(true) + 1;
+	return [...fouls.slice(0, index), foul, ...fouls.slice(index)];
+}
+
 /** A foul that changes period leaves its card, and is counted in the order of that period. */
 export function editFoul(match: Match, foulId: string, correction: FoulCorrection): Match {
-	if (!canCorrectFoul(match, foulId) || correction.period > match.currentPeriod) return match;
-	const fouls = match.fouls.map((foul) => {
-		if (foul.id !== foulId) return foul;
-		return {
-			...foul,
-			...correction,
-			cardId: correction.period === foul.period ? foul.cardId : null,
-		};
-	});
-	return { ...match, fouls: fouls.sort(compareFouls) };
+	const foul = findCorrectableFoul(match, foulId);
+	if (!foul || correction.period > match.currentPeriod) return match;
+	const editedFoul = { ...foul, ...correction };
+	if (editedFoul.period === foul.period) {
+		return { ...match, fouls: match.fouls.map((other) => (other === foul ? editedFoul : other)) };
+	}
+	const otherFouls = match.fouls.filter((other) => other !== foul);
+	return { ...match, fouls: insertFoul(otherFouls, { ...editedFoul, cardId: null }) };
 }
 
 export function deleteFoul(match: Match, foulId: string): Match {
-	if (!canCorrectFoul(match, foulId)) return match;
-	return { ...match, fouls: match.fouls.filter((foul) => foul.id !== foulId) };
+	const foul = findCorrectableFoul(match, foulId);
+	return foul ? { ...match, fouls: match.fouls.filter((other) => other !== foul) } : match;
 }
