@@ -62,6 +62,7 @@ interface TransientState {
 	/** The values that Undo restores. */
 	previousMatch: Match | null;
 	previousBank: ThemeBank | null;
+	previousRun: QuickRun | null;
 }
 
 export interface AppState extends StoredData, TransientState {}
@@ -83,6 +84,7 @@ export function createAppStore(data: StoredData, services: Services): AppStore {
 		elapsedTurn: null,
 		previousMatch: null,
 		previousBank: null,
+		previousRun: null,
 	}));
 	return { ...store, services };
 }

@@ -11,7 +11,11 @@ const RUN_SUBJECT_ID = "quick-run";
 
 /** Every change of the run expires the Undo of a reset. */
 function setQuickRun(store: AppStore, quickRun: QuickRun | null): void {
-	store.setState(({ notices }) => ({ quickRun, notices: expireNotices(notices, RUN_SUBJECT_ID) }));
+	store.setState(({ notices }) => ({
+		quickRun,
+		previousRun: null,
+		notices: expireNotices(notices, RUN_SUBJECT_ID),
+	}));
 }
 
 export function startQuickRun(store: AppStore, scene: QuickScene, turnIndex: number): void {
@@ -26,18 +30,23 @@ export function controlQuickRun(store: AppStore, command: CountdownCommand): voi
 	if (run === previousRun) return;
 	setQuickRun(store, run);
 	if (command !== "reset") return;
+	store.setState({ previousRun });
 	showNotice(store, {
 		messages: [{ key: "timer.wasReset" }],
 		subjectId: RUN_SUBJECT_ID,
-		undo: () => setQuickRun(store, previousRun),
+		undo: () => setQuickRun(store, store.getState().previousRun),
 	});
 }
 
+/** Applies `change` to the run, and to the run that Undo restores. */
 export function updateQuickCountdown(store: AppStore, change: CountdownChange): void {
-	const { quickRun } = store.getState();
-	if (!quickRun) return;
-	const countdown = change(quickRun.countdown);
-	if (countdown !== quickRun.countdown) setQuickRun(store, { ...quickRun, countdown });
+	function applyChange(run: QuickRun | null): QuickRun | null {
+		if (!run) return null;
+		const countdown = change(run.countdown);
+		return countdown === run.countdown ? run : { ...run, countdown };
+	}
+	const { quickRun, previousRun } = store.getState();
+	store.setState({ quickRun: applyChange(quickRun), previousRun: applyChange(previousRun) });
 }
 
 async function confirmSave(store: AppStore, sessionId: string): Promise<void> {

@@ -1,3 +1,4 @@
+import { endElapsedPhases, findMatchCountdown } from "@/domain/play/play";
 import { findDueAlert, getNextAlert } from "@/domain/timer/alerts";
 import { resumeStalledCountdown, shiftCountdown } from "@/domain/timer/countdown";
 import type { AppState, AppStore } from "@/store/app-store";
@@ -43,6 +44,13 @@ function selectWarnSec(state: AppState): readonly number[] {
 	return selectIsPreparing(state) ? [] : state.settings.warnSec;
 }
 
+/** A clock set forward can end a caucus and the turn after it at once. Only the last end is signalled. */
+function selectDeadlineEvent(state: AppState, nowMs: number): "caucus" | "end" {
+	const match = selectTimedMatch(state);
+	const hasTurnEnded = match && !findMatchCountdown(endElapsedPhases(match, nowMs));
+	return selectIsPreparing(state) && !hasTurnEnded ? "caucus" : "end";
+}
+
 /** Signals the latest due alert, unless it was missed. */
 function signalDueAlert(
 	store: AppStore,
@@ -58,8 +66,7 @@ function signalDueAlert(
 	const delayMs = (wasInForeground ? sinceMs : nowMs) - alert.atMs;
 	if (delayMs > MAX_ALERT_DELAY_MS) return;
 
-	const endEvent = selectIsPreparing(state) ? "caucus" : "end";
-	const event = alert.remainingSec > 0 ? "warn" : endEvent;
+	const event = alert.remainingSec > 0 ? "warn" : selectDeadlineEvent(state, nowMs);
 	signalEvent(store, event, selectTimedMatch(state) ? "match" : "quick");
 }
 

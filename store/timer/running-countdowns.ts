@@ -10,14 +10,17 @@ import { updateQuickCountdown } from "@/store/quick-improv/quick-run-actions";
 import { selectActiveCountdown } from "./active-countdown";
 
 // Beside the one active countdown, each match in progress may have a running periodCountdown, and
-// the match that Undo restores may have a countdown that was stopped by mistake.
+// the match or the run that Undo restores may have a countdown that was stopped or reset by mistake.
 
 export function selectHasRunningCountdown(state: AppState): boolean {
 	const periodCountdowns = listMatchesWithCountdown(state.matchesById).map(
 		(match) => match.periodCountdown,
 	);
-	const undoCountdown = state.previousMatch && findMatchCountdown(state.previousMatch);
-	return [selectActiveCountdown(state), undoCountdown, ...periodCountdowns].some(
+	const undoCountdowns = [
+		state.previousMatch && findMatchCountdown(state.previousMatch),
+		state.previousRun?.countdown ?? null,
+	];
+	return [selectActiveCountdown(state), ...undoCountdowns, ...periodCountdowns].some(
 		(countdown) => countdown !== null && isRunning(countdown),
 	);
 }
