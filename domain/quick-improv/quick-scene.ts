@@ -56,6 +56,11 @@ export function createQuickScene(
 	};
 }
 
+/** Returns the size of each named team, which is below `players` when too few are present, else `[players]`. */
+export function listTeamSizes({ players, playerNames, nature }: QuickScene): number[] {
+	return playerNames ? splitIntoTeams(playerNames, nature).map((team) => team.length) : [players];
+}
+
 /** Returns the names of those who play the turn `turnIndex`. */
 export function listTurnPlayers(scene: QuickScene, turnIndex: number): string[] {
 	const [firstTeam = [], secondTeam = []] = splitIntoTeams(scene.playerNames ?? [], scene.nature);

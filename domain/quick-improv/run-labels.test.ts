@@ -46,6 +46,10 @@ describe("formatScenePlayers", () => {
 		["1", { players: 1 }],
 		["2\u00a0per\u00a0team", { players: 2 }],
 		["2", { players: 2, playerNames: ["Noor", "Sam"] }],
+		["2", { players: 4, playerNames: ["Noor", "Sam"] }],
+		["1", { nature: "compared", players: 1, playerNames: ["Noor", "Sam"] }],
+		["2\u00a0per\u00a0team", { nature: "compared", players: 3, playerNames: ["A", "B", "C", "D"] }],
+		["2\u00a0+\u00a01", { nature: "compared", players: 2, playerNames: ["A", "B", "C"] }],
 	])("returns %j for %j", (expected, fields) => {
 		expect(formatScenePlayers({ ...createTestCard(), ...fields }, t)).toBe(expected);
 	});

@@ -4,7 +4,7 @@ import { listTurns } from "@/domain/timer/turns";
 import type { QuickOptions, QuickRun, QuickScene, SessionRecord } from "@/models/session";
 import type { Suggestions } from "@/models/suggestion";
 import type { Category } from "@/models/theme";
-import { listTurnPlayers } from "./quick-scene";
+import { listTeamSizes, listTurnPlayers } from "./quick-scene";
 import { listSuggestions } from "./suggestions";
 
 /** Returns "Mixed improvisation", "Turn 2 of 3" or "Second team · turn 2 of 2". */
@@ -33,11 +33,13 @@ export function formatNameList(names: readonly string[], t: TFunction): string {
 	return t("groups.nameList", { others: names.slice(0, -1).join(", "), last: names.at(-1) });
 }
 
-/** Omits "per team" for one player, and for a mixed scene whose players are named. */
+/** Counts the named players, if any. Omits "per team" for one player, and for a named mixed scene. */
 export function formatScenePlayers(scene: QuickScene, t: TFunction): string {
-	const { players, nature, playerNames } = scene;
+	const [players = 0, opposingPlayers = players] = listTeamSizes(scene);
 	if (players === 0) return t("card.unlimited");
-	const isTotal = players === 1 || (nature === "mixed" && playerNames !== undefined);
+	if (opposingPlayers > 0 && opposingPlayers !== players)
+		return `${players}\u00a0+\u00a0${opposingPlayers}`;
+	const isTotal = players === 1 || (scene.nature === "mixed" && scene.playerNames !== undefined);
 	return isTotal ? String(players) : t("card.perTeam", { players });
 }
 

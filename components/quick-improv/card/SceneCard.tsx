@@ -5,6 +5,8 @@ import { AppIcon } from "@/components/ui/AppIcon";
 import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/Row";
 import { joinDetails } from "@/domain/labels";
+import { hasEnoughPlayers } from "@/domain/programme/card-content";
+import { listTeamSizes } from "@/domain/quick-improv/quick-scene";
 import { formatScenePlayers } from "@/domain/quick-improv/run-labels";
 import { useSceneCategory } from "@/hooks/quick-improv/use-quick-scene";
 import { useAnnouncement } from "@/hooks/use-announcement";
@@ -17,12 +19,12 @@ import { SuggestionRows } from "./SuggestionRows";
 import { ThemeActions } from "./ThemeActions";
 import { ThemeInput } from "./ThemeInput";
 
-function PlayerShortage({ players }: { players: number }): ReactNode {
+function PlayerShortage({ scene }: { scene: QuickScene }): ReactNode {
 	const { t } = useTranslation();
 	const category = useSceneCategory();
+	const [players = 0] = listTeamSizes(scene);
 
-	// 0 is unlimited.
-	if (!category || players === 0 || players >= category.minPlayerCount) return null;
+	if (!category || hasEnoughPlayers(players, category)) return null;
 	return (
 		<Row role="alert" style={{ paddingTop: SPACING.xs }}>
 			<AppIcon name="alert-outline" colour={LIGHT_PALETTE.warning} size={ICON_SIZE.sm} />
@@ -62,7 +64,7 @@ export function SceneCard({ scene, isEditable }: SceneCardProps): ReactNode {
 			}
 			belowDetails={
 				<>
-					<PlayerShortage players={scene.players} />
+					<PlayerShortage scene={scene} />
 					{!isShort && lineup}
 				</>
 			}

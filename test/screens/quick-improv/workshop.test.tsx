@@ -185,6 +185,12 @@ describe("Hide this theme from draws", () => {
 		expect(screen.getByText("Theme 2")).toBeOnTheScreen();
 	});
 
+	it("stores the hidden theme after two taps", async () => {
+		const device = await hideFirstTheme();
+
+		expect((await readStoredData(device)).themes[0].isHidden).toBe(true);
+	});
+
 	it("returns the theme to the draw on Undo", async () => {
 		await hideFirstTheme();
 
@@ -225,6 +231,18 @@ describe("the card", () => {
 		);
 
 		expect(screen.getByText("Sung needs at least 2 players")).toBeOnTheScreen();
+	});
+
+	it("says when its category needs more players than are present", async () => {
+		await openQuickImprov(
+			{ groupId: "group-1", players: 3 },
+			{
+				categories: [createTestCategory({ minPlayerCount: 3 })],
+				playerGroups: [createTestGroup({ playerNames: ["Noor", "Sam"] })],
+			},
+		);
+
+		expect(screen.getByText("Sung needs at least 3 players")).toBeOnTheScreen();
 	});
 });
 
