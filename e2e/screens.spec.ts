@@ -7,6 +7,7 @@ import {
 	listOverflowingTexts,
 	listSidewaysScrollers,
 	listTruncatedTexts,
+	waitForStableLayout,
 } from "./support/layout-checks";
 import { test } from "./support/preview";
 import { ALL_TOURS } from "./tours/all-tours";
@@ -28,6 +29,7 @@ async function listContrastFailures(): Promise<string[]> {
 }
 
 async function listLayoutProblems(page: Page): Promise<string[]> {
+	await page.evaluate(waitForStableLayout);
 	return [
 		...(await page.evaluate(listSidewaysScrollers)),
 		...(await page.evaluate(listTruncatedTexts, USER_TEXT_MARKER)),
@@ -63,3 +65,23 @@ for (const [displayName, display] of Object.entries(DISPLAYS)) {
 		}
 	});
 }
+
+test("a fitted text is checked only once it has followed its box", async ({ preview, page }) => {
+	await page.setViewportSize(DISPLAYS["tablet-landscape"].viewport);
+	await preview.skipPressGuards();
+	await preview.open({ sample: "long-text" });
+	await preview.press("home.resumeMatch");
+	await preview.waitForPressGuard();
+	await page.evaluate(waitForStableLayout);
+
+	// One script, so that no frame is rendered between the resize and the first check.
+	const [before, after] = await page.evaluate<string[][]>(`(async () => {
+		document.body.style.height = "700px";
+		const before = (${listOverflowingTexts})();
+		await (${waitForStableLayout})();
+		return [before, (${listOverflowingTexts})()];
+	})()`);
+
+	expect(before).toEqual(["overflowing text: 40", "overflowing text: 20"]);
+	expect(after).toEqual([]);
+});

@@ -1,5 +1,39 @@
 // These functions run inside the page, so each is self-contained.
 
+/**
+ * Resolves after a frame in which no size changed. On the web, `onLayout` follows a resize by a
+ * frame and a timeout, so until then a fitted text has the size of its previous box.
+ */
+export async function waitForStableLayout(): Promise<void> {
+	const listSizes = (): string =>
+		[...document.querySelectorAll("div")]
+			.map((element) => `${element.offsetWidth}x${element.offsetHeight}`)
+			.join();
+
+	async function waitForLayoutHandlers(): Promise<void> {
+		// Unlike requestAnimationFrame, which the test's clock replaces, this follows a rendered frame.
+		await new Promise<void>((resolve) => {
+			new ResizeObserver((_entries, observer) => {
+				observer.disconnect();
+				resolve();
+			}).observe(document.body);
+		});
+		// Queued behind the timeouts that call `onLayout`, then behind the message on which React renders.
+		await new Promise((resolve) => setTimeout(resolve));
+		await new Promise((resolve) => {
+			const { port1, port2 } = new MessageChannel();
+			port1.onmessage = resolve;
+			port2.postMessage(null);
+		});
+	}
+
+	let previousSizes: string;
+	do {
+		previousSizes = listSizes();
+		await waitForLayoutHandlers();
+	} while (listSizes() !== previousSizes);
+}
+
 /** Returns the elements that scroll sideways, the page included. A toolbar of chips may. */
 export function listSidewaysScrollers(): string[] {
 	return [...document.querySelectorAll("html, div:not([role=toolbar])")]
@@ -74,13 +108,18 @@ export function listControlProblems(minSide: number): string[] {
 		(control) => Math.min(control.offsetWidth, control.offsetHeight) < minSide,
 	);
 
-	// A snackbar covers the end of a scrolling body for a few seconds only.
-	const snackbar = document.querySelector<HTMLElement>("[data-testid=snackbar]");
-	snackbar?.style.setProperty("visibility", "hidden");
+	// A snackbar covers the end of a scrolling body for a few seconds only, and so does the empty
+	// PressGuard that follows its expiry, which can occur at any time during a tour.
+	const overlays = [
+		...document.querySelectorAll<HTMLElement>(
+			"[data-testid=snackbar], :has(> [data-testid=press-guard]:only-child)",
+		),
+	];
+	for (const { style } of overlays) style.setProperty("visibility", "hidden");
 	const unreachable = controls.filter(
-		(control) => !snackbar?.contains(control) && !isReachable(control),
+		(control) => !overlays.some((overlay) => overlay.contains(control)) && !isReachable(control),
 	);
-	snackbar?.style.removeProperty("visibility");
+	for (const { style } of overlays) style.removeProperty("visibility");
 
 	const getName = (control: Element): string =>
 		(control.ariaLabel ?? control.textContent).slice(0, 40);
