@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { View } from "react-native";
 import { AudienceFittedText, AudienceText } from "@/components/layout/audience/AudienceText";
 import { Slide } from "@/components/layout/audience/Slide";
+import { DisplayText } from "@/components/ui/DisplayText";
 import { FittedBox } from "@/components/ui/FittedBox";
 import { useAudienceScale } from "@/contexts/audience-scale-context";
 import { formatMinutesSeconds } from "@/domain/durations";
@@ -40,6 +41,8 @@ interface CountdownSlideProps {
 	caption?: string;
 	/** Replaces the colour of a pause or of a warning. */
 	colour?: string;
+	/** Replaces the countdown's own digits. */
+	digits?: string;
 }
 
 /** A scene for the audience: its theme, its countdown and its turn. */
@@ -49,6 +52,7 @@ export function CountdownSlide({
 	details,
 	caption,
 	colour,
+	digits,
 }: CountdownSlideProps): ReactNode {
 	const status = useCountdownStatus(countdown, true);
 	const statusColour = colour ?? status.colour;
@@ -64,14 +68,23 @@ export function CountdownSlide({
 			<Slide style={{ gap: 0 }}>
 				<AudienceFittedText text={themeText} maxSize="headline" />
 				<View style={{ flexGrow: DIGITS_GROWTH }}>
-					<FittedBox aspectRatio={characterCount * CHARACTER_ASPECT_RATIO} minHeight={0}>
-						{(height) => (
-							<CountdownDigits
-								countdown={countdown}
-								fontSize={Math.floor(height / DISPLAY_LINE_HEIGHT)}
-								colour={status.kind === "running" ? undefined : statusColour}
-							/>
-						)}
+					<FittedBox
+						aspectRatio={(digits?.length ?? characterCount) * CHARACTER_ASPECT_RATIO}
+						minHeight={0}
+					>
+						{(height) => {
+							const digitsProps = {
+								fontSize: Math.floor(height / DISPLAY_LINE_HEIGHT),
+								colour: status.kind === "running" ? undefined : statusColour,
+							};
+							if (digits === undefined)
+								return <CountdownDigits countdown={countdown} {...digitsProps} />;
+							return (
+								<DisplayText role="timer" {...digitsProps}>
+									{digits}
+								</DisplayText>
+							);
+						}}
 					</FittedBox>
 				</View>
 				<AudienceText size="label" isCentred>

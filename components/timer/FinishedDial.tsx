@@ -2,14 +2,11 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { formatMinutesSeconds } from "@/domain/durations";
 import { formatSessionOutcome } from "@/domain/quick-improv/run-labels";
-import { createPausedCountdown, getOverrunSec, getTotalMs } from "@/domain/timer/countdown";
-import { useCountdownReading } from "@/hooks/timer/use-countdown-reading";
+import { createPausedCountdown, getTotalMs } from "@/domain/timer/countdown";
+import { useOverrunDigits } from "@/hooks/quick-improv/use-overrun-digits";
 import { usePalette } from "@/hooks/use-palette";
 import type { FinishedRun } from "@/store/app-store";
 import { DialFace } from "./DialFace";
-
-/** After this long the scene has ended, and the count would only measure the summary's age. */
-const MAX_OVERRUN_SEC = 300;
 
 /** The time that a stopped run lasted, or by how much the scene has run over its deadline. */
 export function FinishedDial({ finishedRun }: { finishedRun: FinishedRun }): ReactNode {
@@ -18,10 +15,7 @@ export function FinishedDial({ finishedRun }: { finishedRun: FinishedRun }): Rea
 	const { session, run } = finishedRun;
 	const { plannedSec, actualSec, completed } = session;
 	const caption = formatSessionOutcome(session, t);
-	const overrunSec = useCountdownReading(run.countdown, (countdown, nowMs) => {
-		const sinceDeadlineSec = completed ? getOverrunSec(countdown, nowMs) : 0;
-		return sinceDeadlineSec > MAX_OVERRUN_SEC ? 0 : sinceDeadlineSec;
-	});
+	const overrunDigits = useOverrunDigits(finishedRun);
 
 	if (completed) {
 		return (
@@ -30,7 +24,7 @@ export function FinishedDial({ finishedRun }: { finishedRun: FinishedRun }): Rea
 				colour={palette.error}
 				trackColour={palette.error}
 				overline={t("summary.played", { duration: formatMinutesSeconds(actualSec) })}
-				digits={overrunSec > 0 ? `+${formatMinutesSeconds(overrunSec)}` : undefined}
+				digits={overrunDigits}
 				digitsColour={palette.error}
 				caption={caption}
 			/>

@@ -230,9 +230,23 @@ const visitAudienceView: Tour = async ({ preview, sample, inspectState }) => {
 	await inspectSlide("result");
 };
 
+const visitBlankCard: Tour = async ({ preview, sample, inspectState }) => {
+	await preview.open({ sample });
+	await preview.press("home.resumeMatch");
+	await preview.press("board.reveal");
+	await preview.press("programme.editCard");
+	await preview.fillField("card.theme", "");
+	await preview.press("actions.save");
+	await preview.press("audience.open");
+	await preview.press("board.setTheme");
+	await preview.press("home.drawTheme");
+	await inspectState("theme-panel");
+};
+
 export const PLAY_TOURS = {
 	board: visitBoard,
 	"compared-card": visitComparedCard,
 	turns: visitTurns,
 	audience: visitAudienceView,
+	"blank-card": visitBlankCard,
 };

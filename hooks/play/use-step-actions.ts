@@ -1,4 +1,5 @@
 import { useTranslation } from "react-i18next";
+import { findRevealedCard, isBlankCard } from "@/domain/match-queries";
 import { STAR_RANKS } from "@/domain/results/stars";
 import type { ButtonAction } from "@/hooks/button-action";
 import { useStarMenu } from "@/hooks/results/use-star-menu";
@@ -18,12 +19,14 @@ interface StepActions {
 interface StepHandlers {
 	showToss: () => void;
 	showFoulForm: () => void;
+	/** Replaces the card editor, which shows the card's note. */
+	showThemeForm: () => void;
 }
 
 /** Returns the actions that the board, the turn, the vote or the recap offers at the current step. */
 export function useStepActions(
 	match: Match,
-	{ showToss, showFoulForm }: StepHandlers,
+	{ showToss, showFoulForm, showThemeForm }: StepHandlers,
 ): StepActions {
 	const { t } = useTranslation();
 	const boardActions = useBoardActions(match, showToss);
@@ -40,7 +43,8 @@ export function useStepActions(
 				onPress: () => showStarMenu(rank),
 			}),
 		);
-		return { primary: null, secondary: starActions, tools: [] };
+		const hasPlayers = match.teams.some(({ players }) => players.length > 0);
+		return { primary: null, secondary: hasPlayers ? starActions : [], tools: [] };
 	}
 	if (match.phase?.kind === "vote") {
 		const secondary = [drawAction, ...match.teams.map(createTeamAction)];
@@ -49,8 +53,9 @@ export function useStepActions(
 	if (match.phase) return { ...turnActions, tools: [foulAction, ...turnActions.tools] };
 
 	const { primary, secondary, tools, swap } = boardActions;
+	const card = findRevealedCard(match);
 	return {
-		primary,
+		primary: card && isBlankCard(card) ? { ...primary, onPress: showThemeForm } : primary,
 		secondary: secondary.filter(({ isDisabled }) => !isDisabled),
 		tools: swap ? [foulAction, ...tools, swap] : [foulAction, ...tools],
 	};

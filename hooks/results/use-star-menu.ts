@@ -2,16 +2,17 @@ import { useTranslation } from "react-i18next";
 import { type MenuItem, useSheets } from "@/contexts/sheet-context";
 import { useAppStore } from "@/contexts/store-context";
 import { STAR_RANKS } from "@/domain/results/stars";
-import { useMatchMenuItems } from "@/hooks/programme/use-match-menu-items";
 import type { Match } from "@/models/match";
 import { awardStar } from "@/store/results/star-actions";
 
-/** Returns a function that shows the players who can receive a star. */
-export function useStarMenu(match: Match): (rank: (typeof STAR_RANKS)[number]) => void {
+/** Returns a function that shows the players who can receive a star, then `extraItems`. */
+export function useStarMenu(
+	match: Match,
+	extraItems: MenuItem[] = [],
+): (rank: (typeof STAR_RANKS)[number]) => void {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const { showMenu } = useSheets();
-	const { setupItem } = useMatchMenuItems(match);
 
 	return (rank) => {
 		const starIndex = STAR_RANKS.indexOf(rank);
@@ -36,7 +37,7 @@ export function useStarMenu(match: Match): (rank: (typeof STAR_RANKS)[number]) =
 					icon: "star-off-outline",
 					onPress: () => awardStar(store, match.id, starIndex, null),
 				},
-				{ ...setupItem, label: t("recap.addPlayers") },
+				...extraItems,
 			],
 		});
 	};

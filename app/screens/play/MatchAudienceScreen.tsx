@@ -6,9 +6,11 @@ import { ScoreBand } from "@/components/play/audience/ScoreBand";
 import { StarBand } from "@/components/play/audience/StarBand";
 import { FoulSlide } from "@/components/play/audience/slides/FoulSlide";
 import { TossSlide } from "@/components/play/audience/slides/TossSlide";
+import { ThemePanel } from "@/components/play/audience/ThemePanel";
 import { PeriodFitWarning } from "@/components/play/period/PeriodFitWarning";
 import { usePeriodSheetItem } from "@/components/play/period/use-period-sheet-item";
 import { PaletteContext } from "@/contexts/palette-context";
+import { findRevealedCard } from "@/domain/match-queries";
 import { listFoulOutcomes } from "@/domain/play/fouls";
 import { useBoardMenu } from "@/hooks/play/use-board-menu";
 import { useElapsedTurnDismissal } from "@/hooks/play/use-elapsed-turn-dismissal";
@@ -39,7 +41,7 @@ function AnnouncedSlide({
 
 /** Runs a whole match for the audience. It never shows a face-down card, a note or a notice. */
 export function MatchAudienceScreen({ match }: { match: Match }): ReactNode {
-	const [isFoulFormOpen, setIsFoulFormOpen] = useState(false);
+	const [panelKind, setPanelKind] = useState<"foul" | "theme" | null>(null);
 	const [announcementEntry, setAnnouncement] = useExpiringState<Announcement>(
 		null,
 		ANNOUNCEMENT_DURATION_MS,
@@ -52,16 +54,26 @@ export function MatchAudienceScreen({ match }: { match: Match }): ReactNode {
 			const previousTossNumber = announcement?.kind === "toss" ? announcement.tossNumber : 0;
 			setAnnouncement({ kind: "toss", tossNumber: previousTossNumber + 1 });
 		},
-		showFoulForm: () => setIsFoulFormOpen(true),
+		showFoulForm: () => setPanelKind("foul"),
+		showThemeForm: () => setPanelKind("theme"),
 	});
-	const closeFoulForm = (): void => setIsFoulFormOpen(false);
+	const closePanel = (): void => setPanelKind(null);
 	const isFinished = match.status === "finished";
 	useElapsedTurnDismissal(match.id);
 
 	function announceFoul(): void {
-		closeFoulForm();
+		closePanel();
 		// `match` is still the value from before the foul.
 		setAnnouncement({ kind: "foul", foulIndex: match.fouls.length });
+	}
+
+	function renderPanel(): ReactNode {
+		if (panelKind === "foul")
+			return <FoulPanel match={match} onSubmitted={announceFoul} onCancel={closePanel} />;
+		const card = findRevealedCard(match);
+		return (
+			panelKind === "theme" && card && <ThemePanel match={match} card={card} onClose={closePanel} />
+		);
 	}
 
 	return (
@@ -75,13 +87,9 @@ export function MatchAudienceScreen({ match }: { match: Match }): ReactNode {
 					warning: <PeriodFitWarning match={match} />,
 				}}
 				onAction={() => setAnnouncement(null)}
-				onClosePanel={closeFoulForm}
+				onClosePanel={closePanel}
 				band={isFinished ? <StarBand match={match} /> : <ScoreBand match={match} />}
-				panel={
-					isFoulFormOpen && (
-						<FoulPanel match={match} onSubmitted={announceFoul} onCancel={closeFoulForm} />
-					)
-				}
+				panel={renderPanel()}
 			>
 				<AnnouncedSlide match={match} announcement={announcement} />
 			</AudienceLayout>

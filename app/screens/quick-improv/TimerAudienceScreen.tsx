@@ -13,6 +13,7 @@ import {
 	formatTurnDetails,
 } from "@/domain/quick-improv/run-labels";
 import { createPausedCountdown, getTotalMs, isRunning } from "@/domain/timer/countdown";
+import { useOverrunDigits } from "@/hooks/quick-improv/use-overrun-digits";
 import { usePendingRunActions } from "@/hooks/quick-improv/use-pending-run-actions";
 import {
 	useNextQuickTurnAction,
@@ -47,12 +48,10 @@ function RunView({ run }: { run: QuickRun }): ReactNode {
 	);
 }
 
-function FinishedRunView({
-	finishedRun: { run, session },
-}: {
-	finishedRun: FinishedRun;
-}): ReactNode {
+function FinishedRunView({ finishedRun }: { finishedRun: FinishedRun }): ReactNode {
 	const { t } = useTranslation();
+	const { run, session } = finishedRun;
+	const overrunDigits = useOverrunDigits(finishedRun);
 	const palette = usePalette();
 	const primary = useNextQuickTurnAction(run);
 	const totalSec = getTotalMs(run.countdown) / 1000;
@@ -62,6 +61,7 @@ function FinishedRunView({
 				themeText={run.themeText}
 				countdown={createPausedCountdown(totalSec, totalSec - session.actualSec)}
 				details={formatSlideDetails(run, t)}
+				digits={overrunDigits}
 				caption={formatSessionOutcome(session, t)}
 				colour={session.completed ? palette.error : undefined}
 			/>

@@ -37,7 +37,7 @@ interface AudienceLayoutProps {
 	onAction?: () => void;
 	/** Stays under the slide and the panel. */
 	band?: ReactNode;
-	/** Replaces the controls, beside or under a smaller slide. */
+	/** Replaces the controls. The slide takes the space that it leaves. */
 	panel?: ReactNode;
 	/** Called by Android's Back, in place of leaving, while `panel` is set. */
 	onClosePanel?: () => void;

@@ -7,6 +7,7 @@ import { ListRow } from "@/components/ui/ListRow";
 import { joinDetails } from "@/domain/labels";
 import { getTeam } from "@/domain/match-queries";
 import { STAR_RANKS } from "@/domain/results/stars";
+import { useMatchMenuItems } from "@/hooks/programme/use-match-menu-items";
 import { useStarMenu } from "@/hooks/results/use-star-menu";
 import { usePalette } from "@/hooks/use-palette";
 import type { Match } from "@/models/match";
@@ -19,7 +20,8 @@ interface StarRowProps {
 function StarRow({ match, rank }: StarRowProps): ReactNode {
 	const { t } = useTranslation();
 	const palette = usePalette();
-	const showStarMenu = useStarMenu(match);
+	const { setupItem } = useMatchMenuItems(match);
+	const showStarMenu = useStarMenu(match, [{ ...setupItem, label: t("recap.addPlayers") }]);
 	const star = match.stars[STAR_RANKS.indexOf(rank)] ?? null;
 	const rankLabel = t(`match.star.${rank}`);
 

@@ -32,6 +32,8 @@ export function PulsingScore({
 	useEffect(() => {
 		if (totalPoints !== previousPoints)
 			scale.set(withSequence(withTiming(PULSE_SCALE), withTiming(1)));
+		// A screen that is hidden during the pulse cancels it midway.
+		return () => scale.set(1);
 	}, [totalPoints, previousPoints, scale]);
 
 	return (

@@ -2,8 +2,14 @@ import { act, screen } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
 import type { Match } from "@/models/match";
 import { DEFAULT_QUICK_OPTIONS } from "@/models/session";
-import { createTestCards, createTestFoul, createTestMatch } from "@/test/factories";
-import { getControl, pressControls } from "@/test/interactions";
+import type { StoredData } from "@/models/stored-data";
+import {
+	createTestCards,
+	createTestFoul,
+	createTestMatch,
+	createTestTheme,
+} from "@/test/factories";
+import { fillField, getControl, pressControls } from "@/test/interactions";
 import { resumeMatch, startQuickTimer } from "@/test/open-screens";
 import {
 	advanceTime,
@@ -134,6 +140,69 @@ describe("the audience view of a match", () => {
 	});
 });
 
+describe("a blank card in the audience view", () => {
+	async function openThemePanel(data: Partial<StoredData> = {}): Promise<void> {
+		const cards = createTestCards([{ themeText: "", note: "Dim the lights" }]);
+		await resumeMatch({ ...MATCH, cards }, data);
+		await pressControls("Audience view", "Reveal card", "Set theme");
+	}
+
+	it("does not show its note while its theme is set", async () => {
+		await openThemePanel();
+
+		expect(screen.queryByDisplayValue(PRIVATE_TEXT)).not.toBeOnTheScreen();
+	});
+
+	it("takes a typed theme", async () => {
+		await openThemePanel();
+		await fillField("Theme", " A long  wait ");
+
+		await pressControls("Save");
+
+		expect(screen.getByTestId("audience-slide")).toHaveTextContent(/A long wait/);
+	});
+
+	it("takes a drawn theme", async () => {
+		await openThemePanel({ themes: [createTestTheme()] });
+
+		await pressControls("Draw a theme", "Save");
+
+		expect(screen.getByTestId("audience-slide")).toHaveTextContent(/The spare key/);
+	});
+
+	it("says when no theme is left to draw", async () => {
+		await openThemePanel({ themes: [] });
+
+		await pressControls("Draw a theme");
+
+		expect(screen.getByText("Your bank has no unused theme for this card")).toBeOnTheScreen();
+	});
+});
+
+describe("the stars in the audience view", () => {
+	it("offer no item that opens the setup", async () => {
+		await openAudienceView();
+
+		await pressControls("More actions", "End match", "End match", "First star");
+
+		expect(screen.queryByText("Add players to the teams")).not.toBeOnTheScreen();
+	});
+
+	it("are not offered when no team has players", async () => {
+		const [red, blue] = MATCH.teams;
+		await openAudienceView({
+			teams: [
+				{ ...red, players: [] },
+				{ ...blue, players: [] },
+			],
+		});
+
+		await pressControls("More actions", "End match", "End match");
+
+		expect(screen.queryByRole("button", { name: "First star" })).not.toBeOnTheScreen();
+	});
+});
+
 describe("the controls of the audience view", () => {
 	it("are hidden 6 s after the last action", async () => {
 		await openAudienceView();
@@ -191,6 +260,12 @@ describe("the audience view of the quick timer", () => {
 
 		expect(screen.getByText(/^Second team · turn 2 of 2/)).toBeOnTheScreen();
 		expect(screen.getByRole("timer")).toHaveTextContent("1:00");
+	});
+
+	it("counts the overrun", async () => {
+		await suspendApp(await openComparedRun(), 72_000);
+
+		expect(screen.getByRole("timer")).toHaveTextContent("+0:12");
 	});
 
 	it("reopens after a restart", async () => {
