@@ -23,7 +23,7 @@ const visitFileFaults: Tour = async ({ preview, sample, inspectState }) => {
 	for (const fault of ["failed-export", "pending-files"]) {
 		await preview.open({ sample, fault });
 		await preview.openTab("Matches");
-		await preview.getControl(/^(League night 3|Soirée de ligue 3)/).click();
+		await preview.getControl(/^(New Year friendly|Amical du Nouvel An)/).click();
 		await preview.press("recap.exportPdf");
 		await inspectState(fault);
 	}

@@ -141,7 +141,7 @@ export const fileImport: typeof english = {
 			otherWarnings_one: "{{count}} autre cellule est signalée dans la liste.",
 			otherWarnings_other: "{{count}} autres cellules sont signalées dans la liste.",
 			missingDurations:
-				"Aucune colonne ne donne la durée\u00a0: chaque carton prend celle de sa catégorie, ou 3:00.",
+				"Aucune colonne ne donne la durée\u00a0: chaque carton prend celle de sa catégorie, ou 3\u00a0min.",
 			missingNatures_one: "{{count}} carton n’a pas de nature\u00a0: il est mixte.",
 			missingNatures_other: "{{count}} cartons n’ont pas de nature\u00a0: ils sont mixtes.",
 		},
