@@ -2,6 +2,7 @@ import { startCountdown } from "@/domain/timer/countdown";
 import type { Match } from "@/models/match";
 import { createTestCards, createTestMatch, TEST_NOW_MS } from "@/test/factories";
 import { getAudienceSlide } from "./audience";
+import { recordVote } from "./play";
 
 const countdown = startCountdown(30, TEST_NOW_MS);
 const revealed = { cards: createTestCards([{ state: "revealed" }]) };
@@ -21,6 +22,18 @@ describe("getAudienceSlide", () => {
 		["result", "for a finished match", { ...played, status: "finished" }],
 	])("returns %s %s", (expectedKind, _condition, overrides) => {
 		expect(getAudienceSlide(createTestMatch(overrides)).kind).toBe(expectedKind);
+	});
+
+	it("returns the point of the last vote when the clock was set back before it", () => {
+		const cards = createTestCards([
+			{ winnerTeamId: "red", playedAt: "2027-01-09T19:50:00.000Z" },
+			{ state: "revealed" },
+		]);
+		const match = createTestMatch({ cards, phase: { kind: "vote" } });
+
+		const slide = getAudienceSlide(recordVote(match, "blue", TEST_NOW_MS));
+
+		expect(slide).toMatchObject({ card: { id: "card-2" } });
 	});
 
 	it("returns the point of the card with the latest playedAt", () => {
