@@ -7,8 +7,10 @@ const MAX_OVERRUN_SEC = 99 * 60 + 59;
 /** Returns "11 min left", rounded up, or "2 min over", rounded down. */
 export function formatPeriodTimeLeft(remainingSec: number, t: TFunction): string {
 	const minutes = Math.ceil(remainingSec / 60);
-	if (minutes === 0) return t("periodClock.timeUp");
-	return t(minutes > 0 ? "periodClock.left" : "periodClock.over", { minutes: Math.abs(minutes) });
+	if (minutes === 0) return t("periodCountdown.timeUp");
+	return t(minutes > 0 ? "periodCountdown.left" : "periodCountdown.over", {
+		minutes: Math.abs(minutes),
+	});
 }
 
 /** Returns "11:20", or "+2:05" during the overrun. */

@@ -19,7 +19,7 @@ export function formatRunTurn(
 	return turns.length === 1 ? t("card.natureTitle.mixed") : t("timer.turn", position);
 }
 
-/** Says how a session ended. Time added with "+30 s" is not part of `plannedSec`. */
+/** Returns the label of the outcome of `session`. Time added with "+30 s" is not part of `plannedSec`. */
 export function formatSessionOutcome(session: SessionRecord, t: TFunction): string {
 	if (session.completed) return t("summary.completed");
 	return t(

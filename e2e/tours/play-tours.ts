@@ -32,7 +32,7 @@ const visitBoard: Tour = async ({ preview, sample, inspectState }) => {
 	await inspectState("play-next");
 	await preview.closeSheet();
 	await preview.press("actions.more");
-	await preview.press("periodClock.title");
+	await preview.press("periodCountdown.title");
 	await inspectState("period-clock");
 	await preview.press("actions.done");
 	await preview.press("puck.title");

@@ -33,7 +33,7 @@ const visitNewMatch: Tour = async ({ preview, inspectState }) => {
 	await waitForFieldLabel(preview, preview.t("setup.roster", { teamNumber: 1 }));
 	await inspectState("adding-players");
 	await preview.press("actions.done");
-	await preview.press("actions.increase", { name: preview.t("setup.periodClock") });
+	await preview.press("actions.increase", { name: preview.t("setup.periodCountdown") });
 	await inspectState("roster");
 	await preview.getControl("Alex 2").click();
 	await preview.fillField("roster.name", "noor");
@@ -120,7 +120,7 @@ const visitCardEditor: Tour = async ({ preview, sample, inspectState }) => {
 	await preview.press("actions.save");
 	await preview.press("actions.more");
 	await preview.press("setup.edit");
-	await preview.press("actions.increase", { name: preview.t("setup.periodClock") });
+	await preview.press("actions.increase", { name: preview.t("setup.periodCountdown") });
 	await preview.press("actions.save");
 	await inspectState("estimates");
 	await preview.press("addCards.title");

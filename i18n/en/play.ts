@@ -68,7 +68,7 @@ export const play = {
 		announceFirst: "To announce first",
 		scoreChange: "From {{from}} to {{to}} points",
 	},
-	periodClock: {
+	periodCountdown: {
 		title: "Period clock",
 		left: "{{minutes}}\u00a0min left",
 		over: "{{minutes}}\u00a0min over",

@@ -70,7 +70,7 @@ export const play: typeof english = {
 		announceFirst: "À annoncer d’abord",
 		scoreChange: "De {{from}} à {{to}} points",
 	},
-	periodClock: {
+	periodCountdown: {
 		title: "Chrono de période",
 		left: "Reste\u00a0{{minutes}}\u00a0min",
 		over: "Dépassée de {{minutes}}\u00a0min",

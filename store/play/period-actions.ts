@@ -23,7 +23,7 @@ export function adjustPeriodCountdown(store: AppStore, matchId: string, offsetSe
 
 export function resetPeriodCountdown(store: AppStore, matchId: string): void {
 	updateMatchWithUndo(store, matchId, period.resetPeriodCountdown, () => [
-		{ key: "periodClock.wasReset" },
+		{ key: "periodCountdown.wasReset" },
 	]);
 }
 

@@ -33,7 +33,7 @@ function readClocks(): ClockReading {
 
 /**
  * Returns by how much the wall clock was set back between two readings, or 0. A forward correction
- * cannot be told from sleep, during which the monotonic clock stops, so countdowns follow it.
+ * is indistinguishable from sleep, during which the monotonic clock stops, so countdowns follow it.
  */
 function getSetbackMs(previous: ClockReading, current: ClockReading): number {
 	const setbackMs = current.monotonicMs - previous.monotonicMs - (current.wallMs - previous.wallMs);

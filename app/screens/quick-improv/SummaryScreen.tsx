@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { MainPaneLayout } from "@/components/layout/MainPaneLayout";
+import { FinishedDial } from "@/components/quick-improv/FinishedDial";
 import { RunHeading } from "@/components/quick-improv/RunHeading";
 import { RunTurnIndicator } from "@/components/quick-improv/RunTurnIndicator";
-import { FinishedDial } from "@/components/timer/FinishedDial";
 import { ActionButton } from "@/components/ui/ActionButton";
 import { ButtonRow } from "@/components/ui/ButtonRow";
 import { useAppState, useAppStore } from "@/contexts/store-context";

@@ -37,7 +37,7 @@ export function PeriodCountdownSheet({ matchId, onClose }: PeriodCountdownSheetP
 	const countdown = match.periodCountdown;
 	const actions = {
 		start: {
-			label: t("periodClock.start"),
+			label: t("periodCountdown.start"),
 			icon: "play",
 			onPress: () => startPeriodCountdown(store, matchId),
 		},
@@ -73,7 +73,7 @@ export function PeriodCountdownSheet({ matchId, onClose }: PeriodCountdownSheetP
 				<TileRow actions={adjustActions} />
 			) : (
 				<AppText isMuted isCentred>
-					{t("periodClock.notStarted")}
+					{t("periodCountdown.notStarted")}
 				</AppText>
 			)}
 			<ButtonRow

@@ -21,7 +21,9 @@ export function PeriodFitWarning({ match }: { match: Match }): ReactNode {
 	return (
 		<Callout
 			severity="warning"
-			message={t("periodClock.willNotFit", { duration: formatRoundedDuration(estimatedSec, t) })}
+			message={t("periodCountdown.willNotFit", {
+				duration: formatRoundedDuration(estimatedSec, t),
+			})}
 		/>
 	);
 }

@@ -8,7 +8,7 @@ import { PeriodCountdownSheet } from "./PeriodCountdownSheet";
 export function usePeriodSheetItem(match: Match): MenuItem | false {
 	const { t } = useTranslation();
 	const { showCustomSheet } = useSheets();
-	const title = t("periodClock.title");
+	const title = t("periodCountdown.title");
 
 	if (findPeriodDurationSec(match) === null) return false;
 	return {

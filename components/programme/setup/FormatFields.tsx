@@ -52,10 +52,12 @@ export function FormatFields({ form, match }: FormatFieldsProps): ReactNode {
 				</>
 			)}
 			<StepperField
-				label={t("setup.periodClock")}
+				label={t("setup.periodCountdown")}
 				value={values.periodDurationSec ?? 0}
 				range={PERIOD_DURATION_RANGES[values.periodDurationSec === null ? "off" : "on"]}
-				formatValue={(sec) => (sec === 0 ? t("setup.periodClockOff") : formatExactDuration(sec, t))}
+				formatValue={(sec) =>
+					sec === 0 ? t("setup.periodCountdownOff") : formatExactDuration(sec, t)
+				}
 				isCompact={isNarrow}
 				onChange={(sec) => updateValues({ periodDurationSec: sec === 0 ? null : sec })}
 			/>

@@ -77,7 +77,7 @@ export function AttendanceList({ group }: { group: PlayerGroup }): ReactNode {
 					<ActionButton
 						variant="text"
 						isAtRowEnd
-						label={t(isEveryonePresent ? "groups.untickAll" : "groups.tickAll")}
+						label={t(isEveryonePresent ? "groups.uncheckAll" : "groups.checkAll")}
 						onPress={() => setPresence(store, group.id, group.playerNames, !isEveryonePresent)}
 					/>
 				}

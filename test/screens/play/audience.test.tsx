@@ -36,7 +36,7 @@ async function openAudienceView(overrides: Partial<Match> = {}) {
 }
 
 describe("the audience view of a match", () => {
-	it("shows the score, the fouls and the period clock", async () => {
+	it("shows the score, the fouls and the period countdown", async () => {
 		await openAudienceView({ periodDurationSec: 1800 });
 
 		expect(screen.getByLabelText("Red Herrings, 1 point, 0 fouls")).toBeOnTheScreen();
@@ -72,7 +72,7 @@ describe("the audience view of a match", () => {
 		expect(screen.queryByText(/Card discarded|could not be played/)).not.toBeOnTheScreen();
 	});
 
-	it("shows the clock and the team that is playing", async () => {
+	it("shows the countdown and the playing team", async () => {
 		const device = await openAudienceView();
 		await pressControls("Reveal card", "Play");
 

@@ -33,7 +33,7 @@ describe("a group", () => {
 		);
 	}
 
-	it("names on the card the pasted people who are ticked", async () => {
+	it("lists only the pasted players that are checked", async () => {
 		await openQuickImprov();
 		await pressControls("Group", "New group");
 		await fillField("People", "Noor, Sam, Inès");
@@ -224,7 +224,7 @@ describe("a category left out of Random", () => {
 });
 
 describe("the card", () => {
-	it("says when its category needs more players than are set", async () => {
+	it("shows a warning when players is below the minPlayerCount of its category", async () => {
 		await openQuickImprov(
 			{ players: 1 },
 			{ categories: [createTestCategory({ minPlayerCount: 2 })] },

@@ -6,7 +6,7 @@ import { createPausedCountdown, getTotalMs } from "@/domain/timer/countdown";
 import { useOverrunDigits } from "@/hooks/quick-improv/use-overrun-digits";
 import { usePalette } from "@/hooks/use-palette";
 import type { FinishedRun } from "@/store/app-store";
-import { DialFace } from "./DialFace";
+import { DialFace } from "../timer/DialFace";
 
 /** The time that a stopped run lasted, or by how much the scene has run over its deadline. */
 export function FinishedDial({ finishedRun }: { finishedRun: FinishedRun }): ReactNode {
