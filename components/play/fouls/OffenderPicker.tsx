@@ -34,7 +34,6 @@ function TeamChoice({ match, team, values, cellHeight, onChange }: TeamProps): R
 	const palette = usePalette();
 	const isSelected = values.teamId === team.id;
 	const isOpponentSelected = !isSelected && values.teamId !== undefined;
-	const teamFill = useTeamFill(team.colour);
 	const colour = isOpponentSelected ? palette.text : getTeamTextColour(team.colour);
 	const foulTotal = calculateFoulTotal(match, team.id);
 	return (
@@ -45,7 +44,8 @@ function TeamChoice({ match, team, values, cellHeight, onChange }: TeamProps): R
 			accessibilityHint={formatFoulTotal(match.rules, foulTotal, t)}
 			onPress={() => onChange({ teamId: team.id, playerName: null })}
 			style={[
-				isOpponentSelected ? { backgroundColor: palette.raised } : teamFill,
+				useTeamFill(team.colour),
+				isOpponentSelected && { backgroundColor: palette.raised },
 				{
 					flex: 1,
 					minHeight: cellHeight,
