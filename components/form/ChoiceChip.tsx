@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import type { StyleProp, TextStyle, ViewStyle } from "react-native";
-import { AppText } from "@/components/ui/AppText";
-import { Touchable } from "@/components/ui/Touchable";
+import { Touchable } from "@/components/ui/buttons/Touchable";
+import { AppText } from "@/components/ui/text/AppText";
 import { usePalette } from "@/hooks/use-palette";
 import { CORNER, SPACING, STROKE } from "@/theme/tokens";
 

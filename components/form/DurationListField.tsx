@@ -1,13 +1,13 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/ui/ActionButton";
 import { AppIcon } from "@/components/ui/AppIcon";
-import { AppText } from "@/components/ui/AppText";
-import { ButtonRow } from "@/components/ui/ButtonRow";
-import { DisplayText } from "@/components/ui/DisplayText";
+import { ActionButton } from "@/components/ui/buttons/ActionButton";
+import { ButtonRow } from "@/components/ui/buttons/ButtonRow";
+import { Touchable } from "@/components/ui/buttons/Touchable";
 import { Panel } from "@/components/ui/Panel";
 import { Row } from "@/components/ui/Row";
-import { Touchable } from "@/components/ui/Touchable";
+import { AppText } from "@/components/ui/text/AppText";
+import { DisplayText } from "@/components/ui/text/DisplayText";
 import { formatMinutesSeconds } from "@/domain/durations";
 import { usePalette } from "@/hooks/use-palette";
 import type { NumberRange } from "@/models/limits";

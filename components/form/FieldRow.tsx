@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/Row";
+import { AppText } from "@/components/ui/text/AppText";
 import { useLayout } from "@/hooks/use-layout";
 import { SPACING } from "@/theme/tokens";
 

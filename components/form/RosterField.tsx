@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ActionButton } from "@/components/ui/ActionButton";
-import { AppText } from "@/components/ui/AppText";
+import { ActionButton } from "@/components/ui/buttons/ActionButton";
+import { Touchable } from "@/components/ui/buttons/Touchable";
 import { Row } from "@/components/ui/Row";
-import { Touchable } from "@/components/ui/Touchable";
+import { AppText } from "@/components/ui/text/AppText";
 import { applyInput, type RosterDraft, type RosterInput, removeName } from "@/domain/roster";
 import { usePalette } from "@/hooks/use-palette";
 import { CORNER, SPACING } from "@/theme/tokens";

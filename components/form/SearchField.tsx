@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { TextInput } from "react-native";
 import { useTheme } from "react-native-paper";
 import { AppIcon } from "@/components/ui/AppIcon";
-import { IconButton } from "@/components/ui/IconButton";
+import { IconButton } from "@/components/ui/buttons/IconButton";
 import { Row } from "@/components/ui/Row";
 import { usePalette } from "@/hooks/use-palette";
 import { CONTROL_HEIGHT, CORNER, SPACING } from "@/theme/tokens";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { AppText } from "@/components/ui/AppText";
+import { Touchable } from "@/components/ui/buttons/Touchable";
 import { Row } from "@/components/ui/Row";
-import { Touchable } from "@/components/ui/Touchable";
+import { AppText } from "@/components/ui/text/AppText";
 import { usePalette } from "@/hooks/use-palette";
 import { CORNER, SPACING, STROKE } from "@/theme/tokens";
 

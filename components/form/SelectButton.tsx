@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AppIcon } from "@/components/ui/AppIcon";
-import { AppText } from "@/components/ui/AppText";
-import { Touchable } from "@/components/ui/Touchable";
+import { Touchable } from "@/components/ui/buttons/Touchable";
+import { AppText } from "@/components/ui/text/AppText";
 import { useSheets } from "@/contexts/sheet-context";
 import { usePalette } from "@/hooks/use-palette";
 import type { IconName } from "@/theme/font-assets";

@@ -1,8 +1,8 @@
 import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { DisplayText } from "@/components/ui/DisplayText";
-import { IconButton } from "@/components/ui/IconButton";
+import { IconButton } from "@/components/ui/buttons/IconButton";
 import { Row } from "@/components/ui/Row";
+import { DisplayText } from "@/components/ui/text/DisplayText";
 import { useServices } from "@/contexts/services-context";
 import type { NumberRange } from "@/models/limits";
 import { DISPLAY_SIZE } from "@/theme/tokens";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { Switch } from "react-native-paper";
-import { Touchable } from "@/components/ui/Touchable";
+import { Touchable } from "@/components/ui/buttons/Touchable";
 import { FieldLabel } from "./FieldRow";
 
 interface SwitchFieldProps {

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { DisplayText } from "@/components/ui/DisplayText";
-import { IconButton } from "@/components/ui/IconButton";
+import { IconButton } from "@/components/ui/buttons/IconButton";
+import { Touchable } from "@/components/ui/buttons/Touchable";
 import { PressGuard } from "@/components/ui/PressGuard";
 import { Row } from "@/components/ui/Row";
-import { Touchable } from "@/components/ui/Touchable";
+import { DisplayText } from "@/components/ui/text/DisplayText";
 import { formatMinutesSeconds } from "@/domain/durations";
 import { usePalette } from "@/hooks/use-palette";
 import { MAX_COUNT } from "@/models/limits";

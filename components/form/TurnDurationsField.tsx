@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/Row";
 import { TitledGroup } from "@/components/ui/TitledGroup";
+import { AppText } from "@/components/ui/text/AppText";
 import { formatMinutesSeconds } from "@/domain/durations";
 import { DEFAULT_DURATION_SEC } from "@/models/card";
 import { RANGES } from "@/models/limits";

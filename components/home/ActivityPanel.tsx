@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { AppText } from "@/components/ui/AppText";
 import { Panel } from "@/components/ui/Panel";
 import { Row } from "@/components/ui/Row";
+import { AppText } from "@/components/ui/text/AppText";
 
 interface ActivityPanelProps {
 	title: string;

@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { NewMatchButton } from "@/components/programme/NewMatchButton";
 import { AppIcon } from "@/components/ui/AppIcon";
-import { AppText } from "@/components/ui/AppText";
 import { FittedBox } from "@/components/ui/FittedBox";
+import { AppText } from "@/components/ui/text/AppText";
 import { usePalette } from "@/hooks/use-palette";
 import { ActivityPanel } from "./ActivityPanel";
 

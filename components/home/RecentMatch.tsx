@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { CompactScoreboard } from "@/components/results/scores/CompactScoreboard";
 import { Scoreboard } from "@/components/results/scores/Scoreboard";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { ActionButton } from "@/components/ui/buttons/ActionButton";
 import { useLanguage } from "@/contexts/language-context";
 import { formatShortDate } from "@/domain/dates";
 import { formatCurrentPeriod } from "@/domain/labels";

@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from "react";
 import { View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { ActionButton } from "@/components/ui/buttons/ActionButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { usePalette } from "@/hooks/use-palette";
 import { MAX_WIDTH, SPACING, STROKE } from "@/theme/tokens";

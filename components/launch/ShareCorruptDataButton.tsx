@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { ActionButton } from "@/components/ui/buttons/ActionButton";
 import { Callout } from "@/components/ui/Callout";
 import { useServices } from "@/contexts/services-context";
 import { toCalendarDate } from "@/domain/dates";

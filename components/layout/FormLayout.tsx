@@ -7,7 +7,7 @@ import {
 	KeyboardStickyView,
 } from "react-native-keyboard-controller";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { ButtonRow, type RowButton } from "@/components/ui/ButtonRow";
+import { ButtonRow, type RowButton } from "@/components/ui/buttons/ButtonRow";
 import { Callout } from "@/components/ui/Callout";
 import { useLayout } from "@/hooks/use-layout";
 import { useMeasuredSize } from "@/hooks/use-measured-size";

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Snackbar, useTheme } from "react-native-paper";
-import { AppText } from "@/components/ui/AppText";
 import { PressGuard } from "@/components/ui/PressGuard";
+import { AppText } from "@/components/ui/text/AppText";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useIsScreenVisible } from "@/hooks/use-is-screen-visible";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
-import { AppText } from "@/components/ui/AppText";
+import { AppText } from "@/components/ui/text/AppText";
 import { SPACING } from "@/theme/tokens";
 import { ScreenLayout } from "./ScreenLayout";
 

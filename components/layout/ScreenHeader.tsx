@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText } from "@/components/ui/AppText";
-import { IconButton } from "@/components/ui/IconButton";
+import { IconButton } from "@/components/ui/buttons/IconButton";
 import { Row } from "@/components/ui/Row";
+import { AppText } from "@/components/ui/text/AppText";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useLayout } from "@/hooks/use-layout";
 import { CONTROL_HEIGHT, SPACING } from "@/theme/tokens";

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { ThemeHeading } from "@/components/timer/ThemeHeading";
 import { formatPlayers, joinDetails } from "@/domain/labels";
 import type { Improvisation } from "@/models/card";
-import { ThemeHeading } from "../timer/ThemeHeading";
 
 /** The theme being played, with its category and number of players. */
 export function ImprovisationHeading({

@@ -3,9 +3,9 @@ import { useTranslation } from "react-i18next";
 import { CountdownDial } from "@/components/timer/CountdownDial";
 import { DialFace } from "@/components/timer/DialFace";
 import { TurnIndicator } from "@/components/timer/TurnIndicator";
-import { AppText } from "@/components/ui/AppText";
 import { ColourMark } from "@/components/ui/ColourMark";
 import { Row } from "@/components/ui/Row";
+import { AppText } from "@/components/ui/text/AppText";
 import {
 	findMatchCountdown,
 	findPlayingTeam,

@@ -2,7 +2,7 @@ import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { IconButton } from "@/components/ui/IconButton";
+import { IconButton } from "@/components/ui/buttons/IconButton";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useAppState } from "@/contexts/store-context";
 import { formatCardTotals, formatPeriodName } from "@/domain/labels";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native-paper";
-import { MenuButton } from "@/components/ui/MenuButton";
+import { MenuButton } from "@/components/ui/buttons/MenuButton";
 import { useSheets } from "@/contexts/sheet-context";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { useMatchExport } from "@/hooks/import-export/use-match-export";

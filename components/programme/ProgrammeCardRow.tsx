@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, View } from "react-native";
 import { AppIcon } from "@/components/ui/AppIcon";
-import { useStartDrag } from "@/components/ui/SortableList";
+import { useStartDrag } from "@/components/ui/lists/SortableList";
 import { formatCardResult } from "@/domain/labels";
 import { isEditable, isInPlay } from "@/domain/match-queries";
 import { useCardMenus } from "@/hooks/programme/use-card-menus";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import type { ReorderableListReorderEvent } from "react-native-reorderable-list";
-import { SortableList } from "@/components/ui/SortableList";
+import { SortableList } from "@/components/ui/lists/SortableList";
 import { useAppStore } from "@/contexts/store-context";
 import { getDropPosition, listProgrammeRows } from "@/domain/programme/programme-rows";
 import { usePageStyle } from "@/hooks/use-page-style";

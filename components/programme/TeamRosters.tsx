@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { ListRow } from "@/components/ui/ListRow";
+import { ListRow } from "@/components/ui/lists/ListRow";
 import { joinTexts } from "@/i18n/isolate-text";
 import type { Match } from "@/models/match";
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { DialFace } from "@/components/timer/DialFace";
 import { formatMinutesSeconds } from "@/domain/durations";
 import { formatSessionOutcome } from "@/domain/quick-improv/run-labels";
 import { createPausedCountdown, getTotalMs } from "@/domain/timer/countdown";
 import { useOverrunDigits } from "@/hooks/quick-improv/use-overrun-digits";
 import { usePalette } from "@/hooks/use-palette";
 import type { FinishedRun } from "@/store/app-store";
-import { DialFace } from "../timer/DialFace";
 
 /** The time that a stopped run lasted, or by how much the scene has run over its deadline. */
 export function FinishedDial({ finishedRun }: { finishedRun: FinishedRun }): ReactNode {

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ButtonRow } from "@/components/ui/ButtonRow";
+import { ButtonRow } from "@/components/ui/buttons/ButtonRow";
 import { TitledGroup } from "@/components/ui/TitledGroup";
 import { useSheets } from "@/contexts/sheet-context";
 import { useAppState, useAppStore } from "@/contexts/store-context";

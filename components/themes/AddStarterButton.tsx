@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { ActionButton } from "@/components/ui/buttons/ActionButton";
 import { useAppStore } from "@/contexts/store-context";
 import { addStarterThemes } from "@/store/themes/theme-actions";
 

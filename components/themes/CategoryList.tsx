@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/ui/ActionButton";
 import { AppIcon } from "@/components/ui/AppIcon";
+import { ActionButton } from "@/components/ui/buttons/ActionButton";
+import { FLOATING_BUTTON_INSET, FloatingButton } from "@/components/ui/buttons/FloatingButton";
+import { IconButton } from "@/components/ui/buttons/IconButton";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { FLOATING_BUTTON_INSET, FloatingButton } from "@/components/ui/FloatingButton";
-import { IconButton } from "@/components/ui/IconButton";
-import { ListHeader } from "@/components/ui/ListHeader";
-import { ListRow } from "@/components/ui/ListRow";
-import { VirtualList } from "@/components/ui/VirtualList";
+import { ListHeader } from "@/components/ui/lists/ListHeader";
+import { ListRow } from "@/components/ui/lists/ListRow";
+import { VirtualList } from "@/components/ui/lists/VirtualList";
 import { useAppState } from "@/contexts/store-context";
 import { formatDurations, joinDetails } from "@/domain/labels";
 import {

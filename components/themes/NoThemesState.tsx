@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { ActionButton } from "@/components/ui/buttons/ActionButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { AddStarterButton } from "./AddStarterButton";

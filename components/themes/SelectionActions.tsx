@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText } from "@/components/ui/AppText";
-import { ButtonRow } from "@/components/ui/ButtonRow";
+import { ButtonRow } from "@/components/ui/buttons/ButtonRow";
+import { AppText } from "@/components/ui/text/AppText";
 import { useSheets } from "@/contexts/sheet-context";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import type { Theme } from "@/models/theme";

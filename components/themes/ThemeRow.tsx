@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/ui/ActionButton";
 import { AppIcon } from "@/components/ui/AppIcon";
-import { AppText } from "@/components/ui/AppText";
-import { ListRow } from "@/components/ui/ListRow";
+import { ActionButton } from "@/components/ui/buttons/ActionButton";
+import { ListRow } from "@/components/ui/lists/ListRow";
 import { Row } from "@/components/ui/Row";
+import { AppText } from "@/components/ui/text/AppText";
 import { useLanguage } from "@/contexts/language-context";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { formatRecentDate } from "@/domain/dates";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ActivityIndicator } from "react-native-paper";
-import { IconButton } from "@/components/ui/IconButton";
+import { IconButton } from "@/components/ui/buttons/IconButton";
 import { useLanguage } from "@/contexts/language-context";
 import { useSheets } from "@/contexts/sheet-context";
 import { useAppState, useAppStore } from "@/contexts/store-context";

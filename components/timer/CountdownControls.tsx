@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
-import { ButtonRow } from "@/components/ui/ButtonRow";
-import { TileRow } from "@/components/ui/TileRow";
+import { ButtonRow } from "@/components/ui/buttons/ButtonRow";
+import { TileRow } from "@/components/ui/buttons/TileRow";
 import type { CountdownActions } from "@/hooks/timer/use-countdown-actions";
 
 export function CountdownControls({ primary, secondary, tools }: CountdownActions): ReactNode {

@@ -1,11 +1,11 @@
-import { AppText } from "@/components/ui/AppText";
+import { AppText } from "@/components/ui/text/AppText";
 import { pressControls } from "@/test/interactions";
 import { startQuickTimer } from "@/test/open-screens";
 import { advanceTime } from "@/test/render-app";
 
 // All text goes through AppText, so its calls show which parts of the app rendered.
-jest.mock("@/components/ui/AppText", () => ({
-	AppText: jest.fn(jest.requireActual("@/components/ui/AppText").AppText),
+jest.mock("@/components/ui/text/AppText", () => ({
+	AppText: jest.fn(jest.requireActual("@/components/ui/text/AppText").AppText),
 }));
 
 describe("a tick", () => {

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { DisplayText } from "@/components/ui/DisplayText";
+import { DisplayText } from "@/components/ui/text/DisplayText";
 import { formatMinutesSeconds } from "@/domain/durations";
 import { getDisplayedSec } from "@/domain/timer/countdown";
 import { useCountdownReading } from "@/hooks/timer/use-countdown-reading";

@@ -1,8 +1,8 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { DisplayText } from "@/components/ui/DisplayText";
 import { FittedBox } from "@/components/ui/FittedBox";
+import { DisplayText } from "@/components/ui/text/DisplayText";
 import { formatMinutesSeconds } from "@/domain/durations";
 import { getDisplayedSec, getTotalMs } from "@/domain/timer/countdown";
 import { useCountdownReading } from "@/hooks/timer/use-countdown-reading";

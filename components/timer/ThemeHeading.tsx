@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { AppText } from "@/components/ui/AppText";
-import { FittedText } from "@/components/ui/FittedText";
+import { AppText } from "@/components/ui/text/AppText";
+import { FittedText } from "@/components/ui/text/FittedText";
 import { useLayout } from "@/hooks/use-layout";
 import { DISPLAY_SIZE } from "@/theme/tokens";
 

@@ -2,11 +2,11 @@ import type { ReactNode } from "react";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { usePalette } from "@/hooks/use-palette";
 import { SPACING } from "@/theme/tokens";
-import { ActionButton } from "./ActionButton";
 import { AppIcon } from "./AppIcon";
-import { AppText } from "./AppText";
+import { ActionButton } from "./buttons/ActionButton";
 import { Panel } from "./Panel";
 import { Row } from "./Row";
+import { AppText } from "./text/AppText";
 
 const MIN_MESSAGE_WIDTH = 200;
 

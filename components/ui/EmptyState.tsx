@@ -4,7 +4,7 @@ import { usePalette } from "@/hooks/use-palette";
 import type { IconName } from "@/theme/font-assets";
 import { CORNER, ICON_SIZE, MAX_WIDTH, SPACING } from "@/theme/tokens";
 import { AppIcon } from "./AppIcon";
-import { AppText } from "./AppText";
+import { AppText } from "./text/AppText";
 
 interface EmptyStateProps {
 	/** Without an icon, the content is at the top, where an open keyboard does not cover it. */

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { usePalette } from "@/hooks/use-palette";
 import { SPACING } from "@/theme/tokens";
-import { AppText } from "./AppText";
 import { Row } from "./Row";
+import { AppText } from "./text/AppText";
 
 interface SectionHeaderProps {
 	title: string;

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from "react";
 import { View } from "react-native";
 import { SPACING } from "@/theme/tokens";
-import { AppText } from "./AppText";
 import { SectionHeader } from "./SectionHeader";
+import { AppText } from "./text/AppText";
 
 interface TitledGroupProps extends ComponentProps<typeof SectionHeader> {
 	hint?: string;

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation/routes";
 import { ReceivedMatchPreview } from "@/components/import-export/match-file/ReceivedMatchPreview";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { ActionButton } from "@/components/ui/buttons/ActionButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useMatchFilePicker } from "@/hooks/import-export/use-match-file-picker";
 import { useAnnouncement } from "@/hooks/use-announcement";

@@ -4,7 +4,7 @@ import type { ScreenProps } from "@/app/navigation/routes";
 import { BackupContents } from "@/components/import-export/backup/BackupContents";
 import { PendingTaskScreen } from "@/components/layout/PendingTaskScreen";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { ActionButton } from "@/components/ui/buttons/ActionButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { useAnnouncement } from "@/hooks/use-announcement";

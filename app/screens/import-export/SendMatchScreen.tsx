@@ -5,10 +5,10 @@ import { MatchFileContents } from "@/components/import-export/match-file/MatchFi
 import { MatchVersion } from "@/components/import-export/match-file/MatchVersion";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { ScrollBody } from "@/components/layout/ScrollBody";
-import { ActionButton } from "@/components/ui/ActionButton";
-import { AppText } from "@/components/ui/AppText";
+import { ActionButton } from "@/components/ui/buttons/ActionButton";
 import { Callout } from "@/components/ui/Callout";
 import { Columns } from "@/components/ui/Columns";
+import { AppText } from "@/components/ui/text/AppText";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import {
 	createMatchFile,

@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { LaunchMessage } from "@/components/launch/LaunchMessage";
 import { ProblemList } from "@/components/launch/ProblemList";
 import { ShareCorruptDataButton } from "@/components/launch/ShareCorruptDataButton";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { ActionButton } from "@/components/ui/buttons/ActionButton";
 import type { StorageProblem } from "@/services/repository";
 
 interface StorageProblemScreenProps {

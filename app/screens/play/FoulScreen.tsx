@@ -9,7 +9,7 @@ import { FoulFields } from "@/components/play/fouls/FoulFields";
 import { FoulPeriodPicker } from "@/components/play/fouls/FoulPeriodPicker";
 import { HeaderCountdown } from "@/components/play/fouls/HeaderCountdown";
 import { PeriodStatus } from "@/components/play/period/PeriodStatus";
-import { IconButton } from "@/components/ui/IconButton";
+import { IconButton } from "@/components/ui/buttons/IconButton";
 import { findMatchCountdown } from "@/domain/play/play";
 import { useFoulForm } from "@/hooks/play/use-foul-form";
 import { useAppNavigation } from "@/hooks/use-app-navigation";

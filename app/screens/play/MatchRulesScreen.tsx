@@ -4,7 +4,7 @@ import { FormLayout } from "@/components/layout/FormLayout";
 import { PeriodStatus } from "@/components/play/period/PeriodStatus";
 import { ScoreOverview } from "@/components/results/scores/ScoreOverview";
 import { MatchRulesFields } from "@/components/settings/MatchRulesFields";
-import { AppText } from "@/components/ui/AppText";
+import { AppText } from "@/components/ui/text/AppText";
 import { useAppStore } from "@/contexts/store-context";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useForm } from "@/hooks/use-form";

@@ -17,7 +17,7 @@ import {
 	toSetupValues,
 } from "@/components/programme/setup/setup-form";
 import { TeamCard } from "@/components/programme/setup/TeamCard";
-import type { RowButton } from "@/components/ui/ButtonRow";
+import type { RowButton } from "@/components/ui/buttons/ButtonRow";
 import { Columns } from "@/components/ui/Columns";
 import { Row } from "@/components/ui/Row";
 import { useAppState, useAppStore } from "@/contexts/store-context";

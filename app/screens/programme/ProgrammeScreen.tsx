@@ -5,7 +5,7 @@ import { BlankCardsCallout } from "@/components/programme/BlankCardsCallout";
 import { ProgrammeActions } from "@/components/programme/ProgrammeActions";
 import { ProgrammeList } from "@/components/programme/ProgrammeList";
 import { ProgrammeOverview } from "@/components/programme/ProgrammeOverview";
-import { ButtonRow } from "@/components/ui/ButtonRow";
+import { ButtonRow } from "@/components/ui/buttons/ButtonRow";
 import { PressGuard } from "@/components/ui/PressGuard";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { formatRoundedDuration } from "@/domain/durations";

@@ -7,7 +7,7 @@ import {
 	ExcludedCategoriesField,
 	SuggestionKindsField,
 } from "@/components/quick-improv/DrawOptionFields";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { ActionButton } from "@/components/ui/buttons/ActionButton";
 import { Columns } from "@/components/ui/Columns";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 

@@ -7,7 +7,7 @@ import { SceneCard } from "@/components/quick-improv/card/SceneCard";
 import { EmptyBankPrompt } from "@/components/quick-improv/EmptyBankPrompt";
 import { QuickHeaderActions } from "@/components/quick-improv/QuickHeaderActions";
 import { QuickOptionFields } from "@/components/quick-improv/QuickOptionFields";
-import { ButtonRow } from "@/components/ui/ButtonRow";
+import { ButtonRow } from "@/components/ui/buttons/ButtonRow";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { formatActiveOptions } from "@/domain/quick-improv/run-labels";
 import { useQuickScene } from "@/hooks/quick-improv/use-quick-scene";

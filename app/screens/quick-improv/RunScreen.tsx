@@ -7,7 +7,7 @@ import { CountdownControls } from "@/components/timer/CountdownControls";
 import { CountdownDial } from "@/components/timer/CountdownDial";
 import { LastWarningPalette } from "@/components/timer/LastWarningPalette";
 import { MuteButton } from "@/components/timer/MuteButton";
-import { IconButton } from "@/components/ui/IconButton";
+import { IconButton } from "@/components/ui/buttons/IconButton";
 import { formatRunTurn } from "@/domain/quick-improv/run-labels";
 import { useQuickRunActions } from "@/hooks/quick-improv/use-quick-run-actions";
 import { useAppNavigation } from "@/hooks/use-app-navigation";

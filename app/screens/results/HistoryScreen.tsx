@@ -8,7 +8,7 @@ import { MatchHistory } from "@/components/results/history/MatchHistory";
 import { SessionHistory } from "@/components/results/history/SessionHistory";
 import { SeasonPane } from "@/components/results/season/SeasonPane";
 import { SeasonShareButton } from "@/components/results/season/SeasonShareButton";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { ActionButton } from "@/components/ui/buttons/ActionButton";
 import { Row } from "@/components/ui/Row";
 import { useSheets } from "@/contexts/sheet-context";
 import { useAppStore } from "@/contexts/store-context";

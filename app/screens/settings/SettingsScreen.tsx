@@ -6,7 +6,7 @@ import { ScrollBody } from "@/components/layout/ScrollBody";
 import { DataSettings } from "@/components/settings/DataSettings";
 import { DisplaySettings } from "@/components/settings/DisplaySettings";
 import { TimerSettings } from "@/components/settings/TimerSettings";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { ActionButton } from "@/components/ui/buttons/ActionButton";
 import { Columns } from "@/components/ui/Columns";
 import { TitledGroup } from "@/components/ui/TitledGroup";
 

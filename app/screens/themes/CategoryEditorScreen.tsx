@@ -5,7 +5,7 @@ import { StepperField } from "@/components/form/StepperField";
 import { TextField, type TextFieldRef } from "@/components/form/TextField";
 import { TurnDurationsField } from "@/components/form/TurnDurationsField";
 import { FormLayout } from "@/components/layout/FormLayout";
-import { IconButton } from "@/components/ui/IconButton";
+import { IconButton } from "@/components/ui/buttons/IconButton";
 import { useSheets } from "@/contexts/sheet-context";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { findCategoryByName } from "@/domain/themes/theme-bank";

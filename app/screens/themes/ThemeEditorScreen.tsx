@@ -5,7 +5,7 @@ import { SwitchField } from "@/components/form/SwitchField";
 import { TextField } from "@/components/form/TextField";
 import { FormLayout } from "@/components/layout/FormLayout";
 import { CategoryField } from "@/components/themes/CategoryField";
-import { IconButton } from "@/components/ui/IconButton";
+import { IconButton } from "@/components/ui/buttons/IconButton";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { findThemeByText } from "@/domain/themes/theme-bank";
 import { useForm } from "@/hooks/use-form";

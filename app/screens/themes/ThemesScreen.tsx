@@ -8,7 +8,7 @@ import { CategoryList } from "@/components/themes/CategoryList";
 import { SelectionActions } from "@/components/themes/SelectionActions";
 import { ThemeList } from "@/components/themes/ThemeList";
 import { ThemesMenu } from "@/components/themes/ThemesMenu";
-import { IconButton } from "@/components/ui/IconButton";
+import { IconButton } from "@/components/ui/buttons/IconButton";
 import { PressGuard } from "@/components/ui/PressGuard";
 import type { CategoryFilter } from "@/domain/themes/search-themes";
 import { useThemeListState } from "@/hooks/themes/use-theme-list-state";

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AppIcon } from "@/components/ui/AppIcon";
-import { AppText } from "@/components/ui/AppText";
-import { DisplayText } from "@/components/ui/DisplayText";
-import { ListRow } from "@/components/ui/ListRow";
+import { ListRow } from "@/components/ui/lists/ListRow";
+import { AppText } from "@/components/ui/text/AppText";
+import { DisplayText } from "@/components/ui/text/DisplayText";
 import type { RestoredCollection } from "@/domain/import-export/backup/plan-restore";
 import type { RestoreCounts } from "@/domain/import-export/backup/restore-rows";
 import { usePalette } from "@/hooks/use-palette";

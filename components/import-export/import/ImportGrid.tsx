@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { SelectButton } from "@/components/form/SelectButton";
-import { AppText } from "@/components/ui/AppText";
+import { AppText } from "@/components/ui/text/AppText";
 import { parsePeriodHeading } from "@/domain/import-export/import/cells/headings";
 import { parseText, truncateText } from "@/domain/import-export/import/cells/parse-cells";
 import {

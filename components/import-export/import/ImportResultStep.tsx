@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
-import { ButtonRow } from "@/components/ui/ButtonRow";
+import { ButtonRow } from "@/components/ui/buttons/ButtonRow";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import type { ThemeImportPlan } from "@/domain/import-export/import/plan-theme-import";

@@ -2,7 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { TextField } from "@/components/form/TextField";
 import { FormLayout } from "@/components/layout/FormLayout";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { ActionButton } from "@/components/ui/buttons/ActionButton";
 import { Callout } from "@/components/ui/Callout";
 import { Columns } from "@/components/ui/Columns";
 import { TitledGroup } from "@/components/ui/TitledGroup";

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { CardRow } from "@/components/programme/CardRow";
-import { AppText } from "@/components/ui/AppText";
-import { ListHeader } from "@/components/ui/ListHeader";
-import { ListRow } from "@/components/ui/ListRow";
+import { ListHeader } from "@/components/ui/lists/ListHeader";
+import { ListRow } from "@/components/ui/lists/ListRow";
+import { AppText } from "@/components/ui/text/AppText";
 import { usePalette } from "@/hooks/use-palette";
 import type { PreviewRow } from "./preview-rows";
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { SwitchField } from "@/components/form/SwitchField";
-import { AppText } from "@/components/ui/AppText";
 import { Callout } from "@/components/ui/Callout";
+import { AppText } from "@/components/ui/text/AppText";
 import { useAppState } from "@/contexts/store-context";
 import type { MatchFile } from "@/domain/import-export/match-file/match-file-format";
 import { compareCategories } from "@/domain/import-export/match-file/receive-match";

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { ScrollBody } from "@/components/layout/ScrollBody";
-import { ButtonRow, type RowButton } from "@/components/ui/ButtonRow";
+import { ButtonRow, type RowButton } from "@/components/ui/buttons/ButtonRow";
 import { Columns } from "@/components/ui/Columns";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import type { MatchFile } from "@/domain/import-export/match-file/match-file-format";

@@ -10,11 +10,11 @@ import Animated, {
 } from "react-native-reanimated";
 import { SaveFailureCallout } from "@/components/layout/SaveFailureCallout";
 import { AppIcon } from "@/components/ui/AppIcon";
-import { AppText } from "@/components/ui/AppText";
-import { IconButton } from "@/components/ui/IconButton";
+import { IconButton } from "@/components/ui/buttons/IconButton";
+import { Touchable } from "@/components/ui/buttons/Touchable";
 import { PressGuard } from "@/components/ui/PressGuard";
 import { Row } from "@/components/ui/Row";
-import { Touchable } from "@/components/ui/Touchable";
+import { AppText } from "@/components/ui/text/AppText";
 import { type MenuRequest, useSheets } from "@/contexts/sheet-context";
 import type { ButtonAction } from "@/hooks/button-action";
 import { useAppNavigation } from "@/hooks/use-app-navigation";

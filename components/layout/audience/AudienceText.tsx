@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactNode } from "react";
 import { View } from "react-native";
-import { DisplayText } from "@/components/ui/DisplayText";
-import { FittedText } from "@/components/ui/FittedText";
+import { DisplayText } from "@/components/ui/text/DisplayText";
+import { FittedText } from "@/components/ui/text/FittedText";
 import { useAudienceScale } from "@/contexts/audience-scale-context";
 import { AUDIENCE_SIZE, DISPLAY_LINE_HEIGHT, FONT_FAMILY } from "@/theme/tokens";
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
-import { ActionButton } from "@/components/ui/ActionButton";
-import { AppText } from "@/components/ui/AppText";
+import { ActionButton } from "@/components/ui/buttons/ActionButton";
+import { AppText } from "@/components/ui/text/AppText";
 import type { DialogRequest } from "@/contexts/sheet-context";
 import { SPACING } from "@/theme/tokens";
 

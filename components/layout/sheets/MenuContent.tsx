@@ -1,9 +1,9 @@
 import { type ReactNode, useRef } from "react";
 import { FlatList, Platform, View } from "react-native";
 import { AppIcon } from "@/components/ui/AppIcon";
-import { AppText } from "@/components/ui/AppText";
+import { Touchable } from "@/components/ui/buttons/Touchable";
 import { ColourMark } from "@/components/ui/ColourMark";
-import { Touchable } from "@/components/ui/Touchable";
+import { AppText } from "@/components/ui/text/AppText";
 import type { MenuItem, MenuRequest } from "@/contexts/sheet-context";
 import { usePalette } from "@/hooks/use-palette";
 import { CONTROL_HEIGHT, SPACING } from "@/theme/tokens";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { TileRow } from "@/components/ui/TileRow";
+import { TileRow } from "@/components/ui/buttons/TileRow";
 import { listRemainingCards } from "@/domain/play/lifecycle";
 import type { ButtonAction } from "@/hooks/button-action";
 import { useFoulAction } from "@/hooks/play/use-foul-action";

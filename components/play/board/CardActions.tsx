@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/ui/ActionButton";
-import { AppText } from "@/components/ui/AppText";
-import { ButtonRow } from "@/components/ui/ButtonRow";
+import { ActionButton } from "@/components/ui/buttons/ActionButton";
+import { ButtonRow } from "@/components/ui/buttons/ButtonRow";
 import { ColourMark } from "@/components/ui/ColourMark";
 import { Row } from "@/components/ui/Row";
+import { AppText } from "@/components/ui/text/AppText";
 import { getStartingTeam } from "@/domain/match-queries";
 import type { BoardActions } from "@/hooks/play/use-board-actions";
 import type { Match } from "@/models/match";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { RefereeCard } from "@/components/programme/card/RefereeCard";
-import { IconButton } from "@/components/ui/IconButton";
+import { IconButton } from "@/components/ui/buttons/IconButton";
 import { useSheets } from "@/contexts/sheet-context";
 import { formatCardDetails, formatCardTheme, joinDetails } from "@/domain/labels";
 import { usePlayCard } from "@/hooks/play/use-play-card";

@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { AppText } from "@/components/ui/AppText";
+import { AppText } from "@/components/ui/text/AppText";
 import { useAnnouncement } from "@/hooks/use-announcement";
 
 /** The line above the foul form's button. */

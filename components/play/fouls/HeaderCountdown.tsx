@@ -1,8 +1,8 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { RemainingTime } from "@/components/timer/RemainingTime";
-import { DisplayText } from "@/components/ui/DisplayText";
 import { Row } from "@/components/ui/Row";
+import { DisplayText } from "@/components/ui/text/DisplayText";
 import { usePalette } from "@/hooks/use-palette";
 import type { Countdown } from "@/models/countdown";
 import { DISPLAY_SIZE, SPACING } from "@/theme/tokens";

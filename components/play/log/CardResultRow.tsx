@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ListRow } from "@/components/ui/ListRow";
+import { ListRow } from "@/components/ui/lists/ListRow";
 import {
 	formatCardDuration,
 	formatCardResult,

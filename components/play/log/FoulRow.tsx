@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AppIcon } from "@/components/ui/AppIcon";
-import { ListRow } from "@/components/ui/ListRow";
+import { ListRow } from "@/components/ui/lists/ListRow";
 import { formatFoulTitle, joinDetails } from "@/domain/labels";
 import { getOpponent, getTeam } from "@/domain/match-queries";
 import type { FoulOutcome } from "@/domain/play/fouls";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText } from "@/components/ui/AppText";
+import { AppText } from "@/components/ui/text/AppText";
 import { listStartedPeriods } from "@/domain/match-queries";
 import { listLogEntries } from "@/domain/play/log";
 import { useCorrectionMenu } from "@/hooks/play/use-correction-menu";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { ListHeader } from "@/components/ui/ListHeader";
+import { ListHeader } from "@/components/ui/lists/ListHeader";
 import { formatPeriodName, joinDetails } from "@/domain/labels";
 import { listPeriodCards } from "@/domain/match-queries";
 import type { Match } from "@/models/match";

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView } from "react-native";
-import { ActionButton } from "@/components/ui/ActionButton";
-import { AppText } from "@/components/ui/AppText";
-import { ButtonRow } from "@/components/ui/ButtonRow";
-import { TileRow } from "@/components/ui/TileRow";
+import { ActionButton } from "@/components/ui/buttons/ActionButton";
+import { ButtonRow } from "@/components/ui/buttons/ButtonRow";
+import { TileRow } from "@/components/ui/buttons/TileRow";
+import { AppText } from "@/components/ui/text/AppText";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { formatExactDuration } from "@/domain/durations";
 import { isPeriodPaused } from "@/domain/play/period-countdown";

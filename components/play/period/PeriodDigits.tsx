@@ -1,5 +1,5 @@
 import type { ReactNode } from "react";
-import { DisplayText } from "@/components/ui/DisplayText";
+import { DisplayText } from "@/components/ui/text/DisplayText";
 import { isPeriodPaused } from "@/domain/play/period-countdown";
 import { formatPeriodDigits } from "@/domain/play/period-labels";
 import { usePeriodRemainingSec } from "@/hooks/play/use-period-remaining-sec";

@@ -2,7 +2,7 @@ import { type ReactNode, useId } from "react";
 import { View, type ViewStyle } from "react-native";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
-import { FittedText } from "@/components/ui/FittedText";
+import { FittedText } from "@/components/ui/text/FittedText";
 import { useTeamFill } from "@/hooks/use-team-fill";
 import type { Team } from "@/models/team";
 import { PUCK_COLOURS } from "@/theme/palettes";

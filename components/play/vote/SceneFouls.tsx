@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import type { ViewProps } from "react-native";
-import { AppText } from "@/components/ui/AppText";
 import { ColourMark } from "@/components/ui/ColourMark";
 import { Panel } from "@/components/ui/Panel";
 import { Row } from "@/components/ui/Row";
+import { AppText } from "@/components/ui/text/AppText";
 import { joinDetails } from "@/domain/labels";
 import { getOpponent, getTeam } from "@/domain/match-queries";
 import { formatOffender } from "@/domain/play/foul-labels";

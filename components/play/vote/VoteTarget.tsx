@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AppIcon } from "@/components/ui/AppIcon";
-import { DisplayText } from "@/components/ui/DisplayText";
-import { FittedText } from "@/components/ui/FittedText";
+import { Touchable } from "@/components/ui/buttons/Touchable";
 import { Row } from "@/components/ui/Row";
-import { Touchable } from "@/components/ui/Touchable";
+import { DisplayText } from "@/components/ui/text/DisplayText";
+import { FittedText } from "@/components/ui/text/FittedText";
 import type { TeamScore } from "@/domain/results/scores";
 import { useLayout } from "@/hooks/use-layout";
 import { useTeamFill } from "@/hooks/use-team-fill";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText } from "@/components/ui/AppText";
-import { Touchable } from "@/components/ui/Touchable";
+import { Touchable } from "@/components/ui/buttons/Touchable";
+import { AppText } from "@/components/ui/text/AppText";
 import { useCardBackPhoto } from "@/hooks/programme/use-card-back-photo";
 import { usePalette } from "@/hooks/use-palette";
 import { CORNER, SPACING, STROKE } from "@/theme/tokens";

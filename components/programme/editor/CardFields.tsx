@@ -4,7 +4,7 @@ import { SegmentedControl } from "@/components/form/SegmentedControl";
 import { SelectField } from "@/components/form/SelectField";
 import { SwitchField } from "@/components/form/SwitchField";
 import { TurnDurationsField } from "@/components/form/TurnDurationsField";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { ActionButton } from "@/components/ui/buttons/ActionButton";
 import { useAppState } from "@/contexts/store-context";
 import { formatDurations } from "@/domain/labels";
 import { hasDurations, setCategory, setDurations } from "@/domain/programme/card-content";

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Columns } from "@/components/ui/Columns";
-import { ListHeader } from "@/components/ui/ListHeader";
-import { VirtualList } from "@/components/ui/VirtualList";
+import { ListHeader } from "@/components/ui/lists/ListHeader";
+import { VirtualList } from "@/components/ui/lists/VirtualList";
 import { useLayout } from "@/hooks/use-layout";
 import { usePageStyle } from "@/hooks/use-page-style";
 import type { Match } from "@/models/match";

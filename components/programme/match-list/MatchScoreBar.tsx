@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { ColourMark } from "@/components/ui/ColourMark";
-import { DisplayText } from "@/components/ui/DisplayText";
+import { DisplayText } from "@/components/ui/text/DisplayText";
 import { calculateResult, calculateScores, type TeamScore } from "@/domain/results/scores";
 import { usePalette } from "@/hooks/use-palette";
 import { useTeamFill } from "@/hooks/use-team-fill";

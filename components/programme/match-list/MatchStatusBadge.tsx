@@ -1,7 +1,7 @@
 import type { TFunction } from "i18next";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText } from "@/components/ui/AppText";
+import { AppText } from "@/components/ui/text/AppText";
 import { formatCurrentPeriod } from "@/domain/labels";
 import { calculateResult } from "@/domain/results/scores";
 import { usePalette } from "@/hooks/use-palette";

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { IconButton } from "@/components/ui/IconButton";
+import { IconButton } from "@/components/ui/buttons/IconButton";
 import { useSheets } from "@/contexts/sheet-context";
 import { useAppState } from "@/contexts/store-context";
 import { listEarlierTeams } from "@/domain/programme/match-list";

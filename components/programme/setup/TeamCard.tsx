@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { FieldMessage } from "@/components/form/FieldMessage";
 import { RosterField } from "@/components/form/RosterField";
-import { IconButton } from "@/components/ui/IconButton";
+import { IconButton } from "@/components/ui/buttons/IconButton";
 import { PressGuard } from "@/components/ui/PressGuard";
 import { Row } from "@/components/ui/Row";
 import { useAppStore } from "@/contexts/store-context";

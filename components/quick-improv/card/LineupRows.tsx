@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText } from "@/components/ui/AppText";
+import { Touchable } from "@/components/ui/buttons/Touchable";
 import { Row } from "@/components/ui/Row";
-import { Touchable } from "@/components/ui/Touchable";
+import { AppText } from "@/components/ui/text/AppText";
 import { useAppStore } from "@/contexts/store-context";
 import { splitIntoTeams } from "@/domain/quick-improv/rotation";
 import { formatNameList } from "@/domain/quick-improv/run-labels";

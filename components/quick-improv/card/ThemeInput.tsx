@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
-import { AppText } from "@/components/ui/AppText";
+import { AppText } from "@/components/ui/text/AppText";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { useLayout } from "@/hooks/use-layout";
 import { MAX_TEXT_LENGTH } from "@/models/limits";

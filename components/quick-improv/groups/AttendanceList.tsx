@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ActionButton } from "@/components/ui/ActionButton";
 import { AppIcon } from "@/components/ui/AppIcon";
-import { ListHeader } from "@/components/ui/ListHeader";
-import { ListRow } from "@/components/ui/ListRow";
+import { ActionButton } from "@/components/ui/buttons/ActionButton";
+import { ListHeader } from "@/components/ui/lists/ListHeader";
+import { ListRow } from "@/components/ui/lists/ListRow";
 import { Row } from "@/components/ui/Row";
 import { useAppStore } from "@/contexts/store-context";
 import { formatRoundedDuration } from "@/domain/durations";

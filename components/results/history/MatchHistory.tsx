@@ -3,8 +3,8 @@ import { useTranslation } from "react-i18next";
 import { MatchRow } from "@/components/programme/match-list/MatchRow";
 import { NewMatchButton } from "@/components/programme/NewMatchButton";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { ListHeader } from "@/components/ui/ListHeader";
-import { VirtualList } from "@/components/ui/VirtualList";
+import { ListHeader } from "@/components/ui/lists/ListHeader";
+import { VirtualList } from "@/components/ui/lists/VirtualList";
 import { listMatchesWithStatus } from "@/domain/programme/match-list";
 import { useFocusedAppState } from "@/hooks/use-focused-app-state";
 

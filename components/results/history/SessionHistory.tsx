@@ -1,10 +1,10 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { ActionButton } from "@/components/ui/ActionButton";
+import { ActionButton } from "@/components/ui/buttons/ActionButton";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { ListHeader } from "@/components/ui/ListHeader";
+import { ListHeader } from "@/components/ui/lists/ListHeader";
+import { VirtualList } from "@/components/ui/lists/VirtualList";
 import { PressGuard } from "@/components/ui/PressGuard";
-import { VirtualList } from "@/components/ui/VirtualList";
 import { useLanguage } from "@/contexts/language-context";
 import { formatLongDate } from "@/domain/dates";
 import {

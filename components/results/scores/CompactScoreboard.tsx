@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText } from "@/components/ui/AppText";
-import { DisplayText } from "@/components/ui/DisplayText";
+import { AppText } from "@/components/ui/text/AppText";
+import { DisplayText } from "@/components/ui/text/DisplayText";
 import { formatFoulTotal } from "@/domain/play/foul-labels";
 import { calculateScores } from "@/domain/results/scores";
 import { useLayout } from "@/hooks/use-layout";

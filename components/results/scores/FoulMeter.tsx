@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/Row";
+import { AppText } from "@/components/ui/text/AppText";
 import { formatFoulTotal } from "@/domain/play/foul-labels";
 import { useLayout } from "@/hooks/use-layout";
 import type { MatchRules } from "@/models/match-rules";

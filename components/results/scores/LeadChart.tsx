@@ -2,10 +2,10 @@ import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
-import { AppText } from "@/components/ui/AppText";
 import { ColourMark } from "@/components/ui/ColourMark";
-import { ListHeader } from "@/components/ui/ListHeader";
+import { ListHeader } from "@/components/ui/lists/ListHeader";
 import { Row } from "@/components/ui/Row";
+import { AppText } from "@/components/ui/text/AppText";
 import { formatShortPeriodName } from "@/domain/labels";
 import {
 	calculateLargestLeads,

@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
-import { DisplayText } from "@/components/ui/DisplayText";
+import { DisplayText } from "@/components/ui/text/DisplayText";
 import type { ScoreStep } from "@/domain/results/score-progression";
 import { usePalette } from "@/hooks/use-palette";
 import { useTeamFill } from "@/hooks/use-team-fill";

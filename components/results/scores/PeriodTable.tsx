@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View, type ViewStyle } from "react-native";
-import { AppText } from "@/components/ui/AppText";
 import { ColourMark } from "@/components/ui/ColourMark";
 import { Row } from "@/components/ui/Row";
+import { AppText } from "@/components/ui/text/AppText";
 import { isOvertime, listPeriods } from "@/domain/match-queries";
 import { calculateScores } from "@/domain/results/scores";
 import { usePalette } from "@/hooks/use-palette";

@@ -5,7 +5,7 @@ import Animated, {
 	withSequence,
 	withTiming,
 } from "react-native-reanimated";
-import { DisplayText } from "@/components/ui/DisplayText";
+import { DisplayText } from "@/components/ui/text/DisplayText";
 import { useAppState } from "@/contexts/store-context";
 import { calculateScores, type TeamScore } from "@/domain/results/scores";
 import { getTeamTextColour } from "@/theme/team-colours";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
 import { FittedBox } from "@/components/ui/FittedBox";
-import { FittedText } from "@/components/ui/FittedText";
+import { FittedText } from "@/components/ui/text/FittedText";
 import { getOpponent } from "@/domain/match-queries";
 import { calculateResult, calculateScores } from "@/domain/results/scores";
 import { useLayout } from "@/hooks/use-layout";

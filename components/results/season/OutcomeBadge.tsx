@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText } from "@/components/ui/AppText";
+import { AppText } from "@/components/ui/text/AppText";
 import type { Outcome } from "@/domain/results/season/standings";
 import { usePalette } from "@/hooks/use-palette";
 import { ICON_SIZE, SPACING } from "@/theme/tokens";

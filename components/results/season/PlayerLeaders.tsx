@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { ActionButton } from "@/components/ui/ActionButton";
 import { AppIcon } from "@/components/ui/AppIcon";
-import { AppText } from "@/components/ui/AppText";
+import { ActionButton } from "@/components/ui/buttons/ActionButton";
 import { ColourMark } from "@/components/ui/ColourMark";
-import { ListHeader } from "@/components/ui/ListHeader";
+import { ListHeader } from "@/components/ui/lists/ListHeader";
 import { Row } from "@/components/ui/Row";
+import { AppText } from "@/components/ui/text/AppText";
 import {
 	type PlayerOrder,
 	type PlayerTotals,

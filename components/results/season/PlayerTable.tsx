@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { ListRow } from "@/components/ui/ListRow";
-import { VirtualList } from "@/components/ui/VirtualList";
+import { ListRow } from "@/components/ui/lists/ListRow";
+import { VirtualList } from "@/components/ui/lists/VirtualList";
 import {
 	type PlayerOrder,
 	type PlayerTotals,

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AppIcon } from "@/components/ui/AppIcon";
-import { AppText } from "@/components/ui/AppText";
+import { Touchable } from "@/components/ui/buttons/Touchable";
 import { Row } from "@/components/ui/Row";
-import { Touchable } from "@/components/ui/Touchable";
+import { AppText } from "@/components/ui/text/AppText";
 import { useSheets } from "@/contexts/sheet-context";
 import { formatSeason, formatSeasonTotals } from "@/domain/results/season/season-labels";
 import type { SeasonState } from "@/hooks/results/use-season-state";

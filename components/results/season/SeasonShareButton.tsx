@@ -1,6 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { IconButton } from "@/components/ui/IconButton";
+import { IconButton } from "@/components/ui/buttons/IconButton";
 import { useSheets } from "@/contexts/sheet-context";
 import { useAppStore } from "@/contexts/store-context";
 import { formatSeason } from "@/domain/results/season/season-labels";

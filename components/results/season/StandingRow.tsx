@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { useWindowDimensions, View } from "react-native";
-import { AppText } from "@/components/ui/AppText";
+import { Touchable } from "@/components/ui/buttons/Touchable";
 import { ColourMark } from "@/components/ui/ColourMark";
-import { DisplayText } from "@/components/ui/DisplayText";
 import { Row } from "@/components/ui/Row";
-import { Touchable } from "@/components/ui/Touchable";
+import { AppText } from "@/components/ui/text/AppText";
+import { DisplayText } from "@/components/ui/text/DisplayText";
 import type { Standing } from "@/domain/results/season/standings";
 import type { SizedColumn } from "@/hooks/results/use-sized-columns";
 import { usePalette } from "@/hooks/use-palette";

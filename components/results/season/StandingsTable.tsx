@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText } from "@/components/ui/AppText";
-import { VirtualList } from "@/components/ui/VirtualList";
+import { VirtualList } from "@/components/ui/lists/VirtualList";
+import { AppText } from "@/components/ui/text/AppText";
 import type { Season } from "@/domain/results/season/seasons";
 import type { Standing } from "@/domain/results/season/standings";
 import { listStandingColumns } from "@/domain/results/season/stat-columns";

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { AppText } from "@/components/ui/AppText";
 import { Row } from "@/components/ui/Row";
+import { AppText } from "@/components/ui/text/AppText";
 import type { SizedColumn } from "@/hooks/results/use-sized-columns";
 import { usePalette } from "@/hooks/use-palette";
 import { FONT_FAMILY, SPACING, STROKE } from "@/theme/tokens";

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { DisplayText } from "@/components/ui/DisplayText";
-import { ListRow } from "@/components/ui/ListRow";
-import { VirtualList } from "@/components/ui/VirtualList";
+import { ListRow } from "@/components/ui/lists/ListRow";
+import { VirtualList } from "@/components/ui/lists/VirtualList";
+import { DisplayText } from "@/components/ui/text/DisplayText";
 import { useLanguage } from "@/contexts/language-context";
 import { formatShortDate } from "@/domain/dates";
 import { joinDetails } from "@/domain/labels";

@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText } from "@/components/ui/AppText";
-import { DisplayText } from "@/components/ui/DisplayText";
 import { Row } from "@/components/ui/Row";
+import { AppText } from "@/components/ui/text/AppText";
+import { DisplayText } from "@/components/ui/text/DisplayText";
 import type { Standing } from "@/domain/results/season/standings";
 import { listStandingColumns } from "@/domain/results/season/stat-columns";
 import { useLayout } from "@/hooks/use-layout";

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
+import { AppIcon } from "@/components/ui/AppIcon";
 import { usePalette } from "@/hooks/use-palette";
 import type { IconName } from "@/theme/font-assets";
 import { CORNER } from "@/theme/tokens";
-import { AppIcon } from "./AppIcon";
 import { Touchable } from "./Touchable";
 
 interface IconButtonProps {

@@ -1,11 +1,11 @@
 import { isValidElement, type ReactElement, type ReactNode } from "react";
 import { View, type ViewProps, type ViewStyle } from "react-native";
+import { Touchable } from "@/components/ui/buttons/Touchable";
+import { ColourMark } from "@/components/ui/ColourMark";
+import { Row } from "@/components/ui/Row";
+import { AppText } from "@/components/ui/text/AppText";
 import { usePalette } from "@/hooks/use-palette";
 import { CONTROL_HEIGHT, SPACING, STROKE } from "@/theme/tokens";
-import { AppText } from "./AppText";
-import { ColourMark } from "./ColourMark";
-import { Row } from "./Row";
-import { Touchable } from "./Touchable";
 
 const CONTENT_STYLE: ViewStyle = {
 	flex: 1,

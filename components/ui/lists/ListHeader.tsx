@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from "react";
 import { View } from "react-native";
+import { SectionHeader } from "@/components/ui/SectionHeader";
 import { usePalette } from "@/hooks/use-palette";
 import { CONTROL_HEIGHT, SPACING, STROKE } from "@/theme/tokens";
-import { SectionHeader } from "./SectionHeader";
 
 /** A section header above a run of ListRows. */
 export function ListHeader(headerProps: ComponentProps<typeof SectionHeader>): ReactNode {

@@ -1,12 +1,12 @@
 import type { ReactNode } from "react";
 import type { StyleProp, ViewStyle } from "react-native";
 import { ActivityIndicator } from "react-native-paper";
+import { AppIcon } from "@/components/ui/AppIcon";
+import { AppText } from "@/components/ui/text/AppText";
 import { usePalette } from "@/hooks/use-palette";
 import type { IconName } from "@/theme/font-assets";
 import { CARD_COLOURS, type Palette } from "@/theme/palettes";
 import { CONTROL_HEIGHT, CORNER, ICON_SIZE, SPACING } from "@/theme/tokens";
-import { AppIcon } from "./AppIcon";
-import { AppText } from "./AppText";
 import { Touchable } from "./Touchable";
 
 type ButtonVariant =

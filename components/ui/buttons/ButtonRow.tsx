@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from "react";
+import { PressGuard } from "@/components/ui/PressGuard";
+import { Row } from "@/components/ui/Row";
 import { useLayout } from "@/hooks/use-layout";
 import { ActionButton } from "./ActionButton";
-import { PressGuard } from "./PressGuard";
-import { Row } from "./Row";
 
 const FILLED_BUTTON_GROWTH = 8;
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
+import { AppIcon } from "@/components/ui/AppIcon";
+import { Row } from "@/components/ui/Row";
+import { AppText } from "@/components/ui/text/AppText";
 import type { ButtonAction } from "@/hooks/button-action";
 import { usePalette } from "@/hooks/use-palette";
 import { CONTROL_HEIGHT, CORNER, SPACING } from "@/theme/tokens";
-import { AppIcon } from "./AppIcon";
-import { AppText } from "./AppText";
-import { Row } from "./Row";
 import { Touchable } from "./Touchable";
 
 function Tile({ label, icon, onPress }: ButtonAction): ReactNode {
