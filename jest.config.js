@@ -46,5 +46,7 @@ module.exports = {
 	],
 	// The default leaves a core to the main process, which is mostly idle.
 	maxWorkers: "100%",
+	// On a busy machine, a worker needs more than the default 500 ms to release its heap and exit.
+	workerGracefulExitTimeout: 5000,
 	testTimeout: 120_000,
 };
