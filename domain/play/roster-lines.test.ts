@@ -10,4 +10,11 @@ describe("formatRosterLines", () => {
 	])("formats the names %j as %j", (initials, expectedText) => {
 		expect(formatRosterLines([...initials])).toBe(expectedText);
 	});
+
+	it("starts a new line for a name that would make its line too long", () => {
+		const longName = "A".repeat(40);
+		expect(formatRosterLines([longName, "Marguerite", "Hugo"])).toBe(
+			`${longName}\nMarguerite · Hugo`,
+		);
+	});
 });
