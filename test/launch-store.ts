@@ -35,6 +35,12 @@ export function createMatchStore(
 	return createTestStore({ ...data, matchesById });
 }
 
+export function getMatch(store: AppStore, matchId = "match-1"): Match {
+	const match = store.getState().matchesById[matchId];
+	if (!match) throw new RangeError(`matchId ${matchId} is not in the store`);
+	return match;
+}
+
 async function loadStore(device: FakeDevice): Promise<AppStore> {
 	const services = createFakeServices(device);
 	const store = createAppStore((await services.repository.loadData()).data, services);

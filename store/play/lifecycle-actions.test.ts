@@ -1,9 +1,8 @@
 import { calculateScores } from "@/domain/results/scores";
-import type { Match } from "@/models/match";
 import type { AppStore } from "@/store/app-store";
 import { updateSettings } from "@/store/settings/settings-actions";
 import { createTestCards, createTestCategory, createTestThemes } from "@/test/factories";
-import { createMatchStore } from "@/test/launch-store";
+import { createMatchStore, getMatch } from "@/test/launch-store";
 import {
 	editMatchRules,
 	endPeriod,
@@ -18,12 +17,6 @@ const BANK = {
 	categories: [createTestCategory()],
 	themes: createTestThemes(3, { categoryId: "sung" }),
 };
-
-function getMatch(store: AppStore, matchId = "match-1"): Match {
-	const match = store.getState().matchesById[matchId];
-	if (!match) throw new RangeError(`matchId ${matchId} is not in the store`);
-	return match;
-}
 
 function playTopCard(store: AppStore, winnerTeamId: string): void {
 	revealCard(store, "match-1");

@@ -14,19 +14,13 @@ import {
 	createTestTheme,
 	createTestThemes,
 } from "@/test/factories";
-import { createMatchStore, createTestStore } from "@/test/launch-store";
+import { createMatchStore, createTestStore, getMatch } from "@/test/launch-store";
 import { createMatch, duplicateMatch } from "./match-actions";
 
 const BANK = {
 	categories: [createTestCategory()],
 	themes: createTestThemes(3, { categoryId: "sung" }),
 };
-
-function getMatch(store: AppStore, matchId = "match-1"): Match {
-	const match = store.getState().matchesById[matchId];
-	if (!match) throw new RangeError(`matchId ${matchId} is not in the store`);
-	return match;
-}
 
 function createDraft(store: AppStore, cardCount: number): Match {
 	return getMatch(store, createMatch(store, createTestMatch({ periods: 1, perPeriod: cardCount })));

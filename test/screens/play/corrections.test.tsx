@@ -25,6 +25,10 @@ const MATCH = createTestMatch({
 	],
 });
 
+async function callFoulDuringTurn(): Promise<void> {
+	await pressControls("Reveal card", "Play", "Skip", "Foul", "Jules", "Cliché", "Cliché on Jules");
+}
+
 describe("Undo", () => {
 	it("reopens the vote", async () => {
 		await resumeMatch(MATCH);
@@ -38,15 +42,7 @@ describe("Undo", () => {
 
 	it("reverts a foul through the menu and leaves the countdown running", async () => {
 		const device = await resumeMatch(MATCH);
-		await pressControls(
-			"Reveal card",
-			"Play",
-			"Skip",
-			"Foul",
-			"Jules",
-			"Cliché",
-			"Cliché on Jules",
-		);
+		await callFoulDuringTurn();
 		await suspendApp(device, 20_000);
 
 		await pressControls("More actions", "Undo last action");
@@ -146,15 +142,7 @@ describe("the match log", () => {
 describe("the board's menu", () => {
 	it("closes when the end of the turn expires its Undo", async () => {
 		const device = await resumeMatch(MATCH);
-		await pressControls(
-			"Reveal card",
-			"Play",
-			"Skip",
-			"Foul",
-			"Jules",
-			"Cliché",
-			"Cliché on Jules",
-		);
+		await callFoulDuringTurn();
 		await pressControls("More actions");
 
 		await suspendApp(device, 180_000);
