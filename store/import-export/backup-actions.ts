@@ -8,17 +8,18 @@ import type { AppStore } from "@/store/app-store";
 import { showNotice } from "@/store/notices";
 import { runDataExport } from "./run-export";
 
+/** A backup never includes `quickRun`. */
+function listOmittedCollections(store: AppStore): BackupOmissions["unreadCollections"] {
+	return store.services.repository.listUnreadCollections().filter((name) => name !== "quickRun");
+}
+
 /** Returns the data that `exportBackup` would omit. */
 export function findBackupOmissions(store: AppStore): BackupOmissions {
-	const { photoStore, repository } = store.services;
+	const { photoStore } = store.services;
 	const missingPhotos = store
 		.getState()
 		.cardBacks.filter(({ imageFileName }) => photoStore.getPhotoUri(imageFileName) === null);
-	return {
-		// A backup never includes `quickRun`.
-		unreadCollections: repository.listUnreadCollections().filter((name) => name !== "quickRun"),
-		photoCount: missingPhotos.length,
-	};
+	return { unreadCollections: listOmittedCollections(store), photoCount: missingPhotos.length };
 }
 
 export function exportBackup(store: AppStore, t: TFunction): Promise<void> {
@@ -29,7 +30,7 @@ export function exportBackup(store: AppStore, t: TFunction): Promise<void> {
 			const imageBase64 = await photoStore.readPhoto(imageFileName);
 			if (imageBase64 !== null) photos[imageFileName] = imageBase64;
 		}
-		const { unreadCollections } = findBackupOmissions(store);
+		const unreadCollections = listOmittedCollections(store);
 		const text = formatBackup(store.getState(), photos, Date.now(), unreadCollections);
 		// Restore refuses a larger file, so it is not exported.
 		if (getByteLength(text) > MAX_BYTES.backupFile) {
