@@ -13,7 +13,7 @@ import { BLANK_CATEGORY_INPUT } from "@/models/theme";
 import type { PickedFile } from "@/services/file-picker";
 import type { AppStore } from "@/store/app-store";
 import { setMatch, updateMatchWithUndo } from "@/store/match-updates";
-import { getThemeBank, replaceBank } from "@/store/themes/bank-updates";
+import { createRowIdentity, getThemeBank, replaceBank } from "@/store/themes/bank-updates";
 import { type FileContent, type PickError, pickFile, readFile } from "./file-actions";
 import { runDataExport } from "./run-export";
 
@@ -53,8 +53,7 @@ export function addMatchCategories(store: AppStore, file: MatchFile): void {
 	const categories = newCategories.map((category) => ({
 		...BLANK_CATEGORY_INPUT,
 		...category,
-		id: randomSource.createId(),
-		createdAt: new Date().toISOString(),
+		...createRowIdentity(store),
 	}));
 	replaceBank(store, mergeThemeBanks(bank, { categories, themes: [] }, randomSource).bank);
 }

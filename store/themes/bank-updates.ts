@@ -13,6 +13,10 @@ export const BANK_LIMIT_MESSAGES: Record<BankLimit, Message> = {
 	sizeBytes: { key: "themes.limit.sizeBytes", values: { megabytes: MAX_BYTES.themeBank / 1e6 } },
 };
 
+export function createRowIdentity(store: AppStore): { id: string; createdAt: string } {
+	return { id: store.services.randomSource.createId(), createdAt: new Date().toISOString() };
+}
+
 export function getThemeBank(store: AppStore): ThemeBank {
 	const { categories, themes } = store.getState();
 	return { categories, themes };

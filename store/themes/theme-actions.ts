@@ -5,11 +5,7 @@ import type { Category, CategoryInput, Theme, ThemeInput } from "@/models/theme"
 import type { AppStore } from "@/store/app-store";
 import { showNotice } from "@/store/notices";
 import { getLanguage } from "@/store/settings/settings-actions";
-import { getThemeBank, replaceBank, replaceBankWithUndo } from "./bank-updates";
-
-function createRowIdentity(store: AppStore): { id: string; createdAt: string } {
-	return { id: store.services.randomSource.createId(), createdAt: new Date().toISOString() };
-}
+import { createRowIdentity, getThemeBank, replaceBank, replaceBankWithUndo } from "./bank-updates";
 
 /** Returns false when the bank is full. */
 export function saveTheme(store: AppStore, input: ThemeInput, existingTheme?: Theme): boolean {
