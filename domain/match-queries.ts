@@ -44,7 +44,7 @@ export function listDeckCards(match: Match): Card[] {
 	return listPeriodCards(match, match.currentPeriod).filter((card) => card.state === "deck");
 }
 
-export function isUnplayed(card: Card): boolean {
+export function isUnplayedCard(card: Card): boolean {
 	return card.state === "deck" || card.state === "revealed";
 }
 
@@ -57,7 +57,7 @@ export function isInPlay(match: Match, card: Card): boolean {
 }
 
 export function isEditable(match: Match, card: Card): boolean {
-	return match.status !== "finished" && isUnplayed(card) && !isInPlay(match, card);
+	return match.status !== "finished" && isUnplayedCard(card) && !isInPlay(match, card);
 }
 
 /** Returns true when the match is in progress and no card is in play. */

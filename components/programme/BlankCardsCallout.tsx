@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Callout } from "@/components/ui/Callout";
 import { useAppState, useAppStore } from "@/contexts/store-context";
-import { isBlankCard, isUnplayed } from "@/domain/match-queries";
+import { isBlankCard, isUnplayedCard } from "@/domain/match-queries";
 import { hasUnusedTheme } from "@/domain/programme/generation/theme-pool";
 import { usePageStyle } from "@/hooks/use-page-style";
 import type { Match } from "@/models/match";
@@ -15,7 +15,7 @@ export function BlankCardsCallout({ match }: { match: Match }): ReactNode {
 	const store = useAppStore();
 	const themes = useAppState((state) => state.themes);
 	const pageStyle = usePageStyle();
-	const blankCount = match.cards.filter((card) => isBlankCard(card) && isUnplayed(card)).length;
+	const blankCount = match.cards.filter((card) => isBlankCard(card) && isUnplayedCard(card)).length;
 
 	if (blankCount === 0) return null;
 	const canDraw = hasUnusedTheme(match, themes);

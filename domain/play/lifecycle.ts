@@ -3,7 +3,7 @@ import {
 	isBetweenCards,
 	isInLastPeriod,
 	isOvertime,
-	isUnplayed,
+	isUnplayedCard,
 	listPeriodCards,
 } from "@/domain/match-queries";
 import { addCard, canAddCard } from "@/domain/programme/programme";
@@ -26,7 +26,7 @@ export function editMatchRules(match: Match, rules: MatchRules): Match {
 }
 
 export function listRemainingCards(match: Match): Card[] {
-	return listPeriodCards(match, match.currentPeriod).filter(isUnplayed);
+	return listPeriodCards(match, match.currentPeriod).filter(isUnplayedCard);
 }
 
 /** Returns the revealed card to the deck and pauses the period countdown. */

@@ -1,4 +1,4 @@
-import { isBlankCard, isEditable, isUnplayed, listPeriodCards } from "@/domain/match-queries";
+import { isBlankCard, isEditable, isUnplayedCard, listPeriodCards } from "@/domain/match-queries";
 import { getCachedDuplicateKey } from "@/domain/text";
 import type { Card, CardContent } from "@/models/card";
 import type { Match } from "@/models/match";
@@ -41,7 +41,7 @@ export function addDrawnCard(match: Match, context: GenerationContext): Match {
 
 /** Returns the unplayed cards of `sourceMatch` that have a theme which `match` lacks. */
 export function listReusableCards(sourceMatch: Match, match: Match): Card[] {
-	const cards = sourceMatch.cards.filter((card) => isUnplayed(card) && !isBlankCard(card));
+	const cards = sourceMatch.cards.filter((card) => isUnplayedCard(card) && !isBlankCard(card));
 	if (cards.length === 0) return cards;
 	const usedKeys = new Set(match.cards.map((card) => getCachedDuplicateKey(card.themeText)));
 	return cards.filter((card) => !usedKeys.has(getCachedDuplicateKey(card.themeText)));

@@ -3,7 +3,7 @@ import {
 	type CountdownCommand,
 	getElapsedMs,
 	getRemainingMs,
-	isUnplayed,
+	isUnplayedCountdown,
 	startCountdown,
 } from "@/domain/timer/countdown";
 import { listTurns } from "@/domain/timer/turns";
@@ -27,7 +27,7 @@ export function startQuickRun(
 export function controlQuickRun(run: QuickRun, command: CountdownCommand, nowMs: number): QuickRun {
 	const countdown = applyCountdownCommand(run.countdown, command, nowMs);
 	if (countdown === run.countdown) return run;
-	const isStart = command === "resume" && isUnplayed(run.countdown);
+	const isStart = command === "resume" && isUnplayedCountdown(run.countdown);
 	return { ...run, countdown, startedAt: isStart ? new Date(nowMs).toISOString() : run.startedAt };
 }
 

@@ -6,7 +6,7 @@ import {
 	getElapsedMs,
 	getOverrunSec,
 	isRunning,
-	isUnplayed,
+	isUnplayedCountdown,
 	resumeStalledCountdown,
 	shiftCountdown,
 	startCountdown,
@@ -118,16 +118,16 @@ describe("getOverrunSec", () => {
 	});
 });
 
-describe("isUnplayed", () => {
+describe("isUnplayedCountdown", () => {
 	it.each([
 		[true, 999],
 		[false, 1000],
 	])("returns %s after a pause at %i ms", (expected, nowMs) => {
-		expect(isUnplayed(applyCountdownCommand(running, "pause", nowMs))).toBe(expected);
+		expect(isUnplayedCountdown(applyCountdownCommand(running, "pause", nowMs))).toBe(expected);
 	});
 
 	it("returns false while running", () => {
-		expect(isUnplayed(running)).toBe(false);
+		expect(isUnplayedCountdown(running)).toBe(false);
 	});
 });
 

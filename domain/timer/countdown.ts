@@ -19,7 +19,7 @@ export function isRunning(countdown: Countdown): boolean {
 }
 
 /** Returns true when `countdown` is paused within its first second, as it is after a reset. */
-export function isUnplayed(countdown: Countdown): boolean {
+export function isUnplayedCountdown(countdown: Countdown): boolean {
 	return !isRunning(countdown) && countdown.accumulatedMs < 1000;
 }
 
@@ -85,7 +85,7 @@ export function applyCountdownCommand<Value extends Countdown>(
 			return { ...countdown, addedSec: countdown.addedSec + EXTENSION_SEC };
 		case "reset":
 			// A repeated reset must not replace the Undo of the first.
-			if (isUnplayed(countdown) && countdown.addedSec === 0) return countdown;
+			if (isUnplayedCountdown(countdown) && countdown.addedSec === 0) return countdown;
 			return { ...countdown, addedSec: 0, accumulatedMs: 0, resumedAtMs: null };
 	}
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from "react-i18next";
 import { type DialogAction, useSheets } from "@/contexts/sheet-context";
 import { useAppStore } from "@/contexts/store-context";
-import { isInLastPeriod, isUnplayed } from "@/domain/match-queries";
+import { isInLastPeriod, isUnplayedCard } from "@/domain/match-queries";
 import {
 	canPlayOvertime,
 	listRemainingCards,
@@ -25,7 +25,7 @@ export function useEndDialogs(match: Match): EndDialogs {
 	function confirmEndMatch(): void {
 		const { isDraw, leading, trailing } = calculateResult(match);
 		const score = `${leading.totalPoints}–${trailing.totalPoints}`;
-		const unplayedCount = match.cards.filter(isUnplayed).length;
+		const unplayedCount = match.cards.filter(isUnplayedCard).length;
 		const sentences = [
 			t(isDraw ? "board.endDrawBody" : "board.endMatchBody", { team: leading.team.name, score }),
 		];

@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 import { useAppStore } from "@/contexts/store-context";
-import { isUnplayed } from "@/domain/timer/countdown";
+import { isUnplayedCountdown } from "@/domain/timer/countdown";
 import { listTurns } from "@/domain/timer/turns";
 import type { ButtonAction } from "@/hooks/button-action";
 import { type CountdownActions, useCountdownActions } from "@/hooks/timer/use-countdown-actions";
@@ -26,7 +26,7 @@ export function useQuickRunActions(run: QuickRun): CountdownActions {
 		finishQuickRun(store);
 	}
 
-	const endAction: ButtonAction = isUnplayed(run.countdown)
+	const endAction: ButtonAction = isUnplayedCountdown(run.countdown)
 		? { label: t("timer.discard"), icon: "close", onPress: discardRun }
 		: { label: t("timer.stop"), icon: "stop", onPress: () => finishQuickRun(store) };
 	return { ...countdownActions, secondary: [endAction] };

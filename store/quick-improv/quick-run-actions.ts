@@ -1,6 +1,10 @@
 import * as quickRuns from "@/domain/quick-improv/quick-run";
 import { addSession, listSessions } from "@/domain/results/session-history";
-import { type CountdownChange, type CountdownCommand, isUnplayed } from "@/domain/timer/countdown";
+import {
+	type CountdownChange,
+	type CountdownCommand,
+	isUnplayedCountdown,
+} from "@/domain/timer/countdown";
 import type { QuickRun, QuickScene } from "@/models/session";
 import type { AppStore } from "@/store/app-store";
 import { expireNotices, showNotice } from "@/store/notices";
@@ -60,7 +64,7 @@ async function confirmSave(store: AppStore, sessionId: string): Promise<void> {
 export function finishQuickRun(store: AppStore): void {
 	const { quickRun: run, sessionsByMonth, notices } = store.getState();
 	if (!run) return;
-	if (isUnplayed(run.countdown)) {
+	if (isUnplayedCountdown(run.countdown)) {
 		setQuickRun(store, null);
 		return;
 	}

@@ -14,7 +14,7 @@ import {
 	createMatchFile,
 	listSentCards,
 } from "@/domain/import-export/match-file/create-match-file";
-import { isUnplayed } from "@/domain/match-queries";
+import { isUnplayedCard } from "@/domain/match-queries";
 import type { Match } from "@/models/match";
 import { sendMatchFile } from "@/store/import-export/match-file-actions";
 
@@ -27,8 +27,8 @@ export function SendMatchScreen({ match }: { match: Match }): ReactNode {
 
 	// The file that is described is the one that is sent.
 	const file = createMatchFile(match, { categories, includesNotes });
-	const unplayedCount = match.cards.filter(isUnplayed).length;
-	const holdsUnplayedCards = file.match.cards.some(isUnplayed);
+	const unplayedCount = match.cards.filter(isUnplayedCard).length;
+	const holdsUnplayedCards = file.match.cards.some(isUnplayedCard);
 	const hasNotes = listSentCards(match).some(({ note }) => note !== "");
 
 	return (

@@ -6,7 +6,7 @@ import { ListRow } from "@/components/ui/lists/ListRow";
 import { SectionHeader } from "@/components/ui/SectionHeader";
 import { DisplayText } from "@/components/ui/text/DisplayText";
 import type { MatchFile } from "@/domain/import-export/match-file/match-file-format";
-import { isUnplayed } from "@/domain/match-queries";
+import { isUnplayedCard } from "@/domain/match-queries";
 import { usePalette } from "@/hooks/use-palette";
 import { DISPLAY_SIZE } from "@/theme/tokens";
 
@@ -15,7 +15,7 @@ export function MatchFileContents({ file }: { file: MatchFile }): ReactNode {
 	const { t } = useTranslation();
 	const palette = usePalette();
 	const { cards, fouls, teams } = file.match;
-	const unplayedCount = cards.filter(isUnplayed).length;
+	const unplayedCount = cards.filter(isUnplayedCard).length;
 	const publicRows = [
 		{ name: "usedCards", icon: "cards", count: cards.length - unplayedCount },
 		{ name: "fouls", icon: "whistle", count: fouls.length },

@@ -3,13 +3,13 @@ import { View } from "react-native";
 import { CardResultRow } from "@/components/play/log/CardResultRow";
 import { LogEntryRow } from "@/components/play/log/LogEntryRow";
 import { PeriodLogHeader } from "@/components/play/log/PeriodLogHeader";
-import { isUnplayed, listPeriodCards } from "@/domain/match-queries";
+import { isUnplayedCard, listPeriodCards } from "@/domain/match-queries";
 import { listLogEntries } from "@/domain/play/log";
 import type { Match } from "@/models/match";
 
 /** A period's votes, discards and fouls in order, then its unplayed cards. */
 export function PeriodRecap({ match, period }: { match: Match; period: number }): ReactNode {
-	const unplayedCards = listPeriodCards(match, period).filter(isUnplayed);
+	const unplayedCards = listPeriodCards(match, period).filter(isUnplayedCard);
 	return (
 		<View>
 			<PeriodLogHeader match={match} period={period} />

@@ -1,6 +1,6 @@
 import { replaceCards } from "@/domain/card-list";
 import { getOriginalId } from "@/domain/import-export/backup/restore-matches";
-import { isUnplayed } from "@/domain/match-queries";
+import { isUnplayedCard } from "@/domain/match-queries";
 import { getDuplicateKey } from "@/domain/text";
 import { findCardCategory } from "@/domain/themes/card-category";
 import type { Card } from "@/models/card";
@@ -17,7 +17,7 @@ interface MatchFileOptions {
 
 /** A finished match omits its unplayed cards, so that the referee can use them another time. */
 export function listSentCards(match: Match): Card[] {
-	return match.cards.filter((card) => match.status !== "finished" || !isUnplayed(card));
+	return match.cards.filter((card) => match.status !== "finished" || !isUnplayedCard(card));
 }
 
 /** Returns each rule once, under the name that the cards have, even if the category was renamed. */

@@ -1,6 +1,6 @@
 import { createCard, insertCard, replaceCards } from "@/domain/card-list";
 import { getOriginalId, stopCountdowns } from "@/domain/import-export/backup/restore-matches";
-import { findCard, isUnplayed } from "@/domain/match-queries";
+import { findCard, isUnplayedCard } from "@/domain/match-queries";
 import { findCardCategory } from "@/domain/themes/card-category";
 import type { Card } from "@/models/card";
 import { MAX_COUNT } from "@/models/limits";
@@ -38,7 +38,7 @@ function listOmittedCards(localMatch: Match, match: Match): Card[] {
 	return localMatch.cards
 		.filter(({ id }) => !findCard(match, id))
 		.map((card) => ({
-			...(isUnplayed(card) ? card : createCard(card, card.id, card.period)),
+			...(isUnplayedCard(card) ? card : createCard(card, card.id, card.period)),
 			period: Math.min(card.period, lastPeriod),
 			order: card.order,
 		}));
