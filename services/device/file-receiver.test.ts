@@ -52,3 +52,21 @@ describe("subscribeToFiles", () => {
 		expect(removeSubscription).toHaveBeenCalledTimes(1);
 	});
 });
+
+describe("a copy in the iOS inbox", () => {
+	const copy = new File(Paths.document, "Inbox", "Finale.kazoo");
+
+	beforeEach(() => copy.create({ intermediates: true, overwrite: true }));
+
+	it("is kept when it launched the app", async () => {
+		await subscribe(copy.uri);
+
+		expect(copy.exists).toBe(true);
+	});
+
+	it("is deleted by the next ordinary launch", async () => {
+		await subscribe(null);
+
+		expect(copy.exists).toBe(false);
+	});
+});

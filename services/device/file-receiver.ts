@@ -1,4 +1,4 @@
-import { File } from "expo-file-system";
+import { Directory, File, Paths } from "expo-file-system";
 import { Linking } from "react-native";
 import type { PickedFile } from "../file-picker";
 import type { FileReceiver } from "../file-receiver";
@@ -17,14 +17,22 @@ function createLazyFile(url: string): PickedFile {
 	};
 }
 
+/** iOS copies each opened file into this directory, and never deletes it. */
+function clearInbox(): void {
+	const inbox = new Directory(Paths.document, "Inbox");
+	if (!inbox.exists) return;
+	for (const file of inbox.list()) file.delete();
+}
+
 export function createDeviceFileReceiver(): FileReceiver {
 	return {
 		subscribeToFiles(listener) {
-			function handleUrl(url: string | null | undefined): void {
-				if (url && FILE_URL_PATTERN.test(url)) listener(createLazyFile(url));
+			function handleUrl(url: string): void {
+				if (FILE_URL_PATTERN.test(url)) listener(createLazyFile(url));
 			}
 
-			ignoreRejection(Linking.getInitialURL().then(handleUrl));
+			// A restart after a crash reads the initial URL again, so its file stays until the next launch.
+			ignoreRejection(Linking.getInitialURL().then((url) => (url ? handleUrl(url) : clearInbox())));
 			const subscription = Linking.addEventListener("url", ({ url }) => handleUrl(url));
 			return () => subscription.remove();
 		},
