@@ -69,7 +69,7 @@ describe("start", () => {
 });
 
 describe("an interruption", () => {
-	it("restarts the loop at most once a second", () => {
+	it("restarts the loop at most once a second on iOS", () => {
 		const { status, player } = startLoop();
 		player.play.mockClear();
 
@@ -77,6 +77,16 @@ describe("an interruption", () => {
 			jest.advanceTimersByTime(delayMs);
 			status.emit({ playing: false });
 		}
+
+		expect(player.play).toHaveBeenCalledTimes(2);
+	});
+
+	it("restarts the loop after each pause on Android", () => {
+		jest.replaceProperty(Platform, "OS", "android");
+		const { status, player } = startLoop();
+		player.play.mockClear();
+
+		for (const playing of [false, true, false]) status.emit({ playing });
 
 		expect(player.play).toHaveBeenCalledTimes(2);
 	});

@@ -6,8 +6,8 @@ import type { BackgroundPlaybackRequest } from "../audio-player";
 const STATUS_INTERVAL_MS = 200;
 /** On iOS, `play` reports no error when the audio session cannot be activated. */
 const START_TIMEOUT_MS = 3000;
-/** During a call, every restart is paused again at once. */
-const MIN_RESTART_INTERVAL_MS = 1000;
+/** During a call, iOS pauses every restart again at once. */
+const IOS_RESTART_INTERVAL_MS = 1000;
 
 interface BackgroundLoop {
 	/** Returns the function that stops it. Throws when the system refuses the playback. */
@@ -25,7 +25,9 @@ export function loadBackgroundLoop(): BackgroundLoop {
 
 	/** A call, a Bluetooth disconnection or a media key pauses the loop. */
 	function restartLoop(): void {
-		if (performance.now() - restartedAtMs < MIN_RESTART_INTERVAL_MS) return;
+		// Android sends no further status while paused, so a skipped restart would never be retried.
+		const minIntervalMs = Platform.OS === "ios" ? IOS_RESTART_INTERVAL_MS : 0;
+		if (performance.now() - restartedAtMs < minIntervalMs) return;
 		restartedAtMs = performance.now();
 		player.play();
 	}
