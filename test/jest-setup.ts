@@ -11,6 +11,9 @@ jest.mock("@/hooks/use-measured-size", () => ({
 	useMeasuredSize: () => [{ width: 320, height: 320 }, undefined],
 }));
 
+// Hermes lacks it, so on a phone hucre inflates a workbook in JavaScript.
+Reflect.deleteProperty(globalThis, "DecompressionStream");
+
 // React Native's preset installs a `jest.fn` here, which retains every call that React makes while
 // it renders. A constant also stops React from renewing its quota of owner stack traces each second.
 // Fake timers replace the global `performance`, so tests still see it advance.
