@@ -126,7 +126,7 @@ export function createFakeServices(device: FakeDevice): Services {
 			async openSystemSettings() {},
 		},
 		photoStore: {
-			writePhoto: async (fileName, jpegBase64) => void device.photos.set(fileName, jpegBase64),
+			writePhoto: async (fileName, imageBase64) => void device.photos.set(fileName, imageBase64),
 			readPhoto: async (fileName) => device.photos.get(fileName) ?? null,
 			getPhotoUri: (fileName) =>
 				device.photos.has(fileName) ? `file:///photos/${fileName}` : null,

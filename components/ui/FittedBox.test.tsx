@@ -1,0 +1,28 @@
+import { fireEvent, render, screen } from "@testing-library/react-native";
+import { Text } from "react-native";
+import { FittedBox } from "./FittedBox";
+
+jest.unmock("@/hooks/use-measured-size");
+
+async function renderBox(): Promise<void> {
+	await render(<FittedBox aspectRatio={0.5}>{(height) => <Text>{height}</Text>}</FittedBox>);
+}
+
+describe("FittedBox", () => {
+	it("is empty before its first layout", async () => {
+		await renderBox();
+
+		expect(screen.root).toBeEmptyElement();
+	});
+
+	it.each([
+		[100, 300, "200"],
+		[400, 300, "300"],
+	])("in %i × %i gives its content a height of %s", async (width, height, expectedHeight) => {
+		await renderBox();
+
+		await fireEvent.layout(screen.root, { width, height });
+
+		expect(screen.root).toHaveTextContent(expectedHeight);
+	});
+});
