@@ -2,6 +2,7 @@ import { insertCard, updateCard } from "@/domain/card-list";
 import { findCard, findRevealedCard, isBetweenCards, listDeckCards } from "@/domain/match-queries";
 import type { Card } from "@/models/card";
 import type { Match } from "@/models/match";
+import { getNextLogTimestamp } from "./log-timestamp";
 import { startPeriodCountdown } from "./period-countdown";
 
 /** Reveals the top card. The first reveal of a period starts its countdown. */
@@ -22,7 +23,7 @@ export function discardCard(match: Match, nowMs: number): Match {
 	if (!card || !isBetweenCards(match)) return match;
 	return updateCard(match, card.id, {
 		state: "discarded",
-		discardedAt: new Date(nowMs).toISOString(),
+		discardedAt: getNextLogTimestamp(match, nowMs),
 	});
 }
 

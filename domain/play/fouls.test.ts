@@ -175,12 +175,12 @@ describe("listCardFoulOutcomes", () => {
 
 describe("recordFoul", () => {
 	it("appends the foul with the current period and time", () => {
-		expect(recordFoul(penalisedMatch, input, "foul-4", TEST_NOW_MS).fouls[3]).toEqual({
+		expect(recordFoul(penalisedMatch, input, "foul-4", TEST_NOW_MS + 5000).fouls[3]).toEqual({
 			...input,
 			id: "foul-4",
 			period: 2,
 			cardId: null,
-			at: "2027-01-09T19:00:00.000Z",
+			at: "2027-01-09T19:00:05.000Z",
 		});
 	});
 

@@ -7,6 +7,7 @@ import type { Foul, FoulCorrection, FoulInput } from "@/models/foul";
 import type { Match } from "@/models/match";
 import type { MatchRules } from "@/models/match-rules";
 import type { TeamPlayer } from "@/models/team";
+import { getNextLogTimestamp } from "./log-timestamp";
 
 /** A foul with its consequences under the match's rules. */
 export interface FoulOutcome {
@@ -104,7 +105,7 @@ export function recordFoul(match: Match, input: FoulInput, foulId: string, nowMs
 		id: foulId,
 		period: match.currentPeriod,
 		cardId: findRevealedCard(match)?.id ?? null,
-		at: new Date(nowMs).toISOString(),
+		at: getNextLogTimestamp(match, nowMs),
 	};
 	return { ...match, fouls: [...match.fouls, foul] };
 }
@@ -117,7 +118,7 @@ function compareFouls(first: Foul, second: Foul): number {
 	return first.period - second.period || compareIsoDates(first.at, second.at);
 }
 
-/** `fouls` is in the order of the calls, which differs from that of `at` after a correction of the clock. */
+/** Keeps the order of `fouls`, which is that of the calls: in an older match, `at` may not increase. */
 function insertFoul(fouls: readonly Foul[], foul: Foul): Foul[] {
 	const index = fouls.map((other) => compareFouls(other, foul) <= 0).lastIndexOf(true) + 1;
 	return [...fouls.slice(0, index), foul, ...fouls.slice(index)];

@@ -24,6 +24,7 @@ import type { Countdown } from "@/models/countdown";
 import type { Match, MatchesById, PlayPhase } from "@/models/match";
 import type { RandomSource } from "@/models/random-source";
 import type { Team } from "@/models/team";
+import { getNextLogTimestamp } from "./log-timestamp";
 
 // A transition that does not apply to the current phase returns the same match, so that a
 // repeated or late tap changes nothing.
@@ -154,19 +155,13 @@ function resolveVoteId(match: Match, winnerTeamId: string): string {
 	return winnerTeamId === DRAW_VOTE ? DRAW_VOTE : getTeam(match, winnerTeamId).id;
 }
 
-/** `playedAt` orders the votes, so it never decreases, even after the clock was set back. */
-function getNextPlayedAt(match: Match, nowMs: number): string {
-	const playedAtMs = match.cards.flatMap(({ playedAt }) => (playedAt ? Date.parse(playedAt) : []));
-	return new Date(Math.max(nowMs, ...playedAtMs)).toISOString();
-}
-
 export function recordVote(match: Match, winnerTeamId: string, nowMs: number): Match {
 	const card = findRevealedCard(match);
 	if (!card || match.phase?.kind !== "vote") return match;
 	return updateCard({ ...match, phase: null }, card.id, {
 		state: "played",
 		winnerTeamId: resolveVoteId(match, winnerTeamId),
-		playedAt: getNextPlayedAt(match, nowMs),
+		playedAt: getNextLogTimestamp(match, nowMs),
 	});
 }
 
