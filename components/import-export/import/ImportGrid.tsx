@@ -3,13 +3,8 @@ import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { SelectButton } from "@/components/form/SelectButton";
 import { AppText } from "@/components/ui/text/AppText";
-import { parsePeriodHeading } from "@/domain/import-export/import/cells/headings";
 import { parseText, truncateText } from "@/domain/import-export/import/cells/parse-cells";
-import {
-	countFilledCells,
-	type ImportKind,
-	listDataRows,
-} from "@/domain/import-export/import/grid/grid";
+import { type ImportKind, listDataRows } from "@/domain/import-export/import/grid/grid";
 import {
 	assignRole,
 	COLUMN_ROLES,
@@ -63,9 +58,10 @@ function GridCell({
 export function ImportGrid({ kind, table, bleedWidth, onChangeRoles }: ImportGridProps): ReactNode {
 	const { t } = useTranslation();
 	const { isTablet } = useLayout();
-	const sampleRows = listDataRows(table.rows)
-		.filter((row) => countFilledCells(row) > 1 || parsePeriodHeading(row.text) === null)
-		.slice(0, isTablet ? SAMPLE_ROW_COUNT.tablet : SAMPLE_ROW_COUNT.phone);
+	const sampleRows = listDataRows(table.rows).slice(
+		0,
+		isTablet ? SAMPLE_ROW_COUNT.tablet : SAMPLE_ROW_COUNT.phone,
+	);
 	const hasHeaders = table.headers.some(Boolean);
 	const roleOptions = [
 		...COLUMN_ROLES[kind].map((role) => ({ value: role, label: t(`import.roles.${role}`) })),

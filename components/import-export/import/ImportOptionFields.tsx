@@ -7,7 +7,15 @@ import type { Separator } from "@/domain/import-export/import/grid/grid";
 import type { TableOptions } from "@/domain/import-export/import/table/read-table";
 import type { Table } from "@/domain/import-export/import/table/table";
 
-const SEPARATORS: Separator[] = ["none", "tab", "semicolon", "comma", "pipe", "dash"];
+const SEPARATORS: Separator[] = [
+	"none",
+	"tab",
+	"semicolon",
+	"comma",
+	"pipe",
+	"punctuation",
+	"label",
+];
 const FIELD_STYLE = { flexGrow: 1, maxWidth: "100%" } as const;
 
 interface ImportOptionFieldsProps {

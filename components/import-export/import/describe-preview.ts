@@ -1,5 +1,6 @@
 import type { TFunction } from "i18next";
 import type { RosterList } from "@/domain/import-export/import/parse-roster";
+import type { Table } from "@/domain/import-export/import/table/table";
 import { joinDetails } from "@/domain/labels";
 import { MAX_COUNT, MAX_TEXT_LENGTH, RANGES } from "@/models/limits";
 import type { ImportPreview } from "@/store/import-export/import-actions";
@@ -20,14 +21,18 @@ interface PreviewDescription extends Omit<ValueDescription, "rows" | "duplicateT
 
 const LIMIT_VALUES = { ...MAX_TEXT_LENGTH, maxPlayerCount: RANGES.minPlayerCount.max };
 
-function describeRoster({ roster }: RosterList, t: TFunction): ValueDescription {
+function describeRoster({ roster, table }: RosterList, t: TFunction): ValueDescription {
 	const count = roster.players.length;
+	const lastNameIndex = table.roles.indexOf("lastName");
 	const maximum = MAX_COUNT.playersPerTeam;
 	return {
 		headline: count === 0 ? t("import.roster.nothingNew") : t("import.roster.headline", { count }),
 		confirmLabel: count === 0 ? null : t("import.roster.confirm", { count }),
 		limitMessage: count > maximum ? t("import.roster.limit", { maximum }) : null,
-		warning: null,
+		warning:
+			table.headers[lastNameIndex] === ""
+				? t("import.roster.guessedLastNames", { columnNumber: lastNameIndex + 1 })
+				: null,
 		rows: createSection(
 			roster.name ?? t("card.players"),
 			roster.players.map((title) => ({
@@ -46,10 +51,16 @@ function describeValues(preview: ImportPreview, t: TFunction): ValueDescription 
 	return describeRoster(preview.list, t);
 }
 
+function describeAmbiguousRows({ rows }: Table, t: TFunction): string | null {
+	const texts = rows.flatMap((row) => row.ambiguousText ?? []);
+	if (texts[0] === undefined) return null;
+	return t("import.ambiguousNotes", { count: texts.length, text: createExcerpt(texts[0]) });
+}
+
 /** Lists every row of the input. The refused rows come first, since they need attention. */
 export function describePreview(preview: ImportPreview, t: TFunction): PreviewDescription {
 	const { rows: addedRows, duplicateTexts, ...description } = describeValues(preview, t);
-	const { refusedRows, skippedRows } = preview.list;
+	const { table, refusedRows, skippedRows } = preview.list;
 
 	function createCountedSection(
 		name: "refused" | "duplicates" | "skipped",
@@ -82,6 +93,8 @@ export function describePreview(preview: ImportPreview, t: TFunction): PreviewDe
 	const rows = [...refusedSection, ...addedRows, ...omittedSections];
 	return {
 		...description,
+		warning:
+			[description.warning, describeAmbiguousRows(table, t)].filter(Boolean).join(" ") || null,
 		omissions: joinDetails(
 			[...refusedSection, ...omittedSections].map((row) => row.kind === "header" && row.title),
 		),

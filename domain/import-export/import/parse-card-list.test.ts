@@ -84,6 +84,41 @@ describe("parseCardList with each kind of source", () => {
 			"lines typed with dashes",
 			"1. Mixte - Low tide - illimité - Libre - 3 min\n2. Comparée – Room 13 – 2 – Sung – 2 min 30",
 		],
+		...[", ", " / ", "/", " ; ", " · ", "   "].map((separator) => [
+			`lines typed with ${JSON.stringify(separator)}`,
+			"1. Mixte~Low tide~illimité~Libre~3 min\n2. Comparée~Room 13~2~Sung~2,5 min".replaceAll(
+				"~",
+				separator,
+			),
+		]),
+		[
+			"a colon after the nature",
+			"Mixte : Low tide, ill., Libre, 3 min\nComparée\u00a0: Room 13, 2 / éq., Sung, 2:30",
+		],
+		[
+			"a header typed with slashes",
+			"Nature / Thème / Joueurs / Style / Durée\nM / Low tide / 0 / L / 3\nC / Room 13 / 2/éq. / Sung / 150",
+		],
+		[
+			"labelled blocks",
+			"Nature : Mixte\nThème : Low tide\nDurée : 3:00\n\nCatégorie : Sung\nNature : Comparée\nTitre : Room 13\nJoueurs : 2\nDurée : 2:30",
+		],
+		[
+			"labelled blocks without blank lines",
+			"Improvisation mixte\nAyant pour thème :\tLow tide\nCatégorie :\nComparée\nThème : Room 13\nJoueurs : 2\nCatégorie : Sung\nDurée : 2:30",
+		],
+		[
+			"labelled blocks with a blank line after each line",
+			"Card 1\n\nType: Mixed\n\nTheme: Low tide\n\nCard 2\n\nType: Compared\n\nTheme: Room 13\n\nPlayers: 2\n\nStyle: Sung\n\nTime: 2:30",
+		],
+		[
+			"labelled blocks under their titles",
+			"1. Low tide\n- **Type:** Mixed\n2. Room 13\n- **Type:** Compared\n- **Players:** 2\n- **Style:** Sung\n- **Time:** 2:30",
+		],
+		[
+			"several labels in a line",
+			"Mixte - Thème : Low tide\nComparée, thème : Room 13, joueurs : 2, catégorie : Sung, durée : 2:30",
+		],
 		[
 			"a Markdown table",
 			"| Type | Title | Players | Style | Time |\n|-|-|-|-|-|\n| M | Low tide | | | 3:00 |\n| C | Room 13 | 2 | Sung | 2:30 |",
@@ -153,6 +188,50 @@ describe("parseCardList with each kind of source", () => {
 		]);
 	});
 
+	it("refuses a first typed line that a comma in its title has shifted", () => {
+		const text = "M, Yes, and, Free, 3 min\nM, Fog, Sung, 4 min\nC, Dawn, Free, 2 min";
+
+		expect(parseCardList(text, []).refusedRows).toMatchObject([
+			{ rowNumber: 1, reason: "extra_cells" },
+		]);
+	});
+
+	it("refuses a shifted line under a title", () => {
+		const text = "Final\nM - Fog\nC - Dawn\nM - Paris - Brest";
+
+		expect(parseCardList(text, []).refusedRows).toContainEqual({
+			rowNumber: 4,
+			text: "M - Paris - Brest",
+			reason: "extra_cells",
+		});
+	});
+
+	it("does not split titles at their commas", () => {
+		expect(parseContents("Ready, steady, stop\n1, 2, 3, soleil")).toMatchObject([
+			{ themeText: "Ready, steady, stop" },
+			{ themeText: "1, 2, 3, soleil" },
+		]);
+	});
+
+	it("keeps the punctuation of a labelled title", () => {
+		expect(parseContents("Theme: Yes, and: the sequel")).toMatchObject([
+			{ themeText: "Yes, and: the sequel" },
+		]);
+	});
+
+	it("joins the notes of a labelled block", () => {
+		expect(parseContents("Thème : Fog\nNote : Slow\nConsigne : No props")).toMatchObject([
+			{ note: "Slow · No props" },
+		]);
+	});
+
+	it("refuses a line of a labelled block whose label is unknown", () => {
+		expect(parseCardList("Thème : Fog\nCaucus : 20 s\nDurée : 2 min", [])).toMatchObject({
+			cards: [{ content: { themeText: "Fog", durationsSec: [120] } }],
+			refusedRows: [{ rowNumber: 2, reason: "unknown_label" }],
+		});
+	});
+
 	it("does not take a column with a free category for the themes", () => {
 		expect(parseContents("M;Libre;Fog\nC;Sans paroles;Dawn")).toMatchObject([
 			{ themeText: "Fog", categoryName: null },
@@ -220,6 +299,10 @@ describe("parseCardList with one row", () => {
 		expect(parseRow(row).warnings).toEqual([{ role: "misplacedDuration", text: "2 min" }]);
 	});
 
+	it.each(["Fog (2 min)", "2 min"])("flags the duration in the theme %j", (theme) => {
+		expect(parseRow(`M;${theme}`).warnings).toEqual([{ role: "misplacedDuration", text: "2 min" }]);
+	});
+
 	it("flags a missing nature", () => {
 		expect(parseRow(";Fog;;;3;").warnings).toEqual([{ role: "nature", text: "" }]);
 	});
@@ -280,6 +363,18 @@ describe("parseCardList with periods", () => {
 		const text = `${firstHeading}\nM\tFog\t3:00\nC\tLow tide\t2:00\n${secondHeading}\nM\tRoom 13\t1:00`;
 
 		expect(parsePeriods(text)).toEqual([1, 1, 2]);
+	});
+
+	it.each([
+		"Période 1\nM\tFog\nPériode 2\nC\tLow tide",
+		"Période 1 - 30 min\nM - Fog - 3 min\nPériode 2 - 20 min\nC - Low tide - 2 min",
+		"Période 1 - M - Fog\nPériode 2 - C - Low tide",
+		"Période 1\nMixte\nThème : Fog\nPériode 2\nThème : Low tide\nComparée",
+	])("reads the periods and the natures of %j", (text) => {
+		expect(parseCardList(text, []).cards).toMatchObject([
+			{ period: 1, content: { nature: "mixed", themeText: "Fog" } },
+			{ period: 2, content: { nature: "compared", themeText: "Low tide" } },
+		]);
 	});
 
 	it("reads a heading above each repetition of the header", () => {

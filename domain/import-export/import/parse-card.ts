@@ -14,7 +14,7 @@ import {
 	parseText,
 	truncateText,
 } from "./cells/parse-cells";
-import { type DurationFormat, parseDurations } from "./cells/parse-durations";
+import { type DurationFormat, findDuration, parseDurations } from "./cells/parse-durations";
 import { isDurationValue } from "./table/column-predicates";
 
 export type CardCells = Record<
@@ -40,7 +40,7 @@ interface CardContext {
 
 const EMPTY_DURATION = /^[-–—]?$/;
 
-/** Returns the card that `cells` describe. The words of each warning are kept in its note. */
+/** Returns the card that `cells` describe. The words that it cannot use are kept in its note. */
 export function parseCard(
 	cells: CardCells,
 	context: CardContext,
@@ -74,14 +74,15 @@ export function parseCard(
 		: (parseDurations(cells.duration, { ...context.durationFormat, nature, players }) ??
 			flagCell("duration", []));
 
-	// A typed row that omits a cell has its duration further left.
-	const misplacedDuration = [playersLabel, writtenCategory].find(isDurationValue);
-	if (misplacedDuration && cells.duration === "" && !category) {
-		warnings.push({ role: "misplacedDuration", text: misplacedDuration });
-	}
-
 	const note = joinDetails([...warnings.map(({ text }) => text), parseText(cells.note)]);
 	if (note.length > MAX_TEXT_LENGTH.note) warnings.push({ role: "note", text: note });
+
+	// A typed row that omits a cell has its duration further left, and one that is not split, in its theme.
+	const shiftedCells = category ? [] : [playersLabel, writtenCategory];
+	const misplacedDuration = shiftedCells.find(isDurationValue) ?? findDuration(cells.theme);
+	if (misplacedDuration && cells.duration === "") {
+		warnings.push({ role: "misplacedDuration", text: misplacedDuration });
+	}
 
 	const content: CardContent = {
 		nature,

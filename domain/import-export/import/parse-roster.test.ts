@@ -4,6 +4,7 @@ describe("parseRoster", () => {
 	it.each([
 		["one line with commas", "Ada Lee, Bo Roy,"],
 		["one line with semicolons", "Ada Lee;Bo Roy\n"],
+		["one line with a conjunction", "Ada Lee et Bo Roy"],
 		["one spreadsheet row", "Ada Lee\tBo Roy"],
 		["one name per line", " Ada  Lee\r\n\r\nBo Roy"],
 		["list markers", "1. Ada Lee\n• Bo Roy"],
@@ -12,6 +13,9 @@ describe("parseRoster", () => {
 		["a header", "Nom\nAda Lee\nBo Roy"],
 		["first and last names in two cells", "Ada\tLee\nBo\tRoy"],
 		["shirt numbers and addresses", "12\tAda Lee\tada@example.com\n7\tBo Roy\tbo@example.com"],
+		["roles after the names", "Ada Lee\tCapitaine\nBo Roy"],
+		["roles before the names", "Captain\tAda Lee\nPlayer\tBo Roy"],
+		["a role in one spreadsheet row", "Ada Lee\tCapitaine\tBo Roy"],
 		["the last name first under a header", "Last name,First name\nLee,Ada\nRoy,Bo"],
 		["a French header", "N°;Nom;Prénom;Rôle\n1;Lee;Ada;Capitaine\n2;Roy;Bo;"],
 	])("reads %s", (_description, text) => {

@@ -1,6 +1,6 @@
 import { MAX_TEXT_LENGTH } from "@/models/limits";
 import { TEAM_COLOURS } from "@/theme/team-colours";
-import { parseText, truncateText } from "./cells/parse-cells";
+import { isTeamRole, parseText, truncateText } from "./cells/parse-cells";
 import type { GridRow } from "./grid/grid";
 import { readJson } from "./grid/read-json";
 import { LINE_BREAK } from "./grid/split-lines";
@@ -19,7 +19,7 @@ export interface RosterList extends ImportReport {
 	roster: ImportedRoster;
 }
 
-const NAME_SEPARATOR = /[\t,;]/g;
+const NAME_SEPARATOR = /[\t,;]| (?:and|et) /g;
 const CHANNEL_SHIFTS = [16, 8, 0];
 
 /** One line has a player per cell. Several lines have a player each, in one or more cells. */
@@ -34,7 +34,8 @@ function readRosterTable(source: ImportSource, options: TableOptions): ImportRep
 
 function getPlayerName(table: Table, row: GridRow): string {
 	if (row.exclusion) return "";
-	return parseText(`${getCell(table, row, "name")} ${getCell(table, row, "lastName")}`);
+	const name = parseText(`${getCell(table, row, "name")} ${getCell(table, row, "lastName")}`);
+	return isTeamRole(name) ? "" : name;
 }
 
 function findNearestTeamColour(argbColour: number): string {

@@ -28,6 +28,8 @@ describe("parseThemeList with plain lines", () => {
 		["stray and no-break spaces", "  Low\u00a0tide \nRoom   13\u202f"],
 		["tabs around a line", "\tLow tide\nRoom 13\t"],
 		["Markdown headings", "# Spring, week 1\nLow tide\n## Week 2\nRoom 13"],
+		["Markdown's bold marks", "**Low tide**\n**Room 13**"],
+		["a label before each theme", "Thème 1 : Low tide\nThème 2 : Room 13"],
 		["a horizontal rule", "Low tide\n---\nRoom 13"],
 		["a code fence", "```text\nLow tide\nRoom 13\n```"],
 		["headings that end with a colon", "Warm-up:\n- Low tide\nMatch :\n- Room 13"],
@@ -79,6 +81,8 @@ describe("parseThemeList with plain lines", () => {
 		"Title or nothing",
 		"Mixed feelings",
 		"Mission: lunch",
+		"Note: a love story",
+		"Paris, 12:30",
 		"Either | or",
 		"Un œuf; deux poules",
 		"Veni;vidi",
@@ -121,6 +125,10 @@ describe("parseThemeList with plain lines", () => {
 
 	it("does not split at commas unless every row has one without a space after it", () => {
 		expect(parseTexts("Yes, and\nNo,but")).toEqual(["Yes, and", "No,but"]);
+	});
+
+	it("does not take one header word before a dash for a header", () => {
+		expect(parseTexts("Title - lost\nParis - Brest")).toEqual(["Title - lost", "Paris - Brest"]);
 	});
 
 	it("keeps the quotes of a title when another line shows that they are not CSV quoting", () => {
@@ -168,6 +176,7 @@ describe("parseThemeList with section headings", () => {
 		["a nature and no colon", "MIXTES\nBrume\n-- Impros comparées (1) --\nMarée basse"],
 		["their own list markers", "1. Mixtes :\n- Brume\n2. Comparées :\n- Marée basse"],
 		["ambiguous markers on their items", "Mixtes :\n-Brume\nComparées :\n-Marée basse"],
+		["a category", "Catégorie : Rimée\nBrume\nCategory: Sung\nMarée basse"],
 		["a header above them", "Thèmes\nMixtes :\nBrume\nComparées :\nMarée basse"],
 		["a header and marked items", "Thèmes\nMixtes :\n- Brume\nComparées :\n- Marée basse"],
 		["table rows under them", "Mixtes :\nBrume\tLibre\nComparées\t\nMarée basse\tRimée"],
@@ -234,6 +243,10 @@ describe("parseThemeList with a table", () => {
 		["commas and no header", "Low tide,Sung\nRoom 13,"],
 		["the card columns and no header", "M;Low tide;ill.;Sung;3 min\nC;Room 13;tous;L;2x2 min"],
 		["semicolons and no header", "Low tide;Sung\nRoom 13;"],
+		["a header typed with bars", "Theme | Category\nLow tide | Sung\nRoom 13 |"],
+		["a header typed with dashes", "Theme - Category\nLow tide - Sung\nRoom 13 -"],
+		["typed cards", "Mixte, Low tide, Sung, 3 min\nComparée, Room 13, L, 2 min"],
+		["one field per line", "Theme: Low tide\nCategory: Sung\nTheme: Room 13"],
 		["a numbered first column", "1\tLow tide\tSung\n2\tRoom 13\t"],
 		["natures and no header", "Mixte\tLow tide\t2 joueurs\tSung\nComparée\tRoom 13\tIllimité\t"],
 	])("reads a table with %s", (_description, text) => {

@@ -34,7 +34,8 @@ export const fileImport = {
 			semicolon: "Split at semicolons",
 			comma: "Split at commas",
 			pipe: "Split at bars",
-			dash: "Split at dashes",
+			punctuation: "Split at punctuation",
+			label: "One field per line",
 		},
 		firstRow: "First row",
 		withHeader: "With a header",
@@ -49,6 +50,10 @@ export const fileImport = {
 		},
 		rowNumber: "Row {{rowNumber}}",
 		row: "Row {{rowNumber}}: {{text}}",
+		ambiguousNotes_one:
+			"In “{{text}}”, the words after the dash are read as a note. If they are part of the theme, import MonPacing’s export file instead.",
+		ambiguousNotes_other:
+			"In {{count}} rows, such as “{{text}}”, the words after the dash are read as a note. If they are part of the theme, import MonPacing’s export file instead.",
 		reason: {
 			theme_too_long: "the theme is over {{theme}} characters",
 			category_too_long: "the category is over {{categoryName}} characters",
@@ -56,6 +61,7 @@ export const fileImport = {
 			name_too_long: "the name is over {{personName}} characters",
 			invalid_duration: "the default duration is not one such as 3:00",
 			invalid_player_count: "the minimum of players is not a number up to {{maxPlayerCount}}",
+			unknown_label: "it has no known label, such as “Theme:”",
 			missing_theme: "it has no theme",
 			unclosed_quote: "a quotation mark is not closed",
 			extra_cells: "it has more cells than the table has columns",
@@ -131,7 +137,7 @@ export const fileImport = {
 				period:
 					"“{{text}}” is not a period from 1 to {{maxPeriod}}. The card follows the one above, and its note keeps the words.",
 				misplacedDuration:
-					"“{{text}}” looks like a duration in another column. A cell may be missing from the row.",
+					"“{{text}}” looks like a duration in another column. The row may lack a cell or a separator.",
 				note: "The note is cut at {{note}} characters.",
 			},
 			otherWarnings_one: "{{count}} more cell is marked in the list.",
@@ -150,6 +156,8 @@ export const fileImport = {
 			headline_other: "{{count}} players",
 			confirm_one: "Add {{count}} player",
 			confirm_other: "Add {{count}} players",
+			guessedLastNames:
+				"Column {{columnNumber}} is read as last names. If it holds something else, set it to “Ignored”.",
 			limit: "A team has up to {{maximum}} players. Keep only this team in your list.",
 		},
 		undo: "Undo",

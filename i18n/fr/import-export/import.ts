@@ -36,7 +36,8 @@ export const fileImport: typeof english = {
 			semicolon: "Points-virgules",
 			comma: "Virgules",
 			pipe: "Barres verticales",
-			dash: "Tirets",
+			punctuation: "Ponctuation",
+			label: "Un champ par ligne",
 		},
 		firstRow: "Première ligne",
 		withHeader: "Avec en-tête",
@@ -51,6 +52,10 @@ export const fileImport: typeof english = {
 		},
 		rowNumber: "Ligne {{rowNumber}}",
 		row: "Ligne {{rowNumber}}\u00a0: {{text}}",
+		ambiguousNotes_one:
+			"Dans «\u00a0{{text}}\u00a0», les mots après le tiret sont lus comme une note. S’ils font partie du thème, importez plutôt le fichier exporté par MonPacing.",
+		ambiguousNotes_other:
+			"Dans {{count}} lignes, dont «\u00a0{{text}}\u00a0», les mots après le tiret sont lus comme une note. S’ils font partie du thème, importez plutôt le fichier exporté par MonPacing.",
 		reason: {
 			theme_too_long: "le thème dépasse {{theme}} caractères",
 			category_too_long: "la catégorie dépasse {{categoryName}} caractères",
@@ -58,6 +63,7 @@ export const fileImport: typeof english = {
 			name_too_long: "le nom dépasse {{personName}} caractères",
 			invalid_duration: "la durée par défaut ne s’écrit pas comme 3\u00a0min",
 			invalid_player_count: "le minimum de joueurs n’est pas un nombre jusqu’à {{maxPlayerCount}}",
+			unknown_label: "elle n’a pas d’intitulé connu, comme «\u00a0Thème\u00a0:\u00a0»",
 			missing_theme: "elle ne contient pas de thème",
 			unclosed_quote: "un guillemet n’est pas fermé",
 			extra_cells: "elle a plus de cellules que le tableau n’a de colonnes",
@@ -135,7 +141,7 @@ export const fileImport: typeof english = {
 				period:
 					"«\u00a0{{text}}\u00a0» n’est pas une période de 1 à {{maxPeriod}}. Le carton suit le précédent, et sa note garde ces mots.",
 				misplacedDuration:
-					"«\u00a0{{text}}\u00a0» ressemble à une durée dans une autre colonne. Il manque peut-être une cellule à la ligne.",
+					"«\u00a0{{text}}\u00a0» ressemble à une durée dans une autre colonne. Il manque peut-être une cellule ou un séparateur.",
 				note: "La note est coupée à {{note}} caractères.",
 			},
 			otherWarnings_one: "{{count}} autre cellule est signalée dans la liste.",
@@ -155,6 +161,8 @@ export const fileImport: typeof english = {
 			headline_other: "{{count}} joueurs",
 			confirm_one: "Ajouter {{count}} joueur",
 			confirm_other: "Ajouter {{count}} joueurs",
+			guessedLastNames:
+				"La colonne {{columnNumber}} est lue comme les noms de famille. Si elle contient autre chose, choisissez «\u00a0Ignorée\u00a0».",
 			limit:
 				"Une équipe compte jusqu’à {{maximum}} joueurs. Ne gardez que cette équipe dans votre liste.",
 		},

@@ -2,6 +2,7 @@ import type { Nature } from "@/models/fields";
 
 /** Also within Markdown emphasis: "**Warm-up:**". */
 const TRAILING_COLON = /:[*_ ]*$/;
+const CATEGORY_HEADING = /^cat[ée]gor(?:ie|y)\s?:/i;
 /** A nature with only numbers and punctuation around it: "MIXTES", "-- Impros comparées (12) --". */
 const NATURE_HEADING =
 	/^[\W\d]*(?:(?:impro(?:visation)?|th[eè]me)s?\s)?(?:(mixtes?|mixed)|compar[ée]e?s?|compared)(?:\s(?:improv(?:isation)?|theme)s?)?[\W\d]*$/i;
@@ -39,5 +40,11 @@ export function parsePeriodHeading(text: string): number | null {
 }
 
 export function isSectionHeading(text: string): boolean {
-	return TRAILING_COLON.test(text) || parseNatureHeading(text) !== null;
+	return (
+		TRAILING_COLON.test(text) || CATEGORY_HEADING.test(text) || parseNatureHeading(text) !== null
+	);
+}
+
+export function isHeading(text: string): boolean {
+	return isSectionHeading(text) || parsePeriodHeading(text) !== null;
 }

@@ -10,6 +10,8 @@ const NO_CATEGORY = /^(l|aucune?|none|#?n\/a|[-–—/])?$/i;
 const UNLIMITED_PLAYERS = /^(ill\.?|illim\.?|illimitee?s?|unlimited|any|∞|[-–—/])$/;
 const PLAYER_COUNT =
 	/^(\d{1,2})(?:[.,]0+)?(?: ?(?:j\.?|joueu(?:r|se)s?|players?))?(?: ?(?:\/|par|per) ?(?:eq\.?|equipe|team))?$/;
+const TEAM_ROLE =
+	/^(capitaine|captain|cap\.?|assistante?([ -]cap\w+)?|joueu(r|se)|player|coach|entraineu(r|se)|remplacante?|substitute?|sub)s?$/;
 const PERIOD_NUMBER = /^p? ?(\d)(?:[.,]0+|st|nd|rd|th|e|re|ere|eme)?$/;
 
 /** Returns `cell` on one line, with single spaces. "?" and "»" keep their no-break space. */
@@ -35,6 +37,11 @@ export function parsePlayerCount(cell: string): number | null {
 	if (UNLIMITED_PLAYERS.test(key)) return 0;
 	const playerCount = Number(PLAYER_COUNT.exec(key)?.[1]);
 	return playerCount <= RANGES.players.max ? playerCount : null;
+}
+
+/** Returns true for what a roster lists beside a name: "Capitaine", "Coach". */
+export function isTeamRole(cell: string): boolean {
+	return TEAM_ROLE.test(getSearchKey(cell));
 }
 
 export function parsePeriod(cell: string): number | null {

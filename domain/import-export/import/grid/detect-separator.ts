@@ -1,5 +1,5 @@
 import Papa from "papaparse";
-import { isSectionHeading, parsePeriodHeading } from "../cells/headings";
+import { isHeading } from "../cells/headings";
 import { hasMajority } from "../majority";
 import { findLabelledHeader, listLabels } from "../table/header-row";
 import {
@@ -11,11 +11,15 @@ import {
 	type Separator,
 } from "./grid";
 import { isMarkedList, removeListMarker } from "./list-markers";
+import { hasBlocks } from "./split-blocks";
 import { splitCsv } from "./split-csv";
-import { isMarkdownTable, listLines, MONPACING_LINE, SPACED_DASH } from "./split-lines";
+import { isMarkdownTable, listLines, splitAtPipes } from "./split-lines";
+import { splitMonPacingText } from "./split-monpacing";
+import { isCardField, SPACED_DASH, splitAtPunctuation } from "./split-punctuation";
 
 /** Ordered from the least to the most likely to occur in a title. */
 const CSV_SEPARATORS = ["tab", "semicolon", "comma"] as const;
+const TYPED_SEPARATORS = ["pipe", "punctuation"] as const;
 const SAMPLE_LENGTH = 10_000;
 const UNSPACED_SEMICOLON = /;(?!\s)/;
 /** Excludes a line of quoted items, which may end with a comma. */
@@ -36,7 +40,7 @@ function hasSeveralCells(row: GridRow): boolean {
 }
 
 /** Rules out a title such as "Name, rank, number" above a plain list. */
-function hasMultiColumnHeader({ rows, header }: Sample): boolean {
+function hasMultiColumnHeader({ rows, header }: Pick<Sample, "rows" | "header">): boolean {
 	if (!header || !hasSeveralCells(header)) return false;
 	const labels = listLabels(header);
 	const isCertain = labels.includes("theme") && (labels.includes("category") || labels.length > 2);
@@ -50,7 +54,7 @@ function hasColumnTab(line: string): boolean {
 
 /** Returns true when most rows have the separator. In a title, a space follows it. */
 function hasColumns({ separator, rows: allRows }: Sample): boolean {
-	const rows = allRows.filter(({ text }) => !isSectionHeading(text) && !parsePeriodHeading(text));
+	const rows = allRows.filter(({ text }) => !isHeading(text));
 	const lines = rows.map((row) => row.text);
 	if (separator === "tab") return hasMajority(rows, hasSeveralCells) && lines.some(hasColumnTab);
 	if (rows.length < 2 || isMarkedList(lines)) return false;
@@ -81,34 +85,58 @@ function isSingleColumnTable(text: string, { separator, rows, header }: Sample):
 }
 
 /** Returns the separator of a Markdown table, of MonPacing's text, or of cards typed in a note. */
-function findLineSeparator(lines: readonly GridRow[], kind: ImportKind): Separator | undefined {
+function findLineSeparator(text: string, kind: ImportKind): Separator | undefined {
+	const lines = listDataRows(listLines(text));
 	if (isMarkdownTable(lines)) return "pipe";
-	if (lines.some((line) => MONPACING_LINE.test(line.text))) return "dash";
+	if (splitMonPacingText(text)) return "punctuation";
 	if (kind !== "cards") return undefined;
 	if (hasMajority(lines, (line) => line.text.split("|").length > 2)) return "pipe";
-	return hasMajority(lines, (line) => line.text.split(SPACED_DASH).length > 2) ? "dash" : undefined;
+	const hasDashes = hasMajority(lines, (line) => line.text.split(SPACED_DASH).length > 2);
+	return hasDashes ? "punctuation" : undefined;
+}
+
+/** Titles have punctuation too, so it separates columns only under a header or beside card fields. */
+function hasTypedColumns(
+	text: string,
+	separator: (typeof TYPED_SEPARATORS)[number],
+	kind: ImportKind,
+): boolean {
+	const grid = separator === "pipe" ? splitAtPipes(text) : splitAtPunctuation(text);
+	const rows = grid.rows.filter((row) => row.exclusion !== "skipped" && !isHeading(row.text));
+	const header = findLabelledHeader(rows, kind);
+	if (header && listLabels(header).length > 1 && hasMultiColumnHeader({ rows, header }))
+		return true;
+	const canHoldCards = kind === "cards" || (kind === "themes" && rows.length > 1);
+	return (
+		canHoldCards && hasMajority(rows, (row) => hasSeveralCells(row) && row.cells.some(isCardField))
+	);
 }
 
 /** Papa Parse's own detection is not used: it splits a plain list at the commas of its titles. */
 export function detectSeparator(text: string, kind: ImportKind): Separator {
+	const declaredDelimiter = SEPARATOR_DECLARATION.exec(text)?.[1];
+	const declaredSeparator = CSV_SEPARATORS.find((name) => DELIMITERS[name] === declaredDelimiter);
+	if (declaredSeparator) return declaredSeparator;
+
 	const sampleEndIndex = text.indexOf("\n", SAMPLE_LENGTH);
 	const sampleText = sampleEndIndex === -1 ? text : text.slice(0, sampleEndIndex);
+	if (kind !== "roster" && hasBlocks(sampleText)) return "label";
+
 	const samples = CSV_SEPARATORS.map((separator): Sample => {
 		const rows = listDataRows(splitCsv(sampleText, DELIMITERS[separator]));
 		return { separator, rows, header: findLabelledHeader(rows, kind) };
 	});
-	const declaredDelimiter = SEPARATOR_DECLARATION.exec(text)?.[1];
 	// The topmost header decides, since a cell further down may resemble one.
 	const [headedSample] = samples
 		.filter(hasMultiColumnHeader)
 		.sort((first, second) => (first.header?.rowNumber ?? 0) - (second.header?.rowNumber ?? 0));
 
 	return (
-		CSV_SEPARATORS.find((separator) => DELIMITERS[separator] === declaredDelimiter) ??
 		headedSample?.separator ??
-		findLineSeparator(listDataRows(listLines(sampleText)), kind) ??
+		findLineSeparator(sampleText, kind) ??
 		samples.find(hasColumns)?.separator ??
 		(hasSomeTabs(text.split("\n").filter(Boolean)) ? "tab" : undefined) ??
+		TYPED_SEPARATORS.find((separator) => hasTypedColumns(sampleText, separator, kind)) ??
 		samples.find((sample) => isSingleColumnTable(text, sample))?.separator ??
 		"none"
 	);

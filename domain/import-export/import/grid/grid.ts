@@ -1,13 +1,7 @@
 export type ImportKind = "themes" | "cards" | "roster";
 
-export const DELIMITERS = {
-	tab: "\t",
-	semicolon: ";",
-	comma: ",",
-	pipe: "|",
-	dash: " - ",
-} as const;
-export type Separator = keyof typeof DELIMITERS | "none";
+export const DELIMITERS = { tab: "\t", semicolon: ";", comma: ",", pipe: "|" } as const;
+export type Separator = keyof typeof DELIMITERS | "punctuation" | "label" | "none";
 
 /** The reasons for which a whole input is refused. */
 export type GridError =
@@ -23,6 +17,7 @@ export type RefusalReason =
 	| "unclosed_quote"
 	| "extra_cells"
 	| "above_table"
+	| "unknown_label"
 	| "missing_theme"
 	| "theme_too_long"
 	| "category_too_long"
@@ -43,6 +38,8 @@ export interface GridRow {
 	cells: string[];
 	/** Set on a row that holds no data. */
 	exclusion?: Exclusion;
+	/** Set when this text was split into a theme and a note, and may be the theme alone. */
+	ambiguousText?: string;
 }
 
 export interface Grid {

@@ -2,8 +2,11 @@ import { MAX_COUNT, MAX_TEXT_LENGTH } from "@/models/limits";
 import { detectSeparator, SEPARATOR_DECLARATION } from "./detect-separator";
 import { DELIMITERS, type Grid, type GridError, type ImportKind, type Separator } from "./grid";
 import { readJson } from "./read-json";
+import { splitBlocks } from "./split-blocks";
 import { splitCsv } from "./split-csv";
-import { LINE_BREAK, splitAtDashes, splitAtPipes, splitList } from "./split-lines";
+import { LINE_BREAK, splitAtPipes, splitList } from "./split-lines";
+import { splitMonPacingText } from "./split-monpacing";
+import { splitAtPunctuation } from "./split-punctuation";
 
 /** A byte-order mark, and the zero-width space with which web pages fill empty paragraphs. */
 const INVISIBLE_CHARACTERS = /[\ufeff\u200b]/g;
@@ -24,7 +27,8 @@ function removeTrailingBlankRows(text: string): string {
 function splitText(text: string, separator: Separator): Grid {
 	if (separator === "none") return splitList(text);
 	if (separator === "pipe") return splitAtPipes(text);
-	if (separator === "dash") return splitAtDashes(text);
+	if (separator === "label") return splitBlocks(text);
+	if (separator === "punctuation") return splitMonPacingText(text) ?? splitAtPunctuation(text);
 	const rows = splitCsv(text.replace(SEPARATOR_DECLARATION, ""), DELIMITERS[separator]);
 	return { rows, separator };
 }

@@ -39,6 +39,27 @@ describe("readWorkbook", () => {
 		expect(grid.rows[0].cells).toEqual([expectedCell]);
 	});
 
+	it.each([
+		['0" s"', ".xlsx", writeXlsx],
+		["0\\ \\s", ".xlsx", writeXlsx],
+		['General" s"', ".xlsx", writeXlsx],
+		['0" s"', ".ods", writeOds],
+	])("writes the unit of the number format %s in an %s file", async (numFmt, _extension, write) => {
+		const cells = new Map([["0,0", { value: 30, style: { numFmt } }]]);
+
+		const [grid] = await readSheets([{ name: "Times", rows: [[30]], cells }], write);
+
+		expect(grid.rows[0].cells).toEqual(["30 s"]);
+	});
+
+	it("reads a sheet whose formatted empty cells span more than the cell limit", async () => {
+		const cells = new Map([["300,9000", { value: null, style: { numFmt: "0.0" } }]]);
+
+		const [grid] = await readSheets([{ name: "Themes", rows: [["Fog"]], cells }]);
+
+		expect(grid.rows).toMatchObject([{ text: "Fog" }]);
+	});
+
 	it("writes a time cell of a workbook that counts its dates from 1904", async () => {
 		const cells = new Map([["0,0", { value: 150 / 86_400, style: { numFmt: "mm:ss" } }]]);
 		const sheets = [{ name: "Times", rows: [[0]], cells }];

@@ -12,6 +12,16 @@ const READ_OPTIONS: ReadOptions = {
 	maxDecompressedBytes: MAX_BYTES.unpackedWorkbook,
 	maxTotalCells: MAX_COUNT.importRows * MAX_COUNT.importColumns,
 };
+/** With styles, formatted empty cells are read too, and a sheet can have millions of them. */
+const STYLED_READ_OPTIONS: ReadOptions = {
+	...READ_OPTIONS,
+	readStyles: true,
+	maxTotalCells: 200_000,
+};
+
+/** The literal text that a number format shows after the number: `0" s"` or `0\ \s`. */
+const FORMAT_SUFFIX = /^(?:[0#.,]+|General)((?:"[^"]*"|\\.| )+)(?:;|$)/;
+const FORMAT_ESCAPE = /"([^"]*)"|\\(.)/g;
 
 /** An OpenDocument file starts with the uncompressed entry "mimetype". */
 const ODS_SIGNATURE = "mimetypeapplication/vnd.oasis";
@@ -51,7 +61,11 @@ function formatTime(totalSec: number): string {
 	return `${Math.floor(totalSec / 3600)}:${formatMinutesSeconds(totalSec % 3600).padStart(5, "0")}`;
 }
 
-function formatCell(value: CellValue, epochMs: number): string {
+function formatCell(value: CellValue, numberFormat: string, epochMs: number): string {
+	if (typeof value === "number") {
+		const suffix = FORMAT_SUFFIX.exec(numberFormat)?.[1] ?? "";
+		return `${value}${suffix.replace(FORMAT_ESCAPE, "$1$2")}`;
+	}
 	if (value instanceof Date) {
 		const totalSec = Math.round((value.getTime() - epochMs) / 1000);
 		const isTime = totalSec >= 0 && totalSec < MAX_TIME_SEC;
@@ -61,8 +75,16 @@ function formatCell(value: CellValue, epochMs: number): string {
 }
 
 /** A merged range has its value in its first cell only. Each filled row of the range repeats it. */
-function formatSheet({ rows, merges = [] }: Sheet, epochMs: number): string[][] {
-	const cellRows = rows.map((cells) => cells.map((cell) => formatCell(cell, epochMs)));
+function formatSheet(
+	{ rows, cells: styledCells, merges = [] }: Sheet,
+	epochMs: number,
+): string[][] {
+	const cellRows = rows.map((values, rowIndex) =>
+		values.map((value, columnIndex) => {
+			const style = styledCells?.get(`${rowIndex},${columnIndex}`)?.style;
+			return formatCell(value, style?.numFmt ?? "", epochMs);
+		}),
+	);
 	for (const { startRow, endRow, startCol } of merges) {
 		const mergedCell = cellRows[startRow]?.[startCol] ?? "";
 		for (const cells of cellRows.slice(startRow + 1, endRow + 1)) {
@@ -77,7 +99,10 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Grid[] | Workbook
 	try {
 		if (getUnpackedByteLength(bytes) > MAX_BYTES.unpackedWorkbook) return "workbook_too_large";
 		const isOds = String.fromCharCode(...bytes.subarray(0, 100)).includes(ODS_SIGNATURE);
-		const { sheets, dateSystem = "1900" } = await (isOds ? readOds : readXlsx)(bytes, READ_OPTIONS);
+		const read = isOds ? readOds : readXlsx;
+		const { sheets, dateSystem = "1900" } = await read(bytes, STYLED_READ_OPTIONS).catch(() =>
+			read(bytes, READ_OPTIONS),
+		);
 		const grids = sheets.map(
 			(sheet): Grid => ({
 				rows: createRows(formatSheet(sheet, EPOCHS_MS[dateSystem])),

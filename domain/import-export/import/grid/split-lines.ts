@@ -2,7 +2,7 @@ import { MAX_COUNT } from "@/models/limits";
 import { isSectionHeading } from "../cells/headings";
 import { hasMajority } from "../majority";
 import { getHeaderLabel } from "../table/header-labels";
-import { DELIMITERS, type Grid, type GridRow, listDataRows } from "./grid";
+import { type Grid, type GridRow, listDataRows } from "./grid";
 import { detectListMarkers, removeListMarker } from "./list-markers";
 import { CODE_FENCE } from "./split-csv";
 
@@ -10,6 +10,7 @@ import { CODE_FENCE } from "./split-csv";
 export const LINE_BREAK = /[\n\v\u2028\u2029]/;
 /** A Markdown heading or rule, or a comment. Excludes the table header "# | Title". */
 const MARKUP = /^(#{1,6}|\/\/)\s(?!\s*\|)|^[-=_*]{3,}$/;
+const BOLD_TEXT = /(?<!\w)\*\*([^*]+)\*\*/g;
 
 const QUOTED_ITEM = /["“«]([^"”»]+)["”»]/g;
 const QUOTED_ITEMS = /^(["“«][^"”»]+["”»](, +|,?$))+$/;
@@ -20,19 +21,11 @@ const EMPTY_ROW_OR_RULE = /^[\s|:-]+$/;
 const OUTER_PIPES = /^\||\|$/g;
 const UNESCAPED_PIPE = /(?<!\\)\|/;
 const LINE_BREAK_TAG = /<br ?\/?>/gi;
-const BOLD_TEXT = /\*\*([^*]+)\*\*/g;
 
-/** A card with its fields in MonPacing's default order. Its players may be a range: "2 - 3". */
-export const MONPACING_LINE = /^(#\d+) - ([^-]+) - (\d+ - \d+|(?:(?! - ).)+) - (\d+:\d\d.*)$/;
-const MONPACING_LABELS = ["No", "Nature", "Players", "Duration", "Category", "Theme", "Notes"];
-const SPACED_HYPHEN = / -(?: |$)/;
-/** Phones and word processors replace a typed hyphen with a dash. */
-export const SPACED_DASH = / [-–—](?: |$)/;
-
-/** Returns one row of one cell for each line that is not blank. */
+/** Returns one row of one cell for each line that is not blank, without Markdown's bold marks. */
 export function listLines(text: string): GridRow[] {
 	return text.split(LINE_BREAK).flatMap((untrimmedLine, lineIndex): GridRow[] => {
-		const line = untrimmedLine.trim();
+		const line = untrimmedLine.replace(BOLD_TEXT, "$1").trim();
 		if (line === "") return [];
 		const exclusion = MARKUP.test(line) || CODE_FENCE.test(line) ? "skipped" : undefined;
 		return [{ rowNumber: lineIndex + 1, text: line, cells: [line], exclusion }];
@@ -40,7 +33,7 @@ export function listLines(text: string): GridRow[] {
 }
 
 /** Returns the lines without their list markers. A heading above marked items is skipped. */
-function listItems(text: string): GridRow[] {
+export function listItems(text: string): GridRow[] {
 	const lines = listLines(text);
 	const markers = detectListMarkers(listDataRows(lines).map((line) => line.text));
 	const isMarked = (line: string): boolean => removeListMarker(line, markers) !== line;
@@ -75,35 +68,8 @@ export function splitList(text: string): Grid {
 	return { rows: itemRows, separator: "none" };
 }
 
-/** Splits each line at its spaced dashes. MonPacing's shared text has known columns. */
-export function splitAtDashes(text: string): Grid {
-	const lines = listLines(text);
-	const firstCardIndex = lines.findIndex((line) => MONPACING_LINE.test(line.text));
-	if (firstCardIndex === -1) {
-		const rows = listItems(text).map((row) => ({
-			...row,
-			cells: row.cells.flatMap((line) => line.split(SPACED_DASH)).map((cell) => cell.trim()),
-		}));
-		return { rows, separator: "dash" };
-	}
-
-	const rows = lines.map((line, lineIndex): GridRow => {
-		if (lineIndex < firstCardIndex) return { ...line, exclusion: "skipped" };
-		const [, number = "", nature = "", players = "", rest] = MONPACING_LINE.exec(line.text) ?? [];
-		if (!rest) return { ...line, exclusion: "missing_theme" };
-		const [duration = "", category = "", theme = "", ...notes] = rest.split(SPACED_HYPHEN);
-		const cells = [number, nature, players, duration, category, theme, notes.join(DELIMITERS.dash)];
-		return { ...line, cells };
-	});
-	return { rows, labels: MONPACING_LABELS, separator: "dash" };
-}
-
 function parseMarkdownCell(markdown: string): string {
-	return markdown
-		.replaceAll("\\|", "|")
-		.replace(LINE_BREAK_TAG, " ")
-		.replace(BOLD_TEXT, "$1")
-		.trim();
+	return markdown.replaceAll("\\|", "|").replace(LINE_BREAK_TAG, " ").trim();
 }
 
 export function isMarkdownTable(lines: readonly GridRow[]): boolean {

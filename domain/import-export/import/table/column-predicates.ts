@@ -3,6 +3,7 @@ import { isFreeCategory } from "@/domain/themes/free-category";
 import { MAX_TEXT_LENGTH, RANGES } from "@/models/limits";
 import {
 	isCategoryPlaceholder,
+	isTeamRole,
 	parseNature,
 	parsePeriod,
 	parsePlayerCount,
@@ -74,6 +75,7 @@ export const isInUnlabelledTable: ColumnPredicate = (column) => !column.isInLabe
 /** Bare numbers and dashes could be players, durations or the numbers of the cards. */
 export const hasUnits: ColumnPredicate = ({ values }) =>
 	values.some((value) => !INTEGER.test(value) && !isCategoryPlaceholder(value));
+export const hasFewTeamRoles: ColumnPredicate = (column) => !hasMostly(isTeamRole)(column);
 export const isFirst: ColumnPredicate = ({ index }) => index === 0;
 export const isNotFirst: ColumnPredicate = ({ index }) => index > 0;
 export const isInPeriodOrder: ColumnPredicate = ({ values }) => {

@@ -1,11 +1,12 @@
 import { preferItems } from "@/domain/prefer-items";
-import { parseNatureHeading } from "../cells/headings";
+import { parseNatureHeading, parsePeriodHeading } from "../cells/headings";
 import { parseNature } from "../cells/parse-cells";
 import type { ImportKind } from "../grid/grid";
 import {
 	type Column,
 	type ColumnPredicate,
 	calculateThemeScore,
+	hasFewTeamRoles,
 	hasLabel,
 	hasMostly,
 	hasUnits,
@@ -69,6 +70,7 @@ const CARD_GUESSES: Guess[] = [
 	["players", isUnlabelled, mentionsLabel("players")],
 	["duration", isUnlabelled, mentionsLabel("duration")],
 	["period", isUnlabelled, isFirst, isInPeriodOrder],
+	["period", isUnlabelled, isFirst, hasMostly(parsePeriodHeading)],
 	["players", isUnlabelled, hasUnits, hasMostly(isPlayersValue)],
 	["duration", isUnlabelled, hasUnits, hasMostly(isDurationValue)],
 	["theme", isUnlabelled],
@@ -82,9 +84,9 @@ const ROSTER_GUESSES: Guess[] = [
 	["name", hasLabel("firstName")],
 	["name", hasLabel("name", "players"), hasWords],
 	["lastName", hasLabel("lastName", "name")],
-	["name", isUnlabelled, hasWords],
+	["name", isUnlabelled, hasWords, hasFewTeamRoles],
 	["name", isInUnlabelledTable],
-	["lastName", isInUnlabelledTable, hasMostly((value) => /^[^\d@]+$/.test(value))],
+	["lastName", isInUnlabelledTable, hasFewTeamRoles, hasMostly((value) => /^[^\d@]+$/.test(value))],
 ];
 
 /** A list of categories has one column of names, and describes them. */

@@ -1,6 +1,6 @@
 import { collapseWhitespace } from "@/domain/text";
 import { MAX_COUNT } from "@/models/limits";
-import { isSectionHeading } from "../cells/headings";
+import { isSectionHeading, parsePeriodHeading } from "../cells/headings";
 import {
 	countFilledCells,
 	DELIMITERS,
@@ -63,11 +63,12 @@ function selectHeader(grid: Grid, kind: ImportKind, hasHeader?: boolean): GridRo
 
 /** Returns true when an unquoted delimiter in a title has shifted the cells of `row`. */
 function hasExtraCells(row: GridRow, cellCount: number, separator: Grid["separator"]): boolean {
-	const canOccurInTitle = separator !== null && separator !== "none" && separator !== "tab";
-	// A first row of one cell does not give the width of the table.
-	if (!canOccurInTitle || cellCount === 1) return false;
+	// A header of one cell does not give the width of the table.
+	if (cellCount === 1 || separator === null) return false;
+	if (separator === "none" || separator === "tab" || separator === "label") return false;
 	// An empty extra cell is a trailing delimiter in "Fog,Sung," but a shift in "Yes, and,".
-	const hasSpacedDelimiter = row.text.trim().includes(`${DELIMITERS[separator]} `);
+	const hasSpacedDelimiter =
+		separator !== "punctuation" && row.text.trim().includes(`${DELIMITERS[separator]} `);
 	return row.cells.slice(cellCount).some((cell) => cell !== "" || hasSpacedDelimiter);
 }
 
@@ -78,14 +79,19 @@ function isHeadingRow(row: GridRow): boolean {
 	);
 }
 
+function isPeriodHeadingRow(row: GridRow): boolean {
+	return countFilledCells(row) === 1 && parsePeriodHeading(row.cells.join("")) !== null;
+}
+
 /** Sets `exclusion` on the header, the rows above the table, headings and shifted rows. */
-function excludeRows(grid: Grid, header: GridRow | undefined): GridRow[] {
+function excludeRows(grid: Grid, header: GridRow | undefined, kind: ImportKind): GridRow[] {
 	const rows = listDataRows(grid.rows);
 	const isWide = !grid.labels && hasMajority(rows.slice(1), (row) => countFilledCells(row) > 1);
 	const firstRow = header ?? rows[isWide ? countSeparatedTitleRows(rows) : 0];
+	const cellCount = (header ?? rows.find((row) => row.cells.length > 1))?.cells.length ?? 1;
 
 	function getExclusion(row: GridRow): Exclusion | undefined {
-		if (row.exclusion === "skipped" || !firstRow) return row.exclusion;
+		if (!firstRow || (row.exclusion && row.exclusion !== "missing_theme")) return row.exclusion;
 		if (row.rowNumber < firstRow.rowNumber) {
 			// Without a header a title may be a theme that lacks a category, so it is refused.
 			const isTitle = header && !row.exclusion && isTitleRow(row, rows.indexOf(row));
@@ -93,7 +99,8 @@ function excludeRows(grid: Grid, header: GridRow | undefined): GridRow[] {
 		}
 		if (row.exclusion) return row.exclusion;
 		if (header && isRepeatedHeader(row, header)) return "skipped";
-		if (hasExtraCells(row, firstRow.cells.length, grid.separator)) return "extra_cells";
+		if (kind === "cards" && isPeriodHeadingRow(row)) return "skipped";
+		if (hasExtraCells(row, cellCount, grid.separator)) return "extra_cells";
 		return isHeadingRow(row) ? "missing_theme" : undefined;
 	}
 	return grid.rows.map((row) => ({ ...row, exclusion: getExclusion(row) }));
@@ -104,20 +111,20 @@ function measureWidth(cells: readonly string[]): number {
 	return cells.reduce((width, cell, index) => (cell === "" ? width : index + 1), 0);
 }
 
-/** Reads `source` as rows of cells, and gives each column a role. */
-function readTable(
+/** Reads `source` as rows of cells, and gives each column a role. No row is reported yet. */
+export function createReport(
 	source: ImportSource,
 	kind: ImportKind,
 	options: TableOptions,
-): Pick<ImportReport, "table" | "error"> {
+): ImportReport {
 	const grids = typeof source === "string" ? readText(source, kind, options.separator) : source;
-	if (typeof grids === "string") return { ...readTable([], kind, {}), error: grids };
+	if (typeof grids === "string") return { ...createReport([], kind, {}), error: grids };
 
 	const sheetIndex = options.sheetIndex ?? detectSheetIndex(grids, kind);
 	const grid = grids[sheetIndex] ?? EMPTY_GRID;
 	const header = selectHeader(grid, kind, options.hasHeader);
 	const labels = grid.labels ?? header?.cells ?? [];
-	const rows = excludeRows(grid, header);
+	const rows = excludeRows(grid, header, kind);
 	const dataRows = listDataRows(rows);
 
 	const columnCount = dataRows.reduce(
@@ -125,7 +132,7 @@ function readTable(
 		measureWidth(labels),
 	);
 	if (columnCount > MAX_COUNT.importColumns)
-		return { ...readTable([], kind, {}), error: "too_wide" };
+		return { ...createReport([], kind, {}), error: "too_wide" };
 	const columns = Array.from({ length: columnCount }, (_value, index) => ({
 		header: collapseWhitespace(labels[index] ?? ""),
 		values: dataRows.map((row) => row.cells[index] ?? "").filter(Boolean),
@@ -140,14 +147,5 @@ function readTable(
 		headers: columns.map((column) => column.header),
 		roles: options.roles ?? guessRoles(columns, kind),
 	};
-	return { table, error: null };
-}
-
-/** Returns the report of `source` before its rows are read. */
-export function createReport(
-	source: ImportSource,
-	kind: ImportKind,
-	options: TableOptions,
-): ImportReport {
-	return { ...readTable(source, kind, options), skippedRows: [], refusedRows: [] };
+	return { table, skippedRows: [], refusedRows: [], error: null };
 }
