@@ -8,7 +8,7 @@ const BASE_FONTS = configureFonts({
 	config: { fontFamily: FONT_FAMILY.regular, fontWeight: "400", letterSpacing: 0 },
 });
 
-/** Paper's text field uses bodyLarge, its snackbar labelLarge, and the calendar the other two. */
+/** Paper's snackbar uses labelLarge, and the calendar the other three. */
 const FONTS: MD3Theme["fonts"] = {
 	...BASE_FONTS,
 	bodyLarge: { ...BASE_FONTS.bodyLarge, ...TYPE_SCALE.bodyLarge },

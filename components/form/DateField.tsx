@@ -11,7 +11,7 @@ import { useLanguage } from "@/contexts/language-context";
 import { useSheets } from "@/contexts/sheet-context";
 import { formatLongDate, formatWeekdayDate, toCalendarDate } from "@/domain/dates";
 import { usePalette } from "@/hooks/use-palette";
-import { CORNER, ICON_SIZE, SPACING } from "@/theme/tokens";
+import { CONTROL_HEIGHT, CORNER, ICON_SIZE, SPACING } from "@/theme/tokens";
 
 registerTranslation("en", en);
 registerTranslation("fr", fr);
@@ -19,8 +19,6 @@ registerTranslation("fr", fr);
 /** The calendar fills its parent. This height holds a month of six weeks. */
 const CALENDAR_HEIGHT = 440;
 const YEAR_RANGE = 10;
-/** The height of the outline of a TextField, which stands beside this field. */
-const FIELD_HEIGHT = 50;
 
 interface DateFieldProps {
 	/** A calendar date (YYYY-MM-DD). */
@@ -92,7 +90,7 @@ export function DateField({ date, onChange }: DateFieldProps): ReactNode {
 			})}
 			onPress={showCalendar}
 			style={{
-				minHeight: FIELD_HEIGHT,
+				minHeight: CONTROL_HEIGHT.main,
 				paddingHorizontal: SPACING.md,
 				borderRadius: CORNER.md,
 				backgroundColor: palette.raised,

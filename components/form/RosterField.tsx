@@ -7,10 +7,9 @@ import { Row } from "@/components/ui/Row";
 import { AppText } from "@/components/ui/text/AppText";
 import { applyInput, type RosterDraft, type RosterInput, removeName } from "@/domain/roster";
 import { usePalette } from "@/hooks/use-palette";
-import { CORNER, SPACING } from "@/theme/tokens";
+import { CONTROL_HEIGHT, CORNER, SPACING } from "@/theme/tokens";
 import { TextField } from "./TextField";
 
-const MAX_INPUT_HEIGHT = 200;
 const ADD_INPUT: RosterInput = { text: "", renamedName: null };
 
 interface NameChipProps {
@@ -105,7 +104,8 @@ export function RosterField({
 						onSubmitEditing={() => replaceInput(isAdding ? ADD_INPUT : null)}
 						// A single-line input replaces the line breaks of a pasted list with spaces.
 						multiline={isAdding}
-						contentStyle={{ maxHeight: MAX_INPUT_HEIGHT }}
+						isOnRaisedSurface
+						style={isAdding && { minHeight: CONTROL_HEIGHT.row }}
 						submitBehavior="submit"
 						returnKeyType={isAdding ? "next" : "done"}
 						autoCapitalize="words"

@@ -1,12 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput } from "react-native";
-import { useTheme } from "react-native-paper";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { IconButton } from "@/components/ui/buttons/IconButton";
 import { Row } from "@/components/ui/Row";
 import { usePalette } from "@/hooks/use-palette";
 import { CONTROL_HEIGHT, CORNER, SPACING } from "@/theme/tokens";
+import { TYPE_SCALE } from "@/theme/type-scale";
+import { getSelectionColours } from "./selection-colours";
 
 interface SearchFieldProps {
 	label: string;
@@ -24,7 +25,7 @@ export function SearchField({
 }: SearchFieldProps): ReactNode {
 	const { t } = useTranslation();
 	const palette = usePalette();
-	const { fontFamily, fontSize } = useTheme().fonts.bodyLarge;
+	const { fontFamily, fontSize } = TYPE_SCALE.bodyLarge;
 	return (
 		<Row
 			style={{ paddingLeft: SPACING.lg, borderRadius: CORNER.xl, backgroundColor: palette.raised }}
@@ -35,7 +36,7 @@ export function SearchField({
 				aria-label={label}
 				placeholder={placeholder}
 				placeholderTextColor={palette.mutedText}
-				selectionColor={palette.primary}
+				{...getSelectionColours(palette.primary)}
 				value={query}
 				onChangeText={onChange}
 				autoCorrect={false}

@@ -16,7 +16,8 @@
 				display: flex;
 			}
 			/* A phone draws no focus ring around a text field. */
-			input:focus {
+			input:focus,
+			textarea:focus {
 				outline: none;
 			}
 		</style>

@@ -80,8 +80,7 @@ export function listOverflowingTexts(): string[] {
 		return false;
 	}
 
-	// A text field's label straddles the field's outline by design.
-	return [...document.querySelectorAll("[dir=auto]:not([data-testid*=label])")]
+	return [...document.querySelectorAll("[dir=auto]")]
 		.filter((text) => text.checkVisibility({ opacityProperty: true }) && isOverflowing(text))
 		.map((text) => `overflowing text: ${text.textContent.slice(0, 40)}`);
 }

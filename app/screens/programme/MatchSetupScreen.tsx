@@ -27,8 +27,6 @@ import { applySetup, createMatch } from "@/store/programme/match-actions";
 import { updateSettings } from "@/store/settings/settings-actions";
 
 const MIN_TITLE_WIDTH = 136;
-/** Paper leaves this much room above a text field's outline for its label. */
-const FIELD_LABEL_OVERHANG = 6;
 
 export function MatchSetupScreen({ route, navigation }: ScreenProps<"MatchSetup">): ReactNode {
 	const { t } = useTranslation();
@@ -108,9 +106,7 @@ export function MatchSetupScreen({ route, navigation }: ScreenProps<"MatchSetup"
 						selectTextOnFocus
 					/>
 				</View>
-				<View style={{ marginTop: FIELD_LABEL_OVERHANG }}>
-					<DateField date={values.date} onChange={(date) => updateValues({ date })} />
-				</View>
+				<DateField date={values.date} onChange={(date) => updateValues({ date })} />
 			</Row>
 			<Columns
 				first={<TeamCard form={form} teamIndex={0} />}

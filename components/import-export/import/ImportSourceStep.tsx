@@ -46,6 +46,7 @@ export function ImportSourceStep({
 	const { isShort, isTablet } = useLayout();
 	const runWithoutConfirmation = useDiscardConfirmation(text !== "");
 	const phoneHeight = isShort ? LIST_FIELD_HEIGHT.short : LIST_FIELD_HEIGHT.phone;
+	const fieldHeight = isTablet ? LIST_FIELD_HEIGHT.tablet : phoneHeight;
 
 	return (
 		<FormLayout
@@ -65,7 +66,7 @@ export function ImportSourceStep({
 							onChangeText={onChangeText}
 							multiline
 							autoCorrect={false}
-							contentStyle={{ height: isTablet ? LIST_FIELD_HEIGHT.tablet : phoneHeight }}
+							style={{ height: fieldHeight, maxHeight: fieldHeight }}
 						/>
 					</TitledGroup>
 				}

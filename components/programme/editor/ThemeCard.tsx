@@ -1,6 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { TextInput, View } from "react-native";
+import { getSelectionColours } from "@/components/form/selection-colours";
 import { CardDetails } from "@/components/programme/card/CardDetails";
 import { CardSurface } from "@/components/programme/card/CardSurface";
 import { AppIcon } from "@/components/ui/AppIcon";
@@ -56,7 +57,7 @@ export function ThemeCard({
 				accessibilityHint={error ?? usage}
 				placeholder={t("cardEditor.themePlaceholder")}
 				placeholderTextColor={CARD_COLOURS.mutedInk}
-				selectionColor={CARD_COLOURS.accent}
+				{...getSelectionColours(CARD_COLOURS.accent)}
 				value={card.themeText}
 				onChangeText={onChange}
 				multiline

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { TextInput } from "react-native";
+import { getSelectionColours } from "@/components/form/selection-colours";
 import { CONTROL_HEIGHT, DISPLAY_SIZE, FONT_FAMILY } from "@/theme/tokens";
 
 /** The longest name that fits on a phone in each size. */
@@ -33,8 +34,7 @@ export function TeamNameInput({
 			accessibilityHint={error}
 			placeholder={label}
 			placeholderTextColor={`${textColour}B3`}
-			cursorColor={textColour}
-			selectionColor={`${textColour}66`}
+			{...getSelectionColours(textColour)}
 			value={name}
 			onChangeText={onChange}
 			autoCapitalize="words"
