@@ -8,11 +8,13 @@ async function renderBox(): Promise<void> {
 	await render(<FittedBox aspectRatio={0.5}>{(height) => <Text>{height}</Text>}</FittedBox>);
 }
 
+const getBox = () => screen.container.queryAll(({ props }) => props.onLayout)[0];
+
 describe("FittedBox", () => {
 	it("is empty before its first layout", async () => {
 		await renderBox();
 
-		expect(screen.root).toBeEmptyElement();
+		expect(getBox()).toBeEmptyElement();
 	});
 
 	it.each([
@@ -21,8 +23,8 @@ describe("FittedBox", () => {
 	])("in %i × %i gives its content a height of %s", async (width, height, expectedHeight) => {
 		await renderBox();
 
-		await fireEvent.layout(screen.root, { width, height });
+		await fireEvent.layout(getBox(), { width, height });
 
-		expect(screen.root).toHaveTextContent(expectedHeight);
+		expect(getBox()).toHaveTextContent(expectedHeight);
 	});
 });
