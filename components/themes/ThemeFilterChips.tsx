@@ -1,4 +1,4 @@
-import { type ReactNode, useRef } from "react";
+import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type LayoutChangeEvent, ScrollView, type ScrollViewInstance, View } from "react-native";
 import { ChoiceChip } from "@/components/form/ChoiceChip";
@@ -24,6 +24,9 @@ export function ThemeFilterChips({ listState }: { listState: ThemeListState }): 
 	const categories = useAppState((state) => state.categories);
 	const { filter, updateFilter, hasHiddenThemes } = listState;
 	const bleedWidth = isTwoColumn ? 0 : gutter;
+	// Selected in the list of categories. A pressed chip gets a layout event too, and must not move.
+	const [initialCategory] = useState(filter.category);
+	const scrollsToSelection = isTwoColumn || filter.category === initialCategory;
 
 	function renderStatusChip(status: Exclude<ThemeFilter["status"], "any">): ReactNode {
 		const isSelected = filter.status === status;
@@ -39,6 +42,7 @@ export function ThemeFilterChips({ listState }: { listState: ThemeListState }): 
 	}
 
 	function scrollToChip({ nativeEvent }: LayoutChangeEvent): void {
+		if (!scrollsToSelection) return;
 		scrollRef.current?.scrollTo({
 			x: nativeEvent.layout.x - CONTROL_HEIGHT.regular,
 			animated: false,

@@ -1,6 +1,8 @@
-import { screen } from "@testing-library/react-native";
+import { fireEvent, screen } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
+import type { TestInstance } from "test-renderer";
 import { createTestCategory, createTestSession, createTestTheme } from "@/test/factories";
-import { fillField, pressControls } from "@/test/interactions";
+import { fillField, getControl, pressControls } from "@/test/interactions";
 import { renderTab } from "@/test/open-screens";
 import { readStoredData } from "@/test/render-app";
 import { createVersion1StarterBank } from "@/test/starter-bank-v1";
@@ -51,6 +53,23 @@ describe("the chip of a category", () => {
 		await pressControls("Sung");
 
 		expect(listVisibleThemeTexts()).toEqual(["Last aria"]);
+	});
+
+	it.each([
+		["stays under the finger that selects it", ["Sung"], []],
+		[
+			"scrolls into view when selected in Categories",
+			["Categories", /^Sung/],
+			[[{ x: 452, animated: false }]],
+		],
+	])("%s", async (_behaviour, controlNames, expectedCalls) => {
+		await renderTab("Themes", BANK);
+		await pressControls(...controlNames);
+		const scrollTo = jest.mocked(ScrollView.prototype.scrollTo).mockClear();
+
+		await fireEvent.layout(getControl("Sung").parent as TestInstance, { x: 500 });
+
+		expect(scrollTo.mock.calls).toEqual(expectedCalls);
 	});
 });
 
