@@ -23,7 +23,8 @@ const BASE_STYLES = html`<style>
 		font-stretch: condensed;
 		font-weight: 700;
 	}
-	.stripes { display: block; width: 100%; border-bottom: 0.5mm solid ${CARD_COLOURS.ink} }
+	.stripes { overflow: hidden; border: 0.4mm solid ${CARD_COLOURS.ink}; border-radius: 1mm }
+	.stripes svg { display: block; width: 100%; height: 100% }
 </style>`;
 
 interface HtmlDocument {
@@ -49,7 +50,7 @@ export function buildHtmlDocument({ title, language, styles, body }: HtmlDocumen
 
 /** A dashed SVG line, because PDF viewers blur the hard stops of a CSS gradient. */
 export function renderStripes(stripeCount: number): Html {
-	return html`<svg class="stripes" viewBox="0 0 ${stripeCount} 1" preserveAspectRatio="none">
+	return html`<div class="stripes"><svg viewBox="0 0 ${stripeCount} 1" preserveAspectRatio="none">
 		<path d="M0 0.5H${stripeCount}" stroke="${CARD_COLOURS.ink}" stroke-dasharray="1" />
-	</svg>`;
+	</svg></div>`;
 }

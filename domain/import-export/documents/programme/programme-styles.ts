@@ -14,10 +14,10 @@ export const PROGRAMME_STYLES = html`<style>
 	.card-row + .card-row .cut-marks { border-top: none }
 
 	article { width: 85.5mm; overflow: hidden; border: 0.25mm solid ${ink}; border-radius: 4mm }
-	.stripes { height: 4mm }
+	.stripes { height: 4.5mm; margin: 2mm 2mm 0; border-radius: 2.2mm 2.2mm 0.8mm 0.8mm }
 	/* A table's height is a minimum, so text that exceeds its estimate is never clipped. */
-	.card-content { height: 120mm }
-	.nature { padding: 4mm 4.5mm 0; font-size: 13pt; font-weight: 700 }
+	.card-content { height: 117.5mm }
+	.nature { padding: 3mm 4.5mm 0; font-size: 13pt; font-weight: 700 }
 	.theme { height: 100%; padding: 1mm 4.5mm; vertical-align: middle }
 	.details { padding: 0 4.5mm 3.5mm }
 	h2 { line-height: 1.05 }
@@ -26,8 +26,9 @@ export const PROGRAMME_STYLES = html`<style>
 	.fields { table-layout: auto; border-top: 0.25mm solid ${rule}; font-size: 10.5pt }
 	.fields td { padding-top: 2mm; font-weight: 700; line-height: 1.2 }
 	.fields td + td { padding-left: 3mm }
-	.stacked { table-layout: fixed }
-	.stacked td { vertical-align: baseline }
+	/* A label has the line height of its value, since Chromium prints these cells top-aligned. */
+	.stacked { table-layout: fixed; line-height: 1.2em }
+	.stacked td { line-height: inherit }
 	.stacked tr + tr td { padding-top: 0.8mm }
 	.stacked .label { width: 14mm }
 	.fields .writing-line { width: 26mm; height: 7mm }
@@ -36,7 +37,7 @@ export const PROGRAMME_STYLES = html`<style>
 	.notes p { margin-top: 2mm }
 	.notes b, .rule-card b { margin-right: 0.5mm; color: ${accent} }
 
-	.rule-card { padding: 4mm 4.5mm }
+	.rule-card { padding: 3mm 4.5mm }
 	.rule-card h2 { margin-bottom: 2.5mm; font-size: 11pt }
 
 	footer { margin-top: 3mm; font-size: 8pt; white-space: nowrap }

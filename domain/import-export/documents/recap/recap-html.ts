@@ -32,9 +32,10 @@ function renderSignatureLine(role: string, name: string): Html {
 /** Names the match again, because the signatures can be alone on the last page. */
 function renderFooter(match: Match, { t, language }: DocumentContext): Html {
 	const matchReference = joinDetails([match.title, formatShortDate(match.date, language)]);
+	const rules = listRuleLabels(match.rules, t).map((label) => `${label}. `);
 	return html`<footer class="unbreakable">
 		<h2 class="inline-heading">${t("documents.rules.title")}</h2>
-		<span class="muted">${joinDetails(listRuleLabels(match.rules, t))}</span>
+		<span class="muted">${rules}</span>
 		<div class="columns">
 			${renderSignatureLine(t("match.referee"), match.referee)}
 			${match.teams.map((team) => renderSignatureLine(t("documents.captain"), team.name))}

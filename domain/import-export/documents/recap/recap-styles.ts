@@ -25,7 +25,7 @@ export const RECAP_STYLES = html`<style>
 	.team-label { position: relative; padding-left: 3mm }
 	.swatch { position: absolute; top: 0.2mm; left: 0; width: 1.4mm; height: 3.3mm; border-radius: 1mm }
 
-	.stripes { height: 3.5mm }
+	.stripes { height: 4mm }
 	header { display: flex; align-items: flex-end; margin-top: 3mm }
 	h1 { font-size: 21pt; line-height: 1.1 }
 	.match-title { flex: 1; min-width: 0 }
@@ -59,10 +59,10 @@ export const RECAP_STYLES = html`<style>
 	.records .period-heading td { padding-left: 1.5mm; background: ${raised}; font-weight: 700 }
 	.played .theme, .played .result { font-weight: 700 }
 	.number { width: 7.5mm; text-align: right }
-	.nature { width: 17mm }
+	.nature { width: 18mm }
 	.players { width: 22mm }
-	.category { width: 27mm }
-	.duration { width: 23mm }
+	.category { width: 30mm }
+	.duration { width: 21mm }
 	.result { width: 32mm }
 	.period { width: 21mm }
 	.team { width: 32mm }

@@ -19,6 +19,9 @@ const EMPTY_CELL = "–";
 
 function renderCardRow(match: Match, card: Card, t: TFunction): Html {
 	const winner = findTeam(match, card.winnerTeamId);
+	const result = winner
+		? renderTeamLabel(winner)
+		: html`<div class="team-label">${formatCardResult(match, card, t)}</div>`;
 	return html`<tr class="${card.state === "played" ? "played" : "muted"}">
 		<td class="number muted">${getCardNumber(match, card)}</td>
 		<td class="theme">${formatCardTheme(card, t)}</td>
@@ -26,7 +29,7 @@ function renderCardRow(match: Match, card: Card, t: TFunction): Html {
 		<td class="players">${formatPlayers(card, t)}</td>
 		<td class="category">${card.categoryName ?? EMPTY_CELL}</td>
 		<td class="duration">${formatCardDuration(card, t)}</td>
-		<td class="result">${winner ? renderTeamLabel(winner) : formatCardResult(match, card, t)}</td>
+		<td class="result">${result}</td>
 	</tr>`;
 }
 
