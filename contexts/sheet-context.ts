@@ -20,6 +20,8 @@ export interface DialogAction {
 
 export interface DialogRequest extends SheetRequest {
 	body: string;
+	/** A document that the user can select and copy, shown under `body`. */
+	copyableText?: string;
 	/** A button that only closes the dialog follows these. */
 	actions: DialogAction[];
 	dismissLabel?: string;

@@ -18,7 +18,8 @@ export function useMatchExport(match: Match): (kind: MatchExportKind) => void {
 		if ((await exportMatch(store, match, kind, t)) !== "failed") return;
 		showDialog({
 			title: t("export.failed"),
-			body: buildMatchText(store, match, kind, t),
+			body: t("export.copyHint"),
+			copyableText: buildMatchText(store, match, kind, t),
 			actions: [
 				{ label: t("actions.tryAgain"), variant: "filled", onPress: () => runExport(kind) },
 			],
