@@ -5,6 +5,7 @@ const visitRestore: Tour = async ({ preview, sample, inspectState }) => {
 	await preview.open({ sample });
 	await preview.press("settings.title");
 	await preview.press("backup.restoreTitle");
+	await inspectState("source");
 	await preview.chooseFile("import.chooseFile", "notes.txt", "Not a backup");
 	await inspectState("refused");
 	await preview.chooseFile(

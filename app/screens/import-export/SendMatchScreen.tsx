@@ -1,13 +1,12 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { SwitchField } from "@/components/form/SwitchField";
+import { FileSummaryBody } from "@/components/import-export/FileSummaryBody";
 import { MatchFileContents } from "@/components/import-export/match-file/MatchFileContents";
 import { MatchVersion } from "@/components/import-export/match-file/MatchVersion";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
-import { ScrollBody } from "@/components/layout/ScrollBody";
 import { ActionButton } from "@/components/ui/buttons/ActionButton";
 import { Callout } from "@/components/ui/Callout";
-import { Columns } from "@/components/ui/Columns";
 import { AppText } from "@/components/ui/text/AppText";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import {
@@ -44,35 +43,28 @@ export function SendMatchScreen({ match }: { match: Match }): ReactNode {
 				/>
 			}
 		>
-			<ScrollBody>
-				<Columns
-					first={
-						<>
-							{holdsUnplayedCards && (
-								<Callout
-									severity="warning"
-									message={t("matchFile.holdsUnplayed", { count: unplayedCount })}
-								/>
-							)}
-							<MatchVersion match={match} />
-							<AppText variant="bodyMedium" isMuted>
-								{t("matchFile.sendHint")}
-								{unplayedCount > 0 &&
-									!holdsUnplayedCards &&
-									` ${t("matchFile.omitsUnplayed", { count: unplayedCount })}`}
-							</AppText>
-							{hasNotes && (
-								<SwitchField
-									label={t("matchFile.includeNotes")}
-									value={includesNotes}
-									onChange={setIncludesNotes}
-								/>
-							)}
-						</>
-					}
-					second={<MatchFileContents file={file} />}
-				/>
-			</ScrollBody>
+			<FileSummaryBody contents={<MatchFileContents file={file} />}>
+				{holdsUnplayedCards && (
+					<Callout
+						severity="warning"
+						message={t("matchFile.holdsUnplayed", { count: unplayedCount })}
+					/>
+				)}
+				<MatchVersion match={match} />
+				<AppText variant="bodyMedium" isMuted>
+					{t("matchFile.sendHint")}
+					{unplayedCount > 0 &&
+						!holdsUnplayedCards &&
+						` ${t("matchFile.omitsUnplayed", { count: unplayedCount })}`}
+				</AppText>
+				{hasNotes && (
+					<SwitchField
+						label={t("matchFile.includeNotes")}
+						value={includesNotes}
+						onChange={setIncludesNotes}
+					/>
+				)}
+			</FileSummaryBody>
 		</ScreenLayout>
 	);
 }

@@ -26,15 +26,19 @@ export function BackupCollectionRow({
 }: BackupCollectionRowProps): ReactNode {
 	const { t } = useTranslation();
 	const palette = usePalette();
+	const isEmpty = rowCount === 0;
+	const isUnchanged = !isEmpty && added + changed + kept === 0;
 	return (
 		<ListRow
 			title={t(`backup.collection.${name}`)}
-			details={t("backup.inFile", { rowCount })}
-			leading={<AppIcon name={icon} colour={palette.primary} />}
+			details={t("backup.inFile", { count: rowCount })}
+			status={isUnchanged ? t("backup.unchanged") : undefined}
+			isMuted={isEmpty}
+			leading={<AppIcon name={icon} colour={isEmpty ? palette.mutedText : palette.primary} />}
 			trailing={
-				<DisplayText fontSize={DISPLAY_SIZE.sm} isMuted={added === 0}>
-					+{added}
-				</DisplayText>
+				added > 0 && (
+					<DisplayText fontSize={DISPLAY_SIZE.sm}>{t("backup.added", { added })}</DisplayText>
+				)
 			}
 		>
 			{changed > 0 && (

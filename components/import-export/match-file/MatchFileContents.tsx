@@ -2,8 +2,8 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppIcon } from "@/components/ui/AppIcon";
+import { ListHeader } from "@/components/ui/lists/ListHeader";
 import { ListRow } from "@/components/ui/lists/ListRow";
-import { SectionHeader } from "@/components/ui/SectionHeader";
 import { DisplayText } from "@/components/ui/text/DisplayText";
 import type { MatchFile } from "@/domain/import-export/match-file/match-file-format";
 import { isUnplayedCard } from "@/domain/match-queries";
@@ -18,7 +18,7 @@ export function MatchFileContents({ file }: { file: MatchFile }): ReactNode {
 	const unplayedCount = cards.filter(isUnplayedCard).length;
 	const publicRows = [
 		{ name: "usedCards", icon: "cards", count: cards.length - unplayedCount },
-		{ name: "fouls", icon: "whistle", count: fouls.length },
+		{ name: "fouls", icon: "bullhorn", count: fouls.length },
 		{ name: "players", icon: "account-group", count: teams.flatMap((team) => team.players).length },
 		{ name: "rules", icon: "drama-masks", count: file.categories.length },
 	] as const;
@@ -29,8 +29,8 @@ export function MatchFileContents({ file }: { file: MatchFile }): ReactNode {
 
 	return (
 		<View>
-			<SectionHeader title={t("matchFile.contents.title")} />
-			{[...privateRows, ...publicRows.filter(({ count }) => count > 0)].map(
+			<ListHeader title={t("matchFile.contents.title")} />
+			{[...publicRows.filter(({ count }) => count > 0), ...privateRows].map(
 				({ name, icon, count }) => (
 					<ListRow
 						key={name}

@@ -1,9 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
-import { ScrollBody } from "@/components/layout/ScrollBody";
 import { ButtonRow, type RowButton } from "@/components/ui/buttons/ButtonRow";
-import { Columns } from "@/components/ui/Columns";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import type { MatchFile } from "@/domain/import-export/match-file/match-file-format";
 import {
@@ -17,6 +15,7 @@ import {
 	addReceivedMatch,
 	replaceMatch,
 } from "@/store/import-export/match-file-actions";
+import { FileSummaryBody } from "../FileSummaryBody";
 import { MatchFileContents } from "./MatchFileContents";
 import { MatchVersion } from "./MatchVersion";
 import { ReceivedCategories } from "./ReceivedCategories";
@@ -56,21 +55,14 @@ export function ReceivedMatchPreview({ file, onStored }: ReceivedMatchPreviewPro
 
 	return (
 		<ScreenLayout title={t("matchFile.open")} footer={<ButtonRow buttons={listButtons()} />}>
-			<ScrollBody>
-				<Columns
-					first={
-						<>
-							{localMatch ? (
-								<VersionComparison file={file} localMatch={localMatch} />
-							) : (
-								<MatchVersion match={file.match} />
-							)}
-							<ReceivedCategories file={file} value={addsCategories} onChange={setAddsCategories} />
-						</>
-					}
-					second={<MatchFileContents file={file} />}
-				/>
-			</ScrollBody>
+			<FileSummaryBody contents={<MatchFileContents file={file} />}>
+				{localMatch ? (
+					<VersionComparison file={file} localMatch={localMatch} />
+				) : (
+					<MatchVersion match={file.match} />
+				)}
+				<ReceivedCategories file={file} value={addsCategories} onChange={setAddsCategories} />
+			</FileSummaryBody>
 		</ScreenLayout>
 	);
 }

@@ -24,8 +24,8 @@ export const backup = {
 		changed_other: "{{count, number}} updated from the backup",
 		kept_one: "{{count, number}} kept as it is on this device",
 		kept_other: "{{count, number}} kept as they are on this device",
-		copied_one: "{{count, number}} differs from this device’s, and is added as a copy",
-		copied_other: "{{count, number}} differ from this device’s, and are added as copies",
+		copied_one: "{{count, number}} differs, and is added as a copy",
+		copied_other: "{{count, number}} differ, and are added as copies",
 		bankLeftOut: "This backup’s themes and categories don’t fit, and are left out. {{limit}}",
 		incomplete: "This backup is incomplete. {{omissions}}",
 		omission: {
@@ -36,7 +36,11 @@ export const backup = {
 			photos_one: "{{count}} card-back photo is missing.",
 			photos_other: "{{count}} card-back photos are missing.",
 		},
-		inFile: "{{rowCount}} in the backup",
+		inFile_zero: "Nothing in the backup",
+		inFile_one: "{{count, number}} in the backup",
+		inFile_other: "{{count, number}} in the backup",
+		added: "+{{added, number}}",
+		unchanged: "No change",
 		collection: {
 			themes: "Themes",
 			categories: "Categories",
@@ -48,7 +52,7 @@ export const backup = {
 		error: {
 			damaged:
 				"This backup is damaged or incomplete. Make a new one on the other device. Nothing was changed.",
-			foreign: "This file is not a Kazoo backup. Nothing was changed.",
+			foreign: "This is not a Kazoo backup. Choose a file made with “Back up”.",
 			not_utf8:
 				"This file is not valid UTF-8 text: it is damaged, or it is not a Kazoo backup. Nothing was changed.",
 			newer_format: "This backup comes from a newer Kazoo. Update the app, then try again.",
@@ -60,6 +64,7 @@ export const backup = {
 	},
 	export: {
 		failed: "Export failed, try again",
+		copyHint: "You can also select and copy this text.",
 		inProgress: "Exporting",
 		backupTooLarge:
 			"A backup holds up to {{megabytes}}\u00a0MB. Delete some card-back photos, then try again.",

@@ -24,10 +24,10 @@ export const backup: typeof english = {
 		},
 		changed_one: "{{count, number}} mise à jour d’après la sauvegarde",
 		changed_other: "{{count, number}} mises à jour d’après la sauvegarde",
-		kept_one: "{{count, number}} garde sa version de cet appareil",
-		kept_other: "{{count, number}} gardent leur version de cet appareil",
-		copied_one: "{{count, number}} diffère de celui de cet appareil, et s’ajoute en copie",
-		copied_other: "{{count, number}} diffèrent de ceux de cet appareil, et s’ajoutent en copie",
+		kept_one: "{{count, number}} version de cet appareil conservée",
+		kept_other: "{{count, number}} versions de cet appareil conservées",
+		copied_one: "{{count, number}} diffère, et s’ajoute en copie",
+		copied_other: "{{count, number}} diffèrent, et s’ajoutent en copie",
 		bankLeftOut:
 			"Faute de place, les thèmes et les catégories de cette sauvegarde sont laissés de côté. {{limit}}",
 		incomplete: "Cette sauvegarde est incomplète. {{omissions}}",
@@ -39,7 +39,11 @@ export const backup: typeof english = {
 			photos_one: "Il manque {{count}} photo de dos de carton.",
 			photos_other: "Il manque {{count}} photos de dos de cartons.",
 		},
-		inFile: "{{rowCount}} dans la sauvegarde",
+		inFile_zero: "Rien dans la sauvegarde",
+		inFile_one: "{{count, number}} dans la sauvegarde",
+		inFile_other: "{{count, number}} dans la sauvegarde",
+		added: "+{{added, number}}",
+		unchanged: "Inchangé",
 		collection: {
 			themes: "Thèmes",
 			categories: "Catégories",
@@ -51,7 +55,8 @@ export const backup: typeof english = {
 		error: {
 			damaged:
 				"Cette sauvegarde est endommagée ou incomplète. Refaites-en une sur l’autre appareil. Rien n’a été modifié.",
-			foreign: "Ce fichier n’est pas une sauvegarde Kazoo. Rien n’a été modifié.",
+			foreign:
+				"Ce n’est pas une sauvegarde Kazoo. Choisissez un fichier créé avec «\u00a0Sauvegarder\u00a0».",
 			not_utf8:
 				"Ce fichier n’est pas du texte UTF-8 valide\u00a0: il est endommagé, ou ce n’est pas une sauvegarde Kazoo. Rien n’a été modifié.",
 			newer_format:
@@ -64,6 +69,7 @@ export const backup: typeof english = {
 	},
 	export: {
 		failed: "Échec de l’export, réessayez",
+		copyHint: "Vous pouvez aussi copier ce texte.",
 		inProgress: "Export en cours",
 		backupTooLarge:
 			"Une sauvegarde est limitée à {{megabytes}}\u00a0Mo. Supprimez des photos des dos de cartons, puis réessayez.",

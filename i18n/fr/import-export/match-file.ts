@@ -41,7 +41,7 @@ export const matchFile: typeof english = {
 		addCategories_other: "Ajouter {{count}} catégories et leurs règles",
 		categoriesLeftOut: "Les nouvelles catégories du fichier sont laissées de côté. {{limit}}",
 		keptRules: "Votre propre règle est conservée pour\u00a0: {{names}}.",
-		refusedTitle: "Impossible d’ouvrir ce fichier",
+		refusedTitle: "Ouverture impossible",
 		chooseAnother: "Choisir un autre fichier",
 		error: {
 			damaged: "Ce fichier de match est endommagé ou incomplet. Demandez qu’on vous le renvoie.",

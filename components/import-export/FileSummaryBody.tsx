@@ -1,0 +1,31 @@
+import type { ReactNode } from "react";
+import { ScrollBody } from "@/components/layout/ScrollBody";
+import { Columns } from "@/components/ui/Columns";
+import { useLayout } from "@/hooks/use-layout";
+
+interface FileSummaryBodyProps {
+	/** What the file is, with its warnings and options. */
+	children: ReactNode;
+	/** The rows that count what it holds. */
+	contents: ReactNode;
+}
+
+/** The body of a screen that describes a file. It is shorter than a tablet, so it is centred there. */
+export function FileSummaryBody({ children, contents }: FileSummaryBodyProps): ReactNode {
+	const { isTablet, isLandscape } = useLayout();
+	return (
+		<ScrollBody
+			isSingleColumn={!isLandscape}
+			contentContainerStyle={isTablet && { justifyContent: "center" }}
+		>
+			{isLandscape ? (
+				<Columns first={children} second={contents} />
+			) : (
+				<>
+					{children}
+					{contents}
+				</>
+			)}
+		</ScrollBody>
+	);
+}
