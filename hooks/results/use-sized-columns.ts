@@ -17,9 +17,9 @@ export function useSizedColumns<Item>(
 	items: readonly Item[],
 ): SizedColumn<Item>[] {
 	const { fontScale } = useWindowDimensions();
-	const { isNarrow, isTablet, isLandscape } = useLayout();
+	const { isNarrow, isTablet } = useLayout();
 	const compactPadding = isNarrow ? SPACING.xs : SPACING.sm;
-	const padding = isTablet && isLandscape ? SPACING.xl : compactPadding;
+	const padding = isTablet ? SPACING.xl : compactPadding;
 	return columns.map((column) => {
 		const valueLengths = items.map((item) => column.formatValue(item).length);
 		const textWidth = Math.max(

@@ -1,6 +1,6 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { SegmentedControl } from "@/components/form/SegmentedControl";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { SplitPanes } from "@/components/layout/SplitPanes";
@@ -18,7 +18,7 @@ import { useLayout } from "@/hooks/use-layout";
 import { clearSessions, selectSessionCount } from "@/store/results/session-actions";
 import { SPACING } from "@/theme/tokens";
 
-const WIDE_SWITCH_WIDTH = 320;
+const MAX_SWITCH_WIDTH = 320;
 
 type PaneId = "sessions" | "matches" | "season";
 
@@ -26,7 +26,8 @@ export function HistoryScreen(): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const { showDialog } = useSheets();
-	const { isTwoColumn, isTablet, isLandscape } = useLayout();
+	const { isTwoColumn } = useLayout();
+	const { width } = useWindowDimensions();
 	const sessionCount = useFocusedAppState(selectSessionCount);
 	const seasonState = useSeasonState();
 	const [paneId, setPaneId] = useState<PaneId>("sessions");
@@ -64,7 +65,7 @@ export function HistoryScreen(): ReactNode {
 						<SeasonShareButton season={seasonState.season} />
 					)}
 					{isTwoColumn && (
-						<View style={isTablet && isLandscape && { minWidth: WIDE_SWITCH_WIDTH }}>
+						<View style={{ minWidth: Math.min(width / 3, MAX_SWITCH_WIDTH) }}>
 							<SegmentedControl
 								label={t("tabs.History")}
 								options={["sessions", "season"]}

@@ -10,6 +10,7 @@ import { calculatePlayerTotals } from "@/domain/results/season/player-totals";
 import { formatSeason } from "@/domain/results/season/season-labels";
 import { listSeasonMatches } from "@/domain/results/season/seasons";
 import { usePageStyle } from "@/hooks/use-page-style";
+import { SPACING } from "@/theme/tokens";
 
 export function SeasonPlayersScreen({
 	route,
@@ -23,7 +24,7 @@ export function SeasonPlayersScreen({
 
 	return (
 		<ScreenLayout title={t("season.pane.players")} subtitle={formatSeason(season, t)}>
-			<View style={[pageStyle, { flex: 1 }]}>
+			<View style={[pageStyle, { flex: 1, gap: SPACING.sm }]}>
 				<SegmentedControl
 					label={t("season.sortBy")}
 					options={["stars", "fouls"]}
@@ -31,7 +32,9 @@ export function SeasonPlayersScreen({
 					formatOption={(option) => t(`season.column.${option}.label`)}
 					onChange={(option) => navigation.setParams({ order: option })}
 				/>
-				<PlayerTable players={players} order={order} showsTeams />
+				<View style={{ flex: 1 }}>
+					<PlayerTable players={players} order={order} showsTeams />
+				</View>
 			</View>
 		</ScreenLayout>
 	);

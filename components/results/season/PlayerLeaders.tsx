@@ -18,7 +18,7 @@ import { useLayout } from "@/hooks/use-layout";
 import { usePalette } from "@/hooks/use-palette";
 import { CONTROL_HEIGHT, ICON_SIZE, SPACING, STROKE } from "@/theme/tokens";
 
-const LEADER_COUNT = { phone: 3, tablet: 4 };
+const LEADER_COUNT = { phone: 3, tabletLandscape: 5, tabletPortrait: 8 };
 /** A higher count is a number and one icon. */
 const MAX_STAR_ICON_COUNT = 5;
 
@@ -91,10 +91,11 @@ interface PlayerLeadersProps {
 export function PlayerLeaders({ season, players, order }: PlayerLeadersProps): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useAppNavigation();
-	const { isTablet } = useLayout();
+	const { isTablet, isLandscape } = useLayout();
+	const tabletCount = isLandscape ? LEADER_COUNT.tabletLandscape : LEADER_COUNT.tabletPortrait;
 	const title = t(`season.column.${order}.label`);
 	const leaders = sortPlayers(players, order)
-		.slice(0, isTablet ? LEADER_COUNT.tablet : LEADER_COUNT.phone)
+		.slice(0, isTablet ? tabletCount : LEADER_COUNT.phone)
 		.filter((player) => (order === "stars" ? player.starCount : player.foulCount) > 0);
 
 	return (

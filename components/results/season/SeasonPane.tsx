@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { NewMatchButton } from "@/components/programme/NewMatchButton";
+import { Columns } from "@/components/ui/Columns";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { calculatePlayerTotals } from "@/domain/results/season/player-totals";
 import { calculateStandings } from "@/domain/results/season/standings";
@@ -14,7 +15,7 @@ import { StandingsTable } from "./StandingsTable";
 
 export function SeasonPane({ seasonState }: { seasonState: SeasonState }): ReactNode {
 	const { t } = useTranslation();
-	const { isTwoColumn, gutter } = useLayout();
+	const { isTwoColumn, isLandscape, gutter } = useLayout();
 	const { season, matches } = seasonState;
 
 	if (matches.length === 0) {
@@ -26,12 +27,9 @@ export function SeasonPane({ seasonState }: { seasonState: SeasonState }): React
 	}
 
 	const players = calculatePlayerTotals(matches);
-	const leaders = (
-		<>
-			<PlayerLeaders season={season} players={players} order="stars" />
-			<PlayerLeaders season={season} players={players} order="fouls" />
-		</>
-	);
+	const starLeaders = <PlayerLeaders season={season} players={players} order="stars" />;
+	const foulLeaders = <PlayerLeaders season={season} players={players} order="fouls" />;
+	const hasSideColumn = isTwoColumn && isLandscape;
 	return (
 		<View style={{ flex: 1, flexDirection: "row", gap: gutter + SPACING.sm }}>
 			<View style={{ flex: 3 }}>
@@ -39,12 +37,15 @@ export function SeasonPane({ seasonState }: { seasonState: SeasonState }): React
 					season={season}
 					standings={calculateStandings(matches)}
 					header={<SeasonHeader seasonState={seasonState} />}
-					footer={!isTwoColumn && leaders}
+					footer={!hasSideColumn && <Columns first={starLeaders} second={foulLeaders} />}
 				/>
 			</View>
-			{isTwoColumn && (
+			{hasSideColumn && (
 				<View style={{ flex: 2 }}>
-					<ScrollView contentContainerStyle={{ paddingBottom: SPACING.lg }}>{leaders}</ScrollView>
+					<ScrollView contentContainerStyle={{ paddingBottom: SPACING.lg }}>
+						{starLeaders}
+						{foulLeaders}
+					</ScrollView>
 				</View>
 			)}
 		</View>

@@ -49,6 +49,7 @@ export function StatCells<Item>({ item, columns }: StatCellsProps<Item>): ReactN
 				<AppText
 					key={label}
 					isCentred
+					isMuted={formatValue(item) === "0"}
 					aria-label={t("documents.field", { label, value: formatValue(item) })}
 					style={[
 						{ width, fontVariant: ["tabular-nums"] },

@@ -14,7 +14,8 @@ import { CORNER, DISPLAY_SIZE, SPACING } from "@/theme/tokens";
 /** A team's row of the standings, in its colour. */
 export function TeamSummary({ standing }: { standing: Standing }): ReactNode {
 	const { t } = useTranslation();
-	const { isShort } = useLayout();
+	const { isShort, isTablet } = useLayout();
+	const phoneFontSize = isShort ? DISPLAY_SIZE.md : DISPLAY_SIZE.lg;
 	const fillStyle = useTeamFill(standing.team.colour);
 	const colour = getTeamTextColour(standing.team.colour);
 
@@ -33,10 +34,10 @@ export function TeamSummary({ standing }: { standing: Standing }): ReactNode {
 		>
 			{listStandingColumns(t).map(({ label, formatValue }) => (
 				<View key={label} accessible style={{ alignItems: "center" }}>
-					<DisplayText fontSize={isShort ? DISPLAY_SIZE.md : DISPLAY_SIZE.lg} colour={colour}>
+					<DisplayText fontSize={isTablet ? DISPLAY_SIZE.xl : phoneFontSize} colour={colour}>
 						{formatValue(standing)}
 					</DisplayText>
-					<AppText variant="labelSmall" colour={colour}>
+					<AppText variant={isTablet ? "labelLarge" : "labelSmall"} colour={colour}>
 						{label}
 					</AppText>
 				</View>
