@@ -24,7 +24,7 @@ const SEASON: (Omit<Fixture, "startMs"> & { daysAgo: number; script?: string })[
 		title: { en: "New Year friendly", fr: "Amical du Nouvel An" },
 		teamKeys: ["purple", "yellow"],
 		daysAgo: 7,
-		script: "ABAbB=AaBABbA=A.",
+		script: "BBAbA=AaBBAbA=A.",
 	},
 	{
 		title: { en: "League night 8", fr: "Soirée de ligue 8" },

@@ -1,4 +1,12 @@
+import type { Locator } from "@playwright/test";
 import type { Tour } from "./tour";
+
+/** The chart is then complete, and the confetti is still falling. */
+const CELEBRATION_WAIT_MS = 800;
+
+async function scrollToTop(locator: Locator): Promise<void> {
+	await locator.evaluate((element) => element.scrollIntoView());
+}
 
 const visitHistory: Tour = async ({ preview, sample, inspectState }) => {
 	await preview.open({ sample });
@@ -22,7 +30,7 @@ const visitSeason: Tour = async ({ preview, sample, inspectState }) => {
 	await preview.openField("history.pane.season");
 	await inspectState("season-menu");
 	await preview.press("season.allTime");
-	await preview.getText(preview.t("season.column.fouls.label")).scrollIntoViewIfNeeded();
+	await scrollToTop(preview.getText(preview.t("season.column.stars.label")));
 	await inspectState("leaders");
 	await preview.openField("season.allPlayers");
 	await inspectState("players");
@@ -36,6 +44,9 @@ const visitSeason: Tour = async ({ preview, sample, inspectState }) => {
 const visitEmptySeason: Tour = async ({ preview, inspectState }) => {
 	await preview.open({ sample: "starter" });
 	await preview.openTab("History");
+	await inspectState("no-sessions");
+	await preview.showPane("history.pane.matches");
+	await inspectState("no-matches");
 	await preview.press("history.pane.season");
 	await inspectState("no-standings");
 };
@@ -44,19 +55,25 @@ const visitRecap: Tour = async ({ preview, sample, inspectState }) => {
 	await preview.open({ sample });
 	await preview.openTab("Matches");
 	await preview.getControl(/^(New Year friendly|Amical du Nouvel An)/).click();
+	await preview.page.waitForTimeout(CELEBRATION_WAIT_MS);
 	await inspectState("result");
 	await preview.getControl(new RegExp(preview.t("match.star.first"))).click();
 	await inspectState("star-menu");
 	await preview.closeSheet();
-	await preview.getText(preview.t("match.periodShort", { period: 1 })).scrollIntoViewIfNeeded();
+	await scrollToTop(preview.getText(preview.t("leadChart.title")));
 	await inspectState("lead-chart");
-	await preview.getText(preview.t("match.period", { period: 2 })).scrollIntoViewIfNeeded();
+	await scrollToTop(preview.getText(preview.t("match.period", { period: 2 })));
 	await inspectState("periods");
 	await preview.getText(preview.t("match.referee")).scrollIntoViewIfNeeded();
 	await inspectState("details");
 	await preview.press("actions.more");
 	await preview.press("matches.delete");
 	await inspectState("delete-match");
+	await preview.closeSheet();
+	await preview.press("actions.back");
+	await preview.getControl(/^(League night 8|Soirée de ligue 8)/).click();
+	await preview.page.waitForTimeout(CELEBRATION_WAIT_MS);
+	await inspectState("draw");
 };
 
 export const RESULTS_TOURS = {

@@ -13,7 +13,7 @@ export const results: typeof english = {
 		addPlayers: "Ajouter des joueurs aux équipes",
 	},
 	leadChart: {
-		title: "L’écart, carton par carton",
+		title: "L’écart par carton",
 		changeCount_zero: "Aucun renversement",
 		changeCount_one: "{{count}} renversement",
 		changeCount_other: "{{count}} renversements",
@@ -88,10 +88,10 @@ export const results: typeof english = {
 		noPlayersBody:
 			"Ajoutez des joueurs aux équipes d’un match pour suivre leurs étoiles et leurs fautes.",
 		share: "Partager la saison",
-		shareText: "Partager le classement en texte",
-		shareTextDetails: "Pour une discussion ou un courriel",
-		exportCsv: "Exporter les matchs en CSV",
-		exportCsvDetails: "Une ligne par match, pour un tableur",
+		shareText: "Partager le classement",
+		shareTextDetails: "En texte, pour un message",
+		exportCsv: "Exporter les matchs",
+		exportCsvDetails: "En CSV, pour un tableur",
 		fileName: "kazoo-saison-{{season}}",
 		csv: {
 			date: "Date",

@@ -26,10 +26,13 @@ export function RecapScreen({ match }: { match: Match }): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const language = useLanguage();
-	const { isTwoColumn } = useLayout();
+	const { isTwoColumn, isShort } = useLayout();
 	const exportMatch = useMatchExport(match);
 	const activeExport = useAppState((state) => state.activeExport);
 	const { setupItem, sendItem, duplicateItem, deleteItem } = useMatchMenuItems(match);
+	// On a landscape phone, the chart would animate below the visible area.
+	const isChartBesideResult = isTwoColumn && isShort;
+	const leadChart = <LeadChart match={match} isAnimated />;
 
 	return (
 		<ScreenLayout
@@ -79,15 +82,20 @@ export function RecapScreen({ match }: { match: Match }): ReactNode {
 					first={
 						<>
 							<ResultBanner match={match} />
-							<LeadChart match={match} isAnimated />
+							{!isChartBesideResult && leadChart}
 							<PeriodTable match={match} />
 							<StarList match={match} />
 							{isTwoColumn && <MatchDetails match={match} />}
 						</>
 					}
-					second={listPeriods(match).map((period) => (
-						<PeriodRecap key={period} match={match} period={period} />
-					))}
+					second={
+						<>
+							{isChartBesideResult && leadChart}
+							{listPeriods(match).map((period) => (
+								<PeriodRecap key={period} match={match} period={period} />
+							))}
+						</>
+					}
 				/>
 				{!isTwoColumn && <MatchDetails match={match} />}
 			</ScrollBody>

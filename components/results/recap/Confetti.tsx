@@ -12,7 +12,8 @@ import { SPACING } from "@/theme/tokens";
 
 const BURST = { duration: 2000, easing: Easing.linear };
 const PIECE_COUNT = 24;
-const COLOURS = [ARTWORK_COLOURS.gold, ARTWORK_COLOURS.cream, ARTWORK_COLOURS.mint];
+/** None is near white or ink, which would merge with the text above. */
+const COLOURS = [ARTWORK_COLOURS.gold, ARTWORK_COLOURS.pink, ARTWORK_COLOURS.mint];
 /** In radians. Its multiples spread evenly around a circle, with no visible pattern. */
 const GOLDEN_ANGLE = 2.39996;
 

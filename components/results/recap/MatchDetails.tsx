@@ -2,15 +2,18 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { TeamRosters } from "@/components/programme/TeamRosters";
+import { AppIcon } from "@/components/ui/AppIcon";
 import { ListHeader } from "@/components/ui/lists/ListHeader";
 import { ListRow } from "@/components/ui/lists/ListRow";
 import { getTeam } from "@/domain/match-queries";
 import { listExpelledPlayers } from "@/domain/play/fouls";
+import { usePalette } from "@/hooks/use-palette";
 import type { Match } from "@/models/match";
 
 /** The expulsions, the rosters, the venue and the referee. */
 export function MatchDetails({ match }: { match: Match }): ReactNode {
 	const { t } = useTranslation();
+	const palette = usePalette();
 	const expelledPlayers = listExpelledPlayers(match);
 	return (
 		<View>
@@ -28,8 +31,20 @@ export function MatchDetails({ match }: { match: Match }): ReactNode {
 			})}
 			<ListHeader title={t("setup.edit")} />
 			<TeamRosters match={match} />
-			{match.venue !== "" && <ListRow title={match.venue} details={t("match.venue")} />}
-			{match.referee !== "" && <ListRow title={match.referee} details={t("match.referee")} />}
+			{match.venue !== "" && (
+				<ListRow
+					title={match.venue}
+					details={t("match.venue")}
+					leading={<AppIcon name="map-marker" colour={palette.mutedText} />}
+				/>
+			)}
+			{match.referee !== "" && (
+				<ListRow
+					title={match.referee}
+					details={t("match.referee")}
+					leading={<AppIcon name="whistle" colour={palette.mutedText} />}
+				/>
+			)}
 		</View>
 	);
 }

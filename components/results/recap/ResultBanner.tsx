@@ -7,6 +7,7 @@ import { AppText } from "@/components/ui/text/AppText";
 import { DisplayText } from "@/components/ui/text/DisplayText";
 import { formatMatchResult, formatResultTeams } from "@/domain/results/result-labels";
 import { calculateResult } from "@/domain/results/scores";
+import { useLayout } from "@/hooks/use-layout";
 import { usePalette } from "@/hooks/use-palette";
 import { useTeamFill } from "@/hooks/use-team-fill";
 import type { Match } from "@/models/match";
@@ -29,6 +30,7 @@ function SpringIn({ children }: { children: ReactNode }): ReactNode {
 export function ResultBanner({ match }: { match: Match }): ReactNode {
 	const { t } = useTranslation();
 	const palette = usePalette();
+	const { isShort } = useLayout();
 	const { isDraw, leading, trailing } = calculateResult(match);
 	const fillStyle = useTeamFill(isDraw ? palette.primaryContainer : leading.team.colour);
 	const colour = isDraw ? palette.onPrimaryContainer : getTeamTextColour(leading.team.colour);
@@ -54,12 +56,20 @@ export function ResultBanner({ match }: { match: Match }): ReactNode {
 				</>
 			)}
 			<SpringIn>
-				<AppIcon name={isDraw ? "handshake" : "trophy"} colour={colour} size={ICON_SIZE.xl} />
+				<AppIcon
+					name={isDraw ? "handshake" : "trophy"}
+					colour={colour}
+					size={isShort ? ICON_SIZE.lg : ICON_SIZE.xl}
+				/>
 			</SpringIn>
 			<AppText variant="headlineMedium" colour={colour} isCentred>
 				{formatMatchResult(match, t)}
 			</AppText>
-			<DisplayText fontSize={DISPLAY_SIZE.xxl} colour={colour} isCentred>
+			<DisplayText
+				fontSize={isShort ? DISPLAY_SIZE.xl : DISPLAY_SIZE.xxl}
+				colour={colour}
+				isCentred
+			>
 				{leading.totalPoints} – {trailing.totalPoints}
 			</DisplayText>
 			<AppText colour={colour} isCentred>

@@ -1,7 +1,7 @@
 import { type ReactNode, useEffect } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import { Easing, useSharedValue, withTiming } from "react-native-reanimated";
 import { ColourMark } from "@/components/ui/ColourMark";
 import { ListHeader } from "@/components/ui/lists/ListHeader";
 import { Row } from "@/components/ui/Row";
@@ -23,7 +23,9 @@ import { formatStepPoints, LeadColumn, PENALTY_MARK } from "./LeadColumn";
 const PLOT_HEIGHT = { phone: 164, tablet: 176 };
 /** The characters that fit across the plot on a small phone, with one between two labels. */
 const MAX_LABEL_CHARACTER_COUNT = 42;
-const WIPE_DURATION_MS = 1200;
+/** Room for the name of a period that has one step, such as overtime. */
+const MIN_PERIOD_WIDTH = 40;
+const ENTRANCE = { duration: 1200, easing: Easing.linear };
 
 function hasRoomForPoints(steps: ScoreStep[]): boolean {
 	const labels = steps.flatMap((step) => [formatStepPoints(step, 0), formatStepPoints(step, 1)]);
@@ -34,7 +36,7 @@ function hasRoomForPoints(steps: ScoreStep[]): boolean {
 function TeamLegend({ team, largestLead }: { team: Team; largestLead: number }): ReactNode {
 	const { t } = useTranslation();
 	return (
-		<Row accessible>
+		<Row accessible style={{ gap: SPACING.md }}>
 			<ColourMark shape="stripe" colour={team.colour} />
 			<AppText variant="labelLarge" style={{ flex: 1 }}>
 				{team.name}
@@ -46,38 +48,20 @@ function TeamLegend({ team, largestLead }: { team: Team; largestLead: number }):
 	);
 }
 
-/** Uncovers its parent from left to right when it mounts. */
-function WipeIn(): ReactNode {
-	const palette = usePalette();
-	const scaleX = useSharedValue(1);
-	const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scaleX: scaleX.get() }] }));
-	useEffect(() => scaleX.set(withTiming(0, { duration: WIPE_DURATION_MS })), [scaleX]);
-	return (
-		<Animated.View
-			style={[
-				{
-					position: "absolute",
-					inset: 0,
-					transformOrigin: "right",
-					backgroundColor: palette.background,
-				},
-				animatedStyle,
-			]}
-		/>
-	);
-}
-
 /** Who led after each vote and penalty: the first team above the axis, the second below. */
 export function LeadChart({
 	match,
 	isAnimated,
 }: {
 	match: Match;
+	/** The steps appear one after the other, on mount. */
 	isAnimated?: boolean;
 }): ReactNode {
 	const { t } = useTranslation();
 	const palette = usePalette();
 	const { isTablet } = useLayout();
+	const progress = useSharedValue(isAnimated ? 0 : 1);
+	useEffect(() => progress.set(withTiming(1, ENTRANCE)), [progress]);
 	const steps = listScoreSteps(match);
 	if (steps.length === 0) return null;
 
@@ -113,9 +97,10 @@ export function LeadChart({
 						key={period}
 						style={{
 							flex: periodSteps.length,
+							minWidth: MIN_PERIOD_WIDTH,
 							gap: SPACING.xs,
 							paddingVertical: SPACING.sm,
-							paddingHorizontal: SPACING.hair,
+							paddingHorizontal: SPACING.xs,
 							borderRadius: CORNER.md,
 							backgroundColor: palette.raised,
 						}}
@@ -128,6 +113,9 @@ export function LeadChart({
 									teams={match.teams}
 									leadRange={[Math.max(1, firstLead), Math.max(1, secondLead)]}
 									showsPoints={showsPoints}
+									progress={progress}
+									stepIndex={steps.indexOf(step)}
+									stepCount={steps.length}
 								/>
 							))}
 						</View>
@@ -136,7 +124,6 @@ export function LeadChart({
 						</AppText>
 					</View>
 				))}
-				{isAnimated && <WipeIn />}
 			</View>
 			<TeamLegend team={match.teams[1]} largestLead={secondLead} />
 			{showsPoints && steps.some((step) => step.isPenalty) && (

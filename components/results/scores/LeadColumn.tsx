@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { View } from "react-native";
+import Animated, { clamp, type SharedValue, useAnimatedStyle } from "react-native-reanimated";
 import { DisplayText } from "@/components/ui/text/DisplayText";
 import type { ScoreStep } from "@/domain/results/score-progression";
 import { usePalette } from "@/hooks/use-palette";
@@ -55,17 +56,34 @@ interface LeadColumnProps {
 	/** The leads that the chart has room for, above and below its axis. Each is at least 1. */
 	leadRange: [number, number];
 	showsPoints: boolean;
+	/** From 0 to 1. Each of the chart's `stepCount` steps appears during its own share of it. */
+	progress: SharedValue<number>;
+	stepIndex: number;
+	stepCount: number;
 }
 
 /** One step of LeadChart: a bar towards the leading team, and the new total of the team that scored. */
-export function LeadColumn({ step, teams, leadRange, showsPoints }: LeadColumnProps): ReactNode {
+export function LeadColumn({
+	step,
+	teams,
+	leadRange,
+	showsPoints,
+	progress,
+	stepIndex,
+	stepCount,
+}: LeadColumnProps): ReactNode {
 	const palette = usePalette();
 	const fillStyle = useTeamFill(teams[step.lead > 0 ? 0 : 1].colour);
 	const [upperLead, lowerLead] = leadRange;
 	const percentPerPoint = 100 / (upperLead + lowerLead);
 
+	const entranceStyle = useAnimatedStyle(() => {
+		const stepProgress = clamp(progress.get() * stepCount - stepIndex, 0, 1);
+		return { opacity: stepProgress, transform: [{ scaleY: stepProgress }] };
+	});
+
 	return (
-		<View style={{ flex: 1, gap: SPACING.sm }}>
+		<Animated.View style={[{ flex: 1, gap: SPACING.sm }, entranceStyle]}>
 			{showsPoints && <PointsLabel text={formatStepPoints(step, 0)} team={teams[0]} />}
 			<View style={{ flex: 1 }}>
 				{step.lead !== 0 && (
@@ -98,6 +116,6 @@ export function LeadColumn({ step, teams, leadRange, showsPoints }: LeadColumnPr
 				/>
 			</View>
 			{showsPoints && <PointsLabel text={formatStepPoints(step, 1)} team={teams[1]} />}
-		</View>
+		</Animated.View>
 	);
 }
