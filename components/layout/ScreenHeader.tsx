@@ -49,19 +49,17 @@ export function ScreenHeader({
 			{!isTab && (
 				<IconButton icon="arrow-left" label={t("actions.back")} onPress={navigation.goBack} />
 			)}
-			<Row style={{ flex: 1, paddingLeft: isTab ? 0 : SPACING.xs }}>
-				{headerLeading}
-				<View style={{ flex: 1, paddingVertical: SPACING.xs }}>
-					<AppText role="heading" variant={isTab ? "headlineLarge" : titleVariant}>
-						{title}
+			{headerLeading && <View style={{ marginRight: SPACING.sm }}>{headerLeading}</View>}
+			<View style={{ flex: 1, paddingVertical: SPACING.xs, paddingLeft: isTab ? 0 : SPACING.xs }}>
+				<AppText role="heading" variant={isTab ? "headlineLarge" : titleVariant}>
+					{title}
+				</AppText>
+				{subtitle !== undefined && (
+					<AppText variant={isNarrow ? "bodySmall" : "bodyMedium"} isMuted numberOfLines={2}>
+						{subtitle}
 					</AppText>
-					{subtitle !== undefined && (
-						<AppText variant={isNarrow ? "bodySmall" : "bodyMedium"} isMuted numberOfLines={2}>
-							{subtitle}
-						</AppText>
-					)}
-				</View>
-			</Row>
+				)}
+			</View>
 			{headerActions}
 		</Row>
 	);

@@ -36,17 +36,18 @@ interface TouchableProps extends Omit<PressableProps, "style"> {
  * It is one view, where Paper's TouchableRipple needs a second for its content.
  */
 export function Touchable({ style, ...pressableProps }: TouchableProps): ReactNode {
+	const disabledStyle = pressableProps.disabled && styles.disabled;
 	return (
 		<Pressable
 			role="button"
 			android_ripple={{ color: RIPPLE_COLOUR, foreground: true }}
 			{...pressableProps}
-			style={({ pressed }) => [
-				styles.base,
-				style,
-				HAS_RIPPLE ? styles.rippleBounds : pressed && styles.pressed,
-				pressableProps.disabled && styles.disabled,
-			]}
+			// A style function renders on each press and release, which the native ripple does not need.
+			style={
+				HAS_RIPPLE
+					? [styles.base, style, styles.rippleBounds, disabledStyle]
+					: ({ pressed }) => [styles.base, style, pressed && styles.pressed, disabledStyle]
+			}
 		/>
 	);
 }
