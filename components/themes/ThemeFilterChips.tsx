@@ -2,7 +2,6 @@ import { type ReactNode, useRef, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { type LayoutChangeEvent, ScrollView, type ScrollViewInstance, View } from "react-native";
 import { ChoiceChip } from "@/components/form/ChoiceChip";
-import { useAppState } from "@/contexts/store-context";
 import {
 	createCategoryFilter,
 	isFilterActive,
@@ -21,8 +20,7 @@ export function ThemeFilterChips({ listState }: { listState: ThemeListState }): 
 	const { t } = useTranslation();
 	const { isTwoColumn, gutter } = useLayout();
 	const scrollRef = useRef<ScrollViewInstance>(null);
-	const categories = useAppState((state) => state.categories);
-	const { filter, updateFilter, hasHiddenThemes } = listState;
+	const { categories, filter, updateFilter, hasHiddenThemes } = listState;
 	const bleedWidth = isTwoColumn ? 0 : gutter;
 	// Selected in the list of categories. A pressed chip gets a layout event too, and must not move.
 	const [initialCategory] = useState(filter.category);

@@ -44,13 +44,12 @@ export function ThemeRow({ theme, lastPlayedAt, isSelected, onToggle }: ThemeRow
 	const store = useAppStore();
 	const navigation = useAppNavigation();
 	const palette = usePalette();
-	const categories = useAppState((state) => state.categories);
+	const categoryName = useAppState(
+		(state) => state.categories.find(({ id }) => id === theme.categoryId)?.name,
+	);
 	const rowProps = {
 		title: theme.text,
-		details: joinDetails([
-			theme.isHidden && t("themes.hidden"),
-			categories.find(({ id }) => id === theme.categoryId)?.name,
-		]),
+		details: joinDetails([theme.isHidden && t("themes.hidden"), categoryName]),
 		isMuted: theme.isHidden,
 		trailing: lastPlayedAt && !theme.isHidden && <LastPlayedDate timestamp={lastPlayedAt} />,
 		// Also in selection mode: without it, releasing the long press that began it counts as a press.

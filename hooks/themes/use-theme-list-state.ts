@@ -1,13 +1,13 @@
 import { useDeferredValue, useMemo, useState } from "react";
-import { useAppState } from "@/contexts/store-context";
 import { createPlayHistory, type PlayHistory } from "@/domain/themes/play-history";
 import { NO_THEME_FILTER, searchThemes, type ThemeFilter } from "@/domain/themes/search-themes";
 import { useFocusedAppState } from "@/hooks/use-focused-app-state";
-import type { Theme } from "@/models/theme";
+import type { Category, Theme } from "@/models/theme";
 
 export interface ThemeListState {
 	themeCount: number;
 	hasHiddenThemes: boolean;
+	categories: Category[];
 	/** The themes that match the query and the filter. */
 	listedThemes: Theme[];
 	playHistory: PlayHistory;
@@ -23,7 +23,7 @@ export interface ThemeListState {
 /** The search, filter and selection state of the theme list. */
 export function useThemeListState(): ThemeListState {
 	const themes = useFocusedAppState((state) => state.themes);
-	const categories = useAppState((state) => state.categories);
+	const categories = useFocusedAppState((state) => state.categories);
 	const sessionsByMonth = useFocusedAppState((state) => state.sessionsByMonth);
 	const matchesById = useFocusedAppState((state) => state.matchesById);
 	const [query, setQuery] = useState("");
@@ -50,6 +50,7 @@ export function useThemeListState(): ThemeListState {
 	return {
 		themeCount: themes.length,
 		hasHiddenThemes,
+		categories,
 		listedThemes: searchThemes({ categories, themes }, deferredQuery, filter, playHistory),
 		playHistory,
 		query,

@@ -68,7 +68,6 @@ export async function importThemes(
 	store: AppStore,
 	list: ThemeList,
 ): Promise<ThemeImportPlan | null> {
-	await waitForNextFrame();
 	const plan = planThemes(store, list);
 	if (!replaceBank(store, plan.bank)) return null;
 	await saveChanges(store);

@@ -38,7 +38,7 @@ export function ImportScreen({ route, navigation }: ScreenProps<"Import">): Reac
 
 	async function confirmImport(previewStep: PreviewStep): Promise<void> {
 		const { preview } = previewStep;
-		// The preview prevents navigation away from this screen until it has unmounted.
+		// Waits for the progress step to be drawn. The preview prevents navigation until it unmounts.
 		setStep({ name: "progress" });
 		await waitForNextFrame();
 		if (preview.kind === "themes") {
