@@ -84,7 +84,7 @@ describe("parseCardList with each kind of source", () => {
 			"lines typed with dashes",
 			"1. Mixte - Low tide - illimité - Libre - 3 min\n2. Comparée – Room 13 – 2 – Sung – 2 min 30",
 		],
-		...[", ", " / ", "/", " ; ", " · ", "   "].map((separator) => [
+		...[", ", " / ", "/", " ; ", " · ", "\u00a0– ", "   "].map((separator) => [
 			`lines typed with ${JSON.stringify(separator)}`,
 			"1. Mixte~Low tide~illimité~Libre~3 min\n2. Comparée~Room 13~2~Sung~2,5 min".replaceAll(
 				"~",
@@ -204,6 +204,10 @@ describe("parseCardList with each kind of source", () => {
 			text: "M - Paris - Brest",
 			reason: "extra_cells",
 		});
+	});
+
+	it.each(["M, Fog, 2 min", "M;Fog;2 min"])("splits the single line %j", (text) => {
+		expect(parseContents(text)).toMatchObject([{ themeText: "Fog", durationsSec: [120] }]);
 	});
 
 	it("does not split titles at their commas", () => {

@@ -49,6 +49,7 @@ function parseField(text: string, getLabel = inferHeaderLabel): Field | null {
 
 /** Returns true when most lines are fields. One title such as "Note: a love story" is not enough. */
 export function hasBlocks(text: string): boolean {
+	if (!text.includes(":")) return false;
 	const labels = listDataRows(listFieldLines(text)).map(
 		(line) => parseField(line.text, getHeaderLabel)?.label,
 	);

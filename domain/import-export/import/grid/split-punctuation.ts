@@ -6,9 +6,9 @@ import { type Grid, type GridRow, listDataRows } from "./grid";
 import { listItems } from "./split-lines";
 
 /** Phones and word processors replace a typed hyphen with a dash. */
-export const SPACED_DASH = / [-–—](?: |$)/;
+export const SPACED_DASH = /\s[-–—](?:\s|$)/;
 /** Ordered by preference: "2/team" must not split a line whose fields have " / " between them. */
-const FIELD_SEPARATORS = [SPACED_DASH, / \/ /, / [·•] /, /; /, /, /, /\//, / {2,}/];
+const FIELD_SEPARATORS = [SPACED_DASH, /\s\/\s/, /\s[·•]\s/, /;/, /,\s/, /\//, /\s{2,}/];
 /** The start of "Mixte : Brume". A plural, "Mixtes : ", introduces several themes instead. */
 const NATURE_PREFIX = /^([^:]*[^s\s:])\s?:\s/i;
 const SAMPLE_LINE_COUNT = 200;
