@@ -22,6 +22,11 @@ const CARD_TABLE = [
 	"Total\t\t\t\t25 min",
 ].join("\n");
 
+const CARD_BLOCKS = [
+	"Improvisation mixte\nThème : Le dernier tramway\nDurée : 3 min",
+	"Improvisation comparée\nThème : Chambre avec vue\nCaucus : 20 s\nDurée : 2'30",
+].join("\n\n");
+
 const TEAM_FILE = JSON.stringify({
 	name: "Les Macareux",
 	color: 0xff4caf50,
@@ -78,6 +83,12 @@ const visitCardImport: Tour = async ({ preview, inspectState }) => {
 	await preview.openField("import.column", { columnNumber: 2 });
 	await inspectState("roles");
 	await preview.closeSheet();
+
+	await preview.press("actions.back");
+	await preview.fillField("import.list", CARD_BLOCKS);
+	await preview.press("import.preview");
+	await waitForPreview(preview);
+	await inspectState("blocks");
 
 	await preview.press("actions.back");
 	const rows = CARD_TABLE.split("\n").map((line) => line.split("\t"));

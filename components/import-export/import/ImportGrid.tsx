@@ -16,7 +16,7 @@ import { useLayout } from "@/hooks/use-layout";
 import { usePalette } from "@/hooks/use-palette";
 import { SPACING, STROKE } from "@/theme/tokens";
 
-const SAMPLE_ROW_COUNT = { phone: 3, tablet: 6 };
+const SAMPLE_ROW_COUNT = { short: 2, phone: 3, tablet: 6 };
 const MAX_CELL_LENGTH = 28;
 
 interface ImportGridProps {
@@ -57,12 +57,13 @@ function GridCell({
 /** The first rows of the table, with a selector for the role of each column. */
 export function ImportGrid({ kind, table, bleedWidth, onChangeRoles }: ImportGridProps): ReactNode {
 	const { t } = useTranslation();
-	const { isTablet } = useLayout();
-	const sampleRows = listDataRows(table.rows).slice(
-		0,
-		isTablet ? SAMPLE_ROW_COUNT.tablet : SAMPLE_ROW_COUNT.phone,
-	);
-	const hasHeaders = table.headers.some(Boolean);
+	const { isShort, isTablet } = useLayout();
+	const phoneRowCount = isShort ? SAMPLE_ROW_COUNT.short : SAMPLE_ROW_COUNT.phone;
+	const sampleRowCount = isTablet ? SAMPLE_ROW_COUNT.tablet : phoneRowCount;
+	// The cells of a single column would repeat the list under the grid.
+	const showsCells = table.roles.length > 1;
+	const sampleRows = showsCells ? listDataRows(table.rows).slice(0, sampleRowCount) : [];
+	const hasHeaders = showsCells && table.headers.some(Boolean);
 	const roleOptions = [
 		...COLUMN_ROLES[kind].map((role) => ({ value: role, label: t(`import.roles.${role}`) })),
 		{ value: null, label: t("import.ignoredColumn") },
@@ -80,7 +81,10 @@ export function ImportGrid({ kind, table, bleedWidth, onChangeRoles }: ImportGri
 			{table.roles.map((role, columnIndex) => (
 				<View key={columnIndex} style={{ flexGrow: 1 }}>
 					<View
-						style={{ paddingLeft: columnIndex === 0 ? 0 : SPACING.xs, paddingBottom: SPACING.sm }}
+						style={{
+							paddingRight: columnIndex === table.roles.length - 1 ? 0 : SPACING.xs,
+							paddingBottom: showsCells ? SPACING.sm : 0,
+						}}
 					>
 						<SelectButton<ColumnRole | null>
 							label={t("import.column", { columnNumber: columnIndex + 1 })}

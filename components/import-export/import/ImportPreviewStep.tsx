@@ -12,14 +12,15 @@ import type { PreviewStep } from "@/hooks/import-export/use-import-preview";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { useLayout } from "@/hooks/use-layout";
 import { usePageStyle } from "@/hooks/use-page-style";
-import { SPACING } from "@/theme/tokens";
+import { usePalette } from "@/hooks/use-palette";
+import { SPACING, STROKE } from "@/theme/tokens";
 import { describePreview } from "./describe-preview";
 import { ImportGrid } from "./ImportGrid";
 import { ImportOptionFields } from "./ImportOptionFields";
 import { PreviewListRow } from "./PreviewListRow";
 
 /** Beside the list, the grid needs the larger part of the width. */
-const SUMMARY_WIDTH_SHARE = 1.3;
+const SUMMARY_WIDTH_SHARE = 1.7;
 
 interface ImportPreviewStepProps {
 	step: PreviewStep;
@@ -38,6 +39,7 @@ export function ImportPreviewStep({
 	const { isTwoColumn, isLandscape, isNarrow, gutter } = useLayout();
 	// On an upright tablet the grid needs the whole width.
 	const isSideBySide = isTwoColumn && isLandscape;
+	const palette = usePalette();
 	const pageStyle = usePageStyle();
 	const { table } = preview.list;
 	const { headline, omissions, limitMessage, warning, confirmLabel, rows } = describePreview(
@@ -48,6 +50,7 @@ export function ImportPreviewStep({
 	// Back returns to the pasted text, by the header's button, a gesture or Android's key alike.
 	usePreventRemove(true, onBack);
 
+	const warningCallout = warning ? <Callout severity="warning" message={warning} /> : undefined;
 	const summary = (
 		<View style={{ gap: SPACING.sm, paddingBottom: SPACING.xs }}>
 			<View>
@@ -55,19 +58,19 @@ export function ImportPreviewStep({
 					{headline}
 				</AppText>
 				{omissions !== "" && <AppText variant="bodyMedium">{omissions}</AppText>}
-				<AppText variant="bodyMedium" isMuted>
-					{t("import.checkColumns")}
-				</AppText>
 			</View>
 			{limitMessage && <Callout severity="error" message={limitMessage} />}
+			<AppText variant="bodyMedium" isMuted>
+				{t("import.checkColumns")}
+			</AppText>
 			<ImportGrid
 				kind={preview.kind}
 				table={table}
-				bleedWidth={isSideBySide ? 0 : gutter}
+				bleedWidth={gutter}
 				onChangeRoles={(roles) => onChangeOptions({ ...input.options, roles })}
 			/>
 			<ImportOptionFields table={table} options={input.options} onChange={onChangeOptions} />
-			{warning && <Callout severity="warning" message={warning} />}
+			{!isSideBySide && warningCallout}
 		</View>
 	);
 
@@ -89,8 +92,12 @@ export function ImportPreviewStep({
 			<View style={{ flex: 1, flexDirection: "row" }}>
 				{isSideBySide && (
 					<ScrollView
-						style={{ flex: SUMMARY_WIDTH_SHARE }}
-						contentContainerStyle={[pageStyle, { paddingRight: 0 }]}
+						style={{
+							flex: SUMMARY_WIDTH_SHARE,
+							borderRightWidth: STROKE.hairline,
+							borderColor: palette.divider,
+						}}
+						contentContainerStyle={[pageStyle, { paddingBottom: SPACING.sm }]}
 					>
 						{summary}
 					</ScrollView>
@@ -99,7 +106,7 @@ export function ImportPreviewStep({
 					data={rows}
 					style={{ flex: 1 }}
 					contentContainerStyle={pageStyle}
-					ListHeaderComponent={isSideBySide ? undefined : summary}
+					ListHeaderComponent={isSideBySide ? warningCallout : summary}
 					renderItem={({ item }) => <PreviewListRow row={item} />}
 				/>
 			</View>

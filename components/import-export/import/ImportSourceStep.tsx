@@ -1,18 +1,21 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { useWindowDimensions } from "react-native";
 import { TextField } from "@/components/form/TextField";
 import { FormLayout } from "@/components/layout/FormLayout";
-import { ActionButton } from "@/components/ui/buttons/ActionButton";
 import { Callout } from "@/components/ui/Callout";
-import { Columns } from "@/components/ui/Columns";
+import { Row } from "@/components/ui/Row";
 import { TitledGroup } from "@/components/ui/TitledGroup";
 import type { ImportKind } from "@/domain/import-export/import/grid/grid";
 import type { ImportError } from "@/hooks/import-export/use-import-preview";
 import { useDiscardConfirmation } from "@/hooks/use-discard-confirmation";
 import { useLayout } from "@/hooks/use-layout";
 import { MAX_BYTES, MAX_COUNT, MAX_TEXT_LENGTH } from "@/models/limits";
+import { SourceTile } from "./SourceTile";
 
-const LIST_FIELD_HEIGHT = { short: 120, phone: 200, tablet: 420 };
+/** About the height of everything else on the screen. The field takes the rest. */
+const RESERVED_HEIGHT = { phone: 560, tablet: 400 };
+const MIN_FIELD_HEIGHT = 120;
 
 const ERROR_VALUES = {
 	megabytes: MAX_BYTES.importFile / 1e6,
@@ -43,10 +46,11 @@ export function ImportSourceStep({
 	onStartEmpty,
 }: ImportSourceStepProps): ReactNode {
 	const { t } = useTranslation();
-	const { isShort, isTablet } = useLayout();
+	const { isTablet } = useLayout();
+	const { height } = useWindowDimensions();
 	const runWithoutConfirmation = useDiscardConfirmation(text !== "");
-	const phoneHeight = isShort ? LIST_FIELD_HEIGHT.short : LIST_FIELD_HEIGHT.phone;
-	const fieldHeight = isTablet ? LIST_FIELD_HEIGHT.tablet : phoneHeight;
+	const freeHeight = height - (isTablet ? RESERVED_HEIGHT.tablet : RESERVED_HEIGHT.phone);
+	const fieldHeight = Math.max(freeHeight, MIN_FIELD_HEIGHT);
 
 	return (
 		<FormLayout
@@ -57,41 +61,33 @@ export function ImportSourceStep({
 			]}
 		>
 			{error && <Callout severity="error" message={t(`import.error.${error}`, ERROR_VALUES)} />}
-			<Columns
-				first={
-					<TitledGroup title={t(`import.${kind}.fromText`)} hint={t(`import.${kind}.textHint`)}>
-						<TextField
-							label={t("import.list")}
-							value={text}
-							onChangeText={onChangeText}
-							multiline
-							autoCorrect={false}
-							style={{ height: fieldHeight, maxHeight: fieldHeight }}
-						/>
-					</TitledGroup>
-				}
-				second={
-					<>
-						<TitledGroup title={t("import.fromFile")} hint={t(`import.${kind}.fileHint`)}>
-							<ActionButton
-								variant="tonal"
-								icon="file-outline"
-								label={t("import.chooseFile")}
-								onPress={onPickFile}
-							/>
-						</TitledGroup>
-						{onStartEmpty && (
-							<TitledGroup title={t("import.cards.fromScratch")}>
-								<ActionButton
-									icon="pencil-outline"
-									label={t("import.cards.startEmpty")}
-									onPress={() => runWithoutConfirmation(onStartEmpty)}
-								/>
-							</TitledGroup>
-						)}
-					</>
-				}
-			/>
+			<TitledGroup title={t(`import.${kind}.fromText`)} hint={t(`import.${kind}.textHint`)}>
+				<TextField
+					label={t("import.list")}
+					placeholder={t(`import.${kind}.example`)}
+					value={text}
+					onChangeText={onChangeText}
+					multiline
+					autoCorrect={false}
+					style={{ height: fieldHeight, maxHeight: fieldHeight }}
+				/>
+			</TitledGroup>
+			<Row isWrapping style={{ alignItems: "stretch" }}>
+				<SourceTile
+					icon="file-outline"
+					label={t("import.chooseFile")}
+					details={t(`import.${kind}.fileHint`)}
+					onPress={onPickFile}
+				/>
+				{onStartEmpty && (
+					<SourceTile
+						icon="pencil-outline"
+						label={t("import.cards.startEmpty")}
+						details={t("import.cards.startEmptyHint")}
+						onPress={() => runWithoutConfirmation(onStartEmpty)}
+					/>
+				)}
+			</Row>
 		</FormLayout>
 	);
 }

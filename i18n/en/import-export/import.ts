@@ -1,7 +1,6 @@
 export const fileImport = {
 	import: {
 		list: "Your list",
-		fromFile: "Or use a file",
 		chooseFile: "Choose a file",
 		preview: "Preview",
 		inProgress: "Going through your list…",
@@ -72,7 +71,8 @@ export const fileImport = {
 			fromText: "Paste a list",
 			textHint:
 				"One theme per line, or cells copied from a spreadsheet. Categories can come with their rules.",
-			fileHint: "A spreadsheet (.xlsx, .ods, CSV), a text file or a JSON list.",
+			example: "The spare key\nBreakfast at midnight\n…",
+			fileHint: "Spreadsheet, CSV, text or JSON",
 			nothingNew: "No new theme",
 			section: {
 				addedThemes_one: "{{count}} new theme",
@@ -113,11 +113,11 @@ export const fileImport = {
 		cards: {
 			title: "Add my cards",
 			fromText: "Paste your cards",
-			textHint:
-				"Cells copied from a spreadsheet, with the columns in any order, or text shared from MonPacing.",
-			fileHint: "A spreadsheet (.xlsx, .ods, CSV), a text file or a MonPacing export.",
-			fromScratch: "Or write them here",
+			textHint: "From a spreadsheet, a note or MonPacing, with the columns in any order.",
+			example: "Mixed, The spare key, 3 min\nCompared, Low tide, 2:30\n…",
+			fileHint: "Spreadsheet, CSV, text or MonPacing",
 			startEmpty: "Start an empty programme",
+			startEmptyHint: "Write your cards one by one",
 			nothingNew: "No new card",
 			headline_one: "{{cardCount}} in {{count}}\u00a0period",
 			headline_other: "{{cardCount}} in {{count}}\u00a0periods",
@@ -150,7 +150,8 @@ export const fileImport = {
 			title: "Import a team",
 			fromText: "Paste the names",
 			textHint: "One player per line, or cells copied from a spreadsheet.",
-			fileHint: "A spreadsheet (.xlsx, .ods, CSV), a text file or a MonPacing team.",
+			example: "Camille\nNoor\n…",
+			fileHint: "Spreadsheet, CSV, text or MonPacing",
 			nothingNew: "No player",
 			headline_one: "{{count}} player",
 			headline_other: "{{count}} players",
@@ -172,9 +173,9 @@ export const fileImport = {
 				"A row of this list is over {{columnCount}} columns or {{lineLength, number}} characters. Put each entry on a row of its own.",
 			unreadable: "The file could not be opened. Download it to this device, then try again.",
 			not_utf8:
-				"This file is not in UTF-8, so its accents would be garbled. Save it as .xlsx or CSV UTF-8, or paste the cells.",
+				"This file is not in UTF-8, so its accents would be garbled. Save it as .xlsx or CSV\u00a0UTF-\u20608, or paste the cells.",
 			workbook:
-				"This document could not be read as a spreadsheet. Save it as .xlsx, .ods or CSV UTF-8, without a password, or paste the cells.",
+				"This document could not be read as a spreadsheet. Save it as .xlsx, .ods or CSV\u00a0UTF-\u20608, without a password, or paste the cells.",
 			workbook_too_large:
 				"This workbook is over {{unpackedMegabytes}}\u00a0MB once unpacked. Copy the sheet to a new workbook, or paste the cells.",
 			not_text: "This is not a spreadsheet or a plain text file. Copy its text and paste it here.",

@@ -3,7 +3,6 @@ import type { fileImport as english } from "../../en/import-export/import";
 export const fileImport: typeof english = {
 	import: {
 		list: "Votre liste",
-		fromFile: "Ou utilisez un fichier",
 		chooseFile: "Choisir un fichier",
 		preview: "Aperçu",
 		inProgress: "Traitement de votre liste…",
@@ -73,8 +72,9 @@ export const fileImport: typeof english = {
 			title: "Importer des thèmes",
 			fromText: "Collez une liste",
 			textHint:
-				"Un thème par ligne, ou des cellules copiées depuis un tableur. Les catégories peuvent venir avec leurs règles.",
-			fileHint: "Un tableur (.xlsx, .ods, CSV), un fichier texte ou une liste JSON.",
+				"Un thème par ligne, ou des cellules d’un tableur. Les catégories peuvent venir avec leurs règles.",
+			example: "La clé du voisin\nMarée basse\n…",
+			fileHint: "Tableur, CSV, texte ou JSON",
 			nothingNew: "Aucun nouveau thème",
 			section: {
 				addedThemes_one: "{{count}} nouveau thème",
@@ -115,11 +115,11 @@ export const fileImport: typeof english = {
 		cards: {
 			title: "Ajouter mes cartons",
 			fromText: "Collez vos cartons",
-			textHint:
-				"Des cellules copiées depuis un tableur, dans n’importe quel ordre de colonnes, ou un texte partagé depuis MonPacing.",
-			fileHint: "Un tableur (.xlsx, .ods, CSV), un fichier texte ou un export MonPacing.",
-			fromScratch: "Ou écrivez-les ici",
+			textHint: "Depuis un tableur, une note ou MonPacing. L’ordre des colonnes est libre.",
+			example: "Mixte, La clé du voisin, 3 min\nComparée, Marée basse, 2 min 30\n…",
+			fileHint: "Tableur, CSV, texte ou MonPacing",
 			startEmpty: "Partir d’un programme vide",
+			startEmptyHint: "Écrivez vos cartons un à un",
 			nothingNew: "Aucun nouveau carton",
 			headline_one: "{{cardCount}} en {{count}}\u00a0période",
 			headline_other: "{{cardCount}} en {{count}}\u00a0périodes",
@@ -154,8 +154,9 @@ export const fileImport: typeof english = {
 		roster: {
 			title: "Importer une équipe",
 			fromText: "Collez les noms",
-			textHint: "Un joueur par ligne, ou des cellules copiées depuis un tableur.",
-			fileHint: "Un tableur (.xlsx, .ods, CSV), un fichier texte ou une équipe MonPacing.",
+			textHint: "Un joueur par ligne, ou des cellules d’un tableur.",
+			example: "Camille\nNoor\n…",
+			fileHint: "Tableur, CSV, texte ou MonPacing",
 			nothingNew: "Aucun joueur",
 			headline_one: "{{count}} joueur",
 			headline_other: "{{count}} joueurs",
@@ -179,9 +180,9 @@ export const fileImport: typeof english = {
 			unreadable:
 				"Impossible d’ouvrir le fichier. Téléchargez-le sur cet appareil, puis réessayez.",
 			not_utf8:
-				"Ce fichier n’est pas en UTF-8\u00a0: ses accents seraient illisibles. Enregistrez-le en .xlsx ou en CSV UTF-8, ou collez les cellules.",
+				"Ce fichier n’est pas en UTF-8\u00a0: ses accents seraient illisibles. Enregistrez-le en .xlsx ou en CSV\u00a0UTF-\u20608, ou collez les cellules.",
 			workbook:
-				"Ce document n’a pas pu être lu comme un tableur. Enregistrez-le en .xlsx, .ods ou CSV UTF-8, sans mot de passe, ou collez les cellules.",
+				"Ce document n’a pas pu être lu comme un tableur. Enregistrez-le en .xlsx, .ods ou CSV\u00a0UTF-\u20608, sans mot de passe, ou collez les cellules.",
 			workbook_too_large:
 				"Ce classeur dépasse {{unpackedMegabytes}}\u00a0Mo une fois décompressé. Copiez la feuille dans un nouveau classeur, ou collez les cellules.",
 			not_text:

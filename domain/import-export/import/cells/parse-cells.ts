@@ -48,8 +48,8 @@ export function parsePeriod(cell: string): number | null {
 	return Number(PERIOD_NUMBER.exec(getSearchKey(cell))?.[1]) || parsePeriodHeading(cell);
 }
 
-/** Returns at most `maxLength` characters, and never half of a surrogate pair. */
+/** Returns at most `maxLength` characters, without half of a surrogate pair or a space before the ellipsis. */
 export function truncateText(text: string, maxLength: number): string {
 	if (text.length <= maxLength) return text;
-	return `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff]$/, "")}…`;
+	return `${text.slice(0, maxLength - 1).replace(/[\ud800-\udbff ]$/, "")}…`;
 }
