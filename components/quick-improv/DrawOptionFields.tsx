@@ -7,6 +7,7 @@ import { Row } from "@/components/ui/Row";
 import { TitledGroup } from "@/components/ui/TitledGroup";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { SUGGESTION_KINDS } from "@/models/suggestion";
+import { setAutoAdvance } from "@/store/quick-improv/auto-advance-actions";
 import { updateQuickOptions } from "@/store/quick-improv/quick-draw-actions";
 
 function toggleItem<Item>(items: readonly Item[], toggledItem: Item): Item[] {
@@ -24,7 +25,7 @@ export function AutoAdvanceField(): ReactNode {
 			label={t("autoAdvance.title")}
 			hint={t("autoAdvance.hint")}
 			value={isOn}
-			onChange={(autoAdvance) => updateQuickOptions(store, { autoAdvance })}
+			onChange={(autoAdvance) => setAutoAdvance(store, autoAdvance)}
 		/>
 	);
 }

@@ -4,6 +4,7 @@ import type { AppStore } from "@/store/app-store";
 import { createTestThemes } from "@/test/factories";
 import { returnToForeground, runInBackground } from "@/test/fake-clock";
 import { launchStore, restartStore } from "@/test/launch-store";
+import { setAutoAdvance } from "./auto-advance-actions";
 import { drawQuickScene, getQuickScene } from "./quick-draw-actions";
 import { finishQuickRun, startQuickRun } from "./quick-run-actions";
 import { typeQuickTheme } from "./quick-theme-actions";
@@ -68,6 +69,16 @@ describe("in the foreground", () => {
 		jest.advanceTimersByTime(70_000);
 
 		expect(listPlayedThemes(store)).toEqual(["", ""]);
+	});
+
+	it("cancels the pending run when autoAdvance is turned off", async () => {
+		const { store } = await startFirstScene();
+		jest.advanceTimersByTime(35_000);
+
+		setAutoAdvance(store, false);
+		jest.advanceTimersByTime(HOUR_MS);
+
+		expect(listPlayedThemes(store)).toEqual(["Theme 1"]);
 	});
 
 	it("schedules nothing after Stop", async () => {

@@ -9,7 +9,7 @@ import { listTurns } from "@/domain/timer/turns";
 import type { Countdown } from "@/models/countdown";
 import type { QuickRun } from "@/models/session";
 import type { AppStore } from "@/store/app-store";
-import { drawQuickScene, getQuickScene } from "./quick-draw-actions";
+import { drawQuickScene, getQuickScene, updateQuickOptions } from "./quick-draw-actions";
 import { finishQuickRun, startQuickRun } from "./quick-run-actions";
 import { typeQuickTheme } from "./quick-theme-actions";
 
@@ -48,6 +48,11 @@ export function startPendingRun(store: AppStore): void {
 
 export function cancelPendingRun(store: AppStore): void {
 	store.setState({ pendingRun: null });
+}
+
+export function setAutoAdvance(store: AppStore, autoAdvance: boolean): void {
+	updateQuickOptions(store, { autoAdvance });
+	if (!autoAdvance) cancelPendingRun(store);
 }
 
 export function updatePendingCountdown(store: AppStore, change: CountdownChange): void {

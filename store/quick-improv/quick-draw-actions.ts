@@ -92,7 +92,6 @@ export function updateQuickOptions(store: AppStore, changes: Partial<QuickOption
 	if ("categoryId" in changes || excludesDraw) replaceThemeDraw(store);
 	if (changes.suggestionKinds) applySuggestionKinds(store, changes.suggestionKinds);
 	if ("groupId" in changes || "players" in changes || "nature" in changes) selectNextPlayers(store);
-	if (changes.autoAdvance === false) store.setState({ pendingRun: null });
 }
 
 /** Clears `sceneDraft`, which triggers a new draw, unless a pending run uses it. */
