@@ -73,18 +73,20 @@ describe("updateQuickOptions", () => {
 		expect(store.getState().sceneDraft.draw?.theme.text).toBe("Last aria");
 	});
 
-	it.each<Partial<QuickOptions>>([{ nature: "compared" }, { players: 2 }, { durationSec: 60 }])(
-		"does not draw for %j",
-		async (changes) => {
-			const { store } = await launchStore({
-				themes: createTestThemes(2),
-				recentThemeIds: ["theme-2"],
-			});
-			drawQuickTheme(store);
+	it.each<Partial<QuickOptions>>([
+		{ nature: "compared" },
+		{ players: 2 },
+		{ durationSec: 60 },
+		{ categoryId: null },
+	])("does not draw for %j", async (changes) => {
+		const { store } = await launchStore({
+			themes: createTestThemes(2),
+			recentThemeIds: ["theme-2"],
+		});
+		drawQuickTheme(store);
 
-			updateQuickOptions(store, changes);
+		updateQuickOptions(store, changes);
 
-			expect(store.getState().sceneDraft.draw?.theme.text).toBe("Theme 1");
-		},
-	);
+		expect(store.getState().sceneDraft.draw?.theme.text).toBe("Theme 1");
+	});
 });

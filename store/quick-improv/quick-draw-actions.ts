@@ -87,9 +87,12 @@ function isDrawExcluded(state: AppState): boolean {
 
 /** Stores `changes`, and redraws only the parts of the card that they affect. */
 export function updateQuickOptions(store: AppStore, changes: Partial<QuickOptions>): void {
-	store.setState((state) => ({ quickOptions: { ...state.quickOptions, ...changes } }));
+	const previousOptions = store.getState().quickOptions;
+	const quickOptions = { ...previousOptions, ...changes };
+	store.setState({ quickOptions });
+	const isNewCategory = quickOptions.categoryId !== previousOptions.categoryId;
 	const excludesDraw = changes.excludedCategoryIds && isDrawExcluded(store.getState());
-	if ("categoryId" in changes || excludesDraw) replaceThemeDraw(store);
+	if (isNewCategory || excludesDraw) replaceThemeDraw(store);
 	if (changes.suggestionKinds) applySuggestionKinds(store, changes.suggestionKinds);
 	if ("groupId" in changes || "players" in changes || "nature" in changes) selectNextPlayers(store);
 }
