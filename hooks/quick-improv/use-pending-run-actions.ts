@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 import { useAppStore } from "@/contexts/store-context";
 import { applyCountdownCommand } from "@/domain/timer/countdown";
@@ -11,11 +12,15 @@ import {
 	updatePendingCountdown,
 } from "@/store/quick-improv/auto-advance-actions";
 import { drawQuickTheme } from "@/store/quick-improv/quick-draw-actions";
+import { useQuickScene } from "./use-quick-scene";
 
+/** Also stops the pending run once its pool is empty, since it then has no scene to show or start. */
 export function usePendingRunActions({ countdown, continuedRun }: PendingRun): CountdownActions {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const navigation = useAppNavigation();
+	const drawnScene = useQuickScene();
+	const hasScene = (continuedRun ?? drawnScene) !== null;
 	const { primary } = useCountdownActions(countdown, (command) =>
 		updatePendingCountdown(store, (value) => applyCountdownCommand(value, command, Date.now())),
 	);
@@ -24,6 +29,11 @@ export function usePendingRunActions({ countdown, continuedRun }: PendingRun): C
 		navigation.popTo("QuickImprov");
 		cancelPendingRun(store);
 	}
+
+	const handleEmptyPool = useEffectEvent(stopAutoAdvance);
+	useEffect(() => {
+		if (!hasScene) handleEmptyPool();
+	}, [hasScene]);
 
 	const redraw: ButtonAction = {
 		label: t("quick.redraw"),

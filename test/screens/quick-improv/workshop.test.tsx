@@ -102,15 +102,22 @@ describe("a suggestion", () => {
 		expect(screen.getByText("Theme 1")).toBeOnTheScreen();
 	});
 
-	it("shows on the timer and in History", async () => {
+	it("shows on the timer", async () => {
 		await openQuickImprov({ suggestionKinds: ["place"] });
 		const place = readPlace();
 
 		await pressControls("Start");
-		expect(screen.getByText(place)).toBeOnTheScreen();
 
-		await pressControls("Stop", "Home");
+		expect(screen.getByText(place)).toBeOnTheScreen();
+	});
+
+	it("shows in History", async () => {
+		await openQuickImprov({ suggestionKinds: ["place"] });
+		const place = readPlace();
+
+		await pressControls("Start", "Stop", "Home");
 		await openTab("History");
+
 		expect(screen.getByText(place)).toBeOnTheScreen();
 	});
 });
@@ -277,6 +284,17 @@ describe("Keep going", () => {
 
 		expect(screen.getByText("Theme 2")).toBeOnTheScreen();
 		expect(screen.getByText("Get ready")).toBeOnTheScreen();
+	});
+
+	it("returns to Quick improv when the next scene has no theme left to draw", async () => {
+		await openQuickImprov({ durationSec: 30, autoAdvance: true }, { themes: createTestThemes(1) });
+		await pressControls("Start");
+		await advanceTime(30_000);
+		await pressControls("Back", "More actions for this theme", "Hide this theme from draws");
+
+		await pressControls(/Back to the timer/);
+
+		expect(screen.getByText("Every theme is hidden or left out")).toBeOnTheScreen();
 	});
 
 	it("returns to Quick improv, with no countdown, on Stop", async () => {
