@@ -7,8 +7,8 @@ import { Row } from "@/components/ui/Row";
 import { AppText } from "@/components/ui/text/AppText";
 import { DisplayText } from "@/components/ui/text/DisplayText";
 import { useAppState } from "@/contexts/store-context";
-import { formatMinutesSeconds } from "@/domain/durations";
 import { joinDetails } from "@/domain/labels";
+import { formatChosenDuration } from "@/domain/quick-improv/quick-durations";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useLayout } from "@/hooks/use-layout";
 import { selectQuickCategory } from "@/store/quick-improv/quick-draw-actions";
@@ -45,10 +45,7 @@ export function QuickImprovTile(): ReactNode {
 					{t("quick.title")}
 				</DisplayText>
 				<AppText variant={isTablet ? "titleLarge" : "bodyMedium"} colour={CARD_COLOURS.mutedInk}>
-					{joinDetails([
-						category?.name ?? t("quick.random"),
-						durationSec === null ? t("quick.auto") : formatMinutesSeconds(durationSec),
-					])}
+					{joinDetails([category?.name ?? t("quick.random"), formatChosenDuration(durationSec, t)])}
 				</AppText>
 			</Row>
 			<ActionButton

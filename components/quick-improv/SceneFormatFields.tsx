@@ -6,8 +6,7 @@ import { SegmentedControl } from "@/components/form/SegmentedControl";
 import { StepperField } from "@/components/form/StepperField";
 import { Row } from "@/components/ui/Row";
 import { useAppState, useAppStore } from "@/contexts/store-context";
-import { formatMinutesSeconds } from "@/domain/durations";
-import { getPickerDurationSec } from "@/domain/quick-improv/quick-durations";
+import { formatChosenDuration, getPickerDurationSec } from "@/domain/quick-improv/quick-durations";
 import { useSceneCategory } from "@/hooks/quick-improv/use-quick-scene";
 import { useLayout } from "@/hooks/use-layout";
 import { natureSchema } from "@/models/fields";
@@ -26,8 +25,6 @@ export function SceneFormatFields(): ReactNode {
 	const options = useAppState((state) => state.quickOptions);
 	const pickerDurationSec = getPickerDurationSec(options.durationSec, useSceneCategory());
 	const presetsSec = isNarrow ? PRESET_DURATIONS_SEC.slice(0, -1) : PRESET_DURATIONS_SEC;
-	const formatDuration = (durationSec: number | null): string =>
-		durationSec === null ? t("quick.auto") : formatMinutesSeconds(durationSec);
 
 	return (
 		<>
@@ -53,7 +50,7 @@ export function SceneFormatFields(): ReactNode {
 				range={RANGES.durationSec}
 				// A step leaves Auto, so every other value is a duration.
 				formatValue={(value) =>
-					formatDuration(value === pickerDurationSec ? options.durationSec : value)
+					formatChosenDuration(value === pickerDurationSec ? options.durationSec : value, t)
 				}
 				onChange={(durationSec) => updateQuickOptions(store, { durationSec })}
 			/>
@@ -61,7 +58,7 @@ export function SceneFormatFields(): ReactNode {
 				{presetsSec.map((durationSec) => (
 					<ChoiceChip
 						key={durationSec}
-						label={formatDuration(durationSec)}
+						label={formatChosenDuration(durationSec, t)}
 						isSelected={durationSec === options.durationSec}
 						onPress={() => updateQuickOptions(store, { durationSec })}
 					/>

@@ -46,6 +46,14 @@ export function listTodaySessions(
 	return listSessionsSince(sessionsByMonth, startOfDay(nowMs).toISOString());
 }
 
+export function listTodayGroupSessions(
+	sessionsByMonth: SessionsByMonth,
+	groupId: string,
+	nowMs: number,
+): SessionRecord[] {
+	return listTodaySessions(sessionsByMonth, nowMs).filter((session) => session.groupId === groupId);
+}
+
 /** Applies `renames` to the group's sessions of the day, so that a corrected name keeps its count. */
 export function renameTodayPlayers(
 	sessionsByMonth: SessionsByMonth,
@@ -53,9 +61,7 @@ export function renameTodayPlayers(
 	renames: readonly PlayerRename[],
 	nowMs: number,
 ): SessionsByMonth {
-	const renamedSessions = new Set(
-		listTodaySessions(sessionsByMonth, nowMs).filter((session) => session.groupId === groupId),
-	);
+	const renamedSessions = new Set(listTodayGroupSessions(sessionsByMonth, groupId, nowMs));
 	if (renames.length === 0 || renamedSessions.size === 0) return sessionsByMonth;
 
 	function renamePlayers(session: SessionRecord): SessionRecord {

@@ -1,3 +1,5 @@
+import type { TFunction } from "i18next";
+import { formatMinutesSeconds } from "@/domain/durations";
 import { getDefaultDurationsSec } from "@/domain/themes/card-category";
 import { DEFAULT_DURATION_SEC } from "@/models/card";
 import { RANGES } from "@/models/limits";
@@ -9,6 +11,10 @@ export function resolveQuickDurationsSec(
 	category: Category | null | undefined,
 ): number[] {
 	return chosenSec === null ? getDefaultDurationsSec(category) : [chosenSec];
+}
+
+export function formatChosenDuration(chosenSec: number | null, t: TFunction): string {
+	return chosenSec === null ? t("quick.auto") : formatMinutesSeconds(chosenSec);
 }
 
 /** Returns the value that the duration picker steps from: the first turn's, rounded into its range. */

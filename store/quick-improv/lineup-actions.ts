@@ -1,4 +1,4 @@
-import { listPresentNames, listTodaySessions } from "@/domain/quick-improv/player-groups";
+import { listPresentNames, listTodayGroupSessions } from "@/domain/quick-improv/player-groups";
 import * as rotation from "@/domain/quick-improv/rotation";
 import type { PlayerGroup } from "@/models/player-group";
 import type { AppState, AppStore } from "@/store/app-store";
@@ -11,10 +11,9 @@ export function selectQuickGroup(state: AppState): PlayerGroup | undefined {
 }
 
 function createRotationRequest(state: AppState, group: PlayerGroup): rotation.RotationRequest {
-	const sessions = listTodaySessions(state.sessionsByMonth, Date.now());
 	return {
 		presentNames: listPresentNames(group),
-		sessions: sessions.filter((session) => session.groupId === group.id),
+		sessions: listTodayGroupSessions(state.sessionsByMonth, group.id, Date.now()),
 		nature: state.quickOptions.nature,
 		players: state.quickOptions.players,
 	};

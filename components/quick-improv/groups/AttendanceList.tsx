@@ -62,7 +62,7 @@ export function AttendanceList({ group }: { group: PlayerGroup }): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const { isTwoColumn } = useLayout();
-	const sessions = useTodaySessions().filter((session) => session.groupId === group.id);
+	const sessions = useTodaySessions(group.id);
 	const presentNames = listPresentNames(group);
 	const isEveryonePresent = presentNames.length === group.playerNames.length;
 
