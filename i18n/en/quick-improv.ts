@@ -77,7 +77,7 @@ export const quickImprov = {
 		peopleCount_one: "{{count}} person",
 		peopleCount_other: "{{count}} people",
 		none: "No group",
-		noneHint: "No names are drawn. Choose a group to see who plays next.",
+		noneHint: "Choose a group, and each card names those who have played least today.",
 		presentCount_one: "{{count}} of {{total}} here today",
 		presentCount_other: "{{count}} of {{total}} here today",
 		checkAll: "Tick all",

@@ -80,7 +80,8 @@ export const quickImprov: typeof english = {
 		peopleCount_one: "{{count}} personne",
 		peopleCount_other: "{{count}} personnes",
 		none: "Aucun groupe",
-		noneHint: "Aucun nom n’est tiré. Choisissez un groupe pour savoir qui joue.",
+		noneHint:
+			"Choisissez un groupe\u00a0: chaque carton nomme les personnes qui ont le moins joué aujourd’hui.",
 		presentCount_one: "{{count}} présence sur {{total}}",
 		presentCount_other: "{{count}} présences sur {{total}}",
 		checkAll: "Tout cocher",

@@ -44,6 +44,23 @@ describe("a group", () => {
 		expect(getControl("Swap Sam")).toBeOnTheScreen();
 	});
 
+	it("is chosen among the saved groups", async () => {
+		const playerGroups = [createTestGroup({ playerNames: ["Noor"] })];
+		await openQuickImprov({ players: 1 }, { playerGroups });
+
+		await pressControls("Group", "Tuesday class", "Done");
+
+		expect(getControl("Swap Noor")).toBeOnTheScreen();
+	});
+
+	it("is no longer drawn from after No group", async () => {
+		await openWithGroup(["Noor"]);
+
+		await pressControls("Group", "Group: Tuesday class", "No group", "Back");
+
+		expect(screen.queryByText("On stage")).not.toBeOnTheScreen();
+	});
+
 	it("swaps a name on a press", async () => {
 		await openWithGroup(["Noor", "Sam"]);
 		const offStageName = screen.queryByText("Noor") ? "Sam" : "Noor";
