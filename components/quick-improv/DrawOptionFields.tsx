@@ -3,12 +3,16 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { ChoiceChip } from "@/components/form/ChoiceChip";
 import { SwitchField } from "@/components/form/SwitchField";
+import { AppIcon } from "@/components/ui/AppIcon";
 import { Row } from "@/components/ui/Row";
 import { TitledGroup } from "@/components/ui/TitledGroup";
 import { useAppState, useAppStore } from "@/contexts/store-context";
+import { usePalette } from "@/hooks/use-palette";
 import { SUGGESTION_KINDS } from "@/models/suggestion";
 import { setAutoAdvance } from "@/store/quick-improv/auto-advance-actions";
 import { updateQuickOptions } from "@/store/quick-improv/quick-draw-actions";
+import { SPACING } from "@/theme/tokens";
+import { SUGGESTION_ICONS } from "./suggestion-icons";
 
 function toggleItem<Item>(items: readonly Item[], toggledItem: Item): Item[] {
 	return items.includes(toggledItem)
@@ -21,29 +25,38 @@ export function AutoAdvanceField(): ReactNode {
 	const store = useAppStore();
 	const isOn = useAppState((state) => state.quickOptions.autoAdvance);
 	return (
-		<SwitchField
-			label={t("autoAdvance.title")}
-			hint={t("autoAdvance.hint")}
-			value={isOn}
-			onChange={(autoAdvance) => setAutoAdvance(store, autoAdvance)}
-		/>
+		<TitledGroup title={t("drawOptions.betweenScenes")}>
+			<SwitchField
+				label={t("autoAdvance.title")}
+				hint={t("autoAdvance.hint")}
+				value={isOn}
+				onChange={(autoAdvance) => setAutoAdvance(store, autoAdvance)}
+			/>
+		</TitledGroup>
 	);
 }
 
 export function SuggestionKindsField(): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
+	const palette = usePalette();
 	const kinds = useAppState((state) => state.quickOptions.suggestionKinds);
 	return (
 		<TitledGroup title={t("suggestions.title")} hint={t("suggestions.hint")}>
 			<View>
 				{SUGGESTION_KINDS.map((kind) => (
-					<SwitchField
-						key={kind}
-						label={t(`suggestions.kind.${kind}`)}
-						value={kinds.includes(kind)}
-						onChange={() => updateQuickOptions(store, { suggestionKinds: toggleItem(kinds, kind) })}
-					/>
+					<Row key={kind} style={{ gap: SPACING.md }}>
+						<AppIcon name={SUGGESTION_ICONS[kind]} colour={palette.mutedText} />
+						<View style={{ flex: 1 }}>
+							<SwitchField
+								label={t(`suggestions.kind.${kind}`)}
+								value={kinds.includes(kind)}
+								onChange={() =>
+									updateQuickOptions(store, { suggestionKinds: toggleItem(kinds, kind) })
+								}
+							/>
+						</View>
+					</Row>
 				))}
 			</View>
 		</TitledGroup>
@@ -66,6 +79,7 @@ export function ExcludedCategoriesField(): ReactNode {
 						role="checkbox"
 						label={name}
 						isSelected={excludedIds.includes(id)}
+						labelStyle={excludedIds.includes(id) && { textDecorationLine: "line-through" }}
 						onPress={() =>
 							updateQuickOptions(store, { excludedCategoryIds: toggleItem(excludedIds, id) })
 						}

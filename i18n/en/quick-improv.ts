@@ -25,6 +25,7 @@ export const quickImprov = {
 	},
 	drawOptions: {
 		title: "Workshop options",
+		betweenScenes: "Between scenes",
 		excluded: "Left out of Random",
 		excludedHint:
 			"Tap the categories that don’t suit this group. You can still choose them yourself.",
@@ -34,7 +35,7 @@ export const quickImprov = {
 	},
 	autoAdvance: {
 		title: "Keep going",
-		hint: "After each scene, the next card shows for 10 seconds and starts by itself, until you stop.",
+		hint: "After each scene, the next card shows for 10\u00a0seconds and starts by itself, until you stop.",
 		nextScene: "Next scene",
 		nextTurn: "Next turn",
 		startsIn: "Starts in",

@@ -28,6 +28,7 @@ export const quickImprov: typeof english = {
 	},
 	drawOptions: {
 		title: "Options d’atelier",
+		betweenScenes: "Entre les impros",
 		excluded: "Catégories exclues du tirage",
 		excludedHint:
 			"Touchez les catégories qui ne conviennent pas à ce groupe. Vous pourrez toujours les choisir vous-même.",
@@ -37,7 +38,7 @@ export const quickImprov: typeof english = {
 	},
 	autoAdvance: {
 		title: "Enchaîner",
-		hint: "Après chaque impro, le carton suivant s’affiche 10 secondes puis démarre seul, jusqu’à ce que vous arrêtiez.",
+		hint: "Après chaque impro, le carton suivant s’affiche 10\u00a0secondes puis démarre seul, jusqu’à ce que vous arrêtiez.",
 		nextScene: "Impro suivante",
 		nextTurn: "Passage suivant",
 		startsIn: "Départ dans",

@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { SUGGESTION_ICONS } from "@/components/quick-improv/suggestion-icons";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { IconButton } from "@/components/ui/buttons/IconButton";
 import { Row } from "@/components/ui/Row";
@@ -10,17 +11,8 @@ import { useAnnouncement } from "@/hooks/use-announcement";
 import { useLayout } from "@/hooks/use-layout";
 import type { SuggestionKind, Suggestions } from "@/models/suggestion";
 import { redrawSuggestion } from "@/store/quick-improv/quick-draw-actions";
-import type { IconName } from "@/theme/font-assets";
 import { CARD_COLOURS } from "@/theme/palettes";
 import { ICON_SIZE, SPACING } from "@/theme/tokens";
-
-const KIND_ICONS: Record<SuggestionKind, IconName> = {
-	place: "map-marker-outline",
-	relationship: "account-heart-outline",
-	character: "drama-masks",
-	emotion: "emoticon-outline",
-	object: "cube-outline",
-};
 
 function SuggestionRow({ kind, text }: { kind: SuggestionKind; text: string }): ReactNode {
 	const { t } = useTranslation();
@@ -31,7 +23,7 @@ function SuggestionRow({ kind, text }: { kind: SuggestionKind; text: string }): 
 
 	return (
 		<Row style={{ marginRight: -SPACING.md }}>
-			<AppIcon name={KIND_ICONS[kind]} colour={CARD_COLOURS.mutedInk} size={ICON_SIZE.sm} />
+			<AppIcon name={SUGGESTION_ICONS[kind]} colour={CARD_COLOURS.mutedInk} size={ICON_SIZE.sm} />
 			<AppText
 				accessibilityLabel={description}
 				variant={isTablet ? "headlineSmall" : "titleSmall"}
