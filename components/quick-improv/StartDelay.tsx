@@ -12,10 +12,10 @@ import { DISPLAY_SIZE, SPACING } from "@/theme/tokens";
 /** The time left before the next scene starts: a dial beside the card, else one line above it. */
 export function StartDelay({ countdown }: { countdown: Countdown }): ReactNode {
 	const { t } = useTranslation();
-	const { isTablet, isLandscape } = useLayout();
+	const { isTablet, isTwoColumn, isLandscape } = useLayout();
 	const { colour, caption } = useCountdownStatus(countdown, false);
 
-	if (isTablet && isLandscape) {
+	if (isTwoColumn && isLandscape) {
 		return (
 			<CountdownDial
 				countdown={countdown}

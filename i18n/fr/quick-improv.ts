@@ -5,10 +5,10 @@ export const quickImprov: typeof english = {
 		title: "Impro rapide",
 		random: "Au hasard",
 		auto: "Auto",
-		side: { starting: "Première équipe", opposing: "Deuxième équipe" },
+		side: { starting: "Équipe\u00a01", opposing: "Équipe\u00a02" },
 		redraw: "Autre thème",
 		start: "Démarrer",
-		emptyTitle: "Ajoutez d’abord des thèmes",
+		emptyTitle: "Ajoutez d’abord des\u00a0thèmes",
 		emptyBody:
 			"Kazoo pioche dans votre banque de thèmes. Commencez par la liste de départ, ou ajoutez les vôtres.",
 		emptyCategory: "Aucun thème dans cette catégorie",
@@ -106,6 +106,6 @@ export const quickImprov: typeof english = {
 		played: "{{duration}} de jeu",
 		planned: "Durée prévue\u00a0: {{duration}}",
 		again: "Encore",
-		secondTeam: "Deuxième équipe",
+		secondTeam: "Lancer l’équipe\u00a02",
 	},
 };

@@ -22,8 +22,12 @@ function TeamRow({ label, playerNames }: { label: string; playerNames: string[] 
 	useAnnouncement(t("actions.choose", { name: label, value: formatNameList(playerNames, t) }));
 
 	return (
-		<Row isWrapping style={{ justifyContent: "flex-end", paddingVertical: SPACING.xs }}>
-			<AppText variant="bodyMedium" colour={CARD_COLOURS.mutedInk} style={{ flexGrow: 1 }}>
+		<Row isWrapping style={{ justifyContent: "flex-end", paddingTop: SPACING.sm }}>
+			<AppText
+				variant={isTablet ? "bodyLarge" : "bodyMedium"}
+				colour={CARD_COLOURS.mutedInk}
+				style={{ flexGrow: 1 }}
+			>
 				{label}
 			</AppText>
 			{playerNames.map((name) => (

@@ -26,7 +26,7 @@ function PlayerShortage({ scene }: { scene: QuickScene }): ReactNode {
 
 	if (!category || hasEnoughPlayers(players, category)) return null;
 	return (
-		<Row role="alert" style={{ paddingTop: SPACING.xs }}>
+		<Row role="alert" style={{ paddingTop: SPACING.sm }}>
 			<AppIcon name="alert-outline" colour={LIGHT_PALETTE.warning} size={ICON_SIZE.sm} />
 			<AppText variant="labelMedium" colour={CARD_COLOURS.ink} style={{ flex: 1 }}>
 				{t("quick.needsPlayers", { category: category.name, minimum: category.minPlayerCount })}
