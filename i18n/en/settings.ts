@@ -43,7 +43,7 @@ export const settings = {
 		dataHint: "One file holds everything, ready for a new phone.",
 		privacy: "Privacy",
 		privacyBody:
-			"Kazoo has no account and makes no network calls. It collects nothing. Your data leaves this device only in the files you share and in your device’s own backup.",
+			"Kazoo works without an account or a connection, and collects nothing. Your data leaves this device only in the files you share and in your device’s own backup.",
 	},
 	matchSettings: {
 		title: "Match settings",

@@ -19,11 +19,6 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
 					first={
 						<>
 							<TimerSettings />
-							<DisplaySettings />
-						</>
-					}
-					second={
-						<>
 							<TitledGroup title={t("tabs.Matches")} hint={t("settings.matchHint")}>
 								<ActionButton
 									icon="whistle"
@@ -31,6 +26,11 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactNo
 									onPress={() => navigation.navigate("MatchSettings")}
 								/>
 							</TitledGroup>
+						</>
+					}
+					second={
+						<>
+							<DisplaySettings />
 							<DataSettings />
 						</>
 					}
