@@ -56,13 +56,19 @@ function AreaTile({
 export function AreaTiles(): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useAppNavigation();
+	const { isTablet, isTwoColumn, isLandscape } = useLayout();
 	const matches = Object.values(useFocusedAppState((state) => state.matchesById));
 	const sessionCount = useFocusedAppState(selectSessionCount);
 	const soundOn = useFocusedAppState((state) => state.settings.soundOn);
 	const inProgressCount = matches.filter((match) => match.status === "in_progress").length;
+	// Beside a phone's card, the tiles take the spare height. On a tablet, the match does.
+	const isFlexible = !isTablet && isTwoColumn && isLandscape;
 
 	return (
-		<Row isWrapping style={{ alignItems: "stretch" }}>
+		<Row
+			isWrapping
+			style={{ flexGrow: isFlexible ? 1 : 0, alignContent: "stretch", alignItems: "stretch" }}
+		>
 			<AreaTile
 				icon="whistle"
 				label={t("home.match")}

@@ -10,7 +10,7 @@ import { ActivityPanel } from "./ActivityPanel";
 
 // Fractions of the illustration's height.
 const DISC_SIZE = 0.7;
-const ICON_SIZE = 0.42;
+const WHISTLE_SIZE = 0.42;
 
 function WhistleIllustration(): ReactNode {
 	const palette = usePalette();
@@ -27,7 +27,7 @@ function WhistleIllustration(): ReactNode {
 						backgroundColor: palette.primaryContainer,
 					}}
 				>
-					<AppIcon name="whistle" colour={palette.primary} size={height * ICON_SIZE} />
+					<AppIcon name="whistle" colour={palette.primary} size={height * WHISTLE_SIZE} />
 				</View>
 			)}
 		</FittedBox>

@@ -25,7 +25,7 @@ export function QuickImprovTile(): ReactNode {
 
 	return (
 		<CardSurface>
-			<View style={{ flexGrow: 1, paddingTop: SPACING.sm }}>
+			<View style={{ flexGrow: 1, paddingVertical: SPACING.sm }}>
 				<CardFan />
 			</View>
 			<Row
