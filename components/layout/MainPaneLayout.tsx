@@ -1,7 +1,6 @@
 import type { ReactNode, RefObject } from "react";
 import { type ScrollViewInstance, View } from "react-native";
 import { useLayout } from "@/hooks/use-layout";
-import { SPACING } from "@/theme/tokens";
 import { ScreenBody } from "./ScreenBody";
 import { ScreenFooter } from "./ScreenFooter";
 import { ScreenFrame, type ScreenFrameProps } from "./ScreenFrame";
@@ -33,19 +32,23 @@ export function MainPaneLayout({
 	children,
 	...frameProps
 }: MainPaneLayoutProps): ReactNode {
-	const { isTwoColumn, isLandscape, isTablet, isShort } = useLayout();
+	const { isTwoColumn, isLandscape, isTablet, isShort, gutter } = useLayout();
 	const hasSidePanel = isTwoColumn && isLandscape;
+	const hasFooterBelow = Boolean(footer) && !hasSidePanel;
 	return (
 		<ScreenFrame {...frameProps}>
 			<View style={{ flex: 1, flexDirection: "row" }}>
 				<ScreenBody noticeMode={frameProps.showsCountdown ? "inline" : "overlay"}>
-					<ScrollBody scrollRef={scrollRef}>
+					<ScrollBody
+						scrollRef={scrollRef}
+						contentContainerStyle={isTablet && !hasFooterBelow && { paddingBottom: gutter }}
+					>
 						{!hasSidePanel && above}
 						{!hasSidePanel && !isShort && heading}
 						<View
 							style={{
 								flexGrow: MAIN_PANE_GROWTH,
-								marginBottom: hasSidePanel && isTablet ? SPACING.lg : 0,
+								justifyContent: frameProps.showsCountdown ? "center" : "flex-start",
 							}}
 						>
 							{children}
@@ -62,7 +65,7 @@ export function MainPaneLayout({
 					</SidePanel>
 				)}
 			</View>
-			{footer && !hasSidePanel && <ScreenFooter>{footer}</ScreenFooter>}
+			{hasFooterBelow && <ScreenFooter>{footer}</ScreenFooter>}
 		</ScreenFrame>
 	);
 }

@@ -24,7 +24,9 @@ export function SidePanel({
 				alwaysBounceVertical={false}
 				style={{ flexGrow: 0, flexShrink: 0, maxHeight: "70%" }}
 			>
-				<ScreenFooter style={{ paddingHorizontal: 0 }}>{footer}</ScreenFooter>
+				<ScreenFooter style={{ paddingHorizontal: 0, paddingTop: footer ? SPACING.sm : 0 }}>
+					{footer}
+				</ScreenFooter>
 			</ScrollView>
 		</View>
 	);

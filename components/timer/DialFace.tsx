@@ -1,6 +1,6 @@
 import { useIsFocused } from "@react-navigation/native";
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { FittedBox } from "@/components/ui/FittedBox";
 import { DisplayText } from "@/components/ui/text/DisplayText";
 import { formatMinutesSeconds } from "@/domain/durations";
@@ -8,7 +8,7 @@ import { getDisplayedSec, getTotalMs } from "@/domain/timer/countdown";
 import { useCountdownReading } from "@/hooks/timer/use-countdown-reading";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import type { Countdown } from "@/models/countdown";
-import { DISPLAY_LINE_HEIGHT } from "@/theme/tokens";
+import { DISPLAY_LINE_HEIGHT, SPACING } from "@/theme/tokens";
 import { CountdownDigits } from "./CountdownDigits";
 import { ProgressRing } from "./ProgressRing";
 
@@ -49,10 +49,12 @@ export function DialFace({
 	overline,
 }: DialFaceProps): ReactNode {
 	const characterCount = useCountdownReading(countdown, countCharacters);
+	// A box taller than the ring can be wide would separate the ring from what follows it.
+	const maxHeight = useWindowDimensions().width;
 	useAnnouncement(useIsFocused() ? caption : null);
 
 	return (
-		<FittedBox>
+		<FittedBox style={{ maxHeight, marginTop: SPACING.sm }}>
 			{(diameter) => {
 				const fontSize = Math.round(diameter * CAPTION_SIZE);
 				// Both lines keep their height when empty, so that the digits stay centred.

@@ -5,8 +5,11 @@ import { FittedText } from "@/components/ui/text/FittedText";
 import { useLayout } from "@/hooks/use-layout";
 import { DISPLAY_SIZE } from "@/theme/tokens";
 
+/** One line and the caption. Without it, the dial leaves a short screen's theme at its smallest size. */
+const BASE_HEIGHT = 48;
+
 interface ThemeHeadingProps {
-	/** Empty on a timer without a theme, which leaves the space to the dial. */
+	/** Empty on a timer without a theme. */
 	themeText: string;
 	details: string;
 }
@@ -20,11 +23,14 @@ export function ThemeHeading({ themeText, details }: ThemeHeadingProps): ReactNo
 		</AppText>
 	);
 
-	if (themeText === "") return <View>{caption}</View>;
+	if (themeText === "" && details === "") return null;
+	if (themeText === "")
+		return <View style={{ flexGrow: 1, justifyContent: "center" }}>{caption}</View>;
 	return (
 		<FittedText
 			text={themeText}
 			maxFontSize={isTablet ? DISPLAY_SIZE.xxl : DISPLAY_SIZE.lg}
+			baseHeight={BASE_HEIGHT}
 			isCentred
 			caption={caption}
 		/>

@@ -1,11 +1,12 @@
 import type { ReactNode } from "react";
-import { View } from "react-native";
+import { View, type ViewStyle } from "react-native";
 import { useMeasuredSize } from "@/hooks/use-measured-size";
 
 interface FittedBoxProps {
 	/** Width divided by height. */
 	aspectRatio?: number;
 	minHeight?: number;
+	style?: Pick<ViewStyle, "maxHeight" | "marginTop">;
 	/** Called once the free space is measured. */
 	children: (height: number) => ReactNode;
 }
@@ -14,11 +15,15 @@ interface FittedBoxProps {
 export function FittedBox({
 	aspectRatio = 1,
 	minHeight = 168,
+	style,
 	children,
 }: FittedBoxProps): ReactNode {
 	const [space, measureSpace] = useMeasuredSize();
 	return (
-		<View onLayout={measureSpace} style={{ flexGrow: 1, alignSelf: "stretch", minHeight }}>
+		<View
+			onLayout={measureSpace}
+			style={{ flexGrow: 1, alignSelf: "stretch", minHeight, ...style }}
+		>
 			{space && (
 				<View
 					style={{ position: "absolute", inset: 0, alignItems: "center", justifyContent: "center" }}

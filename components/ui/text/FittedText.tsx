@@ -10,6 +10,8 @@ interface FittedTextProps {
 	/** A neighbouring text, in a box of the same size, that should have the same font size. */
 	siblingText?: string;
 	maxFontSize: number;
+	/** The height of the box before it takes its share of the free space. */
+	baseHeight?: number;
 	colour?: string;
 	isCentred?: boolean;
 	style?: Pick<TextStyle, "textAlign">;
@@ -22,6 +24,7 @@ export function FittedText({
 	text,
 	siblingText = text,
 	maxFontSize,
+	baseHeight,
 	colour,
 	isCentred,
 	style,
@@ -39,7 +42,10 @@ export function FittedText({
 	const minHeight = box ? estimateTextHeight(text, minFontSize, box.width) + captionHeight : 0;
 
 	return (
-		<View onLayout={measureBox} style={{ flexGrow: 1, alignSelf: "stretch", minHeight }}>
+		<View
+			onLayout={measureBox}
+			style={{ flexGrow: 1, alignSelf: "stretch", height: baseHeight, minHeight }}
+		>
 			{/* Out of the flow, so that the size of the text never changes the box it was fitted to. */}
 			<View
 				style={{ position: "absolute", inset: 0, justifyContent: "center", opacity: box ? 1 : 0 }}
