@@ -1,7 +1,6 @@
 import type { ReactNode } from "react";
 import { Panel } from "@/components/ui/Panel";
-import { Row } from "@/components/ui/Row";
-import { AppText } from "@/components/ui/text/AppText";
+import { SectionHeader } from "@/components/ui/SectionHeader";
 
 interface ActivityPanelProps {
 	title: string;
@@ -19,16 +18,7 @@ export function ActivityPanel({
 }: ActivityPanelProps): ReactNode {
 	return (
 		<Panel style={{ flexGrow: isFlexible ? 1 : 0 }}>
-			<Row isWrapping style={{ justifyContent: "space-between", rowGap: 0 }}>
-				<AppText role="heading" variant="titleMedium">
-					{title}
-				</AppText>
-				{details !== undefined && (
-					<AppText variant="bodyMedium" isMuted>
-						{details}
-					</AppText>
-				)}
-			</Row>
+			<SectionHeader title={title} details={details} isPanelTitle />
 			{children}
 		</Panel>
 	);

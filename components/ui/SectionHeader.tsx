@@ -8,17 +8,33 @@ interface SectionHeaderProps {
 	title: string;
 	details?: string;
 	action?: ReactNode;
+	/** The title of a whole panel: larger, in the text colour, and without padding. */
+	isPanelTitle?: boolean;
 }
 
-export function SectionHeader({ title, details, action }: SectionHeaderProps): ReactNode {
+export function SectionHeader({
+	title,
+	details,
+	action,
+	isPanelTitle,
+}: SectionHeaderProps): ReactNode {
 	const palette = usePalette();
 	return (
 		<Row>
 			<Row
 				isWrapping
-				style={{ flex: 1, justifyContent: "space-between", rowGap: 0, paddingVertical: SPACING.xs }}
+				style={{
+					flex: 1,
+					justifyContent: "space-between",
+					rowGap: 0,
+					paddingVertical: isPanelTitle ? 0 : SPACING.xs,
+				}}
 			>
-				<AppText role="heading" variant="titleSmall" colour={palette.primary}>
+				<AppText
+					role="heading"
+					variant={isPanelTitle ? "titleMedium" : "titleSmall"}
+					colour={isPanelTitle ? palette.text : palette.primary}
+				>
 					{title}
 				</AppText>
 				{details !== undefined && (
