@@ -1,5 +1,6 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
+import { useLayout } from "@/hooks/use-layout";
 import { usePalette } from "@/hooks/use-palette";
 import type { IconName } from "@/theme/font-assets";
 import { CORNER, ICON_SIZE, MAX_WIDTH, SPACING } from "@/theme/tokens";
@@ -17,6 +18,9 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, body, children }: EmptyStateProps): ReactNode {
 	const palette = usePalette();
+	const { isShort, isLandscape } = useLayout();
+	// On a landscape phone, the icon would push the actions out of view.
+	const hasRoomForIcon = !(isShort && isLandscape);
 	return (
 		<ScrollView
 			keyboardShouldPersistTaps="handled"
@@ -35,7 +39,7 @@ export function EmptyState({ icon, title, body, children }: EmptyStateProps): Re
 					paddingHorizontal: SPACING.sm,
 				}}
 			>
-				{icon && (
+				{icon && hasRoomForIcon && (
 					<View
 						style={{
 							alignSelf: "center",
