@@ -68,6 +68,7 @@ export const quickImprov = {
 		new: "New group",
 		edit: "Edit",
 		editTitle: "Edit the group",
+		editHint: "Tap a name to rename or remove it",
 		delete: "Delete this group",
 		deleted: "Group deleted",
 		limit: "You can keep up to {{maximum}} groups. Delete one first.",

@@ -71,6 +71,7 @@ export const quickImprov: typeof english = {
 		new: "Nouveau groupe",
 		edit: "Modifier",
 		editTitle: "Modifier le groupe",
+		editHint: "Touchez un nom pour le modifier",
 		delete: "Supprimer ce groupe",
 		deleted: "Groupe supprimé",
 		limit: "Vous pouvez garder jusqu’à {{maximum}} groupes. Supprimez-en un d’abord.",

@@ -8,6 +8,7 @@ import { createRosterSchema } from "@/components/form/roster-schema";
 import { TextField } from "@/components/form/TextField";
 import { FormLayout } from "@/components/layout/FormLayout";
 import { Panel } from "@/components/ui/Panel";
+import { SectionHeader } from "@/components/ui/SectionHeader";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { createDistinctName, includesName } from "@/domain/distinct-name";
 import { createRosterDraft, type RosterDraft } from "@/domain/roster";
@@ -59,6 +60,7 @@ export function GroupEditorScreen({ route, navigation }: ScreenProps<"GroupEdito
 			navigation.goBack();
 		},
 	});
+	const playerCount = form.values.roster.names.length;
 
 	return (
 		<FormLayout title={t(group ? "groups.editTitle" : "groups.new")} form={form} isSingleColumn>
@@ -70,6 +72,12 @@ export function GroupEditorScreen({ route, navigation }: ScreenProps<"GroupEdito
 				selectTextOnFocus={!group}
 			/>
 			<Panel style={{ padding: SPACING.md }}>
+				{playerCount > 0 && (
+					<SectionHeader
+						title={t("groups.peopleCount", { count: playerCount })}
+						details={t("groups.editHint")}
+					/>
+				)}
 				<RosterField
 					label={t("groups.people")}
 					draft={form.values.roster}

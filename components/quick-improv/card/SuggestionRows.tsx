@@ -28,7 +28,7 @@ function SuggestionRow({ kind, text }: { kind: SuggestionKind; text: string }): 
 				accessibilityLabel={description}
 				variant={isTablet ? "headlineSmall" : "titleSmall"}
 				colour={CARD_COLOURS.ink}
-				style={{ flex: 1 }}
+				style={{ flex: 1, paddingVertical: SPACING.xs }}
 			>
 				{text}
 			</AppText>
