@@ -1,8 +1,8 @@
 import { createTestSession } from "@/test/factories";
 import { createFakeKeyValueStore, type FakeKeyValueStore } from "@/test/fakes/fake-key-value-store";
+import type { LoadResult } from "../repository";
 import { encodeDocument } from "./document-format";
 import { createKeyValueRepository } from "./key-value-repository";
-import { loadStoredData } from "./load-stored-data";
 
 const KEY = "kazoo/recent-themes";
 const BACKUP_KEY = "kazoo-backup/kazoo/recent-themes/1";
@@ -11,6 +11,10 @@ const VALID_TEXT = '{"formatVersion":2,"data":["theme-1"]}';
 const INVALID_ROW_TEXT = '{"formatVersion":2,"data":["theme-1",7]}';
 const TRUNCATED_TEXT = '{"formatVersion":2,"data":["the';
 const CHANGED_TEXT = '{"formatVersion":2,"data":["changed"]}';
+
+function loadData(store: FakeKeyValueStore): Promise<LoadResult> {
+	return createKeyValueRepository(store).loadData();
+}
 
 /** Loads `store` and returns a function that saves CHANGED_TEXT under KEY. */
 async function prepareSave(store: FakeKeyValueStore): Promise<() => Promise<void>> {
@@ -26,7 +30,7 @@ describe("a corrupt document", () => {
 	])("is copied before it is %s", async (_outcome, text, expectedText) => {
 		const store = createFakeKeyValueStore({ [KEY]: text });
 
-		await loadStoredData(store);
+		await loadData(store);
 
 		expect(store.writes).toEqual([
 			{ key: BACKUP_KEY, value: text },
@@ -40,7 +44,7 @@ describe("a corrupt document", () => {
 			[KEY]: TRUNCATED_TEXT,
 		});
 
-		await loadStoredData(store);
+		await loadData(store);
 
 		expect(Object.fromEntries(store.entries)).toEqual({
 			[BACKUP_KEY]: INVALID_ROW_TEXT,
@@ -52,7 +56,7 @@ describe("a corrupt document", () => {
 		const store = createFakeKeyValueStore({ [KEY]: INVALID_ROW_TEXT });
 		store.shouldRejectWrite = (key) => key === KEY;
 
-		expect(await loadStoredData(store)).toMatchObject({
+		expect(await loadData(store)).toMatchObject({
 			data: { recentThemeIds: ["theme-1"] },
 			problems: [{ key: KEY, kind: "corrupt" }],
 		});
@@ -67,7 +71,7 @@ describe("a corrupt document whose backup write fails", () => {
 	}
 
 	it("is reported with its valid rows", async () => {
-		expect(await loadStoredData(createStoreRejectingBackup())).toMatchObject({
+		expect(await loadData(createStoreRejectingBackup())).toMatchObject({
 			data: { recentThemeIds: ["theme-1"] },
 			problems: [{ key: KEY, kind: "corrupt", text: INVALID_ROW_TEXT }],
 		});

@@ -16,13 +16,22 @@ export interface DocumentType<Value> {
 interface DocumentReader {
 	/** The problems that previous reads found. */
 	problems: StorageProblem[];
-	/** Resolves to null when the document is absent or has no usable content. */
-	readDocument<Value>(collection: CollectionName, type: DocumentType<Value>): Promise<Value | null>;
+	/** Returns null when the document is absent or has no usable content. */
+	readDocument<Value>(collection: CollectionName, type: DocumentType<Value>): Value | null;
 	/** Reads a collection with several documents, keyed by the suffix of their storage key. */
 	readDocuments<Value>(
 		collection: CollectionName,
 		type: DocumentType<Value>,
-	): Promise<Record<string, Value>>;
+	): Record<string, Value>;
+	/** Copies each corrupt document that previous reads found, then replaces it with its repair. */
+	saveRepairs(): Promise<void>;
+}
+
+interface Repair {
+	key: string;
+	corruptText: string;
+	/** null when nothing is usable. */
+	value: unknown;
 }
 
 /** Resolves to the text of each key, or to null for one that is unreadable. */
@@ -40,31 +49,36 @@ async function readTexts(
 	return texts;
 }
 
-/** Reads the documents whose key starts with `layerPrefix`. */
+async function saveRepair(
+	store: KeyValueStore,
+	{ key, corruptText, value }: Repair,
+): Promise<void> {
+	try {
+		await backUpDocument(store, key, corruptText);
+		await (value === null ? store.removeItem(key) : store.setItem(key, encodeDocument(value)));
+	} catch {
+		// The corrupt text is still under its key, and the next launch repairs it again.
+	}
+}
+
+/** Reads the documents of `storedKeys` whose key starts with `layerPrefix`. */
 export async function createDocumentReader(
 	store: KeyValueStore,
+	storedKeys: readonly string[],
 	layerPrefix: string,
 ): Promise<DocumentReader> {
-	const layerKeys = (await store.getAllKeys()).filter(
+	const layerKeys = storedKeys.filter(
 		(key) => key.startsWith(layerPrefix) && getKeyCollection(key.slice(layerPrefix.length)),
 	);
 	const texts = await readTexts(store, layerKeys);
 	const problems: StorageProblem[] = [];
+	const repairs: Repair[] = [];
 
-	async function replaceCorruptDocument(key: string, text: string, value: unknown): Promise<void> {
-		try {
-			await backUpDocument(store, key, text);
-			await (value === null ? store.removeItem(key) : store.setItem(key, encodeDocument(value)));
-		} catch {
-			// The corrupt text is still under its key, and the next launch repairs it again.
-		}
-	}
-
-	async function readDocument<Value>(
+	function readDocument<Value>(
 		collection: CollectionName,
 		type: DocumentType<Value>,
 		keySuffix = "",
-	): Promise<Value | null> {
+	): Value | null {
 		const key = layerPrefix + COLLECTION_KEYS[collection] + keySuffix;
 		const text = texts.get(key);
 		if (text === undefined) return null;
@@ -81,26 +95,27 @@ export async function createDocumentReader(
 
 		const { value, ...report } = type.recover(decoded.content, keySuffix);
 		problems.push({ kind: "corrupt", key, collection, text, ...report });
-		await replaceCorruptDocument(key, text, value);
+		repairs.push({ key, corruptText: text, value });
 		return value;
 	}
 
-	async function readDocuments<Value>(
+	function readDocuments<Value>(
 		collection: CollectionName,
 		type: DocumentType<Value>,
-	): Promise<Record<string, Value>> {
+	): Record<string, Value> {
 		const prefix = layerPrefix + COLLECTION_KEYS[collection];
 		const values: Record<string, Value> = {};
-		const keys = layerKeys.filter((key) => key.startsWith(prefix));
-		await Promise.all(
-			keys.map(async (key) => {
-				const keySuffix = key.slice(prefix.length);
-				const value = await readDocument(collection, type, keySuffix);
-				if (value !== null) values[keySuffix] = value;
-			}),
-		);
+		for (const key of layerKeys.filter((layerKey) => layerKey.startsWith(prefix))) {
+			const keySuffix = key.slice(prefix.length);
+			const value = readDocument(collection, type, keySuffix);
+			if (value !== null) values[keySuffix] = value;
+		}
 		return values;
 	}
 
-	return { problems, readDocument, readDocuments };
+	async function saveRepairs(): Promise<void> {
+		await Promise.all(repairs.map((repair) => saveRepair(store, repair)));
+	}
+
+	return { problems, readDocument, readDocuments, saveRepairs };
 }

@@ -339,6 +339,14 @@ describe("ten seasons of data", () => {
 		expect(store.getItem).not.toHaveBeenCalled();
 	});
 
+	it("lists the keys once", async () => {
+		jest.spyOn(store, "getAllKeys");
+
+		await repository.loadData();
+
+		expect(store.getAllKeys).toHaveBeenCalledTimes(1);
+	});
+
 	it("writes the same bytes for a vote as with no other data", async () => {
 		const expectedWrites = await listVoteWrites(EMPTY_STORED_DATA);
 

@@ -50,10 +50,11 @@ export function createKeyValueRepository(store: KeyValueStore): Repository {
 	}
 
 	async function readAllDocuments(): Promise<LoadResult> {
-		const pendingKeys = (await store.getAllKeys()).filter(isPendingKey);
-		const mainLayer = await loadStoredData(store);
+		const storedKeys = await store.getAllKeys();
+		const pendingKeys = storedKeys.filter(isPendingKey);
+		const mainLayer = await loadStoredData(store, storedKeys);
 		const pendingLayers = await Promise.all(
-			listLayerPrefixes(pendingKeys).map((prefix) => loadStoredData(store, prefix)),
+			listLayerPrefixes(pendingKeys).map((prefix) => loadStoredData(store, pendingKeys, prefix)),
 		);
 		const problems = [mainLayer, ...pendingLayers].flatMap((layer) => layer.problems);
 

@@ -9,9 +9,9 @@ import {
 	createTestThemes,
 } from "@/test/factories";
 import { createFakeKeyValueStore, type FakeKeyValueStore } from "@/test/fakes/fake-key-value-store";
+import type { LoadResult } from "../repository";
 import { encodeDocument } from "./document-format";
 import { createKeyValueRepository } from "./key-value-repository";
-import { loadStoredData } from "./load-stored-data";
 
 const DOCUMENT_KEYS: [CollectionName, string][] = [
 	["settings", "kazoo/settings"],
@@ -20,10 +20,15 @@ const DOCUMENT_KEYS: [CollectionName, string][] = [
 	["recentThemeIds", "kazoo/recent-themes"],
 	["quickOptions", "kazoo/quick-options"],
 	["quickRun", "kazoo/quick-run"],
+	["playerGroups", "kazoo/player-groups"],
 	["cardBacks", "kazoo/card-backs"],
 	["sessionsByMonth", "kazoo/sessions/2027-01"],
 	["matchesById", "kazoo/matches/match-1"],
 ];
+
+function loadData(store: FakeKeyValueStore): Promise<LoadResult> {
+	return createKeyValueRepository(store).loadData();
+}
 
 function createStoreWithDocuments(valuesByKey: Record<string, unknown>): FakeKeyValueStore {
 	const entries = Object.entries(valuesByKey).map(([key, value]) => [key, encodeDocument(value)]);
@@ -32,7 +37,7 @@ function createStoreWithDocuments(valuesByKey: Record<string, unknown>): FakeKey
 
 describe("an empty store", () => {
 	it("loads as empty data without a problem", async () => {
-		expect(await loadStoredData(createFakeKeyValueStore())).toEqual({
+		expect(await loadData(createFakeKeyValueStore())).toEqual({
 			data: EMPTY_STORED_DATA,
 			problems: [],
 		});
@@ -44,7 +49,7 @@ describe("a rejected read", () => {
 		const store = createFakeKeyValueStore({ [key]: "content" });
 		store.shouldRejectRead = (readKey) => readKey === key;
 
-		const result = await loadStoredData(store);
+		const result = await loadData(store);
 
 		expect(result).toEqual({
 			data: EMPTY_STORED_DATA,
@@ -60,7 +65,7 @@ describe("a rejected read", () => {
 			"kazoo/matches/match-1": match,
 		});
 
-		const { data, problems } = await loadStoredData(store);
+		const { data, problems } = await loadData(store);
 
 		expect(data.matchesById).toEqual({ "match-1": match });
 		expect(problems).toMatchObject([{ key: "kazoo/matches/oversized", kind: "unreadable" }]);
@@ -95,7 +100,7 @@ describe("a rejected read", () => {
 		const store = createFakeKeyValueStore();
 		store.getAllKeys = () => Promise.reject(new Error("database locked"));
 
-		await expect(loadStoredData(store)).rejects.toThrow("database locked");
+		await expect(loadData(store)).rejects.toThrow("database locked");
 	});
 });
 
@@ -111,7 +116,7 @@ describe.each([
 			Object.fromEntries(DOCUMENT_KEYS.map(([_collection, key]) => [key, text])),
 		);
 
-		const { data, problems } = await loadStoredData(store);
+		const { data, problems } = await loadData(store);
 
 		expect(data).toEqual(EMPTY_STORED_DATA);
 		expect(new Set(problems)).toEqual(
@@ -131,7 +136,7 @@ describe("one invalid row", () => {
 			"kazoo/themes": [first, { ...second, text: "" }, third],
 		});
 
-		const { data, problems } = await loadStoredData(store);
+		const { data, problems } = await loadData(store);
 
 		expect(data.themes).toEqual([first, third]);
 		expect(problems).toMatchObject([
@@ -143,15 +148,15 @@ describe("one invalid row", () => {
 		const session = createTestSession();
 		const store = createStoreWithDocuments({ "kazoo/sessions/2027-01": [null, session] });
 
-		expect((await loadStoredData(store)).data.sessionsByMonth).toEqual({ "2027-01": [session] });
+		expect((await loadData(store)).data.sessionsByMonth).toEqual({ "2027-01": [session] });
 	});
 
 	it("is not reported again at the next launch", async () => {
 		const theme = createTestTheme();
 		const store = createStoreWithDocuments({ "kazoo/themes": [theme, null] });
-		await loadStoredData(store);
+		await loadData(store);
 
-		expect(await loadStoredData(store)).toMatchObject({ data: { themes: [theme] }, problems: [] });
+		expect(await loadData(store)).toMatchObject({ data: { themes: [theme] }, problems: [] });
 	});
 });
 
@@ -171,7 +176,7 @@ describe("one invalid field of a row", () => {
 			{ sessionsByMonth: { "2027-01": [{ ...session, startedAt: "2027-01-01T12:00:00.000Z" }] } },
 		],
 	])("takes its default in %s, row %#", async (key, row, expectedData) => {
-		expect(await loadStoredData(createStoreWithDocuments({ [key]: [row] }))).toMatchObject({
+		expect(await loadData(createStoreWithDocuments({ [key]: [row] }))).toMatchObject({
 			data: expectedData,
 			problems: [{ loss: { kind: "fields" } }],
 		});
@@ -189,7 +194,7 @@ describe("one invalid settings field", () => {
 	])("reads %p as %p and keeps the other fields", async (invalidField, expectedField) => {
 		const store = createStoreWithDocuments({ "kazoo/settings": { ...settings, ...invalidField } });
 
-		expect((await loadStoredData(store)).data.settings).toEqual({ ...settings, ...expectedField });
+		expect((await loadData(store)).data.settings).toEqual({ ...settings, ...expectedField });
 	});
 });
 
@@ -204,7 +209,7 @@ describe("an unknown categoryId", () => {
 			"kazoo/themes": themes,
 		});
 
-		expect(await loadStoredData(store)).toMatchObject({
+		expect(await loadData(store)).toMatchObject({
 			data: { themes: [{ categoryId: "sung" }, { categoryId: null }] },
 			problems: [],
 		});
@@ -217,7 +222,7 @@ describe("an unknown categoryId", () => {
 			"kazoo/quick-options": quickOptions,
 		});
 
-		const { data } = await loadStoredData(store);
+		const { data } = await loadData(store);
 
 		expect(data.quickOptions).toMatchObject({ categoryId: null, players: 2 });
 	});
@@ -230,6 +235,6 @@ describe("an unknown categoryId", () => {
 
 		store.entries.set("kazoo/categories", encodeDocument(categories));
 
-		expect((await loadStoredData(store)).data.themes).toEqual([sungTheme]);
+		expect((await loadData(store)).data.themes).toEqual([sungTheme]);
 	});
 });

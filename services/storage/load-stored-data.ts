@@ -18,43 +18,27 @@ function resolveCategoryIds(data: StoredData): StoredData {
 	};
 }
 
-/** Loads the main documents, or those of the pending layer with `layerPrefix`. */
-export async function loadStoredData(store: KeyValueStore, layerPrefix = ""): Promise<LoadResult> {
-	const { readDocument, readDocuments, problems } = await createDocumentReader(store, layerPrefix);
-	const [
-		settings,
-		categories,
-		themes,
-		recentThemeIds,
-		quickOptions,
-		quickRun,
-		playerGroups,
-		cardBacks,
-		sessionsByMonth,
-		matchesById,
-	] = await Promise.all([
-		readDocument("settings", DOCUMENT_TYPES.settings),
-		readDocument("categories", DOCUMENT_TYPES.categories),
-		readDocument("themes", DOCUMENT_TYPES.themes),
-		readDocument("recentThemeIds", DOCUMENT_TYPES.recentThemeIds),
-		readDocument("quickOptions", DOCUMENT_TYPES.quickOptions),
-		readDocument("quickRun", DOCUMENT_TYPES.quickRun),
-		readDocument("playerGroups", DOCUMENT_TYPES.playerGroups),
-		readDocument("cardBacks", DOCUMENT_TYPES.cardBacks),
-		readDocuments("sessionsByMonth", DOCUMENT_TYPES.sessionsByMonth),
-		readDocuments("matchesById", DOCUMENT_TYPES.matchesById),
-	]);
+/** Loads the main documents of `storedKeys`, or those of the pending layer with `layerPrefix`. */
+export async function loadStoredData(
+	store: KeyValueStore,
+	storedKeys: readonly string[],
+	layerPrefix = "",
+): Promise<LoadResult> {
+	const reader = await createDocumentReader(store, storedKeys, layerPrefix);
+	const { readDocument, readDocuments } = reader;
 	const data: StoredData = {
-		settings: settings ?? DEFAULT_SETTINGS,
-		categories: categories ?? [],
-		themes: themes ?? [],
-		recentThemeIds: recentThemeIds ?? [],
-		quickOptions: quickOptions ?? DEFAULT_QUICK_OPTIONS,
-		quickRun,
-		playerGroups: playerGroups ?? [],
-		cardBacks: cardBacks ?? [],
-		sessionsByMonth,
-		matchesById,
+		settings: readDocument("settings", DOCUMENT_TYPES.settings) ?? DEFAULT_SETTINGS,
+		categories: readDocument("categories", DOCUMENT_TYPES.categories) ?? [],
+		themes: readDocument("themes", DOCUMENT_TYPES.themes) ?? [],
+		recentThemeIds: readDocument("recentThemeIds", DOCUMENT_TYPES.recentThemeIds) ?? [],
+		quickOptions:
+			readDocument("quickOptions", DOCUMENT_TYPES.quickOptions) ?? DEFAULT_QUICK_OPTIONS,
+		quickRun: readDocument("quickRun", DOCUMENT_TYPES.quickRun),
+		playerGroups: readDocument("playerGroups", DOCUMENT_TYPES.playerGroups) ?? [],
+		cardBacks: readDocument("cardBacks", DOCUMENT_TYPES.cardBacks) ?? [],
+		sessionsByMonth: readDocuments("sessionsByMonth", DOCUMENT_TYPES.sessionsByMonth),
+		matchesById: readDocuments("matchesById", DOCUMENT_TYPES.matchesById),
 	};
-	return { data: resolveCategoryIds(data), problems };
+	await reader.saveRepairs();
+	return { data: resolveCategoryIds(data), problems: reader.problems };
 }
