@@ -1,6 +1,6 @@
 import { MAX_BYTES, MAX_COUNT } from "@/models/limits";
 import type { Category, Theme, ThemeBank } from "@/models/theme";
-import { getByteLength, getDuplicateKey } from "../text";
+import { getByteLength, getCachedDuplicateKey, getDuplicateKey } from "../text";
 
 const MAX_FORMER_NAME_COUNT = 10;
 
@@ -14,7 +14,7 @@ export function findExceededLimit(bank: ThemeBank): BankLimit | null {
 
 export function findThemeByText(themes: readonly Theme[], text: string): Theme | undefined {
 	const key = getDuplicateKey(text);
-	return themes.find((theme) => getDuplicateKey(theme.text) === key);
+	return themes.find((theme) => getCachedDuplicateKey(theme.text) === key);
 }
 
 export function findCategoryByName(
@@ -22,7 +22,7 @@ export function findCategoryByName(
 	name: string,
 ): Category | undefined {
 	const key = getDuplicateKey(name);
-	return categories.find((category) => getDuplicateKey(category.name) === key);
+	return categories.find((category) => getCachedDuplicateKey(category.name) === key);
 }
 
 /** Replaces the theme with the same id, or adds `theme` first so that it starts the list. */
