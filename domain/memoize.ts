@@ -14,7 +14,9 @@ export function memoizeByReference<Input extends object, Output extends object>(
 export function memoizeByText(compute: (text: string) => string): (text: string) => string {
 	const cache = new Map<string, string>();
 	return (text) => {
-		const output = cache.get(text) ?? compute(text);
+		const cachedOutput = cache.get(text);
+		if (cachedOutput !== undefined) return cachedOutput;
+		const output = compute(text);
 		cache.set(text, output);
 		return output;
 	};

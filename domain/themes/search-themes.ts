@@ -28,7 +28,7 @@ export function isFilterActive({ category, status }: ThemeFilter): boolean {
 	return category.kind !== "all" || status !== "any";
 }
 
-const sortThemes = memoizeByReference((themes: readonly Theme[]) =>
+export const sortThemes = memoizeByReference((themes: readonly Theme[]) =>
 	sortAlphabetically(themes, (theme) => theme.text),
 );
 
@@ -47,17 +47,17 @@ export function searchThemes(
 	filter: ThemeFilter,
 	history: PlayHistory,
 ): Theme[] {
-	const words = getSearchKey(query).split(" ");
+	const words = getSearchKey(query).split(" ").filter(Boolean);
 	const nameKeysById = new Map<string | null, string>(
 		bank.categories.map(({ id, name }) => [id, getCachedSearchKey(name)]),
 	);
-	return sortThemes(bank.themes).filter((theme) => {
-		const textKey = getCachedSearchKey(theme.text);
-		const nameKey = nameKeysById.get(theme.categoryId);
-		return (
+	const includesWord = ({ text, categoryId }: Theme, word: string): boolean | undefined =>
+		getCachedSearchKey(text).includes(word) || nameKeysById.get(categoryId)?.includes(word);
+
+	return sortThemes(bank.themes).filter(
+		(theme) =>
 			(filter.category.kind === "all" || isFilteredBy(filter.category, theme.categoryId)) &&
-			words.every((word) => textKey.includes(word) || nameKey?.includes(word)) &&
-			hasStatus(theme, filter.status, history)
-		);
-	});
+			words.every((word) => includesWord(theme, word)) &&
+			hasStatus(theme, filter.status, history),
+	);
 }
