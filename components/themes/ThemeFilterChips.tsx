@@ -14,6 +14,8 @@ import { useLayout } from "@/hooks/use-layout";
 import { CONTROL_HEIGHT, SPACING } from "@/theme/tokens";
 
 const CHIP_STYLE = { paddingHorizontal: SPACING.md };
+/** Enough to overflow the widest column. The other chips are mounted once the row scrolls. */
+const INITIAL_CATEGORY_COUNT = 10;
 
 /** A status and a category combine. A second tap on a chip removes its filter. */
 export function ThemeFilterChips({ listState }: { listState: ThemeListState }): ReactNode {
@@ -25,6 +27,11 @@ export function ThemeFilterChips({ listState }: { listState: ThemeListState }): 
 	// Selected in the list of categories. A pressed chip gets a layout event too, and must not move.
 	const [initialCategory] = useState(filter.category);
 	const scrollsToSelection = isTwoColumn || filter.category === initialCategory;
+	const [hasScrolled, setHasScrolled] = useState(false);
+	const mountedCategories =
+		hasScrolled || filter.category.kind === "category"
+			? categories
+			: categories.slice(0, INITIAL_CATEGORY_COUNT);
 
 	function renderStatusChip(status: Exclude<ThemeFilter["status"], "any">): ReactNode {
 		const isSelected = filter.status === status;
@@ -73,6 +80,7 @@ export function ThemeFilterChips({ listState }: { listState: ThemeListState }): 
 			aria-label={t("themes.filter.label")}
 			showsHorizontalScrollIndicator={false}
 			keyboardShouldPersistTaps="handled"
+			onScroll={() => setHasScrolled(true)}
 			style={{ flexGrow: 0, flexShrink: 0, marginHorizontal: -bleedWidth }}
 			contentContainerStyle={{
 				gap: SPACING.sm,
@@ -90,7 +98,7 @@ export function ThemeFilterChips({ listState }: { listState: ThemeListState }): 
 			{renderStatusChip("never_played")}
 			{hasHiddenThemes && renderStatusChip("hidden")}
 			{renderCategoryChip(null, t("card.noCategory"))}
-			{categories.map(({ id, name }) => renderCategoryChip(id, name))}
+			{mountedCategories.map(({ id, name }) => renderCategoryChip(id, name))}
 		</ScrollView>
 	);
 }

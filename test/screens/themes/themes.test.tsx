@@ -55,6 +55,17 @@ describe("the chip of a category", () => {
 		expect(listVisibleThemeTexts()).toEqual(["Last aria"]);
 	});
 
+	it("appears for the thirtieth category once the chips scroll", async () => {
+		const categories = Array.from({ length: 30 }, (_value, index) =>
+			createTestCategory({ id: `category-${index}`, name: `Category ${index + 1}` }),
+		);
+		await renderTab("Themes", { ...BANK, categories });
+
+		await fireEvent.scroll(screen.getByLabelText("Filters"));
+
+		expect(getControl("Category 30")).toBeOnTheScreen();
+	});
+
 	it.each([
 		["stays under the finger that selects it", ["Sung"], []],
 		[
