@@ -4,12 +4,11 @@ import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { AppText } from "@/components/ui/text/AppText";
-import { useCappedFontScale } from "@/hooks/use-capped-font-scale";
+import { useCappedTextSize } from "@/hooks/use-capped-text-size";
 import { useLayout } from "@/hooks/use-layout";
 import { usePalette } from "@/hooks/use-palette";
 import type { IconName } from "@/theme/font-assets";
 import { CORNER, SPACING } from "@/theme/tokens";
-import { TYPE_SCALE } from "@/theme/type-scale";
 import type { TabRoutes } from "./routes";
 
 const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
@@ -21,7 +20,7 @@ const TAB_ICONS: Record<keyof TabRoutes, IconName> = {
 
 const INDICATOR_SIZE = { width: 56, height: 32 };
 /** Four labels must share a phone's width without being cut. */
-const MAX_LABEL_SCALE = 1.3;
+const MAX_LABEL_SIZE = 17;
 
 /** Returns the function that themes one tab: of a bottom bar with one column, of a rail with two. */
 export function useTabBarOptions(): (name: keyof TabRoutes) => BottomTabNavigationOptions {
@@ -29,10 +28,8 @@ export function useTabBarOptions(): (name: keyof TabRoutes) => BottomTabNavigati
 	const palette = usePalette();
 	const insets = useSafeAreaInsets({ cornerAdaptation: "vertical" });
 	const { isTwoColumn, isTablet } = useLayout();
-	const labelScale = useCappedFontScale(MAX_LABEL_SCALE);
 	const labelStyle = {
-		fontSize: TYPE_SCALE.labelSmall.fontSize * labelScale,
-		lineHeight: Math.ceil(TYPE_SCALE.labelSmall.lineHeight * labelScale),
+		...useCappedTextSize("labelSmall", MAX_LABEL_SIZE),
 		marginTop: SPACING.hair,
 	};
 	const surfaceStyle = { backgroundColor: palette.raised, borderColor: palette.raised };

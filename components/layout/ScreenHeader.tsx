@@ -5,11 +5,14 @@ import { IconButton } from "@/components/ui/buttons/IconButton";
 import { Row } from "@/components/ui/Row";
 import { AppText } from "@/components/ui/text/AppText";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
+import { useCappedTextSize } from "@/hooks/use-capped-text-size";
 import { useLayout } from "@/hooks/use-layout";
 import { CONTROL_HEIGHT, SPACING } from "@/theme/tokens";
 
 /** A longer title steps down in size. */
 const TITLE_LENGTH = { narrow: 16, phone: 20 };
+/** A larger title would take the height that the body needs for its own enlarged text. */
+const MAX_TITLE_SIZE = 28;
 
 export interface ScreenHeaderProps {
 	title: string;
@@ -33,7 +36,9 @@ export function ScreenHeader({
 	const { gutter, isShort, isNarrow, isTwoColumn } = useLayout();
 	const isLongTitle =
 		!isTwoColumn && title.length > (isNarrow ? TITLE_LENGTH.narrow : TITLE_LENGTH.phone);
-	const titleVariant = isLongTitle ? "titleSmall" : "titleLarge";
+	const stackVariant = isLongTitle ? "titleSmall" : "titleLarge";
+	const titleVariant = isTab ? "headlineLarge" : stackVariant;
+	const titleSize = useCappedTextSize(titleVariant, MAX_TITLE_SIZE);
 	// An icon button's glyph, not its touch target, lines up with the page margin.
 	const iconInset = gutter - SPACING.md;
 
@@ -51,7 +56,7 @@ export function ScreenHeader({
 			)}
 			{headerLeading && <View style={{ marginRight: SPACING.sm }}>{headerLeading}</View>}
 			<View style={{ flex: 1, paddingVertical: SPACING.xs, paddingLeft: isTab ? 0 : SPACING.xs }}>
-				<AppText role="heading" variant={isTab ? "headlineLarge" : titleVariant}>
+				<AppText role="heading" variant={titleVariant} allowFontScaling={false} style={titleSize}>
 					{title}
 				</AppText>
 				{subtitle !== undefined && (

@@ -3,12 +3,17 @@ import { AppIcon } from "@/components/ui/AppIcon";
 import { Row } from "@/components/ui/Row";
 import { AppText } from "@/components/ui/text/AppText";
 import type { ButtonAction } from "@/hooks/button-action";
+import { useCappedTextSize } from "@/hooks/use-capped-text-size";
 import { usePalette } from "@/hooks/use-palette";
 import { CONTROL_HEIGHT, CORNER, SPACING } from "@/theme/tokens";
 import { Touchable } from "./Touchable";
 
+/** Four labels must share a phone's width without breaking inside a word. */
+const MAX_LABEL_SIZE = 17;
+
 function Tile({ label, icon, onPress }: ButtonAction): ReactNode {
 	const palette = usePalette();
+	const labelSize = useCappedTextSize("labelMedium", MAX_LABEL_SIZE);
 	return (
 		<Touchable
 			aria-label={label}
@@ -26,7 +31,7 @@ function Tile({ label, icon, onPress }: ButtonAction): ReactNode {
 			}}
 		>
 			<AppIcon name={icon} colour={palette.text} />
-			<AppText variant="labelMedium" isCentred>
+			<AppText variant="labelMedium" isCentred allowFontScaling={false} style={labelSize}>
 				{label}
 			</AppText>
 		</Touchable>
