@@ -44,7 +44,7 @@ export function AudienceFittedText({
 	const maxHeight = maxLineCount && maxLineCount * Math.ceil(maxFontSize * DISPLAY_LINE_HEIGHT);
 	return (
 		<View style={{ flexGrow: growth, maxHeight, alignSelf: "stretch" }}>
-			<FittedText isCentred {...textProps} maxFontSize={maxFontSize} />
+			<FittedText isCentred {...textProps} maxFontSize={maxFontSize} allowFontScaling={false} />
 		</View>
 	);
 }

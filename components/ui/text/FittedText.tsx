@@ -12,6 +12,8 @@ interface FittedTextProps {
 	maxFontSize: number;
 	/** The height of the box before it takes its share of the free space. */
 	baseHeight?: number;
+	/** Whether the system font scale raises the smallest size, and with it the height of the box. */
+	allowFontScaling?: boolean;
 	colour?: string;
 	isCentred?: boolean;
 	style?: Pick<TextStyle, "textAlign">;
@@ -25,13 +27,15 @@ export function FittedText({
 	siblingText = text,
 	maxFontSize,
 	baseHeight,
+	allowFontScaling = true,
 	colour,
 	isCentred,
 	style,
 	caption,
 }: FittedTextProps): ReactNode {
 	const [box, measureBox] = useMeasuredSize();
-	const minFontSize = MIN_FITTED_SIZE * useWindowDimensions().fontScale;
+	const { fontScale } = useWindowDimensions();
+	const minFontSize = MIN_FITTED_SIZE * (allowFontScaling ? fontScale : 1);
 	const [captionBox, measureCaption] = useMeasuredSize();
 	const captionHeight = captionBox?.height ?? 0;
 	const textBox = box && { width: box.width, height: box.height - captionHeight };
