@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { Touchable } from "@/components/ui/buttons/Touchable";
 import { Row } from "@/components/ui/Row";
 import { AppText } from "@/components/ui/text/AppText";
+import { useHasLargeText } from "@/hooks/use-has-large-text";
 import { usePalette } from "@/hooks/use-palette";
 import { CORNER, SPACING, STROKE } from "@/theme/tokens";
 
@@ -26,10 +27,12 @@ export function SegmentedControl<Value extends string>({
 	onChange,
 }: SegmentedControlProps<Value>): ReactNode {
 	const palette = usePalette();
+	const hasLargeText = useHasLargeText();
 	return (
 		<Row
 			role="radiogroup"
 			aria-label={label}
+			isWrapping={hasLargeText}
 			style={{
 				gap: 0,
 				alignItems: "stretch",

@@ -47,11 +47,15 @@ function Banner({ countdown, label, onOpen, onDismiss }: BannerProps): ReactNode
 				{countdown ? (
 					<RemainingTime countdown={countdown} />
 				) : (
-					<DisplayText fontSize={DISPLAY_SIZE.sm} colour={colour}>
+					<DisplayText fontSize={DISPLAY_SIZE.sm} colour={colour} style={{ flexShrink: 1 }}>
 						{t("summary.completed")}
 					</DisplayText>
 				)}
-				<AppText variant="labelLarge" colour={colour} style={{ flex: 1, textAlign: "right" }}>
+				<AppText
+					variant="labelLarge"
+					colour={colour}
+					style={{ flexGrow: 1, flexShrink: 1, textAlign: "right" }}
+				>
 					{label}
 				</AppText>
 				<AppIcon name="chevron-right" colour={colour} />

@@ -1,4 +1,5 @@
 import type { ReactNode } from "react";
+import { useHasLargeText } from "@/hooks/use-has-large-text";
 import { usePalette } from "@/hooks/use-palette";
 import { SPACING } from "@/theme/tokens";
 import { Row } from "./Row";
@@ -19,12 +20,15 @@ export function SectionHeader({
 	isPanelTitle,
 }: SectionHeaderProps): ReactNode {
 	const palette = usePalette();
+	const hasLargeText = useHasLargeText();
 	return (
-		<Row>
+		<Row isWrapping={hasLargeText}>
 			<Row
 				isWrapping
 				style={{
-					flex: 1,
+					flexGrow: 1,
+					flexShrink: 1,
+					flexBasis: hasLargeText ? "auto" : 0,
 					justifyContent: "space-between",
 					rowGap: 0,
 					paddingVertical: isPanelTitle ? 0 : SPACING.xs,

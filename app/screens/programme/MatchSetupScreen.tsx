@@ -1,7 +1,7 @@
 import { useIsFocused } from "@react-navigation/native";
 import { type ReactNode, useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import type { ScreenProps } from "@/app/navigation/routes";
 import { DateField } from "@/components/form/DateField";
 import { TextField } from "@/components/form/TextField";
@@ -30,6 +30,7 @@ const MIN_TITLE_WIDTH = 136;
 
 export function MatchSetupScreen({ route, navigation }: ScreenProps<"MatchSetup">): ReactNode {
 	const { t } = useTranslation();
+	const { fontScale } = useWindowDimensions();
 	const store = useAppStore();
 	const isFocused = useIsFocused();
 	const { isTwoColumn } = useLayout();
@@ -96,7 +97,7 @@ export function MatchSetupScreen({ route, navigation }: ScreenProps<"MatchSetup"
 			buttons={match ? undefined : newMatchButtons}
 		>
 			<Row isWrapping style={{ alignItems: "flex-start" }}>
-				<View style={{ flexGrow: 1, flexBasis: MIN_TITLE_WIDTH }}>
+				<View style={{ flexGrow: 1, flexBasis: MIN_TITLE_WIDTH * fontScale }}>
 					<TextField
 						label={t("setup.title")}
 						value={values.title}

@@ -10,6 +10,7 @@ import {
 } from "@/domain/results/season/player-totals";
 import { listPlayerColumns } from "@/domain/results/season/stat-columns";
 import { useSizedColumns } from "@/hooks/results/use-sized-columns";
+import { useHasLargeText } from "@/hooks/use-has-large-text";
 import { StatCells, StatHeader } from "./StatCells";
 
 interface PlayerTableProps {
@@ -21,6 +22,7 @@ interface PlayerTableProps {
 export function PlayerTable({ players, order, showsTeams }: PlayerTableProps): ReactNode {
 	const { t } = useTranslation();
 	const columns = useSizedColumns(listPlayerColumns(order, t), players);
+	const hasLargeText = useHasLargeText();
 
 	if (players.length === 0) {
 		return (
@@ -38,14 +40,19 @@ export function PlayerTable({ players, order, showsTeams }: PlayerTableProps): R
 				// A new order resets the scroll offset.
 				key={order}
 				data={sortPlayers(players, order)}
-				renderItem={({ item }) => (
-					<ListRow
-						title={item.playerName}
-						details={showsTeams ? item.team.name : undefined}
-						stripeColour={showsTeams ? item.team.colour : undefined}
-						trailing={<StatCells item={item} columns={columns} />}
-					/>
-				)}
+				renderItem={({ item }) => {
+					const cells = <StatCells item={item} columns={columns} />;
+					return (
+						<ListRow
+							title={item.playerName}
+							details={showsTeams ? item.team.name : undefined}
+							stripeColour={showsTeams ? item.team.colour : undefined}
+							trailing={!hasLargeText && cells}
+						>
+							{hasLargeText && cells}
+						</ListRow>
+					);
+				}}
 			/>
 		</>
 	);
