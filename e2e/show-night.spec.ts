@@ -1,5 +1,5 @@
 import { expect, type Locator, type Page } from "@playwright/test";
-import { PROJECTOR } from "./support/displays";
+import { DISPLAYS, PROJECTOR } from "./support/displays";
 import { type Preview, test } from "./support/preview";
 import { PLAY_TOURS } from "./tours/play-tours";
 
@@ -13,6 +13,18 @@ function listSmallAudienceTexts(minFontSize: number): string[] {
 	return [...document.querySelectorAll(selector)]
 		.filter((text) => Number.parseFloat(getComputedStyle(text).fontSize) < minFontSize)
 		.map((text) => text.textContent);
+}
+
+/** Runs inside the page. */
+function listButtonsOverSlide(): (string | null)[] {
+	const slideBox = document.querySelector("[data-testid=audience-slide]")?.getBoundingClientRect();
+	if (!slideBox) throw new Error("no element has the testID audience-slide");
+	return [...document.querySelectorAll("[role=button]:not([aria-label$='the controls'])")]
+		.filter((button) => {
+			const { left, right, top } = button.getBoundingClientRect();
+			return right > slideBox.left + 1 && left < slideBox.right - 1 && top < slideBox.bottom - 1;
+		})
+		.map((button) => button.ariaLabel);
 }
 
 /** Presses each control in turn. The page's clock is paused, so that nothing fades between two. */
@@ -107,6 +119,23 @@ test.describe("on a projector", () => {
 		});
 	});
 });
+
+for (const displayName of ["small-phone", "phone-landscape", "tablet-portrait"] as const) {
+	test(`the audience controls cover no part of the slide on ${displayName}`, async ({
+		preview,
+		page,
+	}) => {
+		await page.setViewportSize(DISPLAYS[displayName].viewport);
+		await preview.open({ sample: "show-night" });
+		await preview.press("home.resumeMatch");
+		await preview.press("board.reveal");
+
+		await preview.press("audience.open");
+
+		await expect(preview.getControl("Play")).toBeVisible();
+		await expect.poll(() => page.evaluate(listButtonsOverSlide), { timeout: 3000 }).toEqual([]);
+	});
+}
 
 async function openFoulForm(preview: Preview): Promise<void> {
 	await preview.open({ sample: "show-night" });

@@ -44,11 +44,11 @@ export function useStepActions(
 			}),
 		);
 		const hasPlayers = match.teams.some(({ players }) => players.length > 0);
-		return { primary: null, secondary: hasPlayers ? starActions : [], tools: [] };
+		return { primary: null, secondary: [], tools: hasPlayers ? starActions : [] };
 	}
 	if (match.phase?.kind === "vote") {
-		const secondary = [drawAction, ...match.teams.map(createTeamAction)];
-		return { primary: null, secondary, tools: [foulAction] };
+		const secondary = match.teams.map(createTeamAction);
+		return { primary: null, secondary, tools: [foulAction, drawAction] };
 	}
 	if (match.phase) return { ...turnActions, tools: [foulAction, ...turnActions.tools] };
 

@@ -49,7 +49,7 @@ export function MatchAudienceScreen({ match }: { match: Match }): ReactNode {
 	const announcement = announcementEntry?.value ?? null;
 	const undoAction = useUndoAction(match.id);
 	const menu = useBoardMenu(match, [usePeriodSheetItem(match)]);
-	const { tools, ...mainActions } = useStepActions(match, {
+	const stepActions = useStepActions(match, {
 		showToss: () => {
 			const previousTossNumber = announcement?.kind === "toss" ? announcement.tossNumber : 0;
 			setAnnouncement({ kind: "toss", tossNumber: previousTossNumber + 1 });
@@ -81,8 +81,8 @@ export function MatchAudienceScreen({ match }: { match: Match }): ReactNode {
 			<AudienceLayout
 				subjectId={match.id}
 				actions={{
-					...mainActions,
-					tools: undoAction ? [...tools, undoAction] : tools,
+					...stepActions,
+					undo: undoAction,
 					menu: isFinished ? undefined : menu,
 					warning: <PeriodFitWarning match={match} />,
 				}}

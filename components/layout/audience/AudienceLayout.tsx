@@ -2,6 +2,7 @@ import { usePreventRemove } from "@react-navigation/native";
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Pressable, StyleSheet, useWindowDimensions, View } from "react-native";
+import Animated, { useAnimatedStyle, withTiming } from "react-native-reanimated";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { AudienceScaleContext } from "@/contexts/audience-scale-context";
 import { useAudienceSubject } from "@/hooks/use-audience-subject";
@@ -13,8 +14,7 @@ import { usePalette } from "@/hooks/use-palette";
 import { type AudienceActions, AudienceControls } from "./AudienceControls";
 
 const CONTROLS_DURATION_MS = 6000;
-/** On a phone the controls would cover the card's details, so the slide leaves them this share of the height. */
-const PHONE_CONTROLS_SHARE = 0.2;
+const ZOOM = { duration: 200 };
 
 /** The least space that a slide has at a scale of 1, without the band and with it. */
 const SLIDE_SIZE = { width: 640, height: 540 };
@@ -27,6 +27,35 @@ const styles = StyleSheet.create({
 
 function getScale(size: Size, unscaledSize: Size): number {
 	return Math.min(size.width / unscaledSize.width, size.height / unscaledSize.height);
+}
+
+interface ZoomedSlideProps {
+	/** The area that the controls leave, or null while they are hidden. */
+	freeSize: Size | null;
+	/** The audience scale until the slide is measured. */
+	initialScale: number;
+	children: ReactNode;
+}
+
+/** Zooms out to fit `freeSize`. A transform keeps the slide's line breaks while the audience reads it. */
+function ZoomedSlide({ freeSize, initialScale, children }: ZoomedSlideProps): ReactNode {
+	const [size, measureSize] = useMeasuredSize();
+	const scale = size && freeSize ? getScale(freeSize, size) : 1;
+	const translateY = size && freeSize ? (freeSize.height - size.height) / 2 : 0;
+	const zoomStyle = useAnimatedStyle(() => ({
+		transform: [{ translateY: withTiming(translateY, ZOOM) }, { scale: withTiming(scale, ZOOM) }],
+	}));
+	return (
+		<Animated.View
+			testID="audience-slide"
+			onLayout={measureSize}
+			style={[styles.inert, { flex: 1, overflow: "hidden" }, zoomStyle]}
+		>
+			<AudienceScaleContext value={size ? getScale(size, SLIDE_SIZE) : initialScale}>
+				{children}
+			</AudienceScaleContext>
+		</Animated.View>
+	);
 }
 
 interface AudienceLayoutProps {
@@ -56,10 +85,10 @@ export function AudienceLayout({
 }: AudienceLayoutProps): ReactNode {
 	const { t } = useTranslation();
 	const palette = usePalette();
-	const { isLandscape, isTablet, isNarrow } = useLayout();
+	const { isLandscape } = useLayout();
 	const windowSize = useWindowDimensions();
 	const windowScale = getScale(windowSize, WINDOW_SIZE);
-	const [slideSize, measureSlide] = useMeasuredSize();
+	const [freeSize, measureFreeArea] = useMeasuredSize();
 	const [controls, setControls] = useExpiringState(true, CONTROLS_DURATION_MS);
 	// When the panel closes, the slide that follows it is uncovered.
 	if (panel && controls) setControls(null);
@@ -67,10 +96,6 @@ export function AudienceLayout({
 	usePreventRemove(Boolean(panel), () => onClosePanel?.());
 	useAudienceSubject(subjectId);
 	useKeepAwake(true);
-
-	// On a narrow phone, a long card needs the full height.
-	const reservesSpace = controls !== null && !isTablet && !isNarrow;
-	const marginBottom = reservesSpace ? PHONE_CONTROLS_SHARE * windowSize.height : 0;
 
 	function handleAction(): void {
 		setControls(true);
@@ -91,15 +116,9 @@ export function AudienceLayout({
 				/>
 			)}
 			<View style={[styles.passThrough, { flexDirection: isLandscape ? "row" : "column" }]}>
-				<View
-					testID="audience-slide"
-					onLayout={measureSlide}
-					style={[styles.inert, { flex: 1, marginBottom, overflow: "hidden" }]}
-				>
-					<AudienceScaleContext value={slideSize ? getScale(slideSize, SLIDE_SIZE) : windowScale}>
-						{children}
-					</AudienceScaleContext>
-				</View>
+				<ZoomedSlide freeSize={controls && freeSize} initialScale={windowScale}>
+					{children}
+				</ZoomedSlide>
 				{panel}
 				{controls && (
 					<AudienceControls
@@ -107,6 +126,7 @@ export function AudienceLayout({
 						expiresAtMs={controls.expiresAtMs}
 						onAction={handleAction}
 						onHide={() => setControls(null)}
+						measureFreeArea={measureFreeArea}
 					/>
 				)}
 			</View>
