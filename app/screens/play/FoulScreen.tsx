@@ -19,7 +19,7 @@ import type { Match } from "@/models/match";
 export function FoulScreen({ match, foulId }: StackRoutes["Foul"] & { match: Match }): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useAppNavigation();
-	const { isTwoColumn } = useLayout();
+	const { isTwoColumn, isLandscape } = useLayout();
 	const scrollRef = useRef<KeyboardAwareScrollViewRef>(null);
 	const foul = match.fouls.find(({ id }) => id === foulId);
 	const form = useFoulForm({ match, foul, scrollRef, onSubmitted: navigation.goBack });
@@ -57,7 +57,7 @@ export function FoulScreen({ match, foulId }: StackRoutes["Foul"] & { match: Mat
 			<FoulFields
 				match={match}
 				form={form}
-				arrangement={isTwoColumn ? "side_by_side" : "stacked"}
+				arrangement={isTwoColumn && isLandscape ? "side_by_side" : "stacked"}
 			/>
 			{hasNoteField && (
 				<TextField

@@ -34,13 +34,17 @@ export function FoulPanel({ match, onSubmitted, onCancel }: FoulPanelProps): Rea
 			role="form"
 			aria-label={t("foul.title")}
 			style={[
-				{ gap: SPACING.xs, padding: SPACING.sm, borderColor: palette.divider },
+				{ gap: SPACING.sm, padding: SPACING.sm, borderColor: palette.divider },
 				isLandscape
 					? { width: "55%", maxWidth: MAX_PANEL_WIDTH, borderLeftWidth: STROKE.hairline }
-					: { maxHeight: "70%", borderTopWidth: STROKE.hairline },
+					: { maxHeight: "70%" },
 			]}
 		>
-			<ScrollView ref={scrollRef}>
+			<ScrollView
+				ref={scrollRef}
+				style={{ borderBottomWidth: STROKE.hairline, borderColor: palette.divider }}
+				contentContainerStyle={{ paddingBottom: SPACING.sm }}
+			>
 				<FoulFields match={match} form={form} arrangement={isTablet ? "dense" : "stacked"} />
 			</ScrollView>
 			{form.consequence !== "" && <FoulConsequence text={form.consequence} />}

@@ -5,50 +5,71 @@ import { FieldMessage } from "@/components/form/FieldMessage";
 import type { FoulForm } from "@/hooks/play/use-foul-form";
 import { useLayout } from "@/hooks/use-layout";
 import type { Match } from "@/models/match";
-import { CONTROL_HEIGHT, SPACING } from "@/theme/tokens";
+import { SPACING } from "@/theme/tokens";
 import { FoulTypePicker } from "./FoulTypePicker";
 import { OffenderPicker } from "./OffenderPicker";
 
 /** A longer word would break inside a cell of the roster's usual width. */
 const LONG_WORD_PATTERN = /[^\s-]{11}/;
 
+/** Beside the foul types, a tablet has the height for this many players in one column. */
+const MAX_SINGLE_COLUMN_PLAYER_COUNT = 7;
+
+/** "dense" is stacked with more columns, for a wide panel of limited height. */
+type Arrangement = "stacked" | "side_by_side" | "dense";
+
 interface FoulFieldsProps {
 	match: Match;
 	form: FoulForm;
-	/** "dense" is stacked with more columns, for a wide panel of limited height. */
-	arrangement: "stacked" | "side_by_side" | "dense";
+	arrangement: Arrangement;
 }
 
-/** The offender and the foul type, as two aligned grids. */
+function getRosterColumnCount(match: Match, arrangement: Arrangement, isTablet: boolean): number {
+	const playerCount = Math.max(...match.teams.map(({ players }) => players.length));
+	const hasLongName = match.teams.some(({ players }) => LONG_WORD_PATTERN.test(players.join(" ")));
+	// Up to 4 players take no more rows in 2 columns than in 3.
+	if (arrangement === "dense") return hasLongName || playerCount <= 4 ? 2 : 3;
+	const fitsOneColumn =
+		arrangement === "side_by_side" && isTablet && playerCount <= MAX_SINGLE_COLUMN_PLAYER_COUNT;
+	return hasLongName || fitsOneColumn ? 1 : 2;
+}
+
+/** The offender and the foul type, as two aligned grids. On a tablet's screen, they fill the height. */
 export function FoulFields({ match, form, arrangement }: FoulFieldsProps): ReactNode {
 	const { t } = useTranslation();
 	const { isNarrow, isTablet, gutter } = useLayout();
 	const isSideBySide = arrangement === "side_by_side";
-	const extraColumnCount = arrangement === "dense" ? 1 : 0;
-	const hasLongName = match.teams.some(({ players }) => LONG_WORD_PATTERN.test(players.join(" ")));
-	const groupStyle = { flex: isSideBySide ? 1 : undefined, gap: SPACING.xs };
-	const pickerProps = {
-		values: form.values,
-		cellHeight: isSideBySide && isTablet ? CONTROL_HEIGHT.tile : CONTROL_HEIGHT.regular,
-		onChange: form.updateChoices,
-	};
+	const isDense = arrangement === "dense";
+	const isLarge = isTablet && !isDense;
+	const pickerProps = { values: form.values, isLarge, onChange: form.updateChoices };
 
 	return (
-		<View style={isSideBySide ? { flexDirection: "row", gap: gutter } : { gap: SPACING.md }}>
-			<View style={groupStyle}>
+		<View
+			style={{
+				flexGrow: isLarge ? 1 : 0,
+				flexDirection: isSideBySide ? "row" : "column",
+				// On a landscape phone, stretched rosters would scroll out of view.
+				alignItems: isSideBySide && !isLarge ? "flex-start" : "stretch",
+				gap: isSideBySide || isLarge ? gutter : SPACING.md,
+			}}
+		>
+			<View style={[{ gap: SPACING.xs }, isSideBySide ? { flex: 1 } : { flexGrow: 1 }]}>
 				<FieldMessage error={form.getError("teamId") && t("foul.teamRequired")} />
 				<OffenderPicker
 					{...pickerProps}
 					match={match}
-					columnCount={(hasLongName ? 1 : 2) + extraColumnCount}
+					columnCount={getRosterColumnCount(match, arrangement, isTablet)}
 				/>
 			</View>
-			<View style={groupStyle} onLayout={form.measureTypes}>
+			<View
+				style={[{ gap: SPACING.xs }, isSideBySide ? { flex: 1 } : { flexGrow: 2 }]}
+				onLayout={form.measureTypes}
+			>
 				<FieldMessage error={form.getError("type") && t("foul.typeRequired")} />
 				<FoulTypePicker
 					{...pickerProps}
 					hasMajorSwitch={match.rules.majorFoulsOn}
-					columnCount={(isNarrow ? 2 : 3) + extraColumnCount}
+					columnCount={(isNarrow ? 2 : 3) + (isDense ? 1 : 0)}
 				/>
 			</View>
 		</View>

@@ -8,14 +8,15 @@ import { AppText } from "@/components/ui/text/AppText";
 import type { FoulValues } from "@/hooks/play/use-foul-form";
 import { usePalette } from "@/hooks/use-palette";
 import { type FoulType, MAJOR_FOUL_TYPES, MINOR_FOUL_TYPES } from "@/models/foul";
-import { CORNER, SPACING } from "@/theme/tokens";
+import { CONTROL_HEIGHT, CORNER, SPACING } from "@/theme/tokens";
+import { TYPE_SCALE } from "@/theme/type-scale";
 import { ChoiceGrid } from "./ChoiceGrid";
 
 interface FoulTypePickerProps {
 	values: FoulValues;
 	hasMajorSwitch: boolean;
 	columnCount: number;
-	cellHeight: number;
+	isLarge: boolean;
 	onChange: (changes: Partial<FoulValues>) => void;
 }
 
@@ -43,7 +44,7 @@ function MajorSwitch({ values: { isMajor }, onChange }: FoulTypePickerProps): Re
 }
 
 export function FoulTypePicker(props: FoulTypePickerProps): ReactNode {
-	const { values, hasMajorSwitch, columnCount, cellHeight, onChange } = props;
+	const { values, hasMajorSwitch, columnCount, isLarge, onChange } = props;
 	const { t } = useTranslation();
 	const palette = usePalette();
 
@@ -54,21 +55,26 @@ export function FoulTypePicker(props: FoulTypePickerProps): ReactNode {
 				label={t(`foulTypes.${type}`)}
 				isSelected={type === values.type}
 				onPress={() => onChange({ type, isMajor: MAJOR_FOUL_TYPES.includes(type) })}
-				style={{ minHeight: cellHeight, paddingHorizontal: SPACING.xs }}
+				style={isLarge ? { minHeight: CONTROL_HEIGHT.main } : { paddingHorizontal: SPACING.xs }}
+				labelStyle={isLarge && TYPE_SCALE.titleLarge}
 			/>
 		);
 	}
 
 	const minorCells = MINOR_FOUL_TYPES.map(renderChoice);
 	return (
-		<View role="radiogroup" aria-label={t("foul.type")} style={{ gap: SPACING.xs }}>
+		<View role="radiogroup" aria-label={t("foul.type")} style={{ flexGrow: 1, gap: SPACING.xs }}>
 			<ChoiceGrid
 				columnCount={columnCount}
 				cells={
 					hasMajorSwitch ? [...minorCells, <MajorSwitch key="major" {...props} />] : minorCells
 				}
 			/>
-			<AppText variant="labelMedium" colour={palette.warning} style={{ marginTop: SPACING.xs }}>
+			<AppText
+				variant={isLarge ? "titleMedium" : "labelMedium"}
+				colour={palette.warning}
+				style={{ marginTop: SPACING.xs }}
+			>
 				{t("foul.serious")}
 			</AppText>
 			<ChoiceGrid columnCount={columnCount} cells={MAJOR_FOUL_TYPES.map(renderChoice)} />

@@ -15,7 +15,8 @@ import { useTeamFill } from "@/hooks/use-team-fill";
 import type { Match } from "@/models/match";
 import type { Team } from "@/models/team";
 import { getTeamTextColour } from "@/theme/team-colours";
-import { CONTROL_HEIGHT, CORNER, ICON_SIZE, SPACING } from "@/theme/tokens";
+import { CORNER, ICON_SIZE, SPACING } from "@/theme/tokens";
+import { TYPE_SCALE } from "@/theme/type-scale";
 import { ChoiceGrid } from "./ChoiceGrid";
 
 interface OffenderPickerProps {
@@ -23,13 +24,13 @@ interface OffenderPickerProps {
 	values: FoulValues;
 	/** Per team. */
 	columnCount: number;
-	cellHeight: number;
+	isLarge: boolean;
 	onChange: (changes: Partial<FoulValues>) => void;
 }
 
 type TeamProps = OffenderPickerProps & { team: Team };
 
-function TeamChoice({ match, team, values, cellHeight, onChange }: TeamProps): ReactNode {
+function TeamChoice({ match, team, values, isLarge, onChange }: TeamProps): ReactNode {
 	const { t } = useTranslation();
 	const palette = usePalette();
 	const isSelected = values.teamId === team.id;
@@ -48,7 +49,6 @@ function TeamChoice({ match, team, values, cellHeight, onChange }: TeamProps): R
 				isOpponentSelected && { backgroundColor: palette.raised },
 				{
 					flex: 1,
-					minHeight: cellHeight,
 					flexDirection: "column",
 					gap: SPACING.hair,
 					paddingHorizontal: SPACING.xs,
@@ -57,17 +57,18 @@ function TeamChoice({ match, team, values, cellHeight, onChange }: TeamProps): R
 				},
 			]}
 		>
-			<AppText
-				variant={cellHeight > CONTROL_HEIGHT.regular ? "titleLarge" : "titleSmall"}
-				colour={colour}
-				isCentred
-			>
+			<AppText variant={isLarge ? "headlineLarge" : "titleSmall"} colour={colour} isCentred>
 				{team.name}
 			</AppText>
 			{/* Beside the name, the check mark could wrap it and move the grid under the finger. */}
 			<Row style={{ gap: SPACING.xs, minHeight: ICON_SIZE.xs }}>
 				{isSelected && <AppIcon name="check-bold" colour={colour} size={ICON_SIZE.xs} />}
-				<FoulDots foulTotal={foulTotal} foulThreshold={match.rules.foulThreshold} colour={colour} />
+				<FoulDots
+					foulTotal={foulTotal}
+					foulThreshold={match.rules.foulThreshold}
+					colour={colour}
+					size={isLarge ? ICON_SIZE.xs : undefined}
+				/>
 			</Row>
 		</Touchable>
 	);
@@ -78,7 +79,7 @@ function PlayerChoice({
 	team,
 	playerName,
 	values,
-	cellHeight,
+	isLarge,
 	onChange,
 }: TeamProps & { playerName: string }): ReactNode {
 	const { t } = useTranslation();
@@ -91,10 +92,12 @@ function PlayerChoice({
 			label={playerName}
 			hint={isExpelled ? t("foul.expelledMark") : formatFoulTotal(match.rules, foulTotal, t)}
 			isSelected={isSelected}
-			labelStyle={isExpelled && { color: palette.mutedText, textDecorationLine: "line-through" }}
+			labelStyle={[
+				isLarge && TYPE_SCALE.titleLarge,
+				isExpelled && { color: palette.mutedText, textDecorationLine: "line-through" },
+			]}
 			onPress={() => onChange({ teamId: team.id, playerName: isSelected ? null : playerName })}
 			style={{
-				minHeight: cellHeight,
 				flexWrap: "wrap",
 				alignContent: "center",
 				columnGap: SPACING.xs,
@@ -109,7 +112,7 @@ function PlayerChoice({
 	);
 }
 
-function Roster(props: TeamProps): ReactNode {
+function Roster({ rowCount, ...props }: TeamProps & { rowCount: number }): ReactNode {
 	const { team, values, columnCount } = props;
 	// An earlier foul can name a player who has since left the roster.
 	const selectedNames = values.teamId === team.id && values.playerName ? [values.playerName] : [];
@@ -118,6 +121,7 @@ function Roster(props: TeamProps): ReactNode {
 		<View style={{ flex: 1 }}>
 			<ChoiceGrid
 				columnCount={columnCount}
+				minRowCount={rowCount}
 				cells={playerNames.map((name) => <PlayerChoice key={name} {...props} playerName={name} />)}
 			/>
 		</View>
@@ -128,16 +132,22 @@ function Roster(props: TeamProps): ReactNode {
 export function OffenderPicker(props: OffenderPickerProps): ReactNode {
 	const { t } = useTranslation();
 	const { teams } = props.match;
+	const playerCount = Math.max(...teams.map(({ players }) => players.length));
+	const rowCount = Math.ceil(playerCount / props.columnCount);
 	return (
-		<View role="radiogroup" aria-label={t("foul.teamOrPlayer")} style={{ gap: SPACING.xs }}>
-			<Row style={{ alignItems: "stretch", gap: SPACING.md }}>
+		<View
+			role="radiogroup"
+			aria-label={t("foul.teamOrPlayer")}
+			style={{ flexGrow: 1, gap: SPACING.xs }}
+		>
+			<Row style={{ flexGrow: 1, alignItems: "stretch", gap: SPACING.md }}>
 				{teams.map((team) => (
 					<TeamChoice key={team.id} {...props} team={team} />
 				))}
 			</Row>
-			<Row style={{ alignItems: "flex-start", gap: SPACING.md }}>
+			<Row style={{ flexGrow: rowCount, alignItems: "stretch", gap: SPACING.md }}>
 				{teams.map((team) => (
-					<Roster key={team.id} {...props} team={team} />
+					<Roster key={team.id} {...props} team={team} rowCount={rowCount} />
 				))}
 			</Row>
 		</View>
