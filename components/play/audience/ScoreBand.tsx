@@ -24,6 +24,7 @@ const PERIOD_WIDTH = 190;
 function BandHalf({ match, score, side }: ScoreHalfProps): ReactNode {
 	const { t } = useTranslation();
 	const scale = useAudienceScale();
+	const { isLandscape } = useLayout();
 	const colour = getTeamTextColour(score.team.colour);
 	const flexDirection = side === "left" ? "row" : "row-reverse";
 	return (
@@ -42,7 +43,7 @@ function BandHalf({ match, score, side }: ScoreHalfProps): ReactNode {
 			<View style={{ flex: 1, alignSelf: "stretch", paddingBottom: SPACING.lg * scale }}>
 				<AudienceFittedText
 					text={score.team.name}
-					maxSize="title"
+					maxSize={isLandscape ? "title" : "label"}
 					colour={colour}
 					isCentred={false}
 					style={{ textAlign: side }}
@@ -52,9 +53,9 @@ function BandHalf({ match, score, side }: ScoreHalfProps): ReactNode {
 						foulTotal={score.foulTotal}
 						foulThreshold={match.rules.foulThreshold}
 						colour={colour}
-						size={SPACING.lg * scale}
+						size={Math.round(SPACING.lg * scale)}
 					/>
-					<AudienceText size="caption" colour={colour}>
+					<AudienceText size="caption" colour={colour} style={{ textAlign: side }}>
 						{formatFoulTotal(match.rules, score.foulTotal, t)}
 					</AudienceText>
 				</Row>

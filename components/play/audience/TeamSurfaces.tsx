@@ -17,7 +17,7 @@ export function TeamPanel({ team, children }: { team: Team; children: ReactNode 
 		<Slide
 			style={[
 				useTeamFill(team.colour),
-				{ justifyContent: "center", borderRadius: CORNER.xl * scale },
+				{ justifyContent: "center", borderRadius: CORNER.xl * scale, overflow: "hidden" },
 			]}
 		>
 			{children}

@@ -16,7 +16,7 @@ import { findMatchCountdown } from "@/domain/play/play";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { usePalette } from "@/hooks/use-palette";
 import type { Match } from "@/models/match";
-import { AUDIENCE_SIZE, ICON_SIZE, SPACING } from "@/theme/tokens";
+import { AUDIENCE_SIZE, ICON_SIZE, SPACING, STROKE } from "@/theme/tokens";
 import { TeamPill } from "../TeamSurfaces";
 
 const STRIPE_COUNT = 31;
@@ -35,7 +35,10 @@ export function FoulSlide({ match, outcome }: { match: Match; outcome: FoulOutco
 
 	return (
 		<>
-			<RefereeStripes stripeCount={STRIPE_COUNT} height={ICON_SIZE.lg * scale} />
+			{/* Without the border, the dark stripes would merge with the background. */}
+			<View style={{ borderBottomWidth: STROKE.selection, borderColor: palette.card }}>
+				<RefereeStripes stripeCount={STRIPE_COUNT} height={ICON_SIZE.lg * scale} />
+			</View>
 			<Slide style={{ alignItems: "center", justifyContent: "center" }}>
 				<Row style={{ gap: SPACING.md * scale }}>
 					<AppIcon name="bullhorn" colour={palette.warning} size={ICON_SIZE.xl * scale} />
@@ -43,7 +46,7 @@ export function FoulSlide({ match, outcome }: { match: Match; outcome: FoulOutco
 						{joinDetails([t(countsAsMajor ? "foul.major" : "foul.title"), team.name])}
 					</AudienceText>
 				</Row>
-				<AudienceFittedText text={t(`foulTypes.${foul.type}`)} maxSize="hero" maxLineCount={2} />
+				<AudienceFittedText text={t(`foulTypes.${foul.type}`)} maxSize="hero" maxLineCount={1.5} />
 				{foul.playerName !== null && (
 					<AudienceText size="title" isCentred colour={expulsion ? palette.error : undefined}>
 						{expulsion || foul.playerName}
@@ -56,12 +59,19 @@ export function FoulSlide({ match, outcome }: { match: Match; outcome: FoulOutco
 						size="label"
 					/>
 				)}
-				{countdown && (
-					<View style={{ alignSelf: "flex-end" }}>
-						<CountdownDigits countdown={countdown} fontSize={AUDIENCE_SIZE.title * scale} />
-					</View>
-				)}
 			</Slide>
+			{countdown && (
+				<Row
+					style={{
+						justifyContent: "flex-end",
+						gap: SPACING.sm * scale,
+						marginHorizontal: SPACING.xl * scale,
+					}}
+				>
+					<AppIcon name="timer-outline" colour={palette.mutedText} size={ICON_SIZE.xl * scale} />
+					<CountdownDigits countdown={countdown} fontSize={AUDIENCE_SIZE.title * scale} />
+				</Row>
+			)}
 		</>
 	);
 }

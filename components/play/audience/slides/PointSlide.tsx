@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { AudienceFittedText, AudienceText } from "@/components/layout/audience/AudienceText";
 import { Slide } from "@/components/layout/audience/Slide";
+import { Sunburst } from "@/components/results/recap/Sunburst";
 import { findTeam } from "@/domain/match-queries";
 import type { Card } from "@/models/card";
 import type { Match } from "@/models/match";
@@ -33,6 +34,7 @@ export function PointSlide({ match, card }: { match: Match; card: Card }): React
 		return (
 			<Slide>
 				<TeamPanel team={winner}>
+					<Sunburst teamColour={winner.colour} />
 					{renderPoints(winner, pointsPerWin, t("vote.won", { team: winner.name }))}
 				</TeamPanel>
 			</Slide>

@@ -1,8 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { AudienceFittedText, AudienceText } from "@/components/layout/audience/AudienceText";
 import { Slide } from "@/components/layout/audience/Slide";
+import { Sunburst } from "@/components/results/recap/Sunburst";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { useAudienceScale } from "@/contexts/audience-scale-context";
 import { formatMatchResult, formatResultTeams } from "@/domain/results/result-labels";
@@ -11,7 +11,7 @@ import { usePalette } from "@/hooks/use-palette";
 import { useTeamFill } from "@/hooks/use-team-fill";
 import type { Match } from "@/models/match";
 import { getTeamTextColour } from "@/theme/team-colours";
-import { AUDIENCE_SIZE, ICON_SIZE, SPACING } from "@/theme/tokens";
+import { ICON_SIZE } from "@/theme/tokens";
 
 export function ResultSlide({ match }: { match: Match }): ReactNode {
 	const { t } = useTranslation();
@@ -23,14 +23,18 @@ export function ResultSlide({ match }: { match: Match }): ReactNode {
 
 	return (
 		<Slide style={[fillStyle, { alignItems: "center", justifyContent: "center" }]}>
+			{!isDraw && <Sunburst teamColour={leading.team.colour} />}
 			<AppIcon
 				name={isDraw ? "handshake" : "trophy"}
 				colour={colour}
 				size={2 * ICON_SIZE.lg * scale}
 			/>
-			<View style={{ alignSelf: "stretch", height: (AUDIENCE_SIZE.headline + SPACING.xl) * scale }}>
-				<AudienceFittedText text={formatMatchResult(match, t)} maxSize="headline" colour={colour} />
-			</View>
+			<AudienceFittedText
+				text={formatMatchResult(match, t)}
+				maxSize="headline"
+				maxLineCount={1.2}
+				colour={colour}
+			/>
 			<AudienceText size="hero" colour={colour} isCentred>
 				{leading.totalPoints} – {trailing.totalPoints}
 			</AudienceText>

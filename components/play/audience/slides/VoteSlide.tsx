@@ -26,7 +26,7 @@ export function VoteSlide({ match, card }: { match: Match; card: Card }): ReactN
 					/>
 				)}
 			/>
-			<AudienceFittedText text={card.themeText} maxSize="label" growth={1.2} />
+			<AudienceFittedText text={card.themeText} maxSize="label" growth={0.6} />
 		</Slide>
 	);
 }
