@@ -14,7 +14,7 @@ export function usePuckResult(tossNumber: number, winner: Team): string | null {
 	const store = useAppStore();
 	const spinDurationMs = useReducedMotion() ? 0 : SPIN_DURATION_MS;
 	const [landedTossNumber, setLandedTossNumber] = useState<number | null>(null);
-	const result = landedTossNumber === tossNumber ? t("board.starts", { team: winner.name }) : null;
+	const result = landedTossNumber === tossNumber ? t("puck.result", { team: winner.name }) : null;
 	useAnnouncement(result);
 
 	useEffect(() => {

@@ -81,6 +81,7 @@ export const play = {
 	puck: {
 		title: "Puck toss",
 		question: "Who starts?",
+		result: "{{team}} start",
 		again: "Toss again",
 	},
 	foul: {
@@ -112,7 +113,7 @@ export const play = {
 		points: "Foul points",
 		pointCount_one: "{{count}} foul point",
 		pointCount_other: "{{count}} foul points",
-		noteHint: "Appears on the match sheet, which both teams receive.",
+		noteHint: "Both teams can read it on the match sheet.",
 	},
 	foulTypes: {
 		showboating: "Showboating",
@@ -135,7 +136,7 @@ export const play = {
 	},
 	log: {
 		title: "Match log",
-		hint: "Tap an entry to correct it",
+		hint: "Tap an entry to correct it.",
 		empty: "Votes, fouls and discarded cards appear here.",
 		playedCount_one: "{{count}} played",
 		playedCount_other: "{{count}} played",
@@ -164,9 +165,9 @@ export const play = {
 		foulThreshold: "Foul threshold",
 		foulThresholdHint: "Fouls that give the opponent a point",
 		expulsionFoulCount: "Expulsion",
-		expulsionFoulCountHint: "Personal fouls that expel a player. A match penalty expels at once",
+		expulsionFoulCountHint: "Personal fouls that expel a player; a match penalty expels at once",
 		off: "Off",
 		majorFoulsOn: "Major fouls",
-		majorFoulsOnHint: "A foul marked major counts twice, for the team and the player.",
+		majorFoulsOnHint: "A foul marked major counts twice, for the team and the player",
 	},
 };

@@ -13,8 +13,8 @@ export const play: typeof english = {
 		setTheme: "Remplir",
 		discard: "Écarter",
 		discarded: "Carton écarté",
-		move: "Reporter",
-		moveTitle: "Reporter ce carton",
+		move: "Déplacer",
+		moveTitle: "Déplacer ce carton",
 		starts: "En premier\u00a0: {{team}}",
 		swap: "Inverser",
 		playNext: "Jouer ensuite",
@@ -83,6 +83,7 @@ export const play: typeof english = {
 	puck: {
 		title: "Tirage au palet",
 		question: "Qui commence\u00a0?",
+		result: "En premier\u00a0:\n{{team}}",
 		again: "Relancer",
 	},
 	foul: {
@@ -137,7 +138,7 @@ export const play: typeof english = {
 	},
 	log: {
 		title: "Journal du match",
-		hint: "Touchez pour corriger",
+		hint: "Touchez une ligne pour la corriger.",
 		empty: "Les votes, les fautes et les cartons écartés s’affichent ici.",
 		playedCount_one: "{{count}} joué",
 		playedCount_other: "{{count}} joués",
@@ -167,9 +168,9 @@ export const play: typeof english = {
 		foulThresholdHint: "Nombre de fautes qui donne un point à l’adversaire",
 		expulsionFoulCount: "Expulsion",
 		expulsionFoulCountHint:
-			"Nombre de fautes personnelles. Une punition de match entraîne l’expulsion immédiate",
+			"Nombre de fautes personnelles\u00a0; une punition de match entraîne l’expulsion immédiate",
 		off: "Non",
 		majorFoulsOn: "Fautes majeures",
-		majorFoulsOnHint: "Une faute majeure compte double, pour l’équipe et le joueur.",
+		majorFoulsOnHint: "Une faute majeure compte double, pour l’équipe et le joueur",
 	},
 };

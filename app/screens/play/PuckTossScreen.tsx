@@ -34,7 +34,7 @@ export function PuckTossScreen({ match }: { match: Match }): ReactNode {
 		<MainPaneLayout
 			title={t("puck.title")}
 			subtitle={<PeriodStatus match={match} />}
-			above={isTablet && <Scoreboard match={match} isFlexible />}
+			above={isTablet && <Scoreboard match={match} />}
 			below={
 				<FittedText
 					text={result ?? t("puck.question")}

@@ -1,7 +1,7 @@
 import { type ReactNode, useId } from "react";
 import { View, type ViewStyle } from "react-native";
 import Animated, { type SharedValue, useAnimatedStyle } from "react-native-reanimated";
-import Svg, { Defs, LinearGradient, Rect, Stop } from "react-native-svg";
+import Svg, { Defs, LinearGradient, Path, Rect, Stop } from "react-native-svg";
 import { FittedText } from "@/components/ui/text/FittedText";
 import { useTeamFill } from "@/hooks/use-team-fill";
 import type { Team } from "@/models/team";
@@ -12,8 +12,11 @@ import { getPuckPose } from "./puck-pose";
 // Fractions of the diameter.
 export const PUCK_THICKNESS = 0.28;
 const RIM_WIDTH = 0.06;
+const GROOVE_WIDTH = 0.009;
 const NAME_INSET = 0.13;
 const NAME_SIZE = 0.2;
+
+const GROOVE_COUNT = 44;
 
 const LAYER_STYLE: ViewStyle = { position: "absolute", inset: 0 };
 
@@ -21,6 +24,16 @@ interface PuckPartProps {
 	diameter: number;
 	/** The argument of `getPuckPose`. */
 	progress: SharedValue<number>;
+}
+
+/** Returns the path of the vertical grooves on the visible half of the side, clipped to a disc if `isRound`. */
+function formatGroovePath(diameter: number, isRound?: boolean): string {
+	const radius = diameter / 2;
+	return Array.from({ length: GROOVE_COUNT }, (_value, index) => {
+		const angle = (Math.PI * (index + 0.5)) / GROOVE_COUNT;
+		const halfHeight = isRound ? radius * Math.sin(angle) : radius;
+		return `M${radius * (1 - Math.cos(angle))} ${radius - halfHeight}v${2 * halfHeight}`;
+	}).join("");
 }
 
 function SideShading({ diameter, isRound }: { diameter: number; isRound?: boolean }): ReactNode {
@@ -39,6 +52,11 @@ function SideShading({ diameter, isRound }: { diameter: number; isRound?: boolea
 				height={diameter}
 				rx={isRound ? diameter / 2 : 0}
 				fill={`url(#${gradientId})`}
+			/>
+			<Path
+				d={formatGroovePath(diameter, isRound)}
+				stroke={PUCK_COLOURS.shadow}
+				strokeWidth={diameter * GROOVE_WIDTH}
 			/>
 		</Svg>
 	);
