@@ -1,4 +1,4 @@
-import { joinDetails } from "../labels";
+import { joinDetails } from "@/domain/labels";
 
 /** In characters. A longer line would be too small to read in its half of the audience view. */
 const MAX_LINE_LENGTH = 48;

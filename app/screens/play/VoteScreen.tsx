@@ -11,6 +11,7 @@ import { SceneFouls } from "@/components/play/vote/SceneFouls";
 import { VoteTarget } from "@/components/play/vote/VoteTarget";
 import { ButtonRow } from "@/components/ui/buttons/ButtonRow";
 import { DisplayText } from "@/components/ui/text/DisplayText";
+import { getOpponent } from "@/domain/match-queries";
 import { calculateScores } from "@/domain/results/scores";
 import { useFoulAction } from "@/hooks/play/use-foul-action";
 import { useVoteActions } from "@/hooks/play/use-vote-actions";
@@ -18,7 +19,7 @@ import { useAnnouncement } from "@/hooks/use-announcement";
 import { useLayout } from "@/hooks/use-layout";
 import type { Card } from "@/models/card";
 import type { Match } from "@/models/match";
-import { DISPLAY_SIZE, SPACING } from "@/theme/tokens";
+import { DISPLAY_SIZE, MAX_WIDTH, SPACING } from "@/theme/tokens";
 
 export function VoteScreen({ match, card }: { match: Match; card: Card }): ReactNode {
 	const { t } = useTranslation();
@@ -45,7 +46,13 @@ export function VoteScreen({ match, card }: { match: Match; card: Card }): React
 					>
 						{card.themeText}
 					</DisplayText>
-					{!hasFoulsBeside && <SceneFouls match={match} card={card} />}
+					{!hasFoulsBeside && (
+						<SceneFouls
+							match={match}
+							card={card}
+							style={{ width: "100%", maxWidth: MAX_WIDTH.column, alignSelf: "center" }}
+						/>
+					)}
 					<View
 						style={{ flexGrow: 1, flexDirection: isTwoColumn ? "row" : "column", gap: SPACING.sm }}
 					>
@@ -54,6 +61,7 @@ export function VoteScreen({ match, card }: { match: Match; card: Card }): React
 							<VoteTarget
 								key={score.team.id}
 								score={score}
+								opponentName={getOpponent(match, score.team.id).name}
 								pointsPerWin={match.rules.pointsPerWin}
 								onPress={createTeamAction(score.team).onPress}
 							/>

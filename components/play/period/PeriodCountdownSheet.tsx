@@ -30,7 +30,7 @@ interface PeriodCountdownSheetProps {
 export function PeriodCountdownSheet({ matchId, onClose }: PeriodCountdownSheetProps): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
-	const { isShort } = useLayout();
+	const { isShort, isNarrow } = useLayout();
 	const match = useAppState((state) => state.matchesById[matchId]);
 	if (!match) return null;
 
@@ -67,7 +67,12 @@ export function PeriodCountdownSheet({ matchId, onClose }: PeriodCountdownSheetP
 	);
 
 	return (
-		<ScrollView contentContainerStyle={{ gap: SPACING.sm, paddingHorizontal: SPACING.lg }}>
+		<ScrollView
+			contentContainerStyle={{
+				gap: SPACING.sm,
+				paddingHorizontal: isNarrow ? SPACING.lg : SPACING.xl,
+			}}
+		>
 			<PeriodDigits match={match} fontSize={isShort ? DISPLAY_SIZE.xl : DISPLAY_SIZE.xxl} />
 			{countdown ? (
 				<TileRow actions={adjustActions} />

@@ -5,6 +5,7 @@ import { formatCurrentPeriod, joinDetails } from "@/domain/labels";
 import { findPeriodDurationSec, isPeriodPaused } from "@/domain/play/period-countdown";
 import { formatPeriodTimeLeft } from "@/domain/play/period-labels";
 import { usePeriodRemainingSec } from "@/hooks/play/use-period-remaining-sec";
+import { useLayout } from "@/hooks/use-layout";
 import { usePalette } from "@/hooks/use-palette";
 import type { Match } from "@/models/match";
 
@@ -25,13 +26,16 @@ export function PeriodTimeLeft({ match }: { match: Match }): ReactNode {
 	);
 }
 
-/** The subtitle of a play screen: "Period 2 of 3 · 11 min left". `label` replaces the period. */
-export function PeriodStatus({ match, label }: { match: Match; label?: string }): ReactNode {
+/** The subtitle of a play screen: "Period 2 of 3 · 11 min left". A narrow header has only the time. */
+export function PeriodStatus({ match }: { match: Match }): ReactNode {
 	const { t } = useTranslation();
+	const { isNarrow } = useLayout();
+	const period = formatCurrentPeriod(match, t);
+
+	if (findPeriodDurationSec(match) === null) return period;
 	return (
 		<>
-			{label ?? formatCurrentPeriod(match, t)}
-			{findPeriodDurationSec(match) !== null && " · "}
+			{!isNarrow && `${period} · `}
 			<PeriodTimeLeft match={match} />
 		</>
 	);

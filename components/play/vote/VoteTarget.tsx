@@ -13,12 +13,15 @@ import { CORNER, DISPLAY_SIZE, ICON_SIZE, SPACING } from "@/theme/tokens";
 
 interface VoteTargetProps {
 	score: TeamScore;
+	/** Both names have the same size, so that neither team looks favoured. */
+	opponentName: string;
 	pointsPerWin: number;
 	onPress: () => void;
 }
 
 export function VoteTarget({
 	score: { team, totalPoints },
+	opponentName,
 	pointsPerWin,
 	onPress,
 }: VoteTargetProps): ReactNode {
@@ -41,6 +44,7 @@ export function VoteTarget({
 		>
 			<FittedText
 				text={team.name}
+				siblingText={opponentName}
 				maxFontSize={isTablet ? DISPLAY_SIZE.xxl : DISPLAY_SIZE.xl}
 				colour={colour}
 				isCentred
