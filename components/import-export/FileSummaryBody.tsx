@@ -10,15 +10,16 @@ interface FileSummaryBodyProps {
 	contents: ReactNode;
 }
 
-/** The body of a screen that describes a file. It is shorter than a tablet, so it is centred there. */
+/** The body of a screen that describes a file: centred on a tablet, in two columns on a landscape phone. */
 export function FileSummaryBody({ children, contents }: FileSummaryBodyProps): ReactNode {
 	const { isTablet, isLandscape } = useLayout();
+	const isLandscapePhone = isLandscape && !isTablet;
 	return (
 		<ScrollBody
-			isSingleColumn={!isLandscape}
+			isSingleColumn={!isLandscapePhone}
 			contentContainerStyle={isTablet && { justifyContent: "center" }}
 		>
-			{isLandscape ? (
+			{isLandscapePhone ? (
 				<Columns first={children} second={contents} />
 			) : (
 				<>

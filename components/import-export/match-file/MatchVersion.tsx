@@ -21,8 +21,8 @@ export function MatchVersion({ match, showsUpdateTime }: MatchVersionProps): Rea
 	const { t } = useTranslation();
 	const language = useLanguage();
 	return (
-		<Panel accessible style={{ gap: SPACING.sm }}>
-			<View>
+		<Panel accessible style={{ gap: SPACING.xs, padding: SPACING.xs }}>
+			<View style={{ paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm }}>
 				<AppText variant="headlineMedium">{match.title}</AppText>
 				<AppText variant="bodyMedium" isMuted>
 					{joinDetails([
@@ -31,16 +31,16 @@ export function MatchVersion({ match, showsUpdateTime }: MatchVersionProps): Rea
 						match.venue,
 					])}
 				</AppText>
+				{showsUpdateTime && (
+					<AppText variant="bodyMedium" isMuted>
+						{t("matchFile.updated", {
+							date: formatShortDate(match.updatedAt, language),
+							time: formatTimeOfDay(match.updatedAt, language),
+						})}
+					</AppText>
+				)}
 			</View>
 			<MatchScoreBar match={match} />
-			{showsUpdateTime && (
-				<AppText variant="bodyMedium" isMuted>
-					{t("matchFile.updated", {
-						date: formatShortDate(match.updatedAt, language),
-						time: formatTimeOfDay(match.updatedAt, language),
-					})}
-				</AppText>
-			)}
 		</Panel>
 	);
 }
