@@ -18,8 +18,8 @@ export const results: typeof english = {
 		changeCount_one: "{{count}} renversement",
 		changeCount_other: "{{count}} renversements",
 		largestLead_zero: "Jamais en tête",
-		largestLead_one: "{{count}} point d’avance",
-		largestLead_other: "Jusqu’à {{count}} points d’avance",
+		largestLead_one: "Avance max.\u00a0: {{count}}",
+		largestLead_other: "Avance max.\u00a0: {{count}}",
 		penalty: "Point dû aux fautes de l’autre équipe",
 		summary: "Score après chaque vote et pénalité\u00a0: {{scores}}",
 		score: "{{first}} à {{second}}",
@@ -42,11 +42,10 @@ export const results: typeof english = {
 		clearBody_other:
 			"{{count}} impros seront supprimées définitivement. Les matchs sont conservés.",
 		emptyTitle: "Pas encore d’impro",
-		emptyBody: "Chaque impro rapide que vous chronométrez est conservée ici, jour par jour.",
+		emptyBody: "Vos impros rapides chronométrées sont conservées ici, jour par jour.",
 		matchHistory: "Historique des matchs",
 		noMatchesTitle: "Aucun match terminé",
-		noMatchesBody:
-			"Après la sirène finale, chaque match est conservé ici avec son score et sa feuille de match.",
+		noMatchesBody: "Vos matchs terminés sont conservés ici, avec leur feuille de match.",
 	},
 	season: {
 		allTime: "Toutes saisons",

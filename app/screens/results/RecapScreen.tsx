@@ -14,7 +14,7 @@ import { MenuButton } from "@/components/ui/buttons/MenuButton";
 import { Columns } from "@/components/ui/Columns";
 import { useLanguage } from "@/contexts/language-context";
 import { useAppState, useAppStore } from "@/contexts/store-context";
-import { formatLongDate } from "@/domain/dates";
+import { formatLongDate, formatShortDate } from "@/domain/dates";
 import { listPeriods } from "@/domain/match-queries";
 import { useMatchExport } from "@/hooks/import-export/use-match-export";
 import { useMatchMenuItems } from "@/hooks/programme/use-match-menu-items";
@@ -26,7 +26,7 @@ export function RecapScreen({ match }: { match: Match }): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const language = useLanguage();
-	const { isTwoColumn, isShort } = useLayout();
+	const { isTwoColumn, isShort, isNarrow } = useLayout();
 	const exportMatch = useMatchExport(match);
 	const activeExport = useAppState((state) => state.activeExport);
 	const { setupItem, sendItem, duplicateItem, deleteItem } = useMatchMenuItems(match);
@@ -37,7 +37,9 @@ export function RecapScreen({ match }: { match: Match }): ReactNode {
 	return (
 		<ScreenLayout
 			title={match.title}
-			subtitle={formatLongDate(match.date, language)}
+			subtitle={
+				isNarrow ? formatShortDate(match.date, language) : formatLongDate(match.date, language)
+			}
 			headerActions={
 				<>
 					<AudienceButton matchId={match.id} />

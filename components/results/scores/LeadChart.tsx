@@ -20,7 +20,7 @@ import type { Team } from "@/models/team";
 import { CORNER, SPACING } from "@/theme/tokens";
 import { formatStepPoints, LeadColumn, PENALTY_MARK } from "./LeadColumn";
 
-const PLOT_HEIGHT = { phone: 164, tablet: 176 };
+const PLOT_HEIGHT = { short: 144, regular: 172 };
 /** The characters that fit across the plot on a small phone, with one between two labels. */
 const MAX_LABEL_CHARACTER_COUNT = 42;
 /** Room for the name of a period that has one step, such as overtime. */
@@ -59,7 +59,7 @@ export function LeadChart({
 }): ReactNode {
 	const { t } = useTranslation();
 	const palette = usePalette();
-	const { isTablet } = useLayout();
+	const { isShort } = useLayout();
 	const progress = useSharedValue(isAnimated ? 0 : 1);
 	useEffect(() => progress.set(withTiming(1, ENTRANCE)), [progress]);
 	const steps = listScoreSteps(match);
@@ -89,7 +89,7 @@ export function LeadChart({
 				style={{
 					flexDirection: "row",
 					gap: SPACING.xs,
-					height: isTablet ? PLOT_HEIGHT.tablet : PLOT_HEIGHT.phone,
+					height: isShort ? PLOT_HEIGHT.short : PLOT_HEIGHT.regular,
 				}}
 			>
 				{periodGroups.map(({ period, periodSteps }) => (
