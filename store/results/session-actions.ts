@@ -21,7 +21,7 @@ export function deleteSession(store: AppStore, session: SessionRecord): void {
 		subjectId: SESSIONS_SUBJECT_ID,
 		undo: () =>
 			store.setState((state) => ({
-				sessionsByMonth: sessionHistory.addSessions(state.sessionsByMonth, [session]),
+				sessionsByMonth: sessionHistory.addSession(state.sessionsByMonth, session),
 			})),
 	});
 }
