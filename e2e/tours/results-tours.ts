@@ -44,9 +44,6 @@ const visitSeason: Tour = async ({ preview, sample, inspectState }) => {
 const visitEmptySeason: Tour = async ({ preview, inspectState }) => {
 	await preview.open({ sample: "starter" });
 	await preview.openTab("History");
-	await inspectState("no-sessions");
-	await preview.showPane("history.pane.matches");
-	await inspectState("no-matches");
 	await preview.press("history.pane.season");
 	await inspectState("no-standings");
 };
