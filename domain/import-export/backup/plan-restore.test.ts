@@ -93,6 +93,29 @@ describe("planRestore", () => {
 		expect(plan.data.quickOptions.categoryId).toBe("local");
 	});
 
+	it("maps an excluded category to the local category with the same name", () => {
+		const plan = planRoundTrip(
+			{
+				categories: [createTestCategory()],
+				quickOptions: { ...DEFAULT_QUICK_OPTIONS, excludedCategoryIds: ["sung"] },
+			},
+			{ categories: [createTestCategory({ id: "local" })] },
+		);
+
+		expect(plan.data.quickOptions.excludedCategoryIds).toEqual(["local"]);
+	});
+
+	it("keeps the local version of a group that differs", () => {
+		const localGroup = createTestGroup({ playerNames: ["Léo"] });
+
+		const plan = planRoundTrip(
+			{ playerGroups: [createTestGroup()] },
+			{ playerGroups: [localGroup] },
+		);
+
+		expect(plan.data.playerGroups).toEqual([localGroup]);
+	});
+
 	it("maps recentThemeIds to the local themes with the same text", () => {
 		const plan = planRoundTrip(
 			{ themes: [createTestTheme()], recentThemeIds: ["theme-1"] },

@@ -72,6 +72,14 @@ describe("Restore a backup", () => {
 		expect(screen.getByText("+2")).toBeOnTheScreen();
 	});
 
+	it("labels a collection that the restore does not change", async () => {
+		await pickBackupFile(
+			formatBackup({ ...EMPTY_STORED_DATA, themes: createTestThemes(1) }, {}, TEST_NOW_MS),
+		);
+
+		expect(screen.getByText("No change")).toBeOnTheScreen();
+	});
+
 	it("writes nothing before Restore is pressed", async () => {
 		const device = await pickBackupFile(BACKUP_TEXT);
 

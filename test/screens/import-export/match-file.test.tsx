@@ -37,7 +37,7 @@ describe("Send this match", () => {
 		expect(screen.getByText(/^This file holds 2 unplayed cards/)).toBeOnTheScreen();
 	});
 
-	it("shares a .kazoo file, with the notes only once they are ticked", async () => {
+	it("shares a .kazoo file, with the notes only once they are switched on", async () => {
 		const device = await openSendScreen(FINISHED_MATCH);
 
 		await pressControls("Share the file", "Include my private notes", "Share the file");
