@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { ScrollView, View } from "react-native";
-import { useLayout } from "@/hooks/use-layout";
 import { usePalette } from "@/hooks/use-palette";
+import { useWindowClass } from "@/hooks/use-window-class";
 import type { IconName } from "@/theme/font-assets";
 import { CORNER, ICON_SIZE, MAX_WIDTH, SPACING } from "@/theme/tokens";
 import { AppIcon } from "./AppIcon";
@@ -18,7 +18,7 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, body, children }: EmptyStateProps): ReactNode {
 	const palette = usePalette();
-	const { isShort, isLandscape } = useLayout();
+	const { isShort, isLandscape } = useWindowClass();
 	// On a landscape phone, the icon would push the actions out of view.
 	const hasRoomForIcon = !(isShort && isLandscape);
 	return (
