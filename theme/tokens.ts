@@ -3,7 +3,7 @@ export const SPACING = { hair: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as cons
 
 export const CORNER = { md: 10, lg: 16, xl: 24, pill: 28 } as const;
 
-export const CONTROL_HEIGHT = { regular: 48, main: 56, row: 64, tile: 72 } as const;
+export const CONTROL_HEIGHT = { regular: 48, main: 56, row: 64 } as const;
 
 export const ICON_SIZE = { xs: 16, sm: 20, md: 24, lg: 32, xl: 44 } as const;
 
