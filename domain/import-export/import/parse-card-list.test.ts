@@ -92,6 +92,10 @@ describe("parseCardList with each kind of source", () => {
 			),
 		]),
 		[
+			"a name and a number before each line",
+			"Impro 1 : M - Low tide - ill. - L - 3 min\nImpro 2 - C - Room 13 - 2 - Sung - 2:30",
+		],
+		[
 			"a colon after the nature",
 			"Mixte : Low tide, ill., Libre, 3 min\nComparée\u00a0: Room 13, 2 / éq., Sung, 2:30",
 		],
@@ -109,7 +113,7 @@ describe("parseCardList with each kind of source", () => {
 		],
 		[
 			"labelled blocks with a blank line after each line",
-			"Card 1\n\nType: Mixed\n\nTheme: Low tide\n\nCard 2\n\nType: Compared\n\nTheme: Room 13\n\nPlayers: 2\n\nStyle: Sung\n\nTime: 2:30",
+			"Card 1\n\nType: Mixed\n\nTheme: Low tide\n\nCard 2\n\nType: Compared\n\nTheme: Room 13\n\nNo. of players: 2\n\nStyle: Sung\n\nTime: 2:30",
 		],
 		[
 			"labelled blocks under their titles",
@@ -193,6 +197,15 @@ describe("parseCardList with each kind of source", () => {
 
 		expect(parseCardList(text, []).refusedRows).toMatchObject([
 			{ rowNumber: 1, reason: "extra_cells" },
+		]);
+	});
+
+	it("does not refuse the cards under a title that has their separator", () => {
+		const text = "Final - 16 January\nM - Fog - 3 min\nC - Dawn - 2 min";
+
+		expect(parseContents(text).slice(-2)).toMatchObject([
+			{ themeText: "Fog", durationsSec: [180] },
+			{ themeText: "Dawn", durationsSec: [120] },
 		]);
 	});
 

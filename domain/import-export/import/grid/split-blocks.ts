@@ -39,8 +39,12 @@ function listFieldLines(text: string): GridRow[] {
 	});
 }
 
+function guessLabel(header: string): HeaderLabel | null {
+	return getHeaderLabel(header) ?? inferHeaderLabel(header);
+}
+
 /** A nature needs no label. */
-function parseField(text: string, getLabel = inferHeaderLabel): Field | null {
+function parseField(text: string, getLabel = guessLabel): Field | null {
 	const [, header = "", value = ""] = LABELLED_TEXT.exec(text) ?? [];
 	const label = header === "" ? null : getLabel(header);
 	if (label) return { label, header, value };

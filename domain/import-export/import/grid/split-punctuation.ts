@@ -1,6 +1,6 @@
 import { isHeading } from "../cells/headings";
 import { parseNature } from "../cells/parse-cells";
-import { hasMajority } from "../majority";
+import { getMedian, hasMajority } from "../majority";
 import { isDurationValue } from "../table/column-predicates";
 import { type Grid, type GridRow, listDataRows } from "./grid";
 import { listItems } from "./split-lines";
@@ -46,10 +46,7 @@ function selectSeparator(lines: readonly string[]): RegExp {
 /** A separator in a title moves the duration to the right of the other rows' durations. */
 function refuseShiftedRows(rows: readonly GridRow[]): GridRow[] {
 	const durationIndexes = rows.map((row) => row.cells.map(isDurationWithUnit).lastIndexOf(true));
-	const sortedIndexes = durationIndexes
-		.filter((index) => index !== -1)
-		.sort((first, second) => first - second);
-	const medianIndex = sortedIndexes[Math.floor(sortedIndexes.length / 2)] ?? -1;
+	const medianIndex = getMedian(durationIndexes.filter((index) => index !== -1)) ?? -1;
 	return rows.map((row, rowIndex) =>
 		(durationIndexes[rowIndex] ?? -1) > medianIndex
 			? { ...row, exclusion: row.exclusion ?? "extra_cells" }
