@@ -10,13 +10,15 @@ import { AppText } from "./text/AppText";
 interface EmptyStateProps {
 	/** Without an icon, the content is at the top, where an open keyboard does not cover it. */
 	icon?: IconName;
+	/** Gives the icon the error tint. */
+	isError?: boolean;
 	title: string;
 	body: string;
 	/** The actions that fill the screen. */
 	children?: ReactNode;
 }
 
-export function EmptyState({ icon, title, body, children }: EmptyStateProps): ReactNode {
+export function EmptyState({ icon, isError, title, body, children }: EmptyStateProps): ReactNode {
 	const palette = usePalette();
 	const { isShort, isLandscape } = useWindowClass();
 	// On a landscape phone, the icon would push the actions out of view.
@@ -46,10 +48,14 @@ export function EmptyState({ icon, title, body, children }: EmptyStateProps): Re
 							padding: SPACING.lg,
 							marginBottom: SPACING.sm,
 							borderRadius: CORNER.xl,
-							backgroundColor: palette.primaryContainer,
+							backgroundColor: isError ? palette.errorContainer : palette.primaryContainer,
 						}}
 					>
-						<AppIcon name={icon} colour={palette.primary} size={ICON_SIZE.xl} />
+						<AppIcon
+							name={icon}
+							colour={isError ? palette.error : palette.primary}
+							size={ICON_SIZE.xl}
+						/>
 					</View>
 				)}
 				<AppText role="heading" variant="headlineMedium" isCentred>

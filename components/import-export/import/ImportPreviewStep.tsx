@@ -37,11 +37,12 @@ export function ImportPreviewStep({
 }: ImportPreviewStepProps): ReactNode {
 	const { t } = useTranslation();
 	const { isTwoColumn, isLandscape, isNarrow, gutter } = useLayout();
-	// On an upright tablet the grid needs the whole width.
-	const isSideBySide = isTwoColumn && isLandscape;
-	const palette = usePalette();
-	const pageStyle = usePageStyle();
 	const { table } = preview.list;
+	const isPlainList = table.roles.length === 1;
+	// On an upright tablet the grid needs the whole width.
+	const isSideBySide = isTwoColumn && isLandscape && !isPlainList;
+	const palette = usePalette();
+	const pageStyle = usePageStyle(isPlainList);
 	const { headline, omissions, limitMessage, warning, confirmLabel, rows } = describePreview(
 		preview,
 		t,

@@ -62,6 +62,7 @@ export function ImportResultStep({
 		>
 			<EmptyState
 				icon={hasSaveFailed ? "content-save-alert-outline" : "check-bold"}
+				isError={hasSaveFailed}
 				title={title}
 				body={body}
 			/>

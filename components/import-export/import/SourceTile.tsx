@@ -28,7 +28,7 @@ export function SourceTile({
 				flexBasis: MIN_TILE_WIDTH,
 				gap: SPACING.md,
 				padding: SPACING.md,
-				borderRadius: CORNER.lg,
+				borderRadius: CORNER.md,
 				backgroundColor: palette.raised,
 			}}
 		>

@@ -71,7 +71,7 @@ export const fileImport = {
 			fromText: "Paste a list",
 			textHint:
 				"One theme per line, or cells copied from a spreadsheet. Categories can come with their rules.",
-			example: "The spare key\nBreakfast at midnight\n…",
+			example: "For example:\nThe spare key\nBreakfast at midnight",
 			fileHint: "Spreadsheet, CSV, text or JSON",
 			nothingNew: "No new theme",
 			section: {
@@ -104,8 +104,8 @@ export const fileImport = {
 				completedCategories_one: "{{count}} category completed",
 				completedCategories_other: "{{count}} categories completed",
 			},
-			bankSize_one: "Your bank now holds {{count}} theme.",
-			bankSize_other: "Your bank now holds {{count}} themes.",
+			bankSize_one: "Your bank now holds {{count, number}}\u00a0theme.",
+			bankSize_other: "Your bank now holds {{count, number}}\u00a0themes.",
 			notSaved: "Not saved yet",
 			notSavedBody:
 				"You can use your list for now, but it will be lost when Kazoo closes. Free some space on this device, then try again.",
@@ -114,7 +114,7 @@ export const fileImport = {
 			title: "Add my cards",
 			fromText: "Paste your cards",
 			textHint: "From a spreadsheet, a note or MonPacing, with the columns in any order.",
-			example: "Mixed, The spare key, 3 min\nCompared, Low tide, 2:30\n…",
+			example: "For example:\nMixed, The spare key, 3 min\nCompared, Low tide, 2:30",
 			fileHint: "Spreadsheet, CSV, text or MonPacing",
 			startEmpty: "Start an empty programme",
 			startEmptyHint: "Write your cards one by one",
@@ -150,7 +150,7 @@ export const fileImport = {
 			title: "Import a team",
 			fromText: "Paste the names",
 			textHint: "One player per line, or cells copied from a spreadsheet.",
-			example: "Camille\nNoor\n…",
+			example: "For example:\nCamille\nNoor",
 			fileHint: "Spreadsheet, CSV, text or MonPacing",
 			nothingNew: "No player",
 			headline_one: "{{count}} player",

@@ -56,14 +56,14 @@ export const fileImport: typeof english = {
 		ambiguousNotes_other:
 			"Dans {{count}} lignes, dont «\u00a0{{text}}\u00a0», les mots après le tiret sont lus comme une note. S’ils font partie du thème, importez plutôt le fichier exporté par MonPacing.",
 		reason: {
-			theme_too_long: "le thème dépasse {{theme}} caractères",
-			category_too_long: "la catégorie dépasse {{categoryName}} caractères",
-			rule_too_long: "la règle dépasse {{categoryRule, number}} caractères",
-			name_too_long: "le nom dépasse {{personName}} caractères",
+			theme_too_long: "le thème dépasse {{theme}}\u00a0caractères",
+			category_too_long: "la catégorie dépasse {{categoryName}}\u00a0caractères",
+			rule_too_long: "la règle dépasse {{categoryRule, number}}\u00a0caractères",
+			name_too_long: "le nom dépasse {{personName}}\u00a0caractères",
 			invalid_duration: "la durée par défaut ne s’écrit pas comme 3\u00a0min",
 			invalid_player_count: "le minimum de joueurs n’est pas un nombre jusqu’à {{maxPlayerCount}}",
 			unknown_label: "elle n’a pas d’intitulé connu, comme «\u00a0Thème\u00a0:\u00a0»",
-			missing_theme: "elle ne contient pas de thème",
+			missing_theme: "elle n’a pas de thème",
 			unclosed_quote: "un guillemet n’est pas fermé",
 			extra_cells: "elle a plus de cellules que le tableau n’a de colonnes",
 			above_table: "elle se trouve au-dessus du tableau",
@@ -73,7 +73,7 @@ export const fileImport: typeof english = {
 			fromText: "Collez une liste",
 			textHint:
 				"Un thème par ligne, ou des cellules d’un tableur. Les catégories peuvent venir avec leurs règles.",
-			example: "La clé du voisin\nMarée basse\n…",
+			example: "Par exemple\u00a0:\nLa clé du voisin\nMarée basse",
 			fileHint: "Tableur, CSV, texte ou JSON",
 			nothingNew: "Aucun nouveau thème",
 			section: {
@@ -106,8 +106,8 @@ export const fileImport: typeof english = {
 				completedCategories_one: "{{count}} catégorie complétée",
 				completedCategories_other: "{{count}} catégories complétées",
 			},
-			bankSize_one: "Votre banque compte maintenant {{count}} thème.",
-			bankSize_other: "Votre banque compte maintenant {{count}} thèmes.",
+			bankSize_one: "Votre banque compte maintenant {{count, number}}\u00a0thème.",
+			bankSize_other: "Votre banque compte maintenant {{count, number}}\u00a0thèmes.",
 			notSaved: "Pas encore enregistré",
 			notSavedBody:
 				"Votre liste est utilisable pour l’instant, mais sera perdue à la fermeture de Kazoo. Libérez de l’espace sur cet appareil, puis réessayez.",
@@ -116,9 +116,10 @@ export const fileImport: typeof english = {
 			title: "Ajouter mes cartons",
 			fromText: "Collez vos cartons",
 			textHint: "Depuis un tableur, une note ou MonPacing. L’ordre des colonnes est libre.",
-			example: "Mixte, La clé du voisin, 3 min\nComparée, Marée basse, 2 min 30\n…",
-			fileHint: "Tableur, CSV, texte ou MonPacing",
-			startEmpty: "Partir d’un programme vide",
+			example:
+				"Par exemple\u00a0:\nMixte, La clé du voisin, 3 min\nComparée, Marée basse, 2 min 30",
+			fileHint: "Tableur, texte, MonPacing",
+			startEmpty: "Programme vide",
 			startEmptyHint: "Écrivez vos cartons un à un",
 			nothingNew: "Aucun nouveau carton",
 			headline_one: "{{cardCount}} en {{count}}\u00a0période",
@@ -135,14 +136,14 @@ export const fileImport: typeof english = {
 				duration:
 					"«\u00a0{{text}}\u00a0» n’est pas une durée. Le carton est à la discrétion de l’arbitre, et sa note garde ces mots.",
 				players:
-					"«\u00a0{{text}}\u00a0» dépasse {{playersLabel}} caractères. Le nombre de joueurs est illimité, et la note garde ces mots.",
+					"«\u00a0{{text}}\u00a0» dépasse {{playersLabel}}\u00a0caractères. Le nombre de joueurs est illimité, et la note garde ces mots.",
 				category:
-					"«\u00a0{{text}}\u00a0» dépasse {{categoryName}} caractères. Le carton est libre, et sa note garde ces mots.",
+					"«\u00a0{{text}}\u00a0» dépasse {{categoryName}}\u00a0caractères. Le carton est libre, et sa note garde ces mots.",
 				period:
 					"«\u00a0{{text}}\u00a0» n’est pas une période de 1 à {{maxPeriod}}. Le carton suit le précédent, et sa note garde ces mots.",
 				misplacedDuration:
 					"«\u00a0{{text}}\u00a0» ressemble à une durée dans une autre colonne. Il manque peut-être une cellule ou un séparateur.",
-				note: "La note est coupée à {{note}} caractères.",
+				note: "La note est coupée à {{note}}\u00a0caractères.",
 			},
 			otherWarnings_one: "{{count}} autre cellule est signalée dans la liste.",
 			otherWarnings_other: "{{count}} autres cellules sont signalées dans la liste.",
@@ -155,8 +156,8 @@ export const fileImport: typeof english = {
 			title: "Importer une équipe",
 			fromText: "Collez les noms",
 			textHint: "Un joueur par ligne, ou des cellules d’un tableur.",
-			example: "Camille\nNoor\n…",
-			fileHint: "Tableur, CSV, texte ou MonPacing",
+			example: "Par exemple\u00a0:\nCamille\nNoor",
+			fileHint: "Tableur, texte, MonPacing",
 			nothingNew: "Aucun joueur",
 			headline_one: "{{count}} joueur",
 			headline_other: "{{count}} joueurs",
@@ -176,7 +177,7 @@ export const fileImport: typeof english = {
 			too_many_rows:
 				"Cette liste dépasse {{rowCount, number}} lignes. Découpez-la, et importez une partie à la fois.",
 			too_wide:
-				"Une ligne de cette liste dépasse {{columnCount}} colonnes ou {{lineLength, number}} caractères. Mettez chaque élément sur sa propre ligne.",
+				"Une ligne de cette liste dépasse {{columnCount}} colonnes ou {{lineLength, number}}\u00a0caractères. Mettez chaque élément sur sa propre ligne.",
 			unreadable:
 				"Impossible d’ouvrir le fichier. Téléchargez-le sur cet appareil, puis réessayez.",
 			not_utf8:
