@@ -10,47 +10,32 @@ import {
 import type { ButtonAction } from "@/hooks/button-action";
 import { usePeriodMoveItems } from "@/hooks/programme/use-card-menus";
 import type { Match } from "@/models/match";
-import { discardCard, revealCard, swapStartingTeam, tossPuck } from "@/store/play/play-actions";
+import { discardCard, revealCard, swapStartingTeam } from "@/store/play/play-actions";
 import { useEndDialogs } from "./use-end-dialogs";
 import { usePlayCard } from "./use-play-card";
 
-export interface BoardActions {
+interface BoardActions {
 	/** Reveal, Play, or End period once the deck is empty. */
 	primary: ButtonAction;
 	secondary: (ButtonAction & { isDisabled?: boolean })[];
-	tools: ButtonAction[];
 	/** Set while a compared card is revealed. */
 	swap?: ButtonAction;
 }
 
-/** The actions between two cards. `showToss` displays a toss whose result is already stored. */
-export function useBoardActions(match: Match, showToss: () => void): BoardActions {
+/** The actions between two cards. */
+export function useBoardActions(match: Match): BoardActions {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const { showMenu } = useSheets();
-	const { confirmEndPeriod } = useEndDialogs(match);
+	const { confirmEndPeriod } = useEndDialogs(match.id);
 	const playCard = usePlayCard(match);
 	const listMoveItems = usePeriodMoveItems(match);
 	const matchId = match.id;
 	const card = findRevealedCard(match);
 
-	const toss: ButtonAction = {
-		label: t("puck.title"),
-		icon: "hockey-puck",
-		onPress: () => {
-			tossPuck(store, matchId);
-			showToss();
-		},
-	};
-	const endPeriod: ButtonAction = {
-		label: t("board.endPeriod"),
-		icon: "flag-checkered",
-		onPress: confirmEndPeriod,
-	};
-
 	if (!card && listDeckCards(match).length === 0) {
-		const label = isInLastPeriod(match) ? t("board.endMatch") : endPeriod.label;
-		return { primary: { ...endPeriod, label }, secondary: [], tools: [toss] };
+		const label = t(isInLastPeriod(match) ? "board.endMatch" : "board.endPeriod");
+		return { primary: { label, icon: "flag-checkered", onPress: confirmEndPeriod }, secondary: [] };
 	}
 	if (!card) {
 		return {
@@ -60,7 +45,6 @@ export function useBoardActions(match: Match, showToss: () => void): BoardAction
 				onPress: () => revealCard(store, matchId),
 			},
 			secondary: [],
-			tools: [toss, endPeriod],
 		};
 	}
 
@@ -87,7 +71,6 @@ export function useBoardActions(match: Match, showToss: () => void): BoardAction
 			onPress: () => playCard(card),
 		},
 		secondary: [discard, { ...move, isDisabled: moveItems.length === 0 }],
-		tools: [toss, endPeriod],
 		swap: card.nature === "compared" ? swap : undefined,
 	};
 }

@@ -16,7 +16,7 @@ export function useBoardMenu(match: Match, extraItems: MenuRequest["items"]): Me
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const { showDialog } = useSheets();
-	const { confirmEndMatch } = useEndDialogs(match);
+	const { confirmEndMatch } = useEndDialogs(match.id);
 	const undoAction = useUndoAction(match.id);
 
 	const selectSource = (state: AppState): unknown => state.matchesById[match.id];

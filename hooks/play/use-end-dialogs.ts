@@ -8,7 +8,6 @@ import {
 	type RemainingCardsPolicy,
 } from "@/domain/play/lifecycle";
 import { calculateResult } from "@/domain/results/scores";
-import type { Match } from "@/models/match";
 import { endPeriod, finishMatch, playOvertime } from "@/store/play/lifecycle-actions";
 
 interface EndDialogs {
@@ -17,12 +16,15 @@ interface EndDialogs {
 	confirmEndMatch: () => void;
 }
 
-export function useEndDialogs(match: Match): EndDialogs {
+/** Each function reads the match when it is called, so that a change does not render its button again. */
+export function useEndDialogs(matchId: string): EndDialogs {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const { showDialog } = useSheets();
 
 	function confirmEndMatch(): void {
+		const match = store.getState().matchesById[matchId];
+		if (!match) return;
 		const { isDraw, leading, trailing } = calculateResult(match);
 		const score = `${leading.totalPoints}–${trailing.totalPoints}`;
 		const unplayedCount = match.cards.filter(isUnplayedCard).length;
@@ -34,12 +36,12 @@ export function useEndDialogs(match: Match): EndDialogs {
 		const finishAction: DialogAction = {
 			label: t(isDraw ? "board.finishAsDraw" : "board.endMatch"),
 			variant: "filled",
-			onPress: () => finishMatch(store, match.id),
+			onPress: () => finishMatch(store, matchId),
 		};
 		const overtimeAction: DialogAction = {
 			label: t("board.playOvertime"),
 			variant: "tonal",
-			onPress: () => playOvertime(store, match.id),
+			onPress: () => playOvertime(store, matchId),
 		};
 		showDialog({
 			title: t("board.endMatchTitle"),
@@ -49,10 +51,17 @@ export function useEndDialogs(match: Match): EndDialogs {
 	}
 
 	function confirmEndPeriod(): void {
+		const match = store.getState().matchesById[matchId];
+		if (!match) return;
+		if (isInLastPeriod(match)) {
+			confirmEndMatch();
+			return;
+		}
+
 		const remainingCount = listRemainingCards(match).length;
 		const title = t("board.endPeriodTitle", { period: match.currentPeriod });
 		const applyPolicy = (policy: RemainingCardsPolicy) => (): void =>
-			endPeriod(store, match.id, policy);
+			endPeriod(store, matchId, policy);
 
 		if (remainingCount === 0) {
 			showDialog({
@@ -86,8 +95,5 @@ export function useEndDialogs(match: Match): EndDialogs {
 		});
 	}
 
-	return {
-		confirmEndPeriod: isInLastPeriod(match) ? confirmEndMatch : confirmEndPeriod,
-		confirmEndMatch,
-	};
+	return { confirmEndPeriod, confirmEndMatch };
 }

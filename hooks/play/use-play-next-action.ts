@@ -17,24 +17,27 @@ export function usePlayNextAction(match: Match): ButtonAction | null {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const { showMenu } = useSheets();
-	const cards = listPlayNextCandidates(match);
+	const matchId = match.id;
 
+	// Reads the match when it is called, so that a change does not render the button again.
 	function showCards(): void {
+		const latestMatch = store.getState().matchesById[matchId];
+		if (!latestMatch) return;
 		showMenu({
 			title: t("board.playNext"),
-			items: cards.map((card) => ({
+			items: listPlayNextCandidates(latestMatch).map((card) => ({
 				label: formatCardTheme(card, t),
 				details: joinDetails([
 					formatCardDuration(card, t),
 					t(`card.nature.${card.nature}`),
 					card.categoryName,
-					formatPeriodName(match, card.period, t),
+					formatPeriodName(latestMatch, card.period, t),
 				]),
-				onPress: () => playCardNext(store, match.id, card.id),
+				onPress: () => playCardNext(store, matchId, card.id),
 			})),
 		});
 	}
 
-	if (cards.length === 0) return null;
+	if (listPlayNextCandidates(match).length === 0) return null;
 	return { label: t("board.playNext"), icon: "arrow-collapse-up", onPress: showCards };
 }

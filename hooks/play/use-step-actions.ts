@@ -5,6 +5,7 @@ import type { ButtonAction } from "@/hooks/button-action";
 import { useStarMenu } from "@/hooks/results/use-star-menu";
 import type { Match } from "@/models/match";
 import { useBoardActions } from "./use-board-actions";
+import { useBoardTools } from "./use-board-tools";
 import { useFoulAction } from "./use-foul-action";
 import { useTurnActions } from "./use-turn-actions";
 import { useVoteActions } from "./use-vote-actions";
@@ -29,7 +30,8 @@ export function useStepActions(
 	{ showToss, showFoulForm, showThemeForm }: StepHandlers,
 ): StepActions {
 	const { t } = useTranslation();
-	const boardActions = useBoardActions(match, showToss);
+	const boardActions = useBoardActions(match);
+	const tools = useBoardTools(match, showToss);
 	const turnActions = useTurnActions(match);
 	const { createTeamAction, drawAction } = useVoteActions(match.id);
 	const showStarMenu = useStarMenu(match);
@@ -52,7 +54,7 @@ export function useStepActions(
 	}
 	if (match.phase) return { ...turnActions, tools: [foulAction, ...turnActions.tools] };
 
-	const { primary, secondary, tools, swap } = boardActions;
+	const { primary, secondary, swap } = boardActions;
 	const card = findRevealedCard(match);
 	return {
 		primary: card && isBlankCard(card) ? { ...primary, onPress: showThemeForm } : primary,

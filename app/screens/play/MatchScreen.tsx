@@ -3,6 +3,7 @@ import { useTranslation } from "react-i18next";
 import { ProgrammeScreen } from "@/app/screens/programme/ProgrammeScreen";
 import { RecapScreen } from "@/app/screens/results/RecapScreen";
 import { RetainedScreen } from "@/components/layout/RetainedScreen";
+import { BoardMatchContext } from "@/contexts/board-match-context";
 import { findRevealedCard } from "@/domain/match-queries";
 import { calculateScores } from "@/domain/results/scores";
 import { useElapsedTurnDismissal } from "@/hooks/play/use-elapsed-turn-dismissal";
@@ -34,8 +35,10 @@ export function MatchScreen({ match }: { match: Match }): ReactNode {
 	if (status === "draft") return <ProgrammeScreen match={match} />;
 	if (status === "finished") return <RecapScreen match={match} />;
 	return (
-		<RetainedScreen replacement={renderPhaseScreen(match)}>
-			<BoardScreen match={match} />
-		</RetainedScreen>
+		<BoardMatchContext value={match}>
+			<RetainedScreen replacement={renderPhaseScreen(match)}>
+				<BoardScreen />
+			</RetainedScreen>
+		</BoardMatchContext>
 	);
 }

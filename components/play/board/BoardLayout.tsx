@@ -8,83 +8,69 @@ import type { ScreenHeaderProps } from "@/components/layout/ScreenHeader";
 import { ScrollBody } from "@/components/layout/ScrollBody";
 import { SidePanel } from "@/components/layout/SidePanel";
 import { MatchLog } from "@/components/play/log/MatchLog";
-import { CompactScoreboard } from "@/components/results/scores/CompactScoreboard";
-import { Scoreboard } from "@/components/results/scores/Scoreboard";
 import { Panel } from "@/components/ui/Panel";
+import { useBoardMatch } from "@/contexts/board-match-context";
 import { useLayout } from "@/hooks/use-layout";
-import type { Match } from "@/models/match";
 import { SPACING } from "@/theme/tokens";
+import { BoardCard } from "./BoardCard";
+import { BoardScore } from "./BoardScore";
+import { BoardTools } from "./BoardTools";
+import { CardActions } from "./CardActions";
 
-/** In portrait, a card as tall as its column would lose the shape of a card. */
-const PORTRAIT_CARD_HEIGHT = 620;
-
-interface BoardLayoutProps extends ScreenHeaderProps {
-	match: Match;
-	/** The deck or the revealed card. */
-	children: ReactNode;
-	cardActions: ReactNode;
-	boardActions: ReactNode;
+function BoardLog(): ReactNode {
+	return <MatchLog match={useBoardMatch()} />;
 }
 
-/** A phone stacks score, card and actions. A tablet puts the card beside the score and the log. */
-export function BoardLayout({
-	match,
-	children,
-	cardActions,
-	boardActions,
-	...headerProps
-}: BoardLayoutProps): ReactNode {
-	const { isTablet, isTwoColumn, isShort, isLandscape } = useLayout();
+/**
+ * A phone stacks score, card and actions. A tablet puts the card beside the log, with the score
+ * above the log in landscape, and above both in portrait.
+ */
+export function BoardLayout(headerProps: ScreenHeaderProps): ReactNode {
+	const { isTablet, isTwoColumn, isLandscape, gutter } = useLayout();
 
 	if (!(isTablet && isTwoColumn)) {
 		return (
 			<MainPaneLayout
 				{...headerProps}
-				above={
-					isShort && !isTwoColumn ? (
-						<CompactScoreboard match={match} />
-					) : (
-						<Scoreboard match={match} isFlexible={isTwoColumn} />
-					)
-				}
+				above={<BoardScore />}
 				footer={
 					<>
-						{cardActions}
-						{boardActions}
+						<CardActions />
+						<BoardTools />
 					</>
 				}
 			>
-				{children}
+				<BoardCard />
 			</MainPaneLayout>
 		);
 	}
 	return (
 		<ScreenFrame {...headerProps}>
+			{!isLandscape && (
+				<View style={{ height: "30%", paddingHorizontal: gutter, paddingBottom: gutter }}>
+					<BoardScore />
+				</View>
+			)}
 			<View style={{ flex: 1, flexDirection: "row" }}>
 				<View style={{ flex: 1 }}>
 					<ScreenBody>
-						<ScrollBody contentContainerStyle={{ justifyContent: "center" }}>
-							<View
-								style={{
-									flexGrow: isLandscape ? 1 : 0,
-									minHeight: isLandscape ? 0 : PORTRAIT_CARD_HEIGHT,
-								}}
-							>
-								{children}
-							</View>
+						<ScrollBody>
+							<BoardCard />
 						</ScrollBody>
 					</ScreenBody>
-					<ScreenFooter>{cardActions}</ScreenFooter>
+					<ScreenFooter>
+						<CardActions />
+					</ScreenFooter>
 				</View>
-				<SidePanel maxWidth="100%" footer={boardActions}>
-					<Scoreboard match={match} isFlexible />
-					<Panel style={{ flex: isLandscape ? 2 : 5, paddingVertical: 0 }}>
+				<SidePanel maxWidth="100%" footer={<BoardTools />}>
+					{isLandscape && <BoardScore />}
+					<Panel style={{ flex: 2, paddingVertical: 0 }}>
 						<ScrollView
 							nestedScrollEnabled
 							style={{ position: "absolute", inset: 0 }}
 							contentContainerStyle={{ paddingHorizontal: SPACING.lg }}
 						>
-							<MatchLog match={match} />
+							<BoardLog />
 						</ScrollView>
 					</Panel>
 				</SidePanel>

@@ -3,26 +3,22 @@ import { useTranslation } from "react-i18next";
 import { ActionButton } from "@/components/ui/buttons/ActionButton";
 import { ButtonRow } from "@/components/ui/buttons/ButtonRow";
 import { ColourMark } from "@/components/ui/ColourMark";
+import { PressGuard } from "@/components/ui/PressGuard";
 import { Row } from "@/components/ui/Row";
 import { AppText } from "@/components/ui/text/AppText";
-import { getStartingTeam } from "@/domain/match-queries";
-import type { BoardActions } from "@/hooks/play/use-board-actions";
-import type { Match } from "@/models/match";
+import { useBoardMatch } from "@/contexts/board-match-context";
+import { findRevealedCard, getStartingTeam } from "@/domain/match-queries";
+import { useBoardActions } from "@/hooks/play/use-board-actions";
 import { SPACING } from "@/theme/tokens";
 
 /** The buttons under the deck or the revealed card. */
-export function CardActions({
-	match,
-	actions,
-}: {
-	match: Match;
-	actions: BoardActions;
-}): ReactNode {
+export function CardActions(): ReactNode {
 	const { t } = useTranslation();
-	const { primary, secondary, swap } = actions;
+	const match = useBoardMatch();
+	const { primary, secondary, swap } = useBoardActions(match);
 	const startingTeam = getStartingTeam(match);
 	return (
-		<>
+		<PressGuard contentId={findRevealedCard(match)?.id} style={{ gap: SPACING.sm }}>
 			{swap && (
 				<Row style={{ gap: SPACING.xs }}>
 					<ColourMark shape="dot" colour={startingTeam.colour} />
@@ -39,6 +35,6 @@ export function CardActions({
 					{ ...primary, variant: "filled" },
 				]}
 			/>
-		</>
+		</PressGuard>
 	);
 }

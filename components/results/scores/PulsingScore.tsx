@@ -12,20 +12,19 @@ import { getTeamTextColour } from "@/theme/team-colours";
 
 const PULSE_SCALE = 1.25;
 
-/** A team's points. They pulse when the match's latest action changed them. */
-export function PulsingScore({
-	score,
-	fontSize,
-}: {
-	score: TeamScore;
+interface PulsingScoreProps {
+	score: Pick<TeamScore, "team" | "totalPoints">;
 	fontSize: number;
-}): ReactNode {
+}
+
+/** A team's points. They pulse when the match's latest action changed them. */
+export function PulsingScore({ score, fontSize }: PulsingScoreProps): ReactNode {
 	const { team, totalPoints } = score;
-	const previousMatch = useAppState((state) => state.previousMatch);
-	const previousScore =
-		previousMatch &&
-		calculateScores(previousMatch).find((teamScore) => teamScore.team.id === team.id);
-	const previousPoints = previousScore?.totalPoints ?? totalPoints;
+	const previousPoints = useAppState(({ previousMatch }) => {
+		const previousScores = previousMatch ? calculateScores(previousMatch) : [];
+		const previousScore = previousScores.find((teamScore) => teamScore.team.id === team.id);
+		return previousScore?.totalPoints ?? totalPoints;
+	});
 
 	const scale = useSharedValue(1);
 	const animatedStyle = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }));

@@ -19,7 +19,9 @@ const POINTS_GROWTH = 6;
 
 function BoardHalf({ match, score, side }: ScoreHalfProps): ReactNode {
 	const { isTablet, isShort } = useLayout();
-	const colour = getTeamTextColour(score.team.colour);
+	// `score` is a new object on each change of the match, so the children take only its fields.
+	const { team, totalPoints, foulTotal } = score;
+	const colour = getTeamTextColour(team.colour);
 	// Both halves reserve the width of the higher score, so that their digits have one size.
 	const digitCount = String(calculateResult(match).leading.totalPoints).length;
 
@@ -38,8 +40,8 @@ function BoardHalf({ match, score, side }: ScoreHalfProps): ReactNode {
 				}}
 			>
 				<FittedText
-					text={score.team.name}
-					siblingText={getOpponent(match, score.team.id).name}
+					text={team.name}
+					siblingText={getOpponent(match, team.id).name}
 					maxFontSize={isTablet ? DISPLAY_SIZE.xxl : DISPLAY_SIZE.lg}
 					colour={colour}
 					isCentred
@@ -51,11 +53,14 @@ function BoardHalf({ match, score, side }: ScoreHalfProps): ReactNode {
 					minHeight={isShort ? DISPLAY_SIZE.xl : DISPLAY_SIZE.xxl}
 				>
 					{(height) => (
-						<PulsingScore score={score} fontSize={Math.floor(height / DISPLAY_LINE_HEIGHT)} />
+						<PulsingScore
+							score={{ team, totalPoints }}
+							fontSize={Math.floor(height / DISPLAY_LINE_HEIGHT)}
+						/>
 					)}
 				</FittedBox>
 			</View>
-			<FoulMeter foulTotal={score.foulTotal} rules={match.rules} colour={colour} />
+			<FoulMeter foulTotal={foulTotal} rules={match.rules} colour={colour} />
 		</ScoreHalf>
 	);
 }
