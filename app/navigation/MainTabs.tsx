@@ -1,10 +1,10 @@
 import { createBottomTabNavigator } from "@react-navigation/bottom-tabs";
 import type { ReactNode } from "react";
-import type { TabRoutes } from "@/app/navigation/routes";
+import { HomeScreen } from "@/app/screens/home/HomeScreen";
 import { MatchListScreen } from "@/app/screens/programme/MatchListScreen";
 import { HistoryScreen } from "@/app/screens/results/HistoryScreen";
-import { HomeScreen } from "../screens/home/HomeScreen";
-import { ThemesScreen } from "../screens/themes/ThemesScreen";
+import { ThemesScreen } from "@/app/screens/themes/ThemesScreen";
+import type { TabRoutes } from "./routes";
 import { useTabBarOptions } from "./use-tab-bar-options";
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
