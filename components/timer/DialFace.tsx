@@ -57,15 +57,13 @@ export function DialFace({
 		<FittedBox style={{ maxHeight, marginTop: SPACING.sm }}>
 			{(diameter) => {
 				const fontSize = Math.round(diameter * CAPTION_SIZE);
-				// Both lines keep their height when empty, so that the digits stay centred.
-				const lineProps = {
-					fontSize,
-					allowFontScaling: false,
-					style: { minHeight: Math.ceil(fontSize * DISPLAY_LINE_HEIGHT) },
-				};
+				const lineHeight = Math.ceil(fontSize * DISPLAY_LINE_HEIGHT);
+				const lineProps = { fontSize, allowFontScaling: false };
 				const digitsProps = {
 					fontSize: Math.round((diameter * DIGITS_SIZE) / (digits?.length ?? characterCount)),
 					colour: digitsColour,
+					// A margin replaces each absent line, so that the digits stay centred.
+					style: { marginTop: overline ? 0 : lineHeight, marginBottom: caption ? 0 : lineHeight },
 				};
 				return (
 					<>
@@ -77,9 +75,11 @@ export function DialFace({
 								diameter={diameter}
 							/>
 						</View>
-						<DisplayText {...lineProps} isMuted>
-							{overline}
-						</DisplayText>
+						{overline && (
+							<DisplayText {...lineProps} isMuted>
+								{overline}
+							</DisplayText>
+						)}
 						{digits === undefined ? (
 							<CountdownDigits countdown={countdown} {...digitsProps} />
 						) : (
@@ -87,9 +87,11 @@ export function DialFace({
 								{digits}
 							</DisplayText>
 						)}
-						<DisplayText {...lineProps} colour={colour}>
-							{caption}
-						</DisplayText>
+						{caption && (
+							<DisplayText {...lineProps} colour={colour}>
+								{caption}
+							</DisplayText>
+						)}
 					</>
 				);
 			}}
