@@ -7,10 +7,12 @@ import type { Match } from "@/models/match";
 import { formatMinutesSeconds, formatRoundedDuration } from "./durations";
 import { findTeam, isOvertime } from "./match-queries";
 
+export const DETAIL_SEPARATOR = " · ";
+
 /** Joins the non-empty parts of a metadata line with middle dots. */
 export function joinDetails(parts: readonly (string | null | undefined | false)[]): string {
 	const texts = parts.filter((part): part is string => Boolean(part));
-	return joinTexts(texts, " · ");
+	return joinTexts(texts, DETAIL_SEPARATOR);
 }
 
 export function formatPlayers(

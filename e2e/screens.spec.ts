@@ -4,6 +4,7 @@ import { CONTROL_HEIGHT } from "@/theme/tokens";
 import { DISPLAYS } from "./support/displays";
 import {
 	listControlProblems,
+	listDanglingSeparators,
 	listOverflowingTexts,
 	listSidewaysScrollers,
 	listTruncatedTexts,
@@ -34,6 +35,7 @@ async function listLayoutProblems(page: Page): Promise<string[]> {
 		...(await page.evaluate(listSidewaysScrollers)),
 		...(await page.evaluate(listTruncatedTexts, USER_TEXT_MARKER)),
 		...(await page.evaluate(listOverflowingTexts)),
+		...(await page.evaluate(listDanglingSeparators)),
 		...(await page.evaluate(listControlProblems, CONTROL_HEIGHT.regular)),
 	];
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { AppText } from "@/components/ui/text/AppText";
+import { DetailLine } from "@/components/ui/text/DetailLine";
 import { DisplayText } from "@/components/ui/text/DisplayText";
 import { useLanguage } from "@/contexts/language-context";
 import { formatShortDate } from "@/domain/dates";
@@ -23,13 +23,13 @@ export function RecentSession({ session }: { session: SessionRecord }): ReactNod
 				<DisplayText fontSize={DISPLAY_SIZE.md}>
 					{session.themeText || t("quick.noTheme")}
 				</DisplayText>
-				<AppText isMuted>
-					{joinDetails([
+				<DetailLine
+					text={joinDetails([
 						session.categoryName,
 						t(`card.nature.${session.nature}`),
 						formatMinutesSeconds(session.actualSec),
 					])}
-				</AppText>
+				/>
 			</View>
 		</ActivityPanel>
 	);

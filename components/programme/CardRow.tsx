@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { ListRow } from "@/components/ui/lists/ListRow";
-import { DetailLine } from "@/components/ui/text/DetailLine";
 import { DisplayText } from "@/components/ui/text/DisplayText";
 import { formatMinutesSeconds } from "@/domain/durations";
 import { formatCardDuration, formatCardTheme, formatPlayers, joinDetails } from "@/domain/labels";
@@ -54,15 +53,11 @@ export function CardRow({ card, cardNumber, ...rowProps }: CardRowProps): ReactN
 	return (
 		<ListRow
 			title={formatCardTheme(card, t)}
-			details={
-				<DetailLine
-					parts={[
-						card.categoryName ?? (!isBlankCard(card) && t("card.free")),
-						formatPlayers(card, t),
-						!hasTrailingDuration && shortDuration,
-					]}
-				/>
-			}
+			details={joinDetails([
+				card.categoryName ?? (!isBlankCard(card) && t("card.free")),
+				formatPlayers(card, t),
+				!hasTrailingDuration && shortDuration,
+			])}
 			note={card.note}
 			isMuted={isBlankCard(card)}
 			leading={<NatureBadge card={card} cardNumber={cardNumber} />}

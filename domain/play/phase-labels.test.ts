@@ -11,7 +11,7 @@ describe("formatPhaseTitle", () => {
 		["Both teams playing", "mixed", [], 0],
 		["Turn 2 of 3", "mixed", [60, 30, 10], 1],
 		["Blue Moons playing", "compared", [60], 1],
-		["Blue Moons · turn\u00a04\u00a0of\u00a06", "compared", [30, 30, 30], 3],
+		["Blue Moons, turn\u00a04\u00a0of\u00a06", "compared", [30, 30, 30], 3],
 	])(
 		"returns %j for a %s card of %j at turnIndex %i",
 		(expected, nature, durationsSec, turnIndex) => {

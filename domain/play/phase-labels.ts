@@ -2,7 +2,7 @@ import type { TFunction } from "i18next";
 import type { Match } from "@/models/match";
 import { findPlayingTeam, getTurnIndex, listMatchTurns } from "./play";
 
-/** Names the phase of the card in play: "Caucus", "Blue Moons playing", "Blue Moons · turn 4 of 6". */
+/** Names the phase of the card in play: "Caucus", "Blue Moons playing", "Blue Moons, turn 4 of 6". */
 export function formatPhaseTitle(match: Match, t: TFunction): string {
 	const kind = match.phase?.kind;
 	if (kind === "caucus") return t("play.caucus");

@@ -14,7 +14,7 @@ describe("formatRunTurn", () => {
 	it.each([
 		["Mixed improvisation", "mixed", [60], 0],
 		["Turn 2 of 3", "mixed", [60, 30, 10], 1],
-		["Second team · turn\u00a02\u00a0of\u00a02", "compared", [60], 1],
+		["Second team, turn\u00a02\u00a0of\u00a02", "compared", [60], 1],
 	] as const)(
 		"returns %j for a %s run of %j at turnIndex %i",
 		(expected, nature, durations, turnIndex) => {

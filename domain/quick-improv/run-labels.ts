@@ -7,7 +7,7 @@ import type { Category } from "@/models/theme";
 import { listTeamSizes, listTurnPlayers } from "./quick-scene";
 import { listSuggestions } from "./suggestions";
 
-/** Returns "Mixed improvisation", "Turn 2 of 3" or "Second team · turn 2 of 2". */
+/** Returns "Mixed improvisation", "Turn 2 of 3" or "Second team, turn 2 of 2". */
 export function formatRunTurn(
 	run: Pick<QuickRun, "nature" | "durationsSec" | "alternatesTeams" | "turnIndex">,
 	t: TFunction,

@@ -85,6 +85,31 @@ export function listOverflowingTexts(): string[] {
 		.map((text) => `overflowing text: ${text.textContent.slice(0, 40)}`);
 }
 
+/** Returns the texts in which a middle dot starts or ends a line. */
+export function listDanglingSeparators(): string[] {
+	// A longer series, such as a row of imported cells, can have no other position to wrap.
+	const maxSeparatorCount = 3;
+
+	function getCharacterTop(node: Node, offset: number): number {
+		const range = new Range();
+		range.setStart(node, offset);
+		range.setEnd(node, offset + 1);
+		return range.getBoundingClientRect().top;
+	}
+
+	function hasDanglingSeparator(node: Node): boolean {
+		const separators = [...(node.nodeValue ?? "").matchAll(/(?<=\S)\s·\s(?=\S)/g)];
+		if (separators.length > maxSeparatorCount) return false;
+		return separators.some(
+			({ index }) => getCharacterTop(node, index - 1) !== getCharacterTop(node, index + 3),
+		);
+	}
+
+	return [...document.querySelectorAll("[dir=auto]")]
+		.filter((text) => text.checkVisibility() && [...text.childNodes].some(hasDanglingSeparator))
+		.map((text) => `dangling separator: ${text.textContent.slice(0, 40)}`);
+}
+
 /** Returns the controls that are under `minSide` wide or high, or that are covered at every scroll position. */
 export function listControlProblems(minSide: number): string[] {
 	const roles = ["button", "checkbox", "menuitem", "radio", "slider", "switch", "tab"];

@@ -3,7 +3,7 @@ export const timer = {
 		title: "Timer",
 		running: "Timer running",
 		turn: "Turn {{turn}} of {{turnCount}}",
-		teamTurn: "{{team}} · turn\u00a0{{turn}}\u00a0of\u00a0{{turnCount}}",
+		teamTurn: "{{team}}, turn\u00a0{{turn}}\u00a0of\u00a0{{turnCount}}",
 		turnOver: "Turn {{turn}} is over",
 		startTurn: "Start turn {{turn}}",
 		skipTurns: "Skip the remaining turns",

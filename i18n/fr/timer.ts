@@ -5,7 +5,7 @@ export const timer: typeof english = {
 		title: "Chrono",
 		running: "Chrono en cours",
 		turn: "Passage {{turn}} sur {{turnCount}}",
-		teamTurn: "{{team}} · passage\u00a0{{turn}}/{{turnCount}}",
+		teamTurn: "{{team}}, passage\u00a0{{turn}}/{{turnCount}}",
 		turnOver: "Fin du passage {{turn}}",
 		startTurn: "Lancer le passage {{turn}}",
 		skipTurns: "Sauter les passages restants",

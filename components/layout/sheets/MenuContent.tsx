@@ -4,6 +4,7 @@ import { AppIcon } from "@/components/ui/AppIcon";
 import { Touchable } from "@/components/ui/buttons/Touchable";
 import { ColourMark } from "@/components/ui/ColourMark";
 import { AppText } from "@/components/ui/text/AppText";
+import { DetailLine } from "@/components/ui/text/DetailLine";
 import type { MenuItem, MenuRequest } from "@/contexts/sheet-context";
 import { usePalette } from "@/hooks/use-palette";
 import { CONTROL_HEIGHT, SPACING } from "@/theme/tokens";
@@ -43,11 +44,7 @@ function MenuRow({ item, onClose }: { item: MenuItem; onClose: () => void }): Re
 				<AppText variant="titleSmall" colour={emphasisColour}>
 					{item.label}
 				</AppText>
-				{Boolean(item.details) && (
-					<AppText variant="bodyMedium" isMuted numberOfLines={2}>
-						{item.details}
-					</AppText>
-				)}
+				{item.details ? <DetailLine text={item.details} numberOfLines={2} /> : null}
 			</View>
 			{item.isSelected && <AppIcon name="check" colour={palette.primary} />}
 		</Touchable>

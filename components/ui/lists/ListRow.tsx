@@ -1,9 +1,10 @@
-import { isValidElement, type ReactElement, type ReactNode } from "react";
+import type { ReactNode } from "react";
 import { View, type ViewProps, type ViewStyle } from "react-native";
 import { Touchable } from "@/components/ui/buttons/Touchable";
 import { ColourMark } from "@/components/ui/ColourMark";
 import { Row } from "@/components/ui/Row";
 import { AppText } from "@/components/ui/text/AppText";
+import { DetailLine } from "@/components/ui/text/DetailLine";
 import { usePalette } from "@/hooks/use-palette";
 import { CONTROL_HEIGHT, SPACING, STROKE } from "@/theme/tokens";
 
@@ -16,7 +17,7 @@ const CONTENT_STYLE: ViewStyle = {
 
 interface ListRowProps {
 	title: string;
-	details?: string | ReactElement;
+	details?: string;
 	/** A third line, for the user's own note. */
 	note?: string;
 	/** A short muted text at the end of the row. */
@@ -59,13 +60,7 @@ export function ListRow(props: ListRowProps): ReactNode {
 				<AppText variant="titleSmall" isMuted={isMuted}>
 					{title}
 				</AppText>
-				{isValidElement(details)
-					? details
-					: Boolean(details) && (
-							<AppText variant="bodyMedium" isMuted>
-								{details}
-							</AppText>
-						)}
+				{details ? <DetailLine text={details} /> : null}
 				{Boolean(note) && <AppText variant="bodyMedium">{note}</AppText>}
 				{props.children}
 			</View>

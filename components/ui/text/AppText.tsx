@@ -2,6 +2,7 @@ import type { ReactNode } from "react";
 import { StyleSheet, Text, type TextProps } from "react-native";
 import { usePalette } from "@/hooks/use-palette";
 import { TYPE_SCALE } from "@/theme/type-scale";
+import { bindSeparators } from "./bind-separators";
 
 const styles = StyleSheet.create({
 	...TYPE_SCALE,
@@ -22,6 +23,7 @@ export function AppText({
 	isCentred,
 	colour,
 	style,
+	children,
 	...textProps
 }: AppTextProps): ReactNode {
 	const palette = usePalette();
@@ -30,6 +32,8 @@ export function AppText({
 		<Text
 			{...textProps}
 			style={[styles.base, styles[variant], isCentred && styles.centred, { color }, style]}
-		/>
+		>
+			{typeof children === "string" ? bindSeparators(children) : children}
+		</Text>
 	);
 }

@@ -1,36 +1,57 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet, Text, View } from "react-native";
+import { DETAIL_SEPARATOR } from "@/domain/labels";
+import { usePalette } from "@/hooks/use-palette";
 import { SPACING } from "@/theme/tokens";
-import { AppText } from "./AppText";
+import { TYPE_SCALE } from "@/theme/type-scale";
 
 const SEPARATOR_WIDTH = SPACING.md;
 
-// Every part starts with a separator. The negative margin clips the first one of each line.
+// A separator is in the gap before its part, so it is clipped when that part starts a line.
 const styles = StyleSheet.create({
-	bounds: { overflow: "hidden" },
-	lines: { flexDirection: "row", flexWrap: "wrap", marginLeft: -SEPARATOR_WIDTH },
-	part: { flexDirection: "row", maxWidth: "100%" },
-	separator: { width: SEPARATOR_WIDTH },
-	text: { flexShrink: 1 },
+	lines: { flexDirection: "row", flexWrap: "wrap", columnGap: SEPARATOR_WIDTH, overflow: "hidden" },
+	part: { maxWidth: "100%" },
+	separator: {
+		position: "absolute",
+		left: -SEPARATOR_WIDTH,
+		width: SEPARATOR_WIDTH,
+		textAlign: "center",
+	},
 });
 
-/** Like `joinDetails`, for a line that often wraps: a line break replaces the middle dot. */
-export function DetailLine({ parts }: { parts: readonly (string | false)[] }): ReactNode {
-	const texts = [...new Set(parts.filter((part) => part !== false))];
+interface DetailLineProps {
+	/** Plain text, or the result of `joinDetails`. */
+	text: string;
+	/** The limit for each part of `text`. */
+	numberOfLines?: number;
+}
+
+/** The muted line under a title. It wraps between its parts, where the line break replaces the dot. */
+export function DetailLine({ text, numberOfLines }: DetailLineProps): ReactNode {
+	const palette = usePalette();
+	const textStyle = [TYPE_SCALE.bodyMedium, styles.part, { color: palette.mutedText }];
+	const [firstPart, ...otherParts] = text.split(DETAIL_SEPARATOR);
+
+	function renderPart(part: string | undefined): ReactNode {
+		return (
+			<Text numberOfLines={numberOfLines} style={textStyle}>
+				{part}
+			</Text>
+		);
+	}
+
+	if (otherParts.length === 0) return renderPart(text);
 	return (
-		<View style={styles.bounds}>
-			<View style={styles.lines}>
-				{texts.map((text) => (
-					<View key={text} style={styles.part}>
-						<AppText aria-hidden variant="bodyMedium" isMuted isCentred style={styles.separator}>
-							·
-						</AppText>
-						<AppText variant="bodyMedium" isMuted style={styles.text}>
-							{text}
-						</AppText>
-					</View>
-				))}
-			</View>
+		<View style={styles.lines}>
+			{renderPart(firstPart)}
+			{otherParts.map((part, partIndex) => (
+				<View key={partIndex} style={styles.part}>
+					<Text aria-hidden style={[textStyle, styles.separator]}>
+						·
+					</Text>
+					{renderPart(part)}
+				</View>
+			))}
 		</View>
 	);
 }

@@ -258,7 +258,7 @@ describe("the audience view of the quick timer", () => {
 
 		await pressControls("Second team");
 
-		expect(screen.getByText(/^Second team · turn 2 of 2/)).toBeOnTheScreen();
+		expect(screen.getByText(/^Second team, turn 2 of 2/)).toBeOnTheScreen();
 		expect(screen.getByRole("timer")).toHaveTextContent("1:00");
 	});
 

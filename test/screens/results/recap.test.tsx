@@ -76,7 +76,7 @@ describe("Recap", () => {
 		await openRecap();
 
 		expect(screen.getByRole("heading", { name: "Expulsions" })).toBeOnTheScreen();
-		expect(screen.getByText("Noor")).toBeOnTheScreen();
+		expect(screen.root).toHaveTextContent(/ExpulsionsNoorRed Herrings/);
 	});
 
 	it("reopens the match on its board with the same score", async () => {
