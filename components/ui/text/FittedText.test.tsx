@@ -1,18 +1,35 @@
-import { render, screen } from "@testing-library/react-native";
+import { fireEvent, render, screen } from "@testing-library/react-native";
 import { Dimensions } from "react-native";
 import { FittedText } from "./FittedText";
 
-describe("FittedText at a font scale of 2", () => {
-	beforeEach(() => Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale: 2 } }));
+jest.unmock("@/hooks/use-measured-size");
 
+async function renderInBox(height: number, fontScale: number, allowFontScaling?: boolean) {
+	Dimensions.set({ window: { width: 390, height: 844, scale: 3, fontScale } });
+	await render(<FittedText text="Fog" maxFontSize={60} allowFontScaling={allowFontScaling} />);
+	const [box] = screen.container.queryAll(({ props }) => props.onLayout);
+	await fireEvent.layout(box, { width: 300, height });
+}
+
+describe("FittedText", () => {
 	it.each([
-		[true, 32],
-		[false, 20],
-	])("with allowFontScaling %s has a size of %i", async (allowFontScaling, expectedSize) => {
-		await render(
-			<FittedText text="Low tide" maxFontSize={20} allowFontScaling={allowFontScaling} />,
-		);
+		[24, 20],
+		[200, 60],
+	])("in a box %i high has a size of %i", async (height, expectedSize) => {
+		await renderInBox(height, 1);
 
-		expect(screen.getByText("Low tide")).toHaveStyle({ fontSize: expectedSize });
+		expect(screen.getByText("Fog")).toHaveStyle({ fontSize: expectedSize });
+	});
+
+	it("outgrows its box to follow the font scale", async () => {
+		await renderInBox(24, 2);
+
+		expect(screen.getByText("Fog")).toHaveStyle({ fontSize: 32 });
+	});
+
+	it("ignores the font scale when allowFontScaling is false", async () => {
+		await renderInBox(24, 2, false);
+
+		expect(screen.getByText("Fog")).toHaveStyle({ fontSize: 20 });
 	});
 });
