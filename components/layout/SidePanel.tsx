@@ -19,7 +19,18 @@ export function SidePanel({
 	const { gutter } = useLayout();
 	return (
 		<View style={{ width: "48%", maxWidth, paddingRight: gutter }}>
-			<ScrollView contentContainerStyle={{ flexGrow: 1, gap: SPACING.md }}>{children}</ScrollView>
+			<ScrollView
+				// The scroll view extends past its content, or it would clip a card's shadow.
+				style={{ marginHorizontal: -SPACING.sm, marginBottom: -SPACING.xs }}
+				contentContainerStyle={{
+					flexGrow: 1,
+					gap: SPACING.md,
+					paddingHorizontal: SPACING.sm,
+					paddingBottom: SPACING.xs,
+				}}
+			>
+				{children}
+			</ScrollView>
 			<ScrollView
 				alwaysBounceVertical={false}
 				style={{ flexGrow: 0, flexShrink: 0, maxHeight: "70%" }}
