@@ -21,7 +21,10 @@ export const quickImprov = {
 		hideTheme: "Hide this theme from draws",
 		excludeCategory: "Leave “{{category}}” out of Random",
 		onePlayer: "1\u00a0player",
-		needsPlayers: "{{category}} needs at least {{minimum}} players",
+		needsPlayers: {
+			mixed: "{{category}} needs at least {{minimum}} players",
+			compared: "{{category}} needs at least {{minimum}} players per team",
+		},
 	},
 	drawOptions: {
 		title: "Workshop options",

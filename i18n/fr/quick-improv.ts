@@ -24,7 +24,10 @@ export const quickImprov: typeof english = {
 		hideTheme: "Masquer ce thème des tirages",
 		excludeCategory: "Exclure «\u00a0{{category}}\u00a0» du tirage",
 		onePlayer: "1\u00a0joueur",
-		needsPlayers: "«\u00a0{{category}}\u00a0» demande au moins {{minimum}} joueurs",
+		needsPlayers: {
+			mixed: "«\u00a0{{category}}\u00a0» demande au moins {{minimum}} joueurs",
+			compared: "«\u00a0{{category}}\u00a0» demande au moins {{minimum}} joueurs par équipe",
+		},
 	},
 	drawOptions: {
 		title: "Options d’atelier",

@@ -29,7 +29,10 @@ function PlayerShortage({ scene }: { scene: QuickScene }): ReactNode {
 		<Row role="alert" style={{ paddingTop: SPACING.sm }}>
 			<AppIcon name="alert-outline" colour={LIGHT_PALETTE.warning} size={ICON_SIZE.sm} />
 			<AppText variant="labelMedium" colour={CARD_COLOURS.ink} style={{ flex: 1 }}>
-				{t("quick.needsPlayers", { category: category.name, minimum: category.minPlayerCount })}
+				{t(`quick.needsPlayers.${scene.nature}`, {
+					category: category.name,
+					minimum: category.minPlayerCount,
+				})}
 			</AppText>
 		</Row>
 	);

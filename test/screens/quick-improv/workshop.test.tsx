@@ -257,7 +257,16 @@ describe("the card", () => {
 		expect(screen.getByText("Sung needs at least 2 players")).toBeOnTheScreen();
 	});
 
-	it("says when its category needs more players than are present", async () => {
+	it("gives minPlayerCount per team when the nature is compared", async () => {
+		await openQuickImprov(
+			{ nature: "compared", players: 2 },
+			{ categories: [createTestCategory({ minPlayerCount: 3 })] },
+		);
+
+		expect(screen.getByText("Sung needs at least 3 players per team")).toBeOnTheScreen();
+	});
+
+	it("shows a warning when fewer players than minPlayerCount are present", async () => {
 		await openQuickImprov(
 			{ groupId: "group-1", players: 3 },
 			{
