@@ -23,7 +23,7 @@ function AreaTile({
 }: ButtonAction & { details: string }): ReactNode {
 	const palette = usePalette();
 	const { fontScale } = useWindowDimensions();
-	const { isNarrow } = useLayout();
+	const { isNarrow, isLandscape } = useLayout();
 	return (
 		<Touchable
 			aria-label={label}
@@ -31,7 +31,7 @@ function AreaTile({
 			onPress={onPress}
 			style={{
 				flexGrow: 1,
-				justifyContent: "flex-start",
+				justifyContent: isLandscape ? "center" : "flex-start",
 				flexBasis: MIN_TILE_WIDTH * fontScale,
 				borderRadius: CORNER.lg,
 				backgroundColor: palette.raised,

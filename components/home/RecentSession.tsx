@@ -20,7 +20,7 @@ export function RecentSession({ session }: { session: SessionRecord }): ReactNod
 			details={formatShortDate(session.startedAt, language)}
 		>
 			<View>
-				<DisplayText fontSize={DISPLAY_SIZE.md}>
+				<DisplayText fontSize={DISPLAY_SIZE.md} numberOfLines={2}>
 					{session.themeText || t("quick.noTheme")}
 				</DisplayText>
 				<DetailLine

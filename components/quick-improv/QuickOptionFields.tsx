@@ -22,7 +22,8 @@ export function QuickOptionFields(): ReactNode {
 	const chosenId = useAppState(selectQuickCategory)?.id ?? null;
 	const chooseCategory = (categoryId: string | null): void =>
 		updateQuickOptions(store, { categoryId });
-	const hasChips = isTablet && isTwoColumn && categories.length <= MAX_CHIP_COUNT;
+	const hasChips =
+		isTablet && isTwoColumn && categories.length > 0 && categories.length <= MAX_CHIP_COUNT;
 
 	if (!hasChips) {
 		return (

@@ -12,7 +12,7 @@ export const quickImprov: typeof english = {
 		emptyBody:
 			"Kazoo pioche dans votre banque de thèmes. Commencez par la liste de départ, ou ajoutez les vôtres.",
 		emptyCategory: "Aucun thème dans cette catégorie",
-		emptyPool: "Tous les thèmes sont masqués ou exclus",
+		emptyPool: "Tous les thèmes sont masqués\u00a0ou\u00a0exclus",
 		useRandom: "Tirer au hasard",
 		noTheme: "Sans thème",
 		typeTheme: "Saisir un thème",

@@ -38,6 +38,7 @@ function TeamRow({ label, playerNames }: { label: string; playerNames: string[] 
 					style={{
 						maxWidth: "100%",
 						paddingHorizontal: SPACING.md,
+						paddingVertical: SPACING.xs,
 						borderRadius: CORNER.md,
 						backgroundColor: CARD_COLOURS.ink,
 					}}
