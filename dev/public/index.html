@@ -15,6 +15,11 @@
 			#root {
 				display: flex;
 			}
+			/* As on a phone, a text shrinks only if its style says so, and then below its longest word. */
+			:where([dir="auto"]) {
+				flex-shrink: 0;
+				min-width: 0;
+			}
 			/* A phone draws no focus ring around a text field. */
 			input:focus,
 			textarea:focus {
