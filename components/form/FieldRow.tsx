@@ -5,7 +5,7 @@ import { AppText } from "@/components/ui/text/AppText";
 import { useLayout } from "@/hooks/use-layout";
 import { SPACING } from "@/theme/tokens";
 
-const LABEL_CHARACTER_WIDTH = 8;
+const LABEL_CHARACTER_WIDTH = 9;
 const MIN_HINT_WIDTH = 120;
 const CONTROL_WIDTH = { regular: 208, compact: 168 };
 
