@@ -123,6 +123,7 @@ function PuckFace({ team, angleOffset, diameter, progress }: PuckFaceProps): Rea
 					text={team.name}
 					maxFontSize={diameter * NAME_SIZE}
 					colour={getTeamTextColour(team.colour)}
+					allowFontScaling={false}
 					isCentred
 				/>
 			</View>

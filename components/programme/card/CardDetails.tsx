@@ -9,6 +9,7 @@ import { useSheets } from "@/contexts/sheet-context";
 import { useAppState } from "@/contexts/store-context";
 import { formatCardDuration, formatPlayers } from "@/domain/labels";
 import { findCardCategory } from "@/domain/themes/card-category";
+import { useHasLargeText } from "@/hooks/use-has-large-text";
 import { useLayout } from "@/hooks/use-layout";
 import type { Improvisation } from "@/models/card";
 import { CARD_COLOURS } from "@/theme/palettes";
@@ -68,24 +69,26 @@ function CategoryDetail({ categoryName }: { categoryName: string | null }): Reac
 export function CardDetails({ card }: { card: Improvisation }): ReactNode {
 	const { t } = useTranslation();
 	const { gutter } = useLayout();
+	const hasLargeText = useHasLargeText();
 	return (
 		<Row
+			isWrapping={hasLargeText}
 			style={{
 				alignItems: "flex-start",
 				justifyContent: "space-between",
-				gap: gutter,
+				columnGap: gutter,
 				paddingTop: SPACING.sm,
 				borderTopWidth: STROKE.hairline,
 				borderColor: CARD_COLOURS.rule,
 			}}
 		>
-			<View style={{ maxWidth: "38%" }}>
+			<View style={{ maxWidth: hasLargeText ? "100%" : "38%" }}>
 				<CardDetail label={t("card.players")} value={formatPlayers(card, t)} />
 			</View>
 			<View style={{ flexShrink: 1 }}>
 				<CategoryDetail categoryName={card.categoryName} />
 			</View>
-			<View style={{ maxWidth: "30%" }}>
+			<View style={{ maxWidth: hasLargeText ? "100%" : "30%" }}>
 				<CardDetail label={t("card.duration")} value={formatCardDuration(card, t)} />
 			</View>
 		</Row>

@@ -5,6 +5,7 @@ import { ColourMark } from "@/components/ui/ColourMark";
 import { Row } from "@/components/ui/Row";
 import { AppText } from "@/components/ui/text/AppText";
 import { DetailLine } from "@/components/ui/text/DetailLine";
+import { useHasLargeText } from "@/hooks/use-has-large-text";
 import { usePalette } from "@/hooks/use-palette";
 import { CONTROL_HEIGHT, SPACING, STROKE } from "@/theme/tokens";
 
@@ -20,7 +21,7 @@ interface ListRowProps {
 	details?: string;
 	/** A third line, for the user's own note. */
 	note?: string;
-	/** A short muted text at the end of the row. */
+	/** A short muted text at the end of the row, or under its text when the system's is large. */
 	status?: string;
 	stripeColour?: string;
 	isMuted?: boolean;
@@ -51,6 +52,7 @@ export function ListRow(props: ListRowProps): ReactNode {
 		accessibility,
 	} = props;
 	const palette = usePalette();
+	const hasLargeText = useHasLargeText();
 
 	const content = (
 		<>
@@ -62,9 +64,14 @@ export function ListRow(props: ListRowProps): ReactNode {
 				</AppText>
 				{details ? <DetailLine text={details} /> : null}
 				{Boolean(note) && <AppText variant="bodyMedium">{note}</AppText>}
+				{status !== undefined && hasLargeText && (
+					<AppText variant="bodyMedium" isMuted>
+						{status}
+					</AppText>
+				)}
 				{props.children}
 			</View>
-			{status !== undefined && (
+			{status !== undefined && !hasLargeText && (
 				<AppText variant="bodyMedium" isMuted style={{ maxWidth: "36%", textAlign: "right" }}>
 					{status}
 				</AppText>
