@@ -1,11 +1,14 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation/routes";
+import { FieldMessage } from "@/components/form/FieldMessage";
 import { SwitchField } from "@/components/form/SwitchField";
-import { TextField } from "@/components/form/TextField";
 import { FormLayout } from "@/components/layout/FormLayout";
+import { CardSurface } from "@/components/programme/card/CardSurface";
+import { CardThemeInput } from "@/components/programme/card/CardThemeInput";
 import { CategoryField } from "@/components/themes/CategoryField";
 import { IconButton } from "@/components/ui/buttons/IconButton";
+import { Columns } from "@/components/ui/Columns";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { findThemeByText } from "@/domain/themes/theme-bank";
 import { useForm } from "@/hooks/use-form";
@@ -39,6 +42,8 @@ export function ThemeEditorScreen({ route, navigation }: ScreenProps<"ThemeEdito
 			showNotice(store, { messages: [{ key: "themes.added" }] });
 		},
 	});
+	const hint = t("themes.textHint");
+	const error = form.getError("text");
 
 	function deleteTheme(themeId: string): void {
 		form.runWithoutConfirmation(navigation.goBack);
@@ -58,27 +63,40 @@ export function ThemeEditorScreen({ route, navigation }: ScreenProps<"ThemeEdito
 				)
 			}
 			form={form}
-			isSingleColumn
 		>
-			<TextField
-				label={t("card.theme")}
-				hint={t("themes.textHint")}
-				value={form.values.text}
-				error={form.getError("text")}
-				onChangeText={(text) => form.updateValues({ text })}
-				autoFocus={!theme}
-				isParagraph
-				submitBehavior="submit"
-				onSubmitEditing={form.submit}
+			<Columns
+				first={
+					<>
+						<CardSurface>
+							<CardThemeInput
+								value={form.values.text}
+								accessibilityHint={error ?? hint}
+								onChangeText={(text) => form.updateValues({ text })}
+								autoFocus={!theme}
+								submitBehavior="submit"
+								onSubmitEditing={form.submit}
+							/>
+						</CardSurface>
+						<FieldMessage hint={hint} error={error} />
+					</>
+				}
+				second={
+					<>
+						<CategoryField
+							categoryId={form.values.categoryId}
+							nullOption="none"
+							onChange={(categoryId) => form.updateValues({ categoryId })}
+						/>
+						{!theme && (
+							<SwitchField
+								label={t("themes.addAnother")}
+								value={addsAnother}
+								onChange={setAddsAnother}
+							/>
+						)}
+					</>
+				}
 			/>
-			<CategoryField
-				categoryId={form.values.categoryId}
-				nullOption="none"
-				onChange={(categoryId) => form.updateValues({ categoryId })}
-			/>
-			{!theme && (
-				<SwitchField label={t("themes.addAnother")} value={addsAnother} onChange={setAddsAnother} />
-			)}
 		</FormLayout>
 	);
 }

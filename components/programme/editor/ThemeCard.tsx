@@ -1,9 +1,9 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { TextInput, View } from "react-native";
-import { getSelectionColours } from "@/components/form/selection-colours";
+import { View } from "react-native";
 import { CardDetails } from "@/components/programme/card/CardDetails";
 import { CardSurface } from "@/components/programme/card/CardSurface";
+import { CardThemeInput } from "@/components/programme/card/CardThemeInput";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { ActionButton } from "@/components/ui/buttons/ActionButton";
 import { Row } from "@/components/ui/Row";
@@ -11,20 +11,7 @@ import { AppText } from "@/components/ui/text/AppText";
 import { useLayout } from "@/hooks/use-layout";
 import type { Improvisation } from "@/models/card";
 import { CARD_COLOURS } from "@/theme/palettes";
-import { DISPLAY_SIZE, FONT_FAMILY, ICON_SIZE, SPACING } from "@/theme/tokens";
-
-/** The type steps down with the length of the theme, so that 200 characters stay visible. */
-const THEME_STYLES = {
-	short: { phoneSize: DISPLAY_SIZE.lg, tabletSize: DISPLAY_SIZE.xl, minHeight: 104 },
-	medium: { phoneSize: DISPLAY_SIZE.md, tabletSize: DISPLAY_SIZE.lg, minHeight: 152 },
-	long: { phoneSize: DISPLAY_SIZE.sm, tabletSize: DISPLAY_SIZE.md, minHeight: 208 },
-};
-const MAX_THEME_LENGTH = { short: 34, medium: 80 };
-
-function getThemeStyle({ length }: string): (typeof THEME_STYLES)["short" | "medium" | "long"] {
-	if (length <= MAX_THEME_LENGTH.short) return THEME_STYLES.short;
-	return length <= MAX_THEME_LENGTH.medium ? THEME_STYLES.medium : THEME_STYLES.long;
-}
+import { ICON_SIZE, SPACING } from "@/theme/tokens";
 
 interface ThemeCardProps {
 	card: Improvisation;
@@ -47,33 +34,13 @@ export function ThemeCard({
 }: ThemeCardProps): ReactNode {
 	const { t } = useTranslation();
 	const { isTablet, isTwoColumn } = useLayout();
-	const { phoneSize, tabletSize, minHeight } = getThemeStyle(card.themeText);
-	const fontSize = isTablet ? tabletSize : phoneSize;
 
 	return (
 		<CardSurface>
-			<TextInput
-				aria-label={t("card.theme")}
-				accessibilityHint={error ?? usage}
-				placeholder={t("cardEditor.themePlaceholder")}
-				placeholderTextColor={CARD_COLOURS.mutedInk}
-				{...getSelectionColours(CARD_COLOURS.accent)}
+			<CardThemeInput
 				value={card.themeText}
+				accessibilityHint={error ?? usage}
 				onChangeText={onChange}
-				multiline
-				returnKeyType="done"
-				submitBehavior="blurAndSubmit"
-				maxFontSizeMultiplier={Math.max(1, DISPLAY_SIZE.lg / fontSize)}
-				style={{
-					flexGrow: 1,
-					minHeight,
-					padding: 0,
-					paddingTop: SPACING.md,
-					textAlignVertical: "top",
-					fontFamily: FONT_FAMILY.display,
-					fontSize,
-					color: CARD_COLOURS.ink,
-				}}
 			/>
 			{usage !== undefined && (
 				<Row>
