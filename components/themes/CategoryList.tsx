@@ -8,6 +8,7 @@ import { EmptyState } from "@/components/ui/EmptyState";
 import { ListHeader } from "@/components/ui/lists/ListHeader";
 import { ListRow } from "@/components/ui/lists/ListRow";
 import { VirtualList } from "@/components/ui/lists/VirtualList";
+import { Panel } from "@/components/ui/Panel";
 import { useAppState } from "@/contexts/store-context";
 import { formatDurations, joinDetails } from "@/domain/labels";
 import {
@@ -21,6 +22,7 @@ import { useFocusedAppState } from "@/hooks/use-focused-app-state";
 import { useLayout } from "@/hooks/use-layout";
 import { usePalette } from "@/hooks/use-palette";
 import type { Category } from "@/models/theme";
+import { SPACING } from "@/theme/tokens";
 
 interface CategoryListProps {
 	categoryFilter: CategoryFilter;
@@ -70,8 +72,7 @@ function CategoryRow({
 	);
 }
 
-/** A tap on a category filters the theme list. */
-export function CategoryList(filterProps: CategoryListProps): ReactNode {
+function CategoryRows(filterProps: CategoryListProps): ReactNode {
 	const { t } = useTranslation();
 	const navigation = useAppNavigation();
 	const palette = usePalette();
@@ -116,5 +117,19 @@ export function CategoryList(filterProps: CategoryListProps): ReactNode {
 			/>
 			{!isTwoColumn && <FloatingButton icon="plus" {...addAction} />}
 		</>
+	);
+}
+
+/** A tap on a category filters the theme list. Beside the themes, a tint separates the two lists. */
+export function CategoryList(filterProps: CategoryListProps): ReactNode {
+	const { isTwoColumn, isShort, gutter } = useLayout();
+	const rows = <CategoryRows {...filterProps} />;
+	if (!isTwoColumn) return rows;
+	return (
+		<Panel
+			style={{ flex: 1, gap: 0, paddingVertical: 0, marginBottom: isShort ? SPACING.sm : gutter }}
+		>
+			{rows}
+		</Panel>
 	);
 }

@@ -6,6 +6,7 @@ import { TextField, type TextFieldRef } from "@/components/form/TextField";
 import { TurnDurationsField } from "@/components/form/TurnDurationsField";
 import { FormLayout } from "@/components/layout/FormLayout";
 import { IconButton } from "@/components/ui/buttons/IconButton";
+import { Columns } from "@/components/ui/Columns";
 import { useSheets } from "@/contexts/sheet-context";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { findCategoryByName } from "@/domain/themes/theme-bank";
@@ -68,38 +69,47 @@ export function CategoryEditorScreen({
 				)
 			}
 			form={form}
-			isSingleColumn
 		>
-			<TextField
-				label={t("categories.name")}
-				value={name}
-				error={form.getError("name")}
-				onChangeText={(text) => form.updateValues({ name: text })}
-				autoFocus={!category}
-				nextRef={ruleRef}
-			/>
-			<TextField
-				ref={ruleRef}
-				label={t("categories.rule")}
-				hint={t("categories.ruleHint")}
-				value={rule}
-				error={form.getError("rule")}
-				onChangeText={(text) => form.updateValues({ rule: text })}
-				multiline
-			/>
-			<StepperField
-				label={t("categories.minPlayers")}
-				hint={t("categories.minPlayersHint")}
-				value={minPlayerCount}
-				range={RANGES.minPlayerCount}
-				isCompact
-				onChange={(count) => form.updateValues({ minPlayerCount: count })}
-			/>
-			<TurnDurationsField
-				title={t("categories.defaultDuration")}
-				empty={{ label: t("card.none"), hint: t("categories.noDurationHint") }}
-				durationsSec={defaultDurationsSec}
-				onChange={(durationsSec) => form.updateValues({ defaultDurationsSec: durationsSec })}
+			<Columns
+				first={
+					<>
+						<TextField
+							label={t("categories.name")}
+							value={name}
+							error={form.getError("name")}
+							onChangeText={(text) => form.updateValues({ name: text })}
+							autoFocus={!category}
+							nextRef={ruleRef}
+						/>
+						<TextField
+							ref={ruleRef}
+							label={t("categories.rule")}
+							hint={t("categories.ruleHint")}
+							value={rule}
+							error={form.getError("rule")}
+							onChangeText={(text) => form.updateValues({ rule: text })}
+							multiline
+						/>
+					</>
+				}
+				second={
+					<>
+						<StepperField
+							label={t("categories.minPlayers")}
+							hint={t("categories.minPlayersHint")}
+							value={minPlayerCount}
+							range={RANGES.minPlayerCount}
+							isCompact
+							onChange={(count) => form.updateValues({ minPlayerCount: count })}
+						/>
+						<TurnDurationsField
+							title={t("categories.defaultDuration")}
+							empty={{ label: t("card.none"), hint: t("categories.noDurationHint") }}
+							durationsSec={defaultDurationsSec}
+							onChange={(durationsSec) => form.updateValues({ defaultDurationsSec: durationsSec })}
+						/>
+					</>
+				}
 			/>
 		</FormLayout>
 	);
