@@ -16,7 +16,7 @@ import { NoThemesState } from "./NoThemesState";
 import { ThemeFilterChips } from "./ThemeFilterChips";
 import { ThemeRow } from "./ThemeRow";
 
-/** The number of results and, in selection mode, Select all. Otherwise only a divider. */
+/** The number of results and, in selection mode, Select all or Deselect all. Otherwise only a divider. */
 function ResultHeader({ listState }: { listState: ThemeListState }): ReactNode {
 	const { t } = useTranslation();
 	const palette = usePalette();
@@ -25,6 +25,18 @@ function ResultHeader({ listState }: { listState: ThemeListState }): ReactNode {
 	if (!selectedIds && listedThemes.length === themeCount) {
 		return <View style={{ height: STROKE.hairline, backgroundColor: palette.divider }} />;
 	}
+
+	const isAllSelected = listedThemes.every(({ id }) => selectedIds?.has(id));
+
+	function toggleListedThemes(): void {
+		const nextIds = new Set(selectedIds);
+		for (const { id } of listedThemes) {
+			if (isAllSelected) nextIds.delete(id);
+			else nextIds.add(id);
+		}
+		setSelectedIds(nextIds);
+	}
+
 	return (
 		<ListHeader
 			title={t("themes.count", { count: listedThemes.length })}
@@ -33,10 +45,8 @@ function ResultHeader({ listState }: { listState: ThemeListState }): ReactNode {
 					<ActionButton
 						variant="text"
 						isAtRowEnd
-						label={t("themes.selectAll")}
-						onPress={() =>
-							setSelectedIds(new Set([...selectedIds, ...listedThemes.map(({ id }) => id)]))
-						}
+						label={t(isAllSelected ? "themes.deselectAll" : "themes.selectAll")}
+						onPress={toggleListedThemes}
 					/>
 				)
 			}

@@ -43,10 +43,9 @@ export function ThemesMenu({ onSelect }: { onSelect: () => void }): ReactNode {
 					icon: "export-variant",
 					onPress: () => exportThemes(store, t),
 				},
-				{
+				newCount > 0 && {
 					label: t("themes.addStarter"),
-					details:
-						hasThemes && newCount > 0 ? t("themes.newStarters", { count: newCount }) : undefined,
+					details: hasThemes ? t("themes.newStarters", { count: newCount }) : undefined,
 					icon: "creation",
 					onPress: () => addStarterThemes(store, "new"),
 				},

@@ -169,6 +169,16 @@ describe("a selection", () => {
 		expect(screen.getByText("3 selected")).toBeOnTheScreen();
 	});
 
+	it("keeps the themes that the search excludes after Deselect all", async () => {
+		await startSelection();
+		await pressControls("Select all");
+		await fillField("Search themes", "last");
+
+		await pressControls("Deselect all");
+
+		expect(screen.getByText("1 selected")).toBeOnTheScreen();
+	});
+
 	it("does not delete a selected theme that the search excludes", async () => {
 		const device = await startSelection();
 		await pressControls(/L’été indien/, /Last bus/);
