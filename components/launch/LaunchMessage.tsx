@@ -1,32 +1,55 @@
-import type { ComponentProps, ReactNode } from "react";
-import { View } from "react-native";
+import type { ReactNode } from "react";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
-import { ActionButton } from "@/components/ui/buttons/ActionButton";
 import { EmptyState } from "@/components/ui/EmptyState";
-import { usePalette } from "@/hooks/use-palette";
-import { MAX_WIDTH, SPACING, STROKE } from "@/theme/tokens";
+import { useWindowClass } from "@/hooks/use-window-class";
+import type { IconName } from "@/theme/font-assets";
+import { MAX_WIDTH, SPACING } from "@/theme/tokens";
 
-interface LaunchMessageProps extends ComponentProps<typeof EmptyState> {
-	mainAction: Pick<ComponentProps<typeof ActionButton>, "label" | "icon" | "onPress">;
+/** Keeps the buttons near the message on a tablet. */
+const TABLET_HEIGHT = 640;
+
+const styles = StyleSheet.create({
+	page: { flex: 1, flexDirection: "row", alignItems: "center", justifyContent: "center" },
+	column: { flex: 1, height: "100%", maxWidth: MAX_WIDTH.message },
+	details: { flexGrow: 1, justifyContent: "center", gap: SPACING.sm, padding: SPACING.lg },
+	buttons: {
+		gap: SPACING.sm,
+		paddingHorizontal: SPACING.xl,
+		paddingTop: SPACING.sm,
+		paddingBottom: SPACING.lg,
+	},
+});
+
+interface LaunchMessageProps {
+	icon: IconName;
+	title: string;
+	body: string;
+	/** Under the message, or beside it on a landscape phone. */
+	details?: ReactNode;
+	/** The buttons, pinned at the bottom. */
+	children: ReactNode;
 }
 
 /** A full-screen message. The other layouts need the store and the navigator, and this does not. */
-export function LaunchMessage({ mainAction, ...messageProps }: LaunchMessageProps): ReactNode {
-	const palette = usePalette();
+export function LaunchMessage({
+	details,
+	children,
+	...messageProps
+}: LaunchMessageProps): ReactNode {
+	const { isShort, isLandscape, isTablet } = useWindowClass();
+	const hasDetailsBeside = details !== undefined && isShort && isLandscape;
 	return (
-		<SafeAreaView style={{ flex: 1 }}>
-			<EmptyState {...messageProps} />
-			<View
-				style={{
-					alignItems: "center",
-					paddingHorizontal: SPACING.xl,
-					paddingVertical: SPACING.md,
-					borderTopWidth: STROKE.hairline,
-					borderColor: palette.divider,
-				}}
-			>
-				<ActionButton variant="filled" {...mainAction} style={{ width: MAX_WIDTH.message }} />
+		<SafeAreaView style={styles.page}>
+			<View style={[styles.column, isTablet && { maxHeight: TABLET_HEIGHT }]}>
+				<EmptyState {...messageProps}>{!hasDetailsBeside && details}</EmptyState>
+				<View style={styles.buttons}>{children}</View>
 			</View>
+			{hasDetailsBeside && (
+				<ScrollView style={styles.column} contentContainerStyle={styles.details}>
+					{details}
+				</ScrollView>
+			)}
 		</SafeAreaView>
 	);
 }

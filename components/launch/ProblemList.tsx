@@ -17,7 +17,7 @@ export function ProblemList({ problems }: { problems: StorageProblem[] }): React
 	const descriptions = describeProblems(problems, t, useLanguage());
 
 	return (
-		<Panel style={{ backgroundColor: palette.warningContainer, marginBottom: SPACING.sm }}>
+		<Panel style={{ backgroundColor: palette.warningContainer }}>
 			{descriptions.map(({ title, details, documentCount }) => (
 				<Row key={title + details} accessible style={{ alignItems: "flex-start", gap: SPACING.md }}>
 					<AppIcon name="alert-outline" colour={palette.warning} />

@@ -6,7 +6,7 @@ export const launch = {
 			"Nothing has been changed. Free some space or restart the device, then try again.",
 		unreadTitle: "Some data could not be read",
 		unreadBody:
-			"It stays on this device, untouched. What you add meanwhile is saved, and joins it once it opens.",
+			"It stays on this device, untouched. Anything you add is saved, and the two are merged later.",
 		corruptTitle: "Some data is damaged",
 		corruptBody:
 			"A backup can bring back what was lost. This device keeps a copy of the damaged data.",
@@ -43,7 +43,7 @@ export const launch = {
 	},
 	crash: {
 		title: "Something went wrong",
-		body: "Restart Kazoo to carry on from your last saved action.",
+		body: "Restart Kazoo, and you will carry on from your last saved action.",
 		restart: "Restart",
 	},
 };

@@ -2,14 +2,14 @@ import type { launch as english } from "../en/launch";
 
 export const launch: typeof english = {
 	storage: {
-		saveFailed: "Enregistrement impossible, réessayez",
-		unavailableTitle: "Impossible d’ouvrir vos données",
+		saveFailed: "Enregistrement impossible",
+		unavailableTitle: "Données inaccessibles",
 		unavailableBody:
 			"Rien n’a été modifié. Libérez de l’espace ou redémarrez l’appareil, puis réessayez.",
-		unreadTitle: "Certaines données sont illisibles",
+		unreadTitle: "Des données sont illisibles",
 		unreadBody:
-			"Elles restent intactes sur cet appareil. Vos ajouts sont enregistrés, et les rejoindront dès qu’elles s’ouvriront.",
-		corruptTitle: "Certaines données sont endommagées",
+			"Elles restent intactes sur cet appareil. Vos ajouts sont enregistrés, et le tout sera réuni plus tard.",
+		corruptTitle: "Données endommagées",
 		corruptBody:
 			"Une sauvegarde peut rétablir ce qui est perdu. Cet appareil garde une copie des données endommagées.",
 		startEmpty: "Démarrer sans ces données",
@@ -22,7 +22,7 @@ export const launch: typeof english = {
 		problem: {
 			newer_format:
 				"Données d’une version plus récente de Kazoo. Mettez l’application à jour pour les ouvrir.",
-			unreadable: "Lecture impossible. C’est peut-être passager.",
+			unreadable: "Lecture impossible pour le moment.",
 		},
 		loss: {
 			everything: "Données perdues\u00a0: rien n’a pu être récupéré.",

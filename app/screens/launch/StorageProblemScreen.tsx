@@ -24,30 +24,34 @@ export function StorageProblemScreen({
 	const hasCorruptData = corruptDocuments.length > 0;
 	const hasUnreadData = corruptDocuments.length < problems.length;
 	const canRetry = problems.some(({ kind }) => kind === "unreadable");
-	const retryAction = { icon: "refresh", label: t("actions.tryAgain"), onPress: onRetry } as const;
-	const continueAction = {
-		label: t(hasUnreadData ? "storage.startEmpty" : "storage.continue"),
-		onPress: onContinue,
-	};
 
 	return (
 		<LaunchMessage
 			icon="database-alert-outline"
 			title={t(hasUnreadData ? "storage.unreadTitle" : "storage.corruptTitle")}
 			body={t(hasUnreadData ? "storage.unreadBody" : "storage.corruptBody")}
-			mainAction={canRetry ? retryAction : continueAction}
-		>
-			<ProblemList problems={problems} />
-			{canRetry && <ActionButton {...continueAction} />}
-			{hasCorruptData && (
+			details={
 				<>
-					<ActionButton
-						icon="backup-restore"
-						label={t("backup.restoreTitle")}
-						onPress={onRestore}
-					/>
-					<ShareCorruptDataButton documents={corruptDocuments} />
+					<ProblemList problems={problems} />
+					{hasCorruptData && <ShareCorruptDataButton documents={corruptDocuments} />}
 				</>
+			}
+		>
+			{hasCorruptData && (
+				<ActionButton icon="backup-restore" label={t("backup.restoreTitle")} onPress={onRestore} />
+			)}
+			<ActionButton
+				variant={canRetry ? "neutral" : "filled"}
+				label={t(hasUnreadData ? "storage.startEmpty" : "storage.continue")}
+				onPress={onContinue}
+			/>
+			{canRetry && (
+				<ActionButton
+					variant="filled"
+					icon="refresh"
+					label={t("actions.tryAgain")}
+					onPress={onRetry}
+				/>
 			)}
 		</LaunchMessage>
 	);
