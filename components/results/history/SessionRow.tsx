@@ -1,6 +1,8 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import ReanimatedSwipeable from "react-native-gesture-handler/ReanimatedSwipeable";
+import { AppIcon } from "@/components/ui/AppIcon";
 import { IconButton } from "@/components/ui/buttons/IconButton";
 import { ListRow } from "@/components/ui/lists/ListRow";
 import { AppText } from "@/components/ui/text/AppText";
@@ -14,8 +16,27 @@ import { formatWorkshopDetails } from "@/domain/quick-improv/run-labels";
 import { usePalette } from "@/hooks/use-palette";
 import type { SessionRecord } from "@/models/session";
 import { deleteSession } from "@/store/results/session-actions";
-import { DISPLAY_SIZE } from "@/theme/tokens";
-import { SwipeToDelete } from "./SwipeToDelete";
+import { DISPLAY_SIZE, STROKE } from "@/theme/tokens";
+
+const DELETE_PANEL_WIDTH = 160;
+
+function DeletePanel(): ReactNode {
+	const palette = usePalette();
+	return (
+		<View
+			style={{
+				width: DELETE_PANEL_WIDTH,
+				// Where a row ends on a fraction of a pixel, the panel would tint the divider.
+				marginVertical: STROKE.hairline,
+				alignItems: "center",
+				justifyContent: "center",
+				backgroundColor: palette.error,
+			}}
+		>
+			<AppIcon name="delete-outline" colour={palette.onError} />
+		</View>
+	);
+}
 
 export function SessionRow({ session }: { session: SessionRecord }): ReactNode {
 	const { t } = useTranslation();
@@ -29,7 +50,12 @@ export function SessionRow({ session }: { session: SessionRecord }): ReactNode {
 	}
 
 	return (
-		<SwipeToDelete onDelete={deleteRow}>
+		<ReanimatedSwipeable
+			renderRightActions={() => <DeletePanel />}
+			overshootRight={false}
+			onSwipeableWillOpen={deleteRow}
+			childrenContainerStyle={{ backgroundColor: palette.background }}
+		>
 			<ListRow
 				title={title}
 				details={joinDetails([
@@ -61,6 +87,6 @@ export function SessionRow({ session }: { session: SessionRecord }): ReactNode {
 					onAccessibilityAction: deleteRow,
 				}}
 			/>
-		</SwipeToDelete>
+		</ReanimatedSwipeable>
 	);
 }
