@@ -122,14 +122,10 @@ function CategoryRows(filterProps: CategoryListProps): ReactNode {
 
 /** A tap on a category filters the theme list. Beside the themes, a tint separates the two lists. */
 export function CategoryList(filterProps: CategoryListProps): ReactNode {
-	const { isTwoColumn, isShort, gutter } = useLayout();
+	const { isTwoColumn } = useLayout();
 	const rows = <CategoryRows {...filterProps} />;
 	if (!isTwoColumn) return rows;
 	return (
-		<Panel
-			style={{ flex: 1, gap: 0, paddingVertical: 0, marginBottom: isShort ? SPACING.sm : gutter }}
-		>
-			{rows}
-		</Panel>
+		<Panel style={{ flex: 1, gap: 0, paddingVertical: 0, marginBottom: SPACING.lg }}>{rows}</Panel>
 	);
 }

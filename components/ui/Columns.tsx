@@ -6,15 +6,20 @@ import { SPACING } from "@/theme/tokens";
 interface ColumnsProps {
 	first: ReactNode;
 	second: ReactNode;
+	/** Stacks the groups whatever the layout. */
+	isStacked?: boolean;
 }
 
 /** Two groups, side by side or stacked. Only styles change, so a rotation keeps their state. */
-export function Columns({ first, second }: ColumnsProps): ReactNode {
+export function Columns({ first, second, isStacked }: ColumnsProps): ReactNode {
 	const { isTwoColumn, gutter } = useLayout();
-	const columnStyle: ViewStyle = { gap: SPACING.md, flex: isTwoColumn ? 1 : undefined };
+	const isSideBySide = isTwoColumn && !isStacked;
+	const columnStyle: ViewStyle = { gap: SPACING.md, flex: isSideBySide ? 1 : undefined };
 	return (
 		<View
-			style={isTwoColumn ? { flexDirection: "row", gap: gutter + SPACING.sm } : { gap: SPACING.md }}
+			style={
+				isSideBySide ? { flexDirection: "row", gap: gutter + SPACING.sm } : { gap: SPACING.md }
+			}
 		>
 			<View style={columnStyle}>{first}</View>
 			<View style={columnStyle}>{second}</View>

@@ -11,6 +11,7 @@ import { useSheets } from "@/contexts/sheet-context";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { findCategoryByName } from "@/domain/themes/theme-bank";
 import { useForm } from "@/hooks/use-form";
+import { useLayout } from "@/hooks/use-layout";
 import { RANGES } from "@/models/limits";
 import {
 	BLANK_CATEGORY_INPUT,
@@ -26,6 +27,7 @@ export function CategoryEditorScreen({
 }: ScreenProps<"CategoryEditor">): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
+	const { isTablet } = useLayout();
 	const { showDialog } = useSheets();
 	const ruleRef: TextFieldRef = useRef(null);
 	const categories = useAppState((state) => state.categories);
@@ -69,8 +71,10 @@ export function CategoryEditorScreen({
 				)
 			}
 			form={form}
+			isSingleColumn={isTablet}
 		>
 			<Columns
+				isStacked={isTablet}
 				first={
 					<>
 						<TextField

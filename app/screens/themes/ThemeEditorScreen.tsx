@@ -12,13 +12,17 @@ import { Columns } from "@/components/ui/Columns";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import { findThemeByText } from "@/domain/themes/theme-bank";
 import { useForm } from "@/hooks/use-form";
+import { useLayout } from "@/hooks/use-layout";
 import { type ThemeInput, themeInputSchema } from "@/models/theme";
 import { showNotice } from "@/store/notices";
 import { deleteThemes, saveTheme } from "@/store/themes/theme-actions";
 
+const TABLET_CARD_HEIGHT = 320;
+
 export function ThemeEditorScreen({ route, navigation }: ScreenProps<"ThemeEditor">): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
+	const { isTablet } = useLayout();
 	const themes = useAppState((state) => state.themes);
 	const theme = themes.find(({ id }) => id === route.params.themeId);
 	const [addsAnother, setAddsAnother] = useState(false);
@@ -63,25 +67,25 @@ export function ThemeEditorScreen({ route, navigation }: ScreenProps<"ThemeEdito
 				)
 			}
 			form={form}
+			isSingleColumn={isTablet}
 		>
 			<Columns
+				isStacked={isTablet}
 				first={
-					<>
-						<CardSurface>
-							<CardThemeInput
-								value={form.values.text}
-								accessibilityHint={error ?? hint}
-								onChangeText={(text) => form.updateValues({ text })}
-								autoFocus={!theme}
-								submitBehavior="submit"
-								onSubmitEditing={form.submit}
-							/>
-						</CardSurface>
-						<FieldMessage hint={hint} error={error} />
-					</>
+					<CardSurface style={isTablet && { minHeight: TABLET_CARD_HEIGHT }}>
+						<CardThemeInput
+							value={form.values.text}
+							accessibilityHint={error ?? hint}
+							onChangeText={(text) => form.updateValues({ text })}
+							autoFocus={!theme}
+							submitBehavior="submit"
+							onSubmitEditing={form.submit}
+						/>
+					</CardSurface>
 				}
 				second={
 					<>
+						<FieldMessage hint={hint} error={error} />
 						<CategoryField
 							categoryId={form.values.categoryId}
 							nullOption="none"
