@@ -2,9 +2,10 @@ import type { ReactNode } from "react";
 import { ScrollView, StyleSheet, View } from "react-native";
 import { SafeAreaView } from "react-native-safe-area-context";
 import { EmptyState } from "@/components/ui/EmptyState";
+import { usePalette } from "@/hooks/use-palette";
 import { useWindowClass } from "@/hooks/use-window-class";
 import type { IconName } from "@/theme/font-assets";
-import { MAX_WIDTH, SPACING } from "@/theme/tokens";
+import { MAX_WIDTH, SPACING, STROKE } from "@/theme/tokens";
 
 /** Keeps the buttons near the message on a tablet. */
 const TABLET_HEIGHT = 640;
@@ -37,13 +38,23 @@ export function LaunchMessage({
 	children,
 	...messageProps
 }: LaunchMessageProps): ReactNode {
+	const palette = usePalette();
 	const { isShort, isLandscape, isTablet } = useWindowClass();
 	const hasDetailsBeside = details !== undefined && isShort && isLandscape;
+	// On a short phone, the details scroll under the buttons.
+	const hasDivider = details !== undefined && isShort && !isLandscape;
 	return (
 		<SafeAreaView style={styles.page}>
 			<View style={[styles.column, isTablet && { maxHeight: TABLET_HEIGHT }]}>
 				<EmptyState {...messageProps}>{!hasDetailsBeside && details}</EmptyState>
-				<View style={styles.buttons}>{children}</View>
+				<View
+					style={[
+						styles.buttons,
+						hasDivider && { borderTopWidth: STROKE.hairline, borderColor: palette.divider },
+					]}
+				>
+					{children}
+				</View>
 			</View>
 			{hasDetailsBeside && (
 				<ScrollView style={styles.column} contentContainerStyle={styles.details}>

@@ -10,8 +10,7 @@ export const launch: typeof english = {
 		unreadBody:
 			"Elles restent intactes sur cet appareil. Vos ajouts sont enregistrés, et le tout sera réuni plus tard.",
 		corruptTitle: "Données endommagées",
-		corruptBody:
-			"Une sauvegarde peut rétablir ce qui est perdu. Cet appareil garde une copie des données endommagées.",
+		corruptBody: "Cet appareil en garde une copie. Une sauvegarde peut rétablir ce qui est perdu.",
 		startEmpty: "Démarrer sans ces données",
 		continue: "Continuer",
 		shareCopy: "Partager les données endommagées",
