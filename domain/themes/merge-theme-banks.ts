@@ -1,6 +1,6 @@
 import type { RandomSource } from "@/models/random-source";
 import type { Category, Theme, ThemeBank } from "@/models/theme";
-import { getDuplicateKey } from "../text";
+import { getCachedDuplicateKey, getDuplicateKey } from "../text";
 
 export interface BankMerge {
 	bank: ThemeBank;
@@ -20,7 +20,7 @@ function mergeRows<Row extends { id: string }>(
 	getText: (row: Row) => string,
 	random: RandomSource,
 ): RowMerge<Row> {
-	const idsByKey = new Map(localRows.map((row) => [getDuplicateKey(getText(row)), row.id]));
+	const idsByKey = new Map(localRows.map((row) => [getCachedDuplicateKey(getText(row)), row.id]));
 	const usedIds = new Set(localRows.map((row) => row.id));
 	const merge: RowMerge<Row> = { addedRows: [], mergedIds: new Map() };
 
