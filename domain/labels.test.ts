@@ -20,9 +20,7 @@ describe("joinDetails", () => {
 	it("isolates a right-to-left part from the figures after it", () => {
 		expect(joinDetails(["מערבון", null, "2 × 3:00"])).toBe("\u200e\u2068מערבון\u2069 · 2 × 3:00");
 	});
-});
 
-describe("joinDetails", () => {
 	it("omits empty parts", () => {
 		expect(joinDetails(["Mixed", "", null, undefined, false, "Sung"])).toBe("Mixed · Sung");
 	});
