@@ -12,8 +12,10 @@ import { useTeamFill } from "@/hooks/use-team-fill";
 import { getTeamTextColour } from "@/theme/team-colours";
 import { CONTROL_HEIGHT, CORNER, SPACING } from "@/theme/tokens";
 
-/** The width of a tile and its gap, when the tiles are beside the buttons. */
+// The widths of a tile with its gap, and of all buttons, when both share a row. Without a flex basis,
+// Yoga measures growing buttons at the full width and wraps them onto a second row.
 const TILE_WIDTH = { min: 80, max: 120 };
+const BUTTONS_WIDTH = { min: 320, max: 440 };
 const PRIMARY_BUTTON_GROWTH = 4;
 
 interface AudienceAction extends ButtonAction {
@@ -91,7 +93,7 @@ export function AudienceActionBar({
 				contentId={getContentId(tools)}
 				style={
 					!isStacked && {
-						flexGrow: 1,
+						flexGrow: tools.length,
 						flexBasis: tools.length * TILE_WIDTH.min,
 						maxWidth: tools.length * TILE_WIDTH.max,
 					}
@@ -102,8 +104,13 @@ export function AudienceActionBar({
 			<PressGuard
 				contentId={getContentId(mainActions)}
 				style={[
-					{ flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm, maxWidth: "100%" },
-					!isStacked && { marginLeft: "auto", minWidth: "35%" },
+					{ flexDirection: "row", flexWrap: "wrap", gap: SPACING.sm },
+					!isStacked && {
+						flexGrow: 1,
+						flexBasis: BUTTONS_WIDTH.min,
+						maxWidth: BUTTONS_WIDTH.max,
+						marginLeft: "auto",
+					},
 				]}
 			>
 				{mainActions.map((action) => (

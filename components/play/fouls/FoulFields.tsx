@@ -48,8 +48,6 @@ export function FoulFields({ match, form, arrangement }: FoulFieldsProps): React
 			style={{
 				flexGrow: isLarge ? 1 : 0,
 				flexDirection: isSideBySide ? "row" : "column",
-				// On a landscape phone, stretched rosters would scroll out of view.
-				alignItems: isSideBySide && !isLarge ? "flex-start" : "stretch",
 				gap: isSideBySide || isLarge ? gutter : SPACING.md,
 			}}
 		>

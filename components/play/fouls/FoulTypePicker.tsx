@@ -63,7 +63,11 @@ export function FoulTypePicker(props: FoulTypePickerProps): ReactNode {
 
 	const minorCells = MINOR_FOUL_TYPES.map(renderChoice);
 	return (
-		<View role="radiogroup" aria-label={t("foul.type")} style={{ flexGrow: 1, gap: SPACING.xs }}>
+		<View
+			role="radiogroup"
+			aria-label={t("foul.type")}
+			style={{ flexGrow: isLarge ? 1 : 0, gap: SPACING.xs }}
+		>
 			<ChoiceGrid
 				columnCount={columnCount}
 				cells={

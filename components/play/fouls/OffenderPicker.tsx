@@ -138,7 +138,7 @@ export function OffenderPicker(props: OffenderPickerProps): ReactNode {
 		<View
 			role="radiogroup"
 			aria-label={t("foul.teamOrPlayer")}
-			style={{ flexGrow: 1, gap: SPACING.xs }}
+			style={{ flexGrow: props.isLarge ? 1 : 0, gap: SPACING.xs }}
 		>
 			<Row style={{ flexGrow: 1, alignItems: "stretch", gap: SPACING.md }}>
 				{teams.map((team) => (
