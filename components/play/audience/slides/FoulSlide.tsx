@@ -66,6 +66,7 @@ export function FoulSlide({ match, outcome }: { match: Match; outcome: FoulOutco
 						justifyContent: "flex-end",
 						gap: SPACING.sm * scale,
 						marginHorizontal: SPACING.xl * scale,
+						marginBottom: SPACING.md * scale,
 					}}
 				>
 					<AppIcon name="timer-outline" colour={palette.mutedText} size={ICON_SIZE.xl * scale} />

@@ -25,7 +25,7 @@ export function PointSlide({ match, card }: { match: Match; card: Card }): React
 						+{points}
 					</AudienceText>
 				)}
-				<AudienceFittedText text={text} maxSize="headline" maxLineCount={2} colour={colour} />
+				<AudienceFittedText text={text} maxSize="headline" maxLineCount={1.5} colour={colour} />
 			</>
 		);
 	}
