@@ -228,6 +228,8 @@ const visitAudienceView: Tour = async ({ preview, sample, inspectState }) => {
 		await preview.getControl(player).click();
 	}
 	await inspectSlide("result");
+	await showControls();
+	await inspectState("result-controls");
 };
 
 const visitBlankCard: Tour = async ({ preview, sample, inspectState }) => {

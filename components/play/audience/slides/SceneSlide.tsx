@@ -12,16 +12,18 @@ import type { Match } from "@/models/match";
 /** The running turn. Between two turns it shows the next, ready to start. */
 export function SceneSlide({ match, card }: { match: Match; card: Card }): ReactNode {
 	const { t } = useTranslation();
-	const { isLandscape } = useLayout();
+	const { isLandscape, isShort } = useLayout();
 	const countdown = findMatchCountdown(match);
 	const turnIndex = getTurnIndex(match);
 	const durationSec = listMatchTurns(match)[turnIndex]?.durationSec ?? null;
 	const details = [formatPhaseTitle(match, t), card.categoryName];
+	// On a short phone, the foul panel leaves no height for a second line.
+	const hasOneLine = isLandscape || isShort;
 	return (
 		<CountdownSlide
 			themeText={card.themeText}
 			countdown={countdown ?? createUnplayedCountdown(durationSec)}
-			details={isLandscape ? joinDetails(details) : details.filter(Boolean).join("\n")}
+			details={hasOneLine ? joinDetails(details) : details.filter(Boolean).join("\n")}
 			caption={countdown ? undefined : t("timer.turnOver", { turn: turnIndex })}
 		/>
 	);
