@@ -12,7 +12,10 @@ const READ_OPTIONS: ReadOptions = {
 	maxDecompressedBytes: MAX_BYTES.unpackedWorkbook,
 	maxTotalCells: MAX_COUNT.importRows * MAX_COUNT.importColumns,
 };
-/** With styles, formatted empty cells are read too, and a sheet can have millions of them. */
+/**
+ * With styles, hucre also expands formatted empty cells: a million for one formatted column of an
+ * .ods file, for which it has no `sparse` or `range` option. Such a workbook is read without styles.
+ */
 const STYLED_READ_OPTIONS: ReadOptions = {
 	...READ_OPTIONS,
 	readStyles: true,

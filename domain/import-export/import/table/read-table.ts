@@ -96,7 +96,9 @@ function excludeRows(grid: Grid, header: GridRow | undefined, kind: ImportKind):
 	const rows = listDataRows(grid.rows);
 	const isWide = !grid.labels && hasMajority(rows.slice(1), (row) => countFilledCells(row) > 1);
 	const firstRow = header ?? rows[isWide ? countSeparatedTitleRows(rows) : 0];
-	const cellCount = header?.cells.length ?? getExpectedCellCount(rows);
+	// A header without a known label may be a title.
+	const cellCount =
+		header && listLabels(header).length > 0 ? header.cells.length : getExpectedCellCount(rows);
 
 	function getExclusion(row: GridRow): Exclusion | undefined {
 		if (!firstRow || (row.exclusion && row.exclusion !== "missing_theme")) return row.exclusion;
