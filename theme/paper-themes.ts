@@ -8,7 +8,7 @@ const BASE_FONTS = configureFonts({
 	config: { fontFamily: FONT_FAMILY.regular, fontWeight: "400", letterSpacing: 0 },
 });
 
-/** The variants that the calendar uses. */
+/** The variants that the text field and the calendar use. */
 const FONTS: MD3Theme["fonts"] = {
 	...BASE_FONTS,
 	bodyLarge: { ...BASE_FONTS.bodyLarge, ...TYPE_SCALE.bodyLarge },

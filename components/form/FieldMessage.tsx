@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
-import { AppText } from "@/components/ui/text/AppText";
-import { usePalette } from "@/hooks/use-palette";
+import { HelperText } from "react-native-paper";
 import { SPACING } from "@/theme/tokens";
+import { TYPE_SCALE } from "@/theme/type-scale";
 
 interface FieldMessageProps {
 	hint?: string;
@@ -11,15 +11,15 @@ interface FieldMessageProps {
 
 /** The line under a field. */
 export function FieldMessage({ hint, error }: FieldMessageProps): ReactNode {
-	const palette = usePalette();
 	if (!error && !hint) return null;
 	return (
-		<AppText
-			variant="bodyMedium"
-			colour={error ? palette.error : palette.mutedText}
-			style={{ paddingHorizontal: SPACING.md }}
+		<HelperText
+			type={error ? "error" : "info"}
+			// 0 removes Paper's limit of 1.5.
+			maxFontSizeMultiplier={0}
+			style={[TYPE_SCALE.bodyMedium, { paddingHorizontal: SPACING.md, paddingVertical: 0 }]}
 		>
 			{error ?? hint}
-		</AppText>
+		</HelperText>
 	);
 }

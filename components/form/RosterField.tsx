@@ -105,7 +105,7 @@ export function RosterField({
 						// A single-line input replaces the line breaks of a pasted list with spaces.
 						multiline={isAdding}
 						isOnRaisedSurface
-						style={isAdding && { minHeight: CONTROL_HEIGHT.row }}
+						contentStyle={isAdding && { minHeight: CONTROL_HEIGHT.row }}
 						submitBehavior="submit"
 						returnKeyType={isAdding ? "next" : "done"}
 						autoCapitalize="words"

@@ -1,17 +1,9 @@
 import { type ReactNode, type RefObject, useState } from "react";
-import {
-	StyleSheet,
-	TextInput,
-	type TextInputInstance,
-	type TextInputProps,
-	View,
-} from "react-native";
-import { AppText } from "@/components/ui/text/AppText";
+import { StyleSheet, type TextInputInstance, View } from "react-native";
+import { TextInput, type TextInputProps } from "react-native-paper";
 import { usePalette } from "@/hooks/use-palette";
-import { CONTROL_HEIGHT, CORNER, FONT_FAMILY, SPACING, STROKE } from "@/theme/tokens";
-import { TYPE_SCALE } from "@/theme/type-scale";
+import { CORNER, FONT_FAMILY, SPACING, STROKE } from "@/theme/tokens";
 import { FieldMessage } from "./FieldMessage";
-import { getSelectionColours } from "./selection-colours";
 
 export type TextFieldRef = RefObject<TextInputInstance | null>;
 
@@ -20,38 +12,24 @@ const PARAGRAPH_PROPS = {
 	returnKeyType: "done",
 	submitBehavior: "blurAndSubmit",
 } as const;
-const HORIZONTAL_PADDING = SPACING.md - STROKE.selection;
-const LABEL_HEIGHT = SPACING.xs + TYPE_SCALE.bodySmall.lineHeight;
 
 const styles = StyleSheet.create({
-	box: { borderRadius: CORNER.md, borderWidth: STROKE.selection },
-	// The input extends under the label, so that the whole box is its touch target.
-	label: {
-		zIndex: 1,
-		pointerEvents: "none",
-		marginHorizontal: HORIZONTAL_PADDING,
-		marginBottom: -LABEL_HEIGHT,
-		paddingTop: SPACING.xs,
+	box: {
+		paddingHorizontal: SPACING.md - STROKE.selection,
+		borderWidth: STROKE.selection,
+		borderRadius: CORNER.md,
+		// Paper sets the top corners separately.
+		borderTopLeftRadius: CORNER.md,
+		borderTopRightRadius: CORNER.md,
 	},
-	input: {
-		minHeight: CONTROL_HEIGHT.main - 2 * STROKE.selection,
-		paddingHorizontal: HORIZONTAL_PADDING,
-		paddingTop: LABEL_HEIGHT,
-		paddingBottom: SPACING.xs,
-		fontFamily: FONT_FAMILY.semibold,
-		fontSize: TYPE_SCALE.bodyLarge.fontSize,
-	},
-	withoutLabel: { paddingTop: SPACING.xs, fontFamily: FONT_FAMILY.regular },
-	multiline: {
-		minHeight: 96,
-		maxHeight: 240,
-		paddingTop: LABEL_HEIGHT + SPACING.xs,
-		fontFamily: FONT_FAMILY.regular,
-		textAlignVertical: "top",
-	},
+	underline: { display: "none" },
+	singleLine: { fontFamily: FONT_FAMILY.semibold },
+	multiline: { minHeight: 96, maxHeight: 240 },
 });
 
-interface TextFieldProps extends Omit<TextInputProps, "onFocus" | "onBlur"> {
+interface TextFieldProps
+	extends Omit<TextInputProps, "error" | "label" | "ref" | "style" | "onFocus" | "onBlur"> {
+	/** With a `placeholder`, only the accessible name: Paper hides a placeholder behind a label. */
 	label: string;
 	hint?: string;
 	error?: string;
@@ -72,52 +50,37 @@ export function TextField({
 	isParagraph,
 	isOnRaisedSurface,
 	nextRef,
-	style,
+	contentStyle,
 	...inputProps
 }: TextFieldProps): ReactNode {
 	const palette = usePalette();
 	const [isFocused, setIsFocused] = useState(false);
 	const backgroundColor = isOnRaisedSurface ? palette.background : palette.raised;
-	const focusColour = isFocused ? palette.primary : undefined;
-	const stateColour = error ? palette.error : focusColour;
+	const validColour = isFocused ? palette.primary : backgroundColor;
 	const isMultiline = isParagraph || inputProps.multiline;
-	const hasLabelAsPlaceholder = inputProps.value === "" && !isFocused && !isMultiline;
 	const focusNextField = (): void => nextRef?.current?.focus();
 
 	return (
 		<View style={{ gap: SPACING.xs }}>
-			<View style={[styles.box, { backgroundColor, borderColor: stateColour ?? backgroundColor }]}>
-				{!hasLabelAsPlaceholder && (
-					<View aria-hidden style={[styles.label, { backgroundColor }]}>
-						<AppText variant="bodySmall" colour={stateColour ?? palette.mutedText}>
-							{label}
-						</AppText>
-					</View>
-				)}
-				<TextInput
-					aria-label={label}
-					accessibilityHint={error ?? hint}
-					placeholder={hasLabelAsPlaceholder ? label : undefined}
-					placeholderTextColor={palette.mutedText}
-					{...getSelectionColours(palette.primary)}
-					{...(isParagraph && PARAGRAPH_PROPS)}
-					{...(nextRef && {
-						returnKeyType: "next",
-						submitBehavior: "submit",
-						onSubmitEditing: focusNextField,
-					})}
-					{...inputProps}
-					onFocus={() => setIsFocused(true)}
-					onBlur={() => setIsFocused(false)}
-					style={[
-						styles.input,
-						isMultiline && styles.multiline,
-						hasLabelAsPlaceholder && styles.withoutLabel,
-						{ color: palette.text },
-						style,
-					]}
-				/>
-			</View>
+			<TextInput
+				dense
+				label={inputProps.placeholder ? undefined : label}
+				aria-label={label}
+				accessibilityHint={error ?? hint}
+				error={error !== undefined}
+				onFocus={() => setIsFocused(true)}
+				onBlur={() => setIsFocused(false)}
+				style={[styles.box, { backgroundColor, borderColor: error ? palette.error : validColour }]}
+				underlineStyle={styles.underline}
+				contentStyle={[isMultiline ? styles.multiline : styles.singleLine, contentStyle]}
+				{...(isParagraph && PARAGRAPH_PROPS)}
+				{...(nextRef && {
+					returnKeyType: "next",
+					submitBehavior: "submit",
+					onSubmitEditing: focusNextField,
+				})}
+				{...inputProps}
+			/>
 			<FieldMessage hint={hint} error={error} />
 		</View>
 	);

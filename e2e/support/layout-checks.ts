@@ -80,7 +80,8 @@ export function listOverflowingTexts(): string[] {
 		return false;
 	}
 
-	return [...document.querySelectorAll("[dir=auto]")]
+	// Paper positions a text field's label outside its own container, which has no height.
+	return [...document.querySelectorAll("[dir=auto]:not([data-testid*=label])")]
 		.filter((text) => text.checkVisibility({ opacityProperty: true }) && isOverflowing(text))
 		.map((text) => `overflowing text: ${text.textContent.slice(0, 40)}`);
 }

@@ -69,7 +69,7 @@ export function ImportSourceStep({
 					onChangeText={onChangeText}
 					multiline
 					autoCorrect={false}
-					style={{ height: fieldHeight, maxHeight: fieldHeight }}
+					contentStyle={{ height: fieldHeight, maxHeight: fieldHeight }}
 				/>
 			</TitledGroup>
 			<Row isWrapping style={{ alignItems: "stretch" }}>

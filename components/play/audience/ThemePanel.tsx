@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { ThemeProvider } from "react-native-paper";
 import * as z from "zod";
 import { TextField } from "@/components/form/TextField";
 import { ActionButton } from "@/components/ui/buttons/ActionButton";
@@ -15,6 +16,7 @@ import type { Card } from "@/models/card";
 import { themeTextSchema } from "@/models/fields";
 import type { Match } from "@/models/match";
 import { drawCardTheme, editCard } from "@/store/programme/programme-actions";
+import { DARK_PAPER_THEME } from "@/theme/paper-themes";
 import { CORNER, MAX_WIDTH, SPACING, STROKE } from "@/theme/tokens";
 
 const themeFormSchema = z.object({ themeText: themeTextSchema });
@@ -72,15 +74,18 @@ export function ThemePanel({ match, card, onClose }: ThemePanelProps): ReactNode
 					backgroundColor: palette.background,
 				}}
 			>
-				<TextField
-					label={t("card.theme")}
-					value={form.values.themeText}
-					error={form.getError("themeText")}
-					hint={hasDrawFailed ? t("programme.noThemeLeft") : undefined}
-					returnKeyType="done"
-					onChangeText={(themeText) => form.updateValues({ themeText })}
-					onSubmitEditing={form.submit}
-				/>
+				{/* The audience view is dark in both colour schemes. */}
+				<ThemeProvider theme={DARK_PAPER_THEME}>
+					<TextField
+						label={t("card.theme")}
+						value={form.values.themeText}
+						error={form.getError("themeText")}
+						hint={hasDrawFailed ? t("programme.noThemeLeft") : undefined}
+						returnKeyType="done"
+						onChangeText={(themeText) => form.updateValues({ themeText })}
+						onSubmitEditing={form.submit}
+					/>
+				</ThemeProvider>
 				<Row>
 					<IconButton icon="close" label={t("actions.cancel")} isFilled onPress={onClose} />
 					<IconButton
