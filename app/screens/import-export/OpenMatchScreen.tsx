@@ -39,7 +39,12 @@ export function OpenMatchScreen({ navigation, route }: ScreenProps<"OpenMatch">)
 				/>
 			}
 		>
-			<EmptyState icon="file-alert-outline" title={t("matchFile.refusedTitle")} body={errorText} />
+			<EmptyState
+				icon="file-alert-outline"
+				isError
+				title={t("matchFile.refusedTitle")}
+				body={errorText}
+			/>
 		</ScreenLayout>
 	);
 }

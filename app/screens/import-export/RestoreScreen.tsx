@@ -60,6 +60,7 @@ export function RestoreScreen({ navigation }: ScreenProps<"Restore">): ReactNode
 				{step.error ? (
 					<EmptyState
 						icon="file-alert-outline"
+						isError
 						title={t("backup.refusedTitle")}
 						body={translateMessage(step.error, t)}
 					/>
