@@ -21,8 +21,8 @@ export function MatchVersion({ match, showsUpdateTime }: MatchVersionProps): Rea
 	const { t } = useTranslation();
 	const language = useLanguage();
 	return (
-		<Panel accessible style={{ gap: SPACING.xs, padding: SPACING.xs }}>
-			<View style={{ paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm }}>
+		<Panel accessible style={{ gap: 0, padding: SPACING.sm }}>
+			<View style={{ padding: SPACING.sm }}>
 				<AppText variant="headlineMedium">{match.title}</AppText>
 				<AppText variant="bodyMedium" isMuted>
 					{joinDetails([
