@@ -8,12 +8,13 @@ const BASE_FONTS = configureFonts({
 	config: { fontFamily: FONT_FAMILY.regular, fontWeight: "400", letterSpacing: 0 },
 });
 
-/** The variants that the text field and the calendar use. */
+/** The variants that the text field, the snackbar and the calendar use. */
 const FONTS: MD3Theme["fonts"] = {
 	...BASE_FONTS,
 	bodyLarge: { ...BASE_FONTS.bodyLarge, ...TYPE_SCALE.bodyLarge },
 	bodySmall: { ...BASE_FONTS.bodySmall, ...TYPE_SCALE.bodyLarge },
 	titleSmall: { ...BASE_FONTS.titleSmall, ...TYPE_SCALE.titleSmall },
+	labelLarge: { ...BASE_FONTS.labelLarge, ...TYPE_SCALE.labelLarge },
 };
 
 function createPaperTheme(baseTheme: MD3Theme, palette: Palette): MD3Theme {
@@ -47,6 +48,7 @@ function createPaperTheme(baseTheme: MD3Theme, palette: Palette): MD3Theme {
 			onSurfaceDisabled: palette.outline,
 			outline: palette.outline,
 			outlineVariant: palette.divider,
+			// The snackbar is dark in both schemes: a light one is too bright in a dark venue.
 			inverseSurface: DARK_PALETTE.divider,
 			inverseOnSurface: DARK_PALETTE.text,
 			inversePrimary: DARK_PALETTE.primary,
