@@ -3,7 +3,6 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { FieldMessage } from "@/components/form/FieldMessage";
 import type { FoulForm } from "@/hooks/play/use-foul-form";
-import { useHasLargeText } from "@/hooks/use-has-large-text";
 import { useLayout } from "@/hooks/use-layout";
 import type { Match } from "@/models/match";
 import { SPACING } from "@/theme/tokens";
@@ -39,7 +38,6 @@ function getRosterColumnCount(match: Match, arrangement: Arrangement, isTablet: 
 export function FoulFields({ match, form, arrangement }: FoulFieldsProps): ReactNode {
 	const { t } = useTranslation();
 	const { isNarrow, isTablet, gutter } = useLayout();
-	const hasLargeText = useHasLargeText();
 	const isSideBySide = arrangement === "side_by_side";
 	const isDense = arrangement === "dense";
 	const isLarge = isTablet && !isDense;
@@ -58,7 +56,7 @@ export function FoulFields({ match, form, arrangement }: FoulFieldsProps): React
 				<OffenderPicker
 					{...pickerProps}
 					match={match}
-					columnCount={hasLargeText ? 1 : getRosterColumnCount(match, arrangement, isTablet)}
+					columnCount={getRosterColumnCount(match, arrangement, isTablet)}
 				/>
 			</View>
 			<View
