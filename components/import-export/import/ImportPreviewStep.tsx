@@ -20,7 +20,7 @@ import { ImportOptionFields } from "./ImportOptionFields";
 import { PreviewListRow } from "./PreviewListRow";
 
 /** Beside the list, the grid needs the larger part of the width. */
-const SUMMARY_WIDTH_SHARE = 1.7;
+const SUMMARY_WIDTH_SHARE = { phone: 1.3, tablet: 1.7 };
 
 interface ImportPreviewStepProps {
 	step: PreviewStep;
@@ -36,7 +36,7 @@ export function ImportPreviewStep({
 	onConfirm,
 }: ImportPreviewStepProps): ReactNode {
 	const { t } = useTranslation();
-	const { isTwoColumn, isLandscape, isNarrow, gutter } = useLayout();
+	const { isTwoColumn, isLandscape, isNarrow, isTablet, gutter } = useLayout();
 	const { table } = preview.list;
 	const isPlainList = table.roles.length === 1;
 	// On an upright tablet the grid needs the whole width.
@@ -94,7 +94,7 @@ export function ImportPreviewStep({
 				{isSideBySide && (
 					<ScrollView
 						style={{
-							flex: SUMMARY_WIDTH_SHARE,
+							flex: isTablet ? SUMMARY_WIDTH_SHARE.tablet : SUMMARY_WIDTH_SHARE.phone,
 							borderRightWidth: STROKE.hairline,
 							borderColor: palette.divider,
 						}}

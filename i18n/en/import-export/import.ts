@@ -108,7 +108,7 @@ export const fileImport = {
 			bankSize_other: "Your bank now holds {{count, number}}\u00a0themes.",
 			notSaved: "Not saved yet",
 			notSavedBody:
-				"You can use your list for now, but it will be lost when Kazoo closes. Free some space on this device, then try again.",
+				"You can use your list for now, but it will be lost when Kazoo closes. Free some space on this device, then try\u00a0again.",
 		},
 		cards: {
 			title: "Add my cards",

@@ -79,7 +79,9 @@ function listBlocks(lines: readonly GridRow[]): Block[] {
 			blocks.push({ row: { ...line, exclusion: line.exclusion ?? "unknown_label" }, fields: [] });
 			continue;
 		}
-		if (!block || block.fields.some(({ label }) => label === field.label && label !== "note")) {
+		const isRepeated =
+			field.label !== "note" && block?.fields.some(({ label }) => label === field.label);
+		if (!block || isRepeated) {
 			block = { row: line, fields: [] };
 			blocks.push(block);
 		}

@@ -15,7 +15,7 @@ const SAMPLE_LINE_COUNT = 200;
 
 /** A bare number may be players, a card's number or part of a title. */
 function isDurationWithUnit(cell: string): boolean {
-	return /\D/.test(cell) && isDurationValue(cell);
+	return /\d\D/.test(cell) && isDurationValue(cell);
 }
 
 /** Returns true for a cell that shows its line to be a card, and not a title with punctuation. */
