@@ -17,12 +17,13 @@ import { type ThemeInput, themeInputSchema } from "@/models/theme";
 import { showNotice } from "@/store/notices";
 import { deleteThemes, saveTheme } from "@/store/themes/theme-actions";
 
-const TABLET_CARD_HEIGHT = 320;
+/** In landscape, the keyboard would cover the error under a card this tall. */
+const PORTRAIT_TABLET_CARD_HEIGHT = 320;
 
 export function ThemeEditorScreen({ route, navigation }: ScreenProps<"ThemeEditor">): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
-	const { isTablet } = useLayout();
+	const { isTablet, isLandscape } = useLayout();
 	const themes = useAppState((state) => state.themes);
 	const theme = themes.find(({ id }) => id === route.params.themeId);
 	const [addsAnother, setAddsAnother] = useState(false);
@@ -72,7 +73,9 @@ export function ThemeEditorScreen({ route, navigation }: ScreenProps<"ThemeEdito
 			<Columns
 				isStacked={isTablet}
 				first={
-					<CardSurface style={isTablet && { minHeight: TABLET_CARD_HEIGHT }}>
+					<CardSurface
+						style={isTablet && !isLandscape && { minHeight: PORTRAIT_TABLET_CARD_HEIGHT }}
+					>
 						<CardThemeInput
 							value={form.values.text}
 							accessibilityHint={error ?? hint}
