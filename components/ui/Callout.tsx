@@ -8,7 +8,7 @@ import { Panel } from "./Panel";
 import { Row } from "./Row";
 import { AppText } from "./text/AppText";
 
-const MIN_MESSAGE_WIDTH = 200;
+const MIN_MESSAGE_WIDTH = 176;
 
 interface CalloutProps {
 	severity: "warning" | "error";
