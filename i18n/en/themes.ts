@@ -78,7 +78,7 @@ export const themes = {
 		editNamed: "Edit {{name}}",
 		name: "Name",
 		rule: "Rule",
-		ruleHint: "Optional. Shown on request from the card, and printed on it.",
+		ruleHint: "Optional. Opens from the card, and is printed on it.",
 		defaultDuration: "Default duration",
 		noDurationHint: "Each card of this category gets a duration of its own.",
 		minPlayers: "Minimum players",

@@ -10,7 +10,7 @@ export const launch: typeof english = {
 		unreadBody:
 			"Elles restent intactes sur cet appareil. Vos ajouts sont enregistrés, et le tout sera réuni plus tard.",
 		corruptTitle: "Données endommagées",
-		corruptBody: "Cet appareil en garde une copie. Une sauvegarde peut rétablir ce qui est perdu.",
+		corruptBody: "Cet appareil en garde une copie. Une sauvegarde peut les rétablir.",
 		startEmpty: "Démarrer sans ces données",
 		continue: "Continuer",
 		shareCopy: "Partager les données endommagées",
