@@ -7,6 +7,7 @@ import { AppText } from "@/components/ui/text/AppText";
 import { useLanguage } from "@/contexts/language-context";
 import { formatShortDate, formatTimeOfDay } from "@/domain/dates";
 import { joinDetails } from "@/domain/labels";
+import { useLayout } from "@/hooks/use-layout";
 import type { Match } from "@/models/match";
 import { SPACING } from "@/theme/tokens";
 
@@ -20,8 +21,9 @@ interface MatchVersionProps {
 export function MatchVersion({ match, showsUpdateTime }: MatchVersionProps): ReactNode {
 	const { t } = useTranslation();
 	const language = useLanguage();
+	const { isNarrow } = useLayout();
 	return (
-		<Panel accessible style={{ gap: 0, padding: SPACING.sm }}>
+		<Panel accessible style={{ gap: 0, padding: isNarrow ? SPACING.xs : SPACING.sm }}>
 			<View style={{ padding: SPACING.sm }}>
 				<AppText variant="headlineMedium">{match.title}</AppText>
 				<AppText variant="bodyMedium" isMuted>
