@@ -9,7 +9,7 @@ export const quickImprov = {
 		emptyTitle: "Add themes first",
 		emptyBody: "Kazoo draws from your theme bank. Begin with the starter list, or add your own.",
 		emptyCategory: "No themes in this category",
-		emptyPool: "Every theme is hidden or left out",
+		emptyPool: "Every theme is hidden or\u00a0left\u00a0out",
 		useRandom: "Use random",
 		noTheme: "No theme",
 		typeTheme: "Type a theme",

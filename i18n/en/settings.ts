@@ -38,7 +38,7 @@ export const settings = {
 			one_column: "Even on a large tablet",
 			two_columns: "On any tablet, and on a phone held sideways",
 		},
-		matchHint: "League rules, caucus, durations, card backs and match sounds.",
+		matchHint: "League rules, caucus, durations, card backs and sounds.",
 		data: "Your data",
 		dataHint: "One file holds everything, ready for a new phone.",
 		privacy: "Privacy",

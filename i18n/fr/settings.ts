@@ -41,7 +41,7 @@ export const settings: typeof english = {
 			one_column: "Même sur une grande tablette",
 			two_columns: "Sur toute tablette, et sur un téléphone à l’horizontale",
 		},
-		matchHint: "Règles de la ligue, caucus, durées, dos des cartons et sons du match.",
+		matchHint: "Règles de la ligue, caucus, durées, dos des cartons et sons.",
 		data: "Vos données",
 		dataHint: "Un seul fichier contient tout, prêt pour un nouveau téléphone.",
 		privacy: "Confidentialité",
