@@ -79,6 +79,7 @@ export function ExcludedCategoriesField(): ReactNode {
 						role="checkbox"
 						label={name}
 						isSelected={excludedIds.includes(id)}
+						style={{ flexGrow: 0 }}
 						labelStyle={excludedIds.includes(id) && { textDecorationLine: "line-through" }}
 						onPress={() =>
 							updateQuickOptions(store, { excludedCategoryIds: toggleItem(excludedIds, id) })

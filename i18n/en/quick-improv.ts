@@ -38,7 +38,7 @@ export const quickImprov = {
 	},
 	autoAdvance: {
 		title: "Keep going",
-		hint: "After each scene, the next card shows for 10\u00a0seconds and starts by itself, until you stop.",
+		hint: "The next card shows for 10\u00a0seconds and starts by itself, until you stop.",
 		nextScene: "Next scene",
 		nextTurn: "Next turn",
 		startsIn: "Starts in",

@@ -41,7 +41,7 @@ export const quickImprov: typeof english = {
 	},
 	autoAdvance: {
 		title: "Enchaîner",
-		hint: "Après chaque impro, le carton suivant s’affiche 10\u00a0secondes puis démarre seul, jusqu’à ce que vous arrêtiez.",
+		hint: "Le carton suivant s’affiche 10\u00a0secondes puis démarre seul, jusqu’à ce que vous arrêtiez.",
 		nextScene: "Impro suivante",
 		nextTurn: "Passage suivant",
 		startsIn: "Départ dans",
