@@ -1,5 +1,6 @@
 import { expect, type Locator, type Page } from "@playwright/test";
 import { DISPLAYS, PROJECTOR } from "./support/displays";
+import { waitForStableLayout } from "./support/layout-checks";
 import { type Preview, test } from "./support/preview";
 import { PLAY_TOURS } from "./tours/play-tours";
 
@@ -136,6 +137,25 @@ for (const displayName of ["small-phone", "phone-landscape", "tablet-portrait"] 
 		await expect.poll(() => page.evaluate(listButtonsOverSlide), { timeout: 3000 }).toEqual([]);
 	});
 }
+
+test("the foul panel leaves a small phone's countdown readable under the longest theme", async ({
+	preview,
+	page,
+}) => {
+	await page.setViewportSize(DISPLAYS["small-phone"].viewport);
+	await preview.skipPressGuards();
+	await preview.open({ sample: "long-text" });
+	await preview.press("home.resumeMatch");
+	for (const key of ["board.reveal", "board.play", "play.skip", "audience.open"] as const) {
+		await preview.press(key);
+	}
+
+	await preview.press("foul.title");
+
+	await page.evaluate(waitForStableLayout);
+	const digitsBox = await page.getByTestId("audience-slide").getByRole("timer").boundingBox();
+	expect(digitsBox?.height).toBeGreaterThan(40);
+});
 
 async function openFoulForm(preview: Preview): Promise<void> {
 	await preview.open({ sample: "show-night" });
