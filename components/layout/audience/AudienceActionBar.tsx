@@ -15,7 +15,7 @@ import { CONTROL_HEIGHT, CORNER, SPACING } from "@/theme/tokens";
 // The widths of a tile with its gap, and of all buttons, when both share a row. Without a flex basis,
 // Yoga measures growing buttons at the full width and wraps them onto a second row.
 const TILE_WIDTH = { min: 80, max: 120 };
-const BUTTONS_WIDTH = { min: 320, max: 440 };
+const BUTTONS_WIDTH = { min: 320, max: 560 };
 const PRIMARY_BUTTON_GROWTH = 4;
 
 interface AudienceAction extends ButtonAction {

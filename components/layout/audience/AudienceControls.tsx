@@ -79,7 +79,7 @@ export function AudienceControls({
 
 	return (
 		<Animated.View style={[styles.overlay, fadeStyle]}>
-			<PressGuard style={{ flex: 1, flexDirection: "row" }}>
+			<PressGuard style={{ flex: 1, flexDirection: "row", gap: SPACING.xs }}>
 				<Pressable
 					role="button"
 					aria-label={t("audience.hideControls")}

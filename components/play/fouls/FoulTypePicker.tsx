@@ -20,7 +20,7 @@ interface FoulTypePickerProps {
 	onChange: (changes: Partial<FoulValues>) => void;
 }
 
-function MajorSwitch({ values: { isMajor }, onChange }: FoulTypePickerProps): ReactNode {
+function MajorSwitch({ values: { isMajor }, isLarge, onChange }: FoulTypePickerProps): ReactNode {
 	const { t } = useTranslation();
 	const palette = usePalette();
 	return (
@@ -36,7 +36,11 @@ function MajorSwitch({ values: { isMajor }, onChange }: FoulTypePickerProps): Re
 				name={isMajor ? "checkbox-marked" : "checkbox-blank-outline"}
 				colour={palette.warning}
 			/>
-			<AppText variant="labelMedium" colour={palette.warning} style={{ flexShrink: 1 }}>
+			<AppText
+				variant={isLarge ? "titleMedium" : "labelMedium"}
+				colour={palette.warning}
+				style={{ flexShrink: 1 }}
+			>
 				{t("foul.major")}
 			</AppText>
 		</Touchable>

@@ -4,6 +4,7 @@ import { AudienceFittedText, AudienceText } from "@/components/layout/audience/A
 import { Slide } from "@/components/layout/audience/Slide";
 import { Sunburst } from "@/components/results/recap/Sunburst";
 import { findTeam } from "@/domain/match-queries";
+import { useLayout } from "@/hooks/use-layout";
 import type { Card } from "@/models/card";
 import type { Match } from "@/models/match";
 import type { Team } from "@/models/team";
@@ -13,6 +14,7 @@ import { TeamPair, TeamPanel } from "../TeamSurfaces";
 /** The result of the last vote, until the next card. */
 export function PointSlide({ match, card }: { match: Match; card: Card }): ReactNode {
 	const { t } = useTranslation();
+	const { isLandscape } = useLayout();
 	const { pointsPerWin, pointsPerDraw } = match.rules;
 	const winner = findTeam(match, card.winnerTeamId);
 
@@ -25,7 +27,12 @@ export function PointSlide({ match, card }: { match: Match; card: Card }): React
 						+{points}
 					</AudienceText>
 				)}
-				<AudienceFittedText text={text} maxSize="headline" maxLineCount={1.5} colour={colour} />
+				<AudienceFittedText
+					text={text}
+					maxSize="headline"
+					maxLineCount={isLandscape ? 1.5 : 2}
+					colour={colour}
+				/>
 			</>
 		);
 	}
