@@ -1,10 +1,11 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { IconButton } from "@/components/ui/buttons/IconButton";
+import { AppIcon } from "@/components/ui/AppIcon";
 import { Touchable } from "@/components/ui/buttons/Touchable";
 import { Row } from "@/components/ui/Row";
 import { AppText } from "@/components/ui/text/AppText";
+import { DetailLine } from "@/components/ui/text/DetailLine";
 import { useLanguage } from "@/contexts/language-context";
 import { useSheets } from "@/contexts/sheet-context";
 import { formatShortDate } from "@/domain/dates";
@@ -13,7 +14,7 @@ import { useMatchMenuItems } from "@/hooks/programme/use-match-menu-items";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { usePalette } from "@/hooks/use-palette";
 import type { Match } from "@/models/match";
-import { CONTROL_HEIGHT, SPACING, STROKE } from "@/theme/tokens";
+import { CONTROL_HEIGHT, CORNER, SPACING } from "@/theme/tokens";
 import { MatchScoreBar } from "./MatchScoreBar";
 import { MatchStatusBadge } from "./MatchStatusBadge";
 
@@ -26,7 +27,7 @@ export function MatchRow({ match }: { match: Match }): ReactNode {
 	const { sendItem, duplicateItem, deleteItem } = useMatchMenuItems(match);
 
 	return (
-		<View style={{ flexGrow: 1, borderBottomWidth: STROKE.hairline, borderColor: palette.divider }}>
+		<View style={{ flexGrow: 1 }}>
 			<Touchable
 				onPress={() => navigation.navigate("Match", { matchId: match.id })}
 				style={{
@@ -34,36 +35,42 @@ export function MatchRow({ match }: { match: Match }): ReactNode {
 					flexDirection: "column",
 					alignItems: "stretch",
 					justifyContent: "space-between",
-					paddingTop: SPACING.md,
-					paddingBottom: SPACING.lg,
+					paddingVertical: SPACING.md,
 				}}
 			>
-				<View style={{ gap: SPACING.hair, paddingRight: CONTROL_HEIGHT.regular }}>
-					<AppText variant="titleMedium">{match.title}</AppText>
+				<View style={{ gap: SPACING.xs }}>
+					<AppText variant="titleMedium" style={{ paddingRight: CONTROL_HEIGHT.regular }}>
+						{match.title}
+					</AppText>
 					<Row isWrapping style={{ rowGap: SPACING.hair }}>
 						<MatchStatusBadge match={match} />
-						<AppText variant="bodyMedium" isMuted>
-							{joinDetails([
+						<DetailLine
+							text={joinDetails([
 								match.copiedFromId !== null && t("matches.restoredCopy"),
 								formatShortDate(match.date, language),
 								match.venue,
 							])}
-						</AppText>
+						/>
 					</Row>
 				</View>
 				<MatchScoreBar match={match} />
 			</Touchable>
 			{/* A sibling of the row's control, since a screen reader cannot reach a nested one. */}
-			<View style={{ position: "absolute", top: SPACING.sm, right: 0 }}>
-				<IconButton
-					icon="dots-vertical"
-					label={t("actions.moreFor", { name: match.title })}
-					colour={palette.mutedText}
-					onPress={() =>
-						showMenu({ title: match.title, items: [sendItem, duplicateItem, deleteItem] })
-					}
-				/>
-			</View>
+			<Touchable
+				aria-label={t("actions.moreFor", { name: match.title })}
+				onPress={() =>
+					showMenu({ title: match.title, items: [sendItem, duplicateItem, deleteItem] })
+				}
+				style={{
+					position: "absolute",
+					top: 0,
+					right: 0,
+					justifyContent: "flex-end",
+					borderRadius: CORNER.md,
+				}}
+			>
+				<AppIcon name="dots-vertical" colour={palette.mutedText} />
+			</Touchable>
 		</View>
 	);
 }

@@ -3,11 +3,15 @@ import { View } from "react-native";
 import { ColourMark } from "@/components/ui/ColourMark";
 import { DisplayText } from "@/components/ui/text/DisplayText";
 import { calculateResult, calculateScores, type TeamScore } from "@/domain/results/scores";
+import { useLayout } from "@/hooks/use-layout";
 import { usePalette } from "@/hooks/use-palette";
 import { useTeamFill } from "@/hooks/use-team-fill";
 import type { Match } from "@/models/match";
 import { getTeamTextColour } from "@/theme/team-colours";
-import { CONTROL_HEIGHT, CORNER, DISPLAY_SIZE, SPACING } from "@/theme/tokens";
+import { CORNER, DISPLAY_SIZE, SPACING } from "@/theme/tokens";
+
+/** Holds a score, so that a draft, which has none, is as tall. */
+const MIN_HEIGHT = 50;
 
 const SIDE_STYLES = {
 	left: { flexDirection: "row", borderTopLeftRadius: CORNER.md, borderBottomLeftRadius: CORNER.md },
@@ -26,6 +30,7 @@ interface TeamHalfProps {
 
 function TeamHalf({ match, score: { team, totalPoints }, side }: TeamHalfProps): ReactNode {
 	const palette = usePalette();
+	const { isNarrow } = useLayout();
 	const isDraft = match.status === "draft";
 	const hasLost =
 		match.status === "finished" && totalPoints < calculateResult(match).leading.totalPoints;
@@ -42,8 +47,9 @@ function TeamHalf({ match, score: { team, totalPoints }, side }: TeamHalfProps):
 					flex: 1,
 					alignItems: "center",
 					gap: SPACING.sm,
-					minHeight: CONTROL_HEIGHT.regular,
+					minHeight: MIN_HEIGHT,
 					padding: SPACING.sm,
+					paddingHorizontal: isNarrow ? SPACING.sm : SPACING.md,
 				},
 			]}
 		>
