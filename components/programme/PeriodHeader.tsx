@@ -37,21 +37,29 @@ export function PeriodHeader({ match, period }: { match: Match; period: number }
 	const title = formatPeriodName(match, period, t);
 	const estimate = estimatePeriod(match, period, caucusSec);
 	const limitSec = isOvertime(match, period) ? null : match.periodDurationSec;
+	const isOpen = listOpenPeriods(match).includes(period);
 
 	return (
 		<View
 			style={{
+				paddingTop: period === 1 ? 0 : SPACING.sm,
 				paddingBottom: SPACING.sm,
 				borderBottomWidth: STROKE.hairline,
 				borderColor: palette.divider,
 			}}
 		>
-			<View style={{ minHeight: CONTROL_HEIGHT.regular, justifyContent: "center" }}>
+			<View
+				style={{
+					minHeight: CONTROL_HEIGHT.regular,
+					justifyContent: "center",
+					marginRight: isOpen ? -SPACING.md : 0,
+				}}
+			>
 				<SectionHeader
 					title={title}
 					details={formatEstimate(estimate, limitSec, t)}
 					action={
-						listOpenPeriods(match).includes(period) && (
+						isOpen && (
 							<IconButton
 								icon="plus"
 								label={t("programme.addTo", { period: title })}

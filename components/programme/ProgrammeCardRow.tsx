@@ -9,7 +9,7 @@ import { useCardMenus } from "@/hooks/programme/use-card-menus";
 import { usePalette } from "@/hooks/use-palette";
 import type { Card } from "@/models/card";
 import type { Match } from "@/models/match";
-import { CONTROL_HEIGHT } from "@/theme/tokens";
+import { CONTROL_HEIGHT, SPACING } from "@/theme/tokens";
 import { CardRow } from "./CardRow";
 
 interface ProgrammeCardRowProps {
@@ -55,6 +55,7 @@ export function ProgrammeCardRow({ match, card, cardNumber }: ProgrammeCardRowPr
 						onPressIn={startDrag}
 						style={{
 							width: CONTROL_HEIGHT.regular,
+							marginRight: -SPACING.md,
 							alignSelf: "stretch",
 							alignItems: "center",
 							justifyContent: "center",
