@@ -8,17 +8,21 @@ interface ColumnsProps {
 	second: ReactNode;
 	/** Stacks the groups whatever the layout. */
 	isStacked?: boolean;
+	/** Side by side, the groups take the free height of the parent. */
+	isFullHeight?: boolean;
 }
 
 /** Two groups, side by side or stacked. Only styles change, so a rotation keeps their state. */
-export function Columns({ first, second, isStacked }: ColumnsProps): ReactNode {
+export function Columns({ first, second, isStacked, isFullHeight }: ColumnsProps): ReactNode {
 	const { isTwoColumn, gutter } = useLayout();
 	const isSideBySide = isTwoColumn && !isStacked;
 	const columnStyle: ViewStyle = { gap: SPACING.md, flex: isSideBySide ? 1 : undefined };
 	return (
 		<View
 			style={
-				isSideBySide ? { flexDirection: "row", gap: gutter + SPACING.sm } : { gap: SPACING.md }
+				isSideBySide
+					? { flexDirection: "row", gap: gutter + SPACING.sm, flexGrow: isFullHeight ? 1 : 0 }
+					: { gap: SPACING.md }
 			}
 		>
 			<View style={columnStyle}>{first}</View>

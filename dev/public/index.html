@@ -20,6 +20,10 @@
 				flex-shrink: 0;
 				min-width: 0;
 			}
+			/* As on a phone, a multiline input grows with its text. */
+			textarea {
+				field-sizing: content;
+			}
 			/* A phone draws no focus ring around a text field. */
 			input:focus,
 			textarea:focus {

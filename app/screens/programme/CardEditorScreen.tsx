@@ -16,6 +16,7 @@ import { findCardCategory } from "@/domain/themes/card-category";
 import { useThemeUsage } from "@/hooks/programme/use-theme-usage";
 import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { useForm } from "@/hooks/use-form";
+import { useLayout } from "@/hooks/use-layout";
 import { BLANK_CARD_CONTENT, type CardContent, cardContentSchema } from "@/models/card";
 import type { Match } from "@/models/match";
 import type { Theme } from "@/models/theme";
@@ -35,6 +36,7 @@ export function CardEditorScreen({
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const navigation = useAppNavigation();
+	const { isTablet, isLandscape } = useLayout();
 	const categories = useAppState((state) => state.categories);
 	const describeUsage = useThemeUsage(match, cardId);
 	const card = cardId ? findCard(match, cardId) : undefined;
@@ -92,12 +94,15 @@ export function CardEditorScreen({
 				card && t("cardEditor.cardNumber", { cardNumber: getCardNumber(match, card) }),
 			])}
 			form={form}
+			isSingleColumn={!isLandscape}
 			buttons={[
 				{ label: t("cardEditor.saveAndNext"), onPress: () => form.submitTo(saveAndOpenNext) },
 				{ label: t("actions.save"), icon: "check", variant: "filled", onPress: form.submit },
 			]}
 		>
 			<Columns
+				isStacked={!isLandscape}
+				isFullHeight={isTablet}
 				first={
 					<>
 						<ThemeCard

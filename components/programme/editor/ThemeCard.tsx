@@ -13,6 +13,8 @@ import type { Improvisation } from "@/models/card";
 import { CARD_COLOURS } from "@/theme/palettes";
 import { ICON_SIZE, SPACING } from "@/theme/tokens";
 
+const MIN_TABLET_HEIGHT = 440;
+
 interface ThemeCardProps {
 	card: Improvisation;
 	error: string | undefined;
@@ -33,10 +35,11 @@ export function ThemeCard({
 	onBrowse,
 }: ThemeCardProps): ReactNode {
 	const { t } = useTranslation();
-	const { isTablet, isTwoColumn } = useLayout();
+	const { isTablet } = useLayout();
 
 	return (
-		<CardSurface>
+		// On a landscape phone, a card as tall as the fields beside it would hide its buttons.
+		<CardSurface style={isTablet ? { minHeight: MIN_TABLET_HEIGHT } : { flexGrow: 0 }}>
 			<CardThemeInput
 				value={card.themeText}
 				accessibilityHint={error ?? usage}
@@ -64,7 +67,7 @@ export function ThemeCard({
 					onPress={onBrowse}
 				/>
 			</Row>
-			{isTablet && isTwoColumn && (
+			{isTablet && (
 				<View style={{ marginTop: SPACING.md }}>
 					<CardDetails card={card} />
 				</View>
