@@ -33,7 +33,7 @@ export function MatchSetupScreen({ route, navigation }: ScreenProps<"MatchSetup"
 	const { fontScale } = useWindowDimensions();
 	const store = useAppStore();
 	const isFocused = useIsFocused();
-	const { isTwoColumn } = useLayout();
+	const { isTwoColumn, isLandscape } = useLayout();
 	const { matchId, importedRoster } = route.params;
 	const match = useAppState((state) => (matchId ? state.matchesById[matchId] : undefined));
 	const isDraft = match === undefined || match.status === "draft";
@@ -94,6 +94,7 @@ export function MatchSetupScreen({ route, navigation }: ScreenProps<"MatchSetup"
 		<FormLayout
 			title={t(match ? "setup.edit" : "matches.new")}
 			form={form}
+			isSingleColumn={!isLandscape}
 			buttons={match ? undefined : newMatchButtons}
 		>
 			<Row isWrapping style={{ alignItems: "flex-start" }}>
@@ -114,6 +115,7 @@ export function MatchSetupScreen({ route, navigation }: ScreenProps<"MatchSetup"
 				second={<TeamCard form={form} teamIndex={1} />}
 			/>
 			<Columns
+				isStacked={!isLandscape}
 				first={
 					<>
 						<FormatFields form={form} match={match} />

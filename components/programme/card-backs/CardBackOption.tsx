@@ -3,11 +3,12 @@ import { useTranslation } from "react-i18next";
 import { Touchable } from "@/components/ui/buttons/Touchable";
 import { AppText } from "@/components/ui/text/AppText";
 import { useCardBackPhoto } from "@/hooks/programme/use-card-back-photo";
+import { useLayout } from "@/hooks/use-layout";
 import { usePalette } from "@/hooks/use-palette";
 import { CORNER, SPACING, STROKE } from "@/theme/tokens";
 import { CardBackView } from "./CardBackView";
 
-const THUMBNAIL_WIDTH = 72;
+const THUMBNAIL_WIDTH = { phone: 72, tablet: 88 };
 
 interface CardBackOptionProps {
 	cardBackId: string;
@@ -24,6 +25,7 @@ export function CardBackOption({
 }: CardBackOptionProps): ReactNode {
 	const { t } = useTranslation();
 	const palette = usePalette();
+	const { isTablet } = useLayout();
 	const { isMissing } = useCardBackPhoto(cardBackId);
 	return (
 		<Touchable
@@ -38,11 +40,13 @@ export function CardBackOption({
 				borderColor: isSelected ? palette.primary : palette.background,
 				backgroundColor: isSelected ? palette.raised : palette.background,
 				flexDirection: "column",
-
 				paddingVertical: SPACING.md,
 			}}
 		>
-			<CardBackView cardBackId={cardBackId} width={THUMBNAIL_WIDTH} />
+			<CardBackView
+				cardBackId={cardBackId}
+				width={isTablet ? THUMBNAIL_WIDTH.tablet : THUMBNAIL_WIDTH.phone}
+			/>
 			<AppText variant="labelMedium" isMuted={!isSelected} isCentred>
 				{isMissing ? t("cardBacks.missing") : name}
 			</AppText>

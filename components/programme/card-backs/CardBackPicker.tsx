@@ -6,6 +6,7 @@ import { Row } from "@/components/ui/Row";
 import { TitledGroup } from "@/components/ui/TitledGroup";
 import { useSheets } from "@/contexts/sheet-context";
 import { useAppState, useAppStore } from "@/contexts/store-context";
+import { useLayout } from "@/hooks/use-layout";
 import { BUILT_IN_CARD_BACK_IDS, type CardBack, DEFAULT_CARD_BACK_ID } from "@/models/card-back";
 import {
 	type CardBackPickResult,
@@ -23,6 +24,7 @@ export function CardBackPicker({ cardBackId, onChange }: CardBackPickerProps): R
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const { showDialog } = useSheets();
+	const { isNarrow } = useLayout();
 	const photos = useAppState((state) => state.cardBacks);
 	const [pickResult, setPickResult] = useState<CardBackPickResult | { status: "pending" } | null>(
 		null,
@@ -68,7 +70,7 @@ export function CardBackPicker({ cardBackId, onChange }: CardBackPickerProps): R
 				<ActionButton
 					variant="text"
 					isAtRowEnd
-					icon="image-plus"
+					icon={isNarrow ? undefined : "image-plus"}
 					label={t("cardBacks.add")}
 					isLoading={pickResult?.status === "pending"}
 					onPress={addPhoto}

@@ -62,8 +62,13 @@ export function ColourPicker({
 }: ColourPickerProps): ReactNode {
 	const { t } = useTranslation();
 	return (
-		<View style={{ gap: SPACING.sm }}>
-			<Row role="radiogroup" aria-label={label} isWrapping style={{ columnGap: 0 }}>
+		<View style={{ gap: SPACING.md, paddingTop: SPACING.xs }}>
+			<Row
+				role="radiogroup"
+				aria-label={label}
+				isWrapping
+				style={{ columnGap: 0, rowGap: SPACING.md }}
+			>
 				{TEAM_COLOURS.map((teamColour) => (
 					<Swatch
 						key={teamColour.name}
@@ -74,7 +79,7 @@ export function ColourPicker({
 					/>
 				))}
 			</Row>
-			<AppText variant="bodyMedium" isMuted>
+			<AppText variant="bodyMedium" isMuted style={{ paddingHorizontal: SPACING.xs }}>
 				{t("setup.swapHint")}
 			</AppText>
 		</View>

@@ -31,6 +31,7 @@ function MoreToggle({ details, isExpanded, onPress }: MoreToggleProps): ReactNod
 			onPress={onPress}
 			style={{
 				minHeight: CONTROL_HEIGHT.main,
+				paddingTop: SPACING.md,
 				paddingRight: SPACING.md,
 				borderTopWidth: STROKE.hairline,
 				borderColor: palette.divider,

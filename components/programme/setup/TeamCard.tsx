@@ -100,11 +100,12 @@ export function TeamCard({ form, teamIndex }: TeamCardProps): ReactNode {
 					onSelect={selectEarlierTeam}
 				/>
 			</Row>
-			<FieldMessage error={nameError} />
-			<PressGuard
-				contentId={isPickingColour}
-				style={{ gap: SPACING.sm, paddingHorizontal: SPACING.md, paddingVertical: SPACING.sm }}
-			>
+			{nameError !== undefined && (
+				<View style={{ paddingTop: SPACING.sm, paddingHorizontal: SPACING.xs }}>
+					<FieldMessage error={nameError} />
+				</View>
+			)}
+			<PressGuard contentId={isPickingColour} style={{ gap: SPACING.sm, padding: SPACING.md }}>
 				{isPickingColour && (
 					<ColourPicker
 						label={colourLabel}
