@@ -1,7 +1,7 @@
 import { parseISO } from "date-fns/parseISO";
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import { FlatList, View } from "react-native";
+import { FlatList, useWindowDimensions, View } from "react-native";
 import { ThemeProvider, useTheme } from "react-native-paper";
 import { Calendar, en, fr, registerTranslation } from "react-native-paper-dates";
 import { AppIcon } from "@/components/ui/AppIcon";
@@ -29,6 +29,7 @@ interface DateFieldProps {
 function MonthCalendar({ date, onChange }: DateFieldProps): ReactNode {
 	const language = useLanguage();
 	const paperTheme = useTheme();
+	const { width } = useWindowDimensions();
 	const selectedDate = parseISO(date);
 	// The calendar draws its month label at 70% opacity, which needs the full text colour.
 	const colors = { ...paperTheme.colors, onSurfaceVariant: paperTheme.colors.onSurface };
@@ -36,6 +37,8 @@ function MonthCalendar({ date, onChange }: DateFieldProps): ReactNode {
 		<View testID="calendar" style={{ height: CALENDAR_HEIGHT, marginHorizontal: SPACING.xs }}>
 			<ThemeProvider theme={{ ...paperTheme, colors }}>
 				<Calendar
+					// The calendar keeps its first width, so a rotation has to remount it.
+					key={width}
 					mode="single"
 					locale={language}
 					startWeekOnMonday
