@@ -7,7 +7,7 @@ import { SPACING } from "@/theme/tokens";
 
 const LABEL_CHARACTER_WIDTH = 9;
 const MIN_HINT_WIDTH = 120;
-const CONTROL_WIDTH = { regular: 208, compact: 168 };
+const CONTROL_WIDTH = { regular: 208, narrow: 192, compact: 168 };
 
 interface FieldLabelProps {
 	label: string;
@@ -43,8 +43,8 @@ interface FieldRowProps extends FieldLabelProps {
 export function FieldRow({ label, hint, isCompact, children }: FieldRowProps): ReactNode {
 	const { fontScale } = useWindowDimensions();
 	const { isNarrow } = useLayout();
-	const controlWidth =
-		(isCompact ? CONTROL_WIDTH.compact : CONTROL_WIDTH.regular) * Math.max(1, fontScale);
+	const fullWidth = isNarrow ? CONTROL_WIDTH.narrow : CONTROL_WIDTH.regular;
+	const controlWidth = (isCompact ? CONTROL_WIDTH.compact : fullWidth) * Math.max(1, fontScale);
 	return (
 		<Row isWrapping style={{ rowGap: SPACING.xs, justifyContent: "flex-end" }}>
 			<FieldLabel label={label} hint={isNarrow ? undefined : hint} />

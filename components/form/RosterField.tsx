@@ -7,7 +7,7 @@ import { Row } from "@/components/ui/Row";
 import { AppText } from "@/components/ui/text/AppText";
 import { applyInput, type RosterDraft, type RosterInput, removeName } from "@/domain/roster";
 import { usePalette } from "@/hooks/use-palette";
-import { CONTROL_HEIGHT, CORNER, SPACING } from "@/theme/tokens";
+import { CONTROL_HEIGHT, CORNER, SPACING, STROKE } from "@/theme/tokens";
 import { TextField } from "./TextField";
 
 const ADD_INPUT: RosterInput = { text: "", renamedName: null };
@@ -27,8 +27,10 @@ function NameChip({ name, isSelected, onPress }: NameChipProps): ReactNode {
 			onPress={onPress}
 			style={{
 				maxWidth: "100%",
-				paddingHorizontal: SPACING.md,
+				paddingHorizontal: SPACING.md - STROKE.selection,
 				borderRadius: CORNER.md,
+				borderWidth: STROKE.selection,
+				borderColor: isSelected ? palette.primary : palette.background,
 				backgroundColor: isSelected ? palette.primaryContainer : palette.background,
 			}}
 		>
@@ -73,7 +75,7 @@ export function RosterField({
 	}
 
 	return (
-		<View style={{ gap: SPACING.sm }}>
+		<View style={{ gap: names.length > 0 ? SPACING.sm : 0 }}>
 			<Row isWrapping>
 				{names.map((name) => (
 					<NameChip

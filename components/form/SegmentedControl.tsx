@@ -3,6 +3,7 @@ import { Touchable } from "@/components/ui/buttons/Touchable";
 import { Row } from "@/components/ui/Row";
 import { AppText } from "@/components/ui/text/AppText";
 import { useHasLargeText } from "@/hooks/use-has-large-text";
+import { useLayout } from "@/hooks/use-layout";
 import { usePalette } from "@/hooks/use-palette";
 import { CORNER, SPACING, STROKE } from "@/theme/tokens";
 
@@ -28,6 +29,8 @@ export function SegmentedControl<Value extends string>({
 }: SegmentedControlProps<Value>): ReactNode {
 	const palette = usePalette();
 	const hasLargeText = useHasLargeText();
+	const { isNarrow } = useLayout();
+	const hasEqualWidths = !isNarrow && !hasLargeText;
 	return (
 		<Row
 			role="radiogroup"
@@ -53,6 +56,7 @@ export function SegmentedControl<Value extends string>({
 						style={{
 							flexGrow: 1,
 							flexShrink: 1,
+							flexBasis: hasEqualWidths ? 0 : "auto",
 							backgroundColor: isSelected ? palette.primaryContainer : palette.raised,
 							borderRadius: CORNER.xl,
 							borderWidth: STROKE.selection,

@@ -8,7 +8,7 @@ import { DisplayText } from "@/components/ui/text/DisplayText";
 import { formatMinutesSeconds } from "@/domain/durations";
 import { usePalette } from "@/hooks/use-palette";
 import { MAX_COUNT } from "@/models/limits";
-import { CORNER, DISPLAY_SIZE, SPACING } from "@/theme/tokens";
+import { CORNER, DISPLAY_SIZE, SPACING, STROKE } from "@/theme/tokens";
 import { FieldMessage } from "./FieldMessage";
 
 interface TurnChipsProps {
@@ -48,6 +48,11 @@ export function TurnChips({
 							gap: 0,
 							borderRadius: CORNER.md,
 							backgroundColor: isSelected ? palette.primaryContainer : palette.raised,
+							// A border would add to the height of the controls inside.
+							outlineWidth: isSelected ? STROKE.selection : 0,
+							outlineOffset: -STROKE.selection,
+							outlineStyle: "solid",
+							outlineColor: palette.primary,
 						}}
 					>
 						<Touchable
