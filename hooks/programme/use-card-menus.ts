@@ -12,10 +12,8 @@ import { deleteCard, moveCard, redrawCard } from "@/store/programme/programme-ac
 import { useCardEditor } from "./use-card-editor";
 
 interface CardMenus {
-	/** Returns Move up and Move down, each only when it has a target position. */
+	/** Move up and Move down, each only when it has a target position. */
 	stepItems: MenuItem[];
-	/** One item per period that the card can move to. */
-	periodItems: MenuItem[];
 	showCardMenu: () => void;
 }
 
@@ -39,6 +37,7 @@ export function useCardMenus(match: Match, card: Card): CardMenus {
 	const store = useAppStore();
 	const { showMenu } = useSheets();
 	const { openCard } = useCardEditor(match);
+	const listPeriodItems = usePeriodMoveItems(match);
 
 	const stepItems = (["up", "down"] as const).flatMap((direction): MenuItem[] => {
 		const position = getAdjacentPosition(match, card, direction);
@@ -51,7 +50,6 @@ export function useCardMenus(match: Match, card: Card): CardMenus {
 			},
 		];
 	});
-	const periodItems = usePeriodMoveItems(match)(card);
 
 	function showCardMenu(): void {
 		showMenu({
@@ -69,7 +67,7 @@ export function useCardMenus(match: Match, card: Card): CardMenus {
 					onPress: () => redrawCard(store, match.id, card),
 				},
 				...stepItems,
-				...periodItems,
+				...listPeriodItems(card),
 				{
 					label: t("actions.delete"),
 					icon: "delete-outline",
@@ -80,5 +78,5 @@ export function useCardMenus(match: Match, card: Card): CardMenus {
 		});
 	}
 
-	return { stepItems, periodItems, showCardMenu };
+	return { stepItems, showCardMenu };
 }
