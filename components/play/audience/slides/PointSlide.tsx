@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { AudienceFittedText, AudienceText } from "@/components/layout/audience/AudienceText";
 import { Slide } from "@/components/layout/audience/Slide";
 import { Sunburst } from "@/components/results/recap/Sunburst";
-import { findTeam } from "@/domain/match-queries";
+import { findTeam, getOpponent } from "@/domain/match-queries";
 import { useLayout } from "@/hooks/use-layout";
 import type { Card } from "@/models/card";
 import type { Match } from "@/models/match";
@@ -18,7 +18,7 @@ export function PointSlide({ match, card }: { match: Match; card: Card }): React
 	const { pointsPerWin, pointsPerDraw } = match.rules;
 	const winner = findTeam(match, card.winnerTeamId);
 
-	function renderPoints(team: Team, points: number, text: string): ReactNode {
+	function renderPoints(team: Team, points: number, text: string, siblingText?: string): ReactNode {
 		const colour = getTeamTextColour(team.colour);
 		return (
 			<>
@@ -29,6 +29,7 @@ export function PointSlide({ match, card }: { match: Match; card: Card }): React
 				)}
 				<AudienceFittedText
 					text={text}
+					siblingText={siblingText}
 					maxSize="headline"
 					maxLineCount={isLandscape ? 1.5 : 2}
 					colour={colour}
@@ -52,7 +53,9 @@ export function PointSlide({ match, card }: { match: Match; card: Card }): React
 			<AudienceFittedText text={t("vote.drawn")} maxSize="headline" growth={2} />
 			<TeamPair
 				teams={match.teams}
-				renderTeam={(team) => renderPoints(team, pointsPerDraw, team.name)}
+				renderTeam={(team) =>
+					renderPoints(team, pointsPerDraw, team.name, getOpponent(match, team.id).name)
+				}
 			/>
 		</Slide>
 	);
