@@ -24,7 +24,7 @@ const styles = StyleSheet.create({
 	},
 	underline: { display: "none" },
 	singleLine: { fontFamily: FONT_FAMILY.semibold },
-	multiline: { minHeight: 96, maxHeight: 240 },
+	multiline: { minHeight: 96, maxHeight: 240, paddingBottom: SPACING.sm },
 });
 
 interface TextFieldProps

@@ -18,6 +18,7 @@ import { CORNER, DISPLAY_SIZE, SPACING } from "@/theme/tokens";
 
 /** The share of its free space that the card back takes, so that it does not outweigh the teams. */
 const CARD_BACK_SCALE = 0.85;
+const MIN_CARD_BACK_HEIGHT = 96;
 
 function TeamBanner({ team }: { team: Team }): ReactNode {
 	const { isTablet, gutter } = useLayout();
@@ -61,7 +62,7 @@ export function ProgrammeOverview({ match }: { match: Match }): ReactNode {
 				<TeamBanner key={team.id} team={team} />
 			))}
 			{isTablet && (
-				<FittedBox aspectRatio={CARD_ASPECT_RATIO}>
+				<FittedBox aspectRatio={CARD_ASPECT_RATIO} minHeight={MIN_CARD_BACK_HEIGHT}>
 					{(height) => (
 						<CardBackView
 							cardBackId={match.cardBackId}

@@ -38,7 +38,7 @@ export function CardThemeInput(inputProps: TextInputProps & { value: string }): 
 				flexGrow: 1,
 				minHeight: MIN_AREA_HEIGHT,
 				justifyContent: "center",
-				paddingTop: SPACING.sm,
+				paddingVertical: SPACING.sm,
 			}}
 		>
 			<TextInput

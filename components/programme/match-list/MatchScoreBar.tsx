@@ -12,6 +12,8 @@ import { CORNER, DISPLAY_SIZE, SPACING } from "@/theme/tokens";
 
 /** Holds a score, so that a draft, which has none, is as tall. */
 const MIN_HEIGHT = 50;
+/** In a narrow window, a longer team name makes both names smaller. */
+const MAX_NAME_LENGTH = 20;
 
 const SIDE_STYLES = {
 	left: { flexDirection: "row", borderTopLeftRadius: CORNER.md, borderBottomLeftRadius: CORNER.md },
@@ -34,6 +36,7 @@ function TeamHalf({ match, score: { team, totalPoints }, side }: TeamHalfProps):
 	const isDraft = match.status === "draft";
 	const hasLost =
 		match.status === "finished" && totalPoints < calculateResult(match).leading.totalPoints;
+	const hasLongName = isNarrow && match.teams.some(({ name }) => name.length > MAX_NAME_LENGTH);
 	const isFilled = !isDraft && !hasLost;
 	const fillStyle = useTeamFill(isFilled ? team.colour : palette.raisedHigh);
 	const colour = isFilled ? getTeamTextColour(team.colour) : palette.text;
@@ -54,7 +57,11 @@ function TeamHalf({ match, score: { team, totalPoints }, side }: TeamHalfProps):
 			]}
 		>
 			{!isFilled && <ColourMark shape="stripe" colour={team.colour} />}
-			<DisplayText fontSize={DISPLAY_SIZE.xs} colour={colour} style={{ flex: 1, textAlign: side }}>
+			<DisplayText
+				fontSize={hasLongName ? DISPLAY_SIZE.xxs : DISPLAY_SIZE.xs}
+				colour={colour}
+				style={{ flex: 1, textAlign: side }}
+			>
 				{team.name}
 			</DisplayText>
 			{!isDraft && (

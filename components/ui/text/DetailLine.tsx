@@ -9,7 +9,13 @@ const SEPARATOR_WIDTH = SPACING.md;
 
 // A separator is in the gap before its part, so it is clipped when that part starts a line.
 const styles = StyleSheet.create({
-	lines: { flexDirection: "row", flexWrap: "wrap", columnGap: SEPARATOR_WIDTH, overflow: "hidden" },
+	lines: {
+		maxWidth: "100%",
+		flexDirection: "row",
+		flexWrap: "wrap",
+		columnGap: SEPARATOR_WIDTH,
+		overflow: "hidden",
+	},
 	part: { maxWidth: "100%" },
 	separator: {
 		position: "absolute",
