@@ -29,6 +29,12 @@ async function listContrastFailures(): Promise<string[]> {
 	);
 }
 
+/** The label of a field that has just taken the focus fades in, and has no final contrast until then. */
+async function waitForFocusedLabel(page: Page): Promise<void> {
+	const label = page.locator(":has(> input:focus, > textarea:focus)").getByTestId(/label-active$/);
+	if ((await label.count()) > 0) await expect(label).toHaveCSS("opacity", "1");
+}
+
 async function listLayoutProblems(page: Page): Promise<string[]> {
 	await page.evaluate(waitForStableLayout);
 	return [
@@ -58,6 +64,7 @@ for (const [displayName, display] of Object.entries(DISPLAYS)) {
 					inspectState: async (stateName) => {
 						await preview.waitForPressGuard();
 						if (checksContrast) {
+							await waitForFocusedLabel(page);
 							expect.soft(await page.evaluate(listContrastFailures), stateName).toEqual([]);
 						}
 						expect.soft(await listLayoutProblems(page), stateName).toEqual([]);
