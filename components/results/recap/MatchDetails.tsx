@@ -1,13 +1,13 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { TeamRosters } from "@/components/programme/TeamRosters";
 import { AppIcon } from "@/components/ui/AppIcon";
 import { ListHeader } from "@/components/ui/lists/ListHeader";
 import { ListRow } from "@/components/ui/lists/ListRow";
 import { getTeam } from "@/domain/match-queries";
 import { listExpelledPlayers } from "@/domain/play/fouls";
 import { usePalette } from "@/hooks/use-palette";
+import { joinTexts } from "@/i18n/isolate-text";
 import type { Match } from "@/models/match";
 
 /** The expulsions, the rosters, the venue and the referee. */
@@ -30,7 +30,14 @@ export function MatchDetails({ match }: { match: Match }): ReactNode {
 				);
 			})}
 			<ListHeader title={t("setup.edit")} />
-			<TeamRosters match={match} />
+			{match.teams.map((team) => (
+				<ListRow
+					key={team.id}
+					title={team.name}
+					details={joinTexts(team.players, ", ")}
+					stripeColour={team.colour}
+				/>
+			))}
 			{match.venue !== "" && (
 				<ListRow
 					title={match.venue}
