@@ -22,6 +22,7 @@ export function VoteSlide({ match, card }: { match: Match; card: Card }): ReactN
 						text={team.name}
 						siblingText={getOpponent(match, team.id).name}
 						maxSize="hero"
+						maxLineCount={1.5}
 						colour={getTeamTextColour(team.colour)}
 					/>
 				)}
