@@ -22,7 +22,7 @@ export function VoteSlide({ match, card }: { match: Match; card: Card }): ReactN
 						text={team.name}
 						siblingText={getOpponent(match, team.id).name}
 						maxSize="hero"
-						maxLineCount={1.5}
+						maxLineCount={1.2}
 						colour={getTeamTextColour(team.colour)}
 					/>
 				)}
