@@ -58,8 +58,6 @@ export function SessionHistory(): ReactNode {
 		<PressGuard contentId={sessions.length} style={{ flex: 1 }}>
 			<VirtualList
 				data={rows}
-				// A swipeable row is costly to mount, so only one screen of them waits on each side.
-				windowSize={3}
 				renderItem={({ item }) =>
 					"day" in item ? <DayHeader day={item.day} /> : <SessionRow session={item} />
 				}
