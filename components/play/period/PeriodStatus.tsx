@@ -1,7 +1,7 @@
 import type { ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { Text } from "react-native";
-import { formatCurrentPeriod, joinDetails } from "@/domain/labels";
+import { DETAIL_SEPARATOR, formatCurrentPeriod, joinDetails } from "@/domain/labels";
 import { findPeriodDurationSec, isPeriodPaused } from "@/domain/play/period-countdown";
 import { formatPeriodTimeLeft } from "@/domain/play/period-labels";
 import { usePeriodRemainingSec } from "@/hooks/play/use-period-remaining-sec";
@@ -26,7 +26,7 @@ export function PeriodTimeLeft({ match }: { match: Match }): ReactNode {
 	);
 }
 
-/** The subtitle of a play screen: "Period 2 of 3 · 11 min left". A narrow header has only the time. */
+/** The subtitle of a play screen: "Period 2 of 3 · 11 min left", or "P2 · 11 min left" when narrow. */
 export function PeriodStatus({ match }: { match: Match }): ReactNode {
 	const { t } = useTranslation();
 	const { isNarrow } = useLayout();
@@ -35,7 +35,8 @@ export function PeriodStatus({ match }: { match: Match }): ReactNode {
 	if (findPeriodDurationSec(match) === null) return period;
 	return (
 		<>
-			{!isNarrow && `${period} · `}
+			{isNarrow ? t("match.periodShort", { period: match.currentPeriod }) : period}
+			{DETAIL_SEPARATOR}
 			<PeriodTimeLeft match={match} />
 		</>
 	);
