@@ -6,10 +6,12 @@ import { FittedBox } from "@/components/ui/FittedBox";
 import { DisplayText } from "@/components/ui/text/DisplayText";
 import { useAudienceScale } from "@/contexts/audience-scale-context";
 import { formatMinutesSeconds } from "@/domain/durations";
+import { joinDetails } from "@/domain/labels";
 import { getDisplayedSec, getTotalMs } from "@/domain/timer/countdown";
 import { useCountdownReading } from "@/hooks/timer/use-countdown-reading";
 import { useCountdownStatus } from "@/hooks/timer/use-countdown-status";
 import { useAnnouncement } from "@/hooks/use-announcement";
+import { useLayout } from "@/hooks/use-layout";
 import { usePalette } from "@/hooks/use-palette";
 import type { Countdown } from "@/models/countdown";
 import { DISPLAY_LINE_HEIGHT, SPACING } from "@/theme/tokens";
@@ -19,6 +21,8 @@ import { CountdownDigits } from "./CountdownDigits";
 const CHARACTER_ASPECT_RATIO = 0.44;
 /** The digits take this many shares of the free height, and the theme takes one. */
 const DIGITS_GROWTH = 2.6;
+/** Below this audience scale, as above the foul panel of a small phone, only the digits are legible. */
+const MIN_TEXT_SCALE = 0.35;
 
 function ProgressBar({ countdown, colour }: { countdown: Countdown; colour: string }): ReactNode {
 	const palette = usePalette();
@@ -35,8 +39,8 @@ function ProgressBar({ countdown, colour }: { countdown: Countdown; colour: stri
 interface CountdownSlideProps {
 	themeText: string;
 	countdown: Countdown;
-	/** Who plays, and which turn. */
-	details: string;
+	/** Who plays, and which turn. In portrait, each has its own line. */
+	details: (string | null)[];
 	/** Replaces the caption of a pause or of a warning. */
 	caption?: string;
 	/** Replaces the colour of a pause or of a warning. */
@@ -54,6 +58,8 @@ export function CountdownSlide({
 	colour,
 	digits,
 }: CountdownSlideProps): ReactNode {
+	const { isLandscape } = useLayout();
+	const hasText = useAudienceScale() >= MIN_TEXT_SCALE;
 	const status = useCountdownStatus(countdown, true);
 	const statusColour = colour ?? status.colour;
 	const statusCaption = caption ?? status.caption;
@@ -66,7 +72,7 @@ export function CountdownSlide({
 	return (
 		<>
 			<Slide style={{ gap: 0 }}>
-				<AudienceFittedText text={themeText} maxSize="headline" />
+				{hasText && <AudienceFittedText text={themeText} maxSize="headline" />}
 				<View style={{ flexGrow: DIGITS_GROWTH }}>
 					<FittedBox
 						aspectRatio={(digits?.length ?? characterCount) * CHARACTER_ASPECT_RATIO}
@@ -87,13 +93,17 @@ export function CountdownSlide({
 						}}
 					</FittedBox>
 				</View>
-				<AudienceText size="label" isCentred>
-					{details}
-				</AudienceText>
-				<AudienceText size="caption" isCentred colour={statusColour}>
-					{/* The space keeps the height of the line. */}
-					{statusCaption ?? "\u00a0"}
-				</AudienceText>
+				{hasText && (
+					<>
+						<AudienceText size="label" isCentred>
+							{isLandscape ? joinDetails(details) : details.filter(Boolean).join("\n")}
+						</AudienceText>
+						<AudienceText size="caption" isCentred colour={statusColour}>
+							{/* The space keeps the height of the line. */}
+							{statusCaption ?? "\u00a0"}
+						</AudienceText>
+					</>
+				)}
 			</Slide>
 			{countdown.plannedSec !== null && <ProgressBar countdown={countdown} colour={statusColour} />}
 		</>

@@ -6,7 +6,6 @@ import { CountdownSlide } from "@/components/timer/CountdownSlide";
 import { LastWarningPalette } from "@/components/timer/LastWarningPalette";
 import { PaletteContext } from "@/contexts/palette-context";
 import { useAppState } from "@/contexts/store-context";
-import { joinDetails } from "@/domain/labels";
 import {
 	formatRunTurn,
 	formatSessionOutcome,
@@ -28,8 +27,8 @@ import { DARK_PALETTE } from "@/theme/palettes";
 /** A pending run has no id, and does not survive a restart. */
 const PENDING_SUBJECT_ID = "pending-run";
 
-function formatSlideDetails(turn: QuickScene & { turnIndex: number }, t: TFunction): string {
-	return joinDetails([formatRunTurn(turn, t), formatTurnDetails(turn, turn.turnIndex, t)]);
+function listSlideDetails(turn: QuickScene & { turnIndex: number }, t: TFunction): string[] {
+	return [formatRunTurn(turn, t), formatTurnDetails(turn, turn.turnIndex, t)];
 }
 
 function RunView({ run }: { run: QuickRun }): ReactNode {
@@ -41,7 +40,7 @@ function RunView({ run }: { run: QuickRun }): ReactNode {
 				<CountdownSlide
 					themeText={run.themeText}
 					countdown={run.countdown}
-					details={formatSlideDetails(run, t)}
+					details={listSlideDetails(run, t)}
 				/>
 			</AudienceLayout>
 		</LastWarningPalette>
@@ -60,7 +59,7 @@ function FinishedRunView({ finishedRun }: { finishedRun: FinishedRun }): ReactNo
 			<CountdownSlide
 				themeText={run.themeText}
 				countdown={createPausedCountdown(totalSec, totalSec - session.actualSec)}
-				details={formatSlideDetails(run, t)}
+				details={listSlideDetails(run, t)}
 				digits={overrunDigits}
 				caption={formatSessionOutcome(session, t)}
 				colour={session.completed ? palette.error : undefined}
@@ -82,7 +81,7 @@ function PendingRunView({ pendingRun }: { pendingRun: PendingRun }): ReactNode {
 				<CountdownSlide
 					themeText={scene.themeText}
 					countdown={countdown}
-					details={formatSlideDetails({ ...scene, turnIndex }, t)}
+					details={listSlideDetails({ ...scene, turnIndex }, t)}
 					caption={isRunning(countdown) ? t("autoAdvance.getReady") : undefined}
 				/>
 			)}
