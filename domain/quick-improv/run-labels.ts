@@ -43,12 +43,8 @@ export function formatScenePlayers(scene: QuickScene, t: TFunction): string {
 	return isTotal ? String(players) : t("card.perTeam", { players });
 }
 
-function formatSuggestions(suggestions: Suggestions | undefined): string {
+export function formatSuggestions(suggestions: Suggestions | undefined): string {
 	return joinDetails(listSuggestions(suggestions).map(({ text }) => text));
-}
-
-function joinLines(lines: readonly string[]): string {
-	return lines.filter(Boolean).join("\n");
 }
 
 /** Returns "Noor and Sam · Western", with the suggestions on a second line. */
@@ -56,16 +52,8 @@ export function formatTurnDetails(scene: QuickScene, turnIndex: number, t: TFunc
 	const playerNames = formatNameList(listTurnPlayers(scene, turnIndex), t);
 	const playerCount = scene.players === 1 ? t("quick.onePlayer") : formatScenePlayers(scene, t);
 	const players = playerNames || (scene.players > 0 && playerCount);
-	return joinLines([
-		joinDetails([players, scene.categoryName]),
-		formatSuggestions(scene.suggestions),
-	]);
-}
-
-/** Returns who played `session` and its suggestions, one line each; "" when it has neither. */
-export function formatWorkshopDetails(session: SessionRecord, t: TFunction): string {
-	const { playerNames = [], suggestions } = session;
-	return joinLines([formatNameList(playerNames, t), formatSuggestions(suggestions)]);
+	const lines = [joinDetails([players, scene.categoryName]), formatSuggestions(scene.suggestions)];
+	return lines.filter(Boolean).join("\n");
 }
 
 /** Names the options that change a draw or a run without showing on the card. */

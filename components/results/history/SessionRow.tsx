@@ -6,13 +6,14 @@ import { AppIcon } from "@/components/ui/AppIcon";
 import { IconButton } from "@/components/ui/buttons/IconButton";
 import { ListRow } from "@/components/ui/lists/ListRow";
 import { AppText } from "@/components/ui/text/AppText";
+import { DetailLine } from "@/components/ui/text/DetailLine";
 import { DisplayText } from "@/components/ui/text/DisplayText";
 import { useLanguage } from "@/contexts/language-context";
 import { useAppStore } from "@/contexts/store-context";
 import { formatTimeOfDay } from "@/domain/dates";
 import { formatMinutesSeconds } from "@/domain/durations";
 import { joinDetails } from "@/domain/labels";
-import { formatWorkshopDetails } from "@/domain/quick-improv/run-labels";
+import { formatNameList, formatSuggestions } from "@/domain/quick-improv/run-labels";
 import { usePalette } from "@/hooks/use-palette";
 import type { SessionRecord } from "@/models/session";
 import { deleteSession } from "@/store/results/session-actions";
@@ -44,6 +45,7 @@ export function SessionRow({ session }: { session: SessionRecord }): ReactNode {
 	const language = useLanguage();
 	const palette = usePalette();
 	const title = session.themeText || t("quick.noTheme");
+	const suggestions = formatSuggestions(session.suggestions);
 
 	function deleteRow(): void {
 		deleteSession(store, session);
@@ -63,7 +65,7 @@ export function SessionRow({ session }: { session: SessionRecord }): ReactNode {
 					t(`card.nature.${session.nature}`),
 					session.categoryName,
 				])}
-				note={formatWorkshopDetails(session, t)}
+				note={formatNameList(session.playerNames ?? [], t)}
 				trailing={
 					<View style={{ alignItems: "flex-end" }}>
 						<DisplayText fontSize={DISPLAY_SIZE.sm} isMuted={!session.completed}>
@@ -86,7 +88,9 @@ export function SessionRow({ session }: { session: SessionRecord }): ReactNode {
 					accessibilityActions: [{ name: "delete", label: t("actions.delete") }],
 					onAccessibilityAction: deleteRow,
 				}}
-			/>
+			>
+				{suggestions !== "" && <DetailLine text={suggestions} />}
+			</ListRow>
 		</ReanimatedSwipeable>
 	);
 }
