@@ -35,8 +35,8 @@ export const quickImprov: typeof english = {
 		excluded: "Catégories exclues du tirage",
 		excludedHint:
 			"Touchez les catégories qui ne conviennent pas à ce groupe. Vous pourrez toujours les choisir vous-même.",
-		excludedCount_one: "{{count}} catégorie exclue",
-		excludedCount_other: "{{count}} catégories exclues",
+		excludedCount_one: "{{count}} exclusion",
+		excludedCount_other: "{{count}} exclusions",
 		includeAll: "Toutes les catégories",
 	},
 	autoAdvance: {
