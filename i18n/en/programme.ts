@@ -174,6 +174,7 @@ export const programme = {
 		photo: "Photo {{photoNumber}}",
 		missing: "Photo missing",
 		add: "Add a photo",
+		addShort: "Photo",
 		addFailed: "The photo could not be added, try again",
 		recovered: "Your photo was added to the card backs",
 		permissionNeeded:

@@ -35,7 +35,7 @@ export const programme: typeof english = {
 		sameName: "L’autre équipe porte déjà ce nom",
 		earlierTeams: "Équipes précédentes",
 		roster: "Joueurs de l’équipe {{teamNumber}}",
-		swapHint: "Choisir la couleur adverse échange les deux.",
+		swapHint: "Si vous prenez la couleur de l’autre équipe, elle reçoit la vôtre.",
 		colourTaken: "L’autre équipe porte déjà cette couleur\u00a0: celle-ci ne change pas",
 		periods: "Périodes",
 		perPeriod: "Cartons par période",
@@ -179,6 +179,7 @@ export const programme: typeof english = {
 		photo: "Photo {{photoNumber}}",
 		missing: "Photo introuvable",
 		add: "Ajouter une photo",
+		addShort: "Photo",
 		addFailed: "Impossible d’ajouter la photo, réessayez",
 		recovered: "Votre photo a été ajoutée aux dos des cartons",
 		permissionNeeded:

@@ -70,8 +70,9 @@ export function CardBackPicker({ cardBackId, onChange }: CardBackPickerProps): R
 				<ActionButton
 					variant="text"
 					isAtRowEnd
-					icon={isNarrow ? undefined : "image-plus"}
-					label={t("cardBacks.add")}
+					icon="image-plus"
+					label={t(isNarrow ? "cardBacks.addShort" : "cardBacks.add")}
+					accessibleName={t("cardBacks.add")}
 					isLoading={pickResult?.status === "pending"}
 					onPress={addPhoto}
 				/>
