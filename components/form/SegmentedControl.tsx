@@ -7,6 +7,9 @@ import { useLayout } from "@/hooks/use-layout";
 import { usePalette } from "@/hooks/use-palette";
 import { CORNER, SPACING, STROKE } from "@/theme/tokens";
 
+/** A longer label would wrap in an equal share of the width. */
+const MAX_LABEL_LENGTH = 12;
+
 interface SegmentedControlProps<Value extends string> {
 	/** The accessible name of the group. */
 	label: string;
@@ -30,7 +33,8 @@ export function SegmentedControl<Value extends string>({
 	const palette = usePalette();
 	const hasLargeText = useHasLargeText();
 	const { isNarrow } = useLayout();
-	const hasEqualWidths = !isNarrow && !hasLargeText;
+	const hasLongLabel = options.some((option) => formatOption(option).length > MAX_LABEL_LENGTH);
+	const hasEqualWidths = !isNarrow && !hasLargeText && !hasLongLabel;
 	return (
 		<Row
 			role="radiogroup"
@@ -57,10 +61,10 @@ export function SegmentedControl<Value extends string>({
 							flexGrow: 1,
 							flexShrink: 1,
 							flexBasis: hasEqualWidths ? 0 : "auto",
-							backgroundColor: isSelected ? palette.primaryContainer : palette.raised,
+							backgroundColor: isSelected ? palette.primaryContainer : "transparent",
 							borderRadius: CORNER.xl,
 							borderWidth: STROKE.selection,
-							borderColor: isSelected ? palette.primary : palette.raised,
+							borderColor: isSelected ? palette.primary : "transparent",
 							paddingHorizontal: SPACING.sm,
 						}}
 					>
