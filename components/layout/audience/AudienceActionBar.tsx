@@ -51,6 +51,8 @@ function BarButton({ action, isPrimary, onPress }: BarButtonProps): ReactNode {
 				fillStyle,
 				{
 					flexGrow: isPrimary ? PRIMARY_BUTTON_GROWTH : 1,
+					// The two teams have buttons of one width.
+					flexBasis: action.colour ? 0 : "auto",
 					maxWidth: "100%",
 					minHeight: CONTROL_HEIGHT.main,
 					paddingHorizontal: SPACING.lg,
