@@ -82,6 +82,13 @@ export function AudienceActionBar({
 	const { isLandscape, isTablet } = useLayout();
 	const isStacked = !isLandscape && !isTablet;
 	const mainActions = primary ? [...secondary, primary] : secondary;
+	const tileRow = (
+		<TileRow actions={tools.map((tool) => ({ ...tool, onPress: () => onPress(tool) }))} />
+	);
+
+	if (mainActions.length === 0) {
+		return <PressGuard contentId={getContentId(tools)}>{tileRow}</PressGuard>;
+	}
 
 	return (
 		<View
@@ -101,7 +108,7 @@ export function AudienceActionBar({
 					}
 				}
 			>
-				<TileRow actions={tools.map((tool) => ({ ...tool, onPress: () => onPress(tool) }))} />
+				{tileRow}
 			</PressGuard>
 			<PressGuard
 				contentId={getContentId(mainActions)}
