@@ -13,7 +13,7 @@ interface FoulDotsProps {
 	size?: number;
 }
 
-/** `foulThreshold` dots, filled for the fouls since the last multiple of it. */
+/** `foulThreshold` dots, filled one per foul. The foul after a full row starts it again. */
 export function FoulDots({
 	foulTotal,
 	foulThreshold,
@@ -24,7 +24,8 @@ export function FoulDots({
 		{ length: foulThreshold ?? foulTotal },
 		(_value, index) => index + 1,
 	);
-	const filledCount = foulThreshold ? foulTotal % foulThreshold : foulTotal;
+	const filledCount =
+		foulThreshold && foulTotal > 0 ? ((foulTotal - 1) % foulThreshold) + 1 : foulTotal;
 	return (
 		<Row isWrapping style={{ gap: size / 3, justifyContent: "center", maxWidth: "100%" }}>
 			{dotNumbers.map((dotNumber) => (

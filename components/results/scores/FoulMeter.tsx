@@ -14,7 +14,7 @@ interface FoulMeterProps {
 	colour: string;
 }
 
-/** The foul total, after one dot per foul towards the opponent's next point. */
+/** The foul total, after the dots that count up to a point for the opponent. */
 export function FoulMeter({ foulTotal, rules, colour }: FoulMeterProps): ReactNode {
 	const { t } = useTranslation();
 	const { isTablet } = useLayout();
