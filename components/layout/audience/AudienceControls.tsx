@@ -21,7 +21,7 @@ const FADE_DURATION_MS = 400;
 
 const styles = StyleSheet.create({
 	overlay: { position: "absolute", inset: 0, padding: SPACING.sm, paddingTop: 0, gap: SPACING.sm },
-	margin: {
+	sideColumn: {
 		width: CONTROL_HEIGHT.regular,
 		gap: SPACING.sm,
 		marginTop: SPACING.sm,
@@ -86,7 +86,7 @@ export function AudienceControls({
 					onPress={onHide}
 					style={StyleSheet.absoluteFill}
 				/>
-				<View style={styles.margin}>
+				<View style={styles.sideColumn}>
 					<IconButton
 						icon="fullscreen-exit"
 						label={t("audience.close")}
@@ -95,7 +95,7 @@ export function AudienceControls({
 					/>
 				</View>
 				<View onLayout={measureFreeArea} style={styles.freeArea} />
-				<View style={styles.margin}>
+				<View style={styles.sideColumn}>
 					{menu && (
 						<IconButton
 							icon="dots-vertical"

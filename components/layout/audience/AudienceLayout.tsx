@@ -14,7 +14,7 @@ import { usePalette } from "@/hooks/use-palette";
 import { type AudienceActions, AudienceControls } from "./AudienceControls";
 
 const CONTROLS_DURATION_MS = 6000;
-const ZOOM = { duration: 200 };
+const ZOOM_TIMING = { duration: 200 };
 
 /** The least space that a slide has at a scale of 1, without the band and with it. */
 const SLIDE_SIZE = { width: 640, height: 540 };
@@ -43,7 +43,10 @@ function ZoomedSlide({ freeSize, initialScale, children }: ZoomedSlideProps): Re
 	const scale = size && freeSize ? getScale(freeSize, size) : 1;
 	const translateY = size && freeSize ? (freeSize.height - size.height) / 2 : 0;
 	const zoomStyle = useAnimatedStyle(() => ({
-		transform: [{ translateY: withTiming(translateY, ZOOM) }, { scale: withTiming(scale, ZOOM) }],
+		transform: [
+			{ translateY: withTiming(translateY, ZOOM_TIMING) },
+			{ scale: withTiming(scale, ZOOM_TIMING) },
+		],
 	}));
 	return (
 		<Animated.View
