@@ -76,7 +76,7 @@ describe("Recap", () => {
 		await openRecap();
 
 		expect(screen.getByRole("heading", { name: "Expulsions" })).toBeOnTheScreen();
-		expect(screen.root).toHaveTextContent(/ExpulsionsNoorRed Herrings/);
+		expect(screen.getAllByText("Noor").at(-1)?.parent).toHaveTextContent("NoorRed Herrings");
 	});
 
 	it("reopens the match on its board with the same score", async () => {
