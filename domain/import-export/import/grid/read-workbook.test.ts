@@ -52,6 +52,17 @@ describe("readWorkbook", () => {
 		expect(grid.rows[0].cells).toEqual(["30 s"]);
 	});
 
+	it.each(['0" joueur(s)"', '0" max"', '0" minute(s)"', '0"°"'])(
+		"omits the suffix of the number format %s, which is no unit of a duration",
+		async (numFmt) => {
+			const cells = new Map([["0,0", { value: 2, style: { numFmt } }]]);
+
+			const [grid] = await readSheets([{ name: "Cards", rows: [[2]], cells }]);
+
+			expect(grid.rows[0].cells).toEqual(["2"]);
+		},
+	);
+
 	it("reads a sheet whose formatted empty cells span more than the cell limit", async () => {
 		const cells = new Map([["300,9000", { value: null, style: { numFmt: "0.0" } }]]);
 

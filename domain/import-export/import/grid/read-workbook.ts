@@ -2,6 +2,7 @@ import { readOds } from "hucre/ods";
 import { type CellValue, type ReadOptions, readXlsx, type Sheet } from "hucre/xlsx";
 import { formatMinutesSeconds } from "@/domain/durations";
 import { MAX_BYTES, MAX_COUNT } from "@/models/limits";
+import { isDurationValue } from "../table/column-predicates";
 import { createRows, type Grid } from "./grid";
 
 export type WorkbookError = "workbook" | "workbook_too_large" | "too_many_rows";
@@ -67,7 +68,9 @@ function formatTime(totalSec: number): string {
 function formatCell(value: CellValue, numberFormat: string, epochMs: number): string {
 	if (typeof value === "number") {
 		const suffix = FORMAT_SUFFIX.exec(numberFormat)?.[1] ?? "";
-		return `${value}${suffix.replace(FORMAT_ESCAPE, "$1$2")}`;
+		const text = `${value}${suffix.replace(FORMAT_ESCAPE, "$1$2")}`;
+		// Only a duration needs its unit. Any other suffix would keep the number from parsing.
+		return suffix !== "" && isDurationValue(text) ? text : String(value);
 	}
 	if (value instanceof Date) {
 		const totalSec = Math.round((value.getTime() - epochMs) / 1000);
