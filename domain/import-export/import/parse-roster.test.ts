@@ -26,6 +26,10 @@ describe("parseRoster", () => {
 		expect(parseRoster("Lee, Ada\nRoy, Bo")).toEqual(["Lee, Ada", "Roy, Bo"]);
 	});
 
+	it("keeps a nickname that abbreviates a role", () => {
+		expect(parseRoster("Cap\nSub\nAda")).toEqual(["Cap", "Sub", "Ada"]);
+	});
+
 	it("keeps a repeated name", () => {
 		expect(parseRoster("Alex, Alex")).toEqual(["Alex", "Alex"]);
 	});

@@ -11,7 +11,7 @@ const UNLIMITED_PLAYERS = /^(ill\.?|illim\.?|illimitee?s?|unlimited|any|∞|[-�
 const PLAYER_COUNT =
 	/^(\d{1,2})(?:[.,]0+)?(?: ?(?:j\.?|joueu(?:r|se)s?|players?))?(?: ?(?:\/|par|per) ?(?:eq\.?|equipe|team))?$/;
 const TEAM_ROLE =
-	/^(capitaine|captain|cap\.?|assistante?([ -]cap\w+)?|joueu(r|se)|player|coach|entraineu(r|se)|remplacante?|substitute?|sub)s?$/;
+	/^(capitaine|captain|cap\.|assistante?([ -]cap\w+)?|joueu(r|se)|player|coach|entraineu(r|se)|remplacante?|substitute?)s?$/;
 const PERIOD_NUMBER = /^p? ?(\d)(?:[.,]0+|st|nd|rd|th|e|re|ere|eme)?$/;
 
 /** Returns `cell` on one line, with single spaces. "?" and "»" keep their no-break space. */
