@@ -23,6 +23,10 @@ function parseContents(text: string) {
 	return parseCardList(text, CATEGORIES).cards.map((card) => card.content);
 }
 
+function parseThemes(text: string) {
+	return parseContents(text).map((card) => card.themeText);
+}
+
 function parseRow(row: string) {
 	return parseCardList(`${HEADER}\n${row}`, CATEGORIES).cards[0];
 }
@@ -200,6 +204,16 @@ describe("parseCardList with each kind of source", () => {
 		]);
 	});
 
+	it("refuses a shifted first line in a list without durations", () => {
+		expect(parseCardList("M, Yes, and\nC, Dawn", []).refusedRows).toMatchObject([
+			{ rowNumber: 1, reason: "extra_cells" },
+		]);
+	});
+
+	it("does not take a first card above a shifted line for a title", () => {
+		expect(parseThemes("Fog - Sung - 4\nParis - Brest - Sung - 2 min")).toEqual(["Fog"]);
+	});
+
 	it("does not refuse the cards under a title that has their separator", () => {
 		const text = "Final - 16 January\nM - Fog - 3 min\nC - Dawn - 2 min";
 
@@ -248,6 +262,84 @@ describe("parseCardList with each kind of source", () => {
 			refusedRows: [{ rowNumber: 2, reason: "unknown_label" }],
 		});
 	});
+
+	it.each([
+		[
+			"players per team",
+			"M - Fog - 3 min - 3\nC - Dawn - 2 min - 2 per team\nM - Rain - 4 min - 3",
+		],
+		["a second duration", "M - Fog - 3 min - L\nC - Dawn - 2 min - 60/30/15\nM - Rain - 4 min - L"],
+		["a title above", "Final\nM - Fog - 3 min\nC - Dawn - 2 min - Slow\nM - Rain - 4 min"],
+		[
+			"a header that most lines do not fill",
+			"Nature - Theme - Category - Duration\nM - Fog - 3 min\nC - Dawn - 2 min\nM - Rain - Sung - 4 min",
+		],
+	])("reads every typed line with %s", (_description, text) => {
+		expect(parseThemes(text)).toEqual(["Fog", "Dawn", "Rain"]);
+	});
+
+	it("keeps the commas of a title after a nature and a colon", () => {
+		expect(parseThemes("Mixte : Oui, et alors\nComparée : 1, 2, 3, soleil")).toEqual([
+			"Oui, et alors",
+			"1, 2, 3, soleil",
+		]);
+	});
+
+	it("reads a typed title that has no letter", () => {
+		expect(parseThemes("Mixed - Fog\nCompared - 1984")).toEqual(["Fog", "1984"]);
+	});
+
+	it("reads a line without a nature among lines that have one before a colon", () => {
+		expect(parseThemes("Mixed: Fog\nRain\nCompared: Dawn")).toEqual(["Fog", "Rain", "Dawn"]);
+	});
+
+	it("splits no line when one has the separator and no card value", () => {
+		expect(parseThemes("Fog, 3 min\nYes, and\nRain, 2 min")).toEqual([
+			"Fog, 3 min",
+			"Yes, and",
+			"Rain, 2 min",
+		]);
+	});
+
+	it("splits at dashes the lines in which only the theme has a label", () => {
+		const text = "Mixte - Thème : Fog - 2 joueurs - 4 min\nComparée - Thème : Dawn - 3 - 2 min";
+
+		expect(parseContents(text)).toMatchObject([
+			{ players: 2, durationsSec: [240] },
+			{ players: 3, durationsSec: [120] },
+		]);
+	});
+
+	it.each([
+		'Nature,Theme,Notes\nM,Fog,"Props\nStyle: western\nTime: relaxed\nNote: slow"',
+		'M\tFog\t"Props\nStyle: western\nTime: relaxed\nNote: slow"',
+	])("does not take the labels in a quoted note for fields in %j", (text) => {
+		expect(parseThemes(text)).toEqual(["Fog"]);
+	});
+
+	it.each([
+		"Mixtes\nThème : Fog\nThème : Dawn\nComparées\nThème : Rain\nThème : Snow",
+		"Mixed\nTheme: Fog\nTheme: Dawn\nCompared\nTheme: Rain\nTheme: Snow",
+		"Mixtes\n\nThème : Fog\nThème : Dawn\n\nComparées\n\nThème : Rain\nThème : Snow",
+		"Mixtes\nThème : Fog\n\nThème : Dawn\nComparées\nThème : Rain\n\nThème : Snow",
+	])("applies a nature to the labelled themes under it in %j", (text) => {
+		expect(parseContents(text).map((card) => card.nature)).toEqual([
+			"mixed",
+			"mixed",
+			"compared",
+			"compared",
+		]);
+	});
+
+	it.each(["Caucus time: 20 s", "Note to players: slow"])(
+		"refuses the line %j, whose label only contains a known one",
+		(line) => {
+			expect(parseCardList(`Theme: Fog\nPlayers: 2\n${line}\nTime: 2 min`, [])).toMatchObject({
+				cards: [{ content: { players: 2, durationsSec: [120] } }],
+				refusedRows: [{ text: line, reason: "unknown_label" }],
+			});
+		},
+	);
 
 	it("does not take a column with a free category for the themes", () => {
 		expect(parseContents("M;Libre;Fog\nC;Sans paroles;Dawn")).toMatchObject([
@@ -319,6 +411,13 @@ describe("parseCardList with one row", () => {
 	it.each(["Fog (2 min)", "2 min"])("flags the duration in the theme %j", (theme) => {
 		expect(parseRow(`M;${theme}`).warnings).toEqual([{ role: "misplacedDuration", text: "2 min" }]);
 	});
+
+	it.each(["5 minutes avant minuit", "Rendez-vous à 10:30"])(
+		"does not flag the time in the title %j",
+		(theme) => {
+			expect(parseRow(`M;${theme}`).warnings).toEqual([]);
+		},
+	);
 
 	it("flags a missing nature", () => {
 		expect(parseRow(";Fog;;;3;").warnings).toEqual([{ role: "nature", text: "" }]);

@@ -83,6 +83,7 @@ describe("parseThemeList with plain lines", () => {
 		"Mission: lunch",
 		"Note: a love story",
 		"Paris, 12:30",
+		"Oh ** and ** no",
 		"Either | or",
 		"Un œuf; deux poules",
 		"Veni;vidi",
@@ -125,6 +126,15 @@ describe("parseThemeList with plain lines", () => {
 
 	it("does not split at commas unless every row has one without a space after it", () => {
 		expect(parseTexts("Yes, and\nNo,but")).toEqual(["Yes, and", "No,but"]);
+	});
+
+	it.each([
+		"Fog, 3 min\nRain, 2 min\nYes, and",
+		"Back to the 80s\nLost - 90s\nParty - 70s",
+		"Mixed: Yes, and\nCompared: No, but",
+		"Mixte : Brume\nComparée : Train\nLa pluie\nMixte : Neige",
+	])("does not split the lines of %j, which have no header", (text) => {
+		expect(parseTexts(text)).toEqual(text.split("\n"));
 	});
 
 	it("does not take one header word before a dash for a header", () => {
@@ -178,6 +188,7 @@ describe("parseThemeList with section headings", () => {
 		["ambiguous markers on their items", "Mixtes :\n-Brume\nComparées :\n-Marée basse"],
 		["a category", "Catégorie : Rimée\nBrume\nCategory: Sung\nMarée basse"],
 		["a header above them", "Thèmes\nMixtes :\nBrume\nComparées :\nMarée basse"],
+		["a header that ends with a colon", "Thèmes :\nMixtes\nBrume\nComparées\nMarée basse"],
 		["a header and marked items", "Thèmes\nMixtes :\n- Brume\nComparées :\n- Marée basse"],
 		["table rows under them", "Mixtes :\nBrume\tLibre\nComparées\t\nMarée basse\tRimée"],
 	])("does not import headings with %s", (_description, text) => {
@@ -245,7 +256,6 @@ describe("parseThemeList with a table", () => {
 		["semicolons and no header", "Low tide;Sung\nRoom 13;"],
 		["a header typed with bars", "Theme | Category\nLow tide | Sung\nRoom 13 |"],
 		["a header typed with dashes", "Theme - Category\nLow tide - Sung\nRoom 13 -"],
-		["typed cards", "Mixte, Low tide, Sung, 3 min\nComparée, Room 13, L, 2 min"],
 		["one field per line", "Theme: Low tide\nCategory: Sung\nTheme: Room 13"],
 		["a numbered first column", "1\tLow tide\tSung\n2\tRoom 13\t"],
 		["natures and no header", "Mixte\tLow tide\t2 joueurs\tSung\nComparée\tRoom 13\tIllimité\t"],
@@ -256,6 +266,35 @@ describe("parseThemeList with a table", () => {
 
 	it.each(["-", "/", "L", "Aucune", "none", "N/A"])("reads the category %j as none", (cell) => {
 		expect(parsePairs(`Theme;Category\nLow tide;${cell}`)).toEqual([["Low tide", null]]);
+	});
+
+	it("refuses the rows that are wider than the first, even when most are", () => {
+		expect(parseTexts("Fog,Sung\nYes, and,Sung\nNo, but,Sung")).toEqual(["Fog"]);
+	});
+
+	it("does not take the labels in a category's rule for fields", () => {
+		const text = "Catégorie;Règle\nChantée;En chantant, joueurs : 2, durée : 3 min";
+
+		expect(parseThemeList(text).categories).toMatchObject([
+			{ name: "Chantée", rule: "En chantant, joueurs : 2, durée : 3 min" },
+		]);
+	});
+
+	it("splits a labelled theme from the cell after it", () => {
+		expect(parsePairs("Theme: Fog\tSung\nTheme: Dawn")).toEqual([
+			["Theme: Fog", "Sung"],
+			["Theme: Dawn", null],
+		]);
+	});
+
+	it("does not give a labelled theme the category that starts the next block", () => {
+		const text = "Category: Sung\nTheme: Fog\nTheme: Dawn\nCategory: Mime\nTheme: Rain";
+
+		expect(parsePairs(text)).toEqual([
+			["Fog", "Sung"],
+			["Dawn", null],
+			["Rain", "Mime"],
+		]);
 	});
 
 	it("keeps Libre as the category of a theme", () => {

@@ -26,7 +26,10 @@ const SECONDS = "(?:secondes?|seconds?|secs?\\.?|s|''|[\"”″])";
 const COLON_TIME = /^(?:(\d{1,2}):)?(\d{1,2}):([0-5]\d)(?: ?(?:minutes?|mins?\.?|mn))?$/;
 const MINUTES_SECONDS = new RegExp(`^(\\d+) ?${MINUTES} ?(?:et |and )?([0-5]?\\d) ?${SECONDS}?$`);
 const QUANTITY = new RegExp(`^(\\d+(?:[.,]\\d+)?) ?(?:(${SECONDS})|(${MINUTES}))?$`);
-const EMBEDDED_DURATION = /\b\d{1,2}(?::[0-5]\d|['’]\d\d|\s(?:s|sec\w*)|\s?(?:mn|min|minutes?))\b/i;
+/** Excludes "90s" and "24/7", which are usual in titles. */
+const DURATION_WITH_UNIT =
+	/\b\d{1,2}(?::[0-5]\d|['’]\d\d|\s(?:s|sec\w*)|\s?(?:mn|min|minutes?))\b/i;
+const PUNCTUATION = /[()[\];|·]|[,:]\s|\s[-–—/]\s/;
 
 const OPEN = /^(open|ouverte?|libre|free|illimitee?|unlimited|∞|.*\bdiscretion\b.*)$/;
 const PER_PLAYER = / ?(?:\/|par|per) ?(?:joueu(?:r|se)|player|personne|person)$/;
@@ -39,9 +42,12 @@ const LEADING_COUNT = new RegExp(`^(\\d{1,2})${TIMES}(.+)$`);
 const TRAILING_COUNT = new RegExp(`^(.+?)${TIMES}(\\d{1,2})$`);
 const REPEATED_GROUP = new RegExp(`^\\d{1,2}${TIMES}\\(.+\\)$`);
 
-/** Returns the first duration with a unit that `text` contains: "3 min" in "Fog (3 min)". */
+/** Returns the first duration that punctuation delimits in `text`: "3 min" in "Fog (3 min)". */
 export function findDuration(text: string): string | undefined {
-	return EMBEDDED_DURATION.exec(text)?.[0];
+	return text
+		.split(PUNCTUATION)
+		.map((part) => part.trim())
+		.find((part) => DURATION_WITH_UNIT.test(part) && parseDurations(part, { players: 1 }));
 }
 
 export function detectDurationFormat(header: string, cells: readonly string[]): DurationFormat {

@@ -1,6 +1,7 @@
 import Papa from "papaparse";
 import { isHeading } from "../cells/headings";
 import { hasMajority } from "../majority";
+import { isCardValue } from "../table/column-predicates";
 import { findLabelledHeader, listLabels } from "../table/header-row";
 import {
 	countFilledCells,
@@ -15,7 +16,7 @@ import { hasBlocks } from "./split-blocks";
 import { splitCsv } from "./split-csv";
 import { isMarkdownTable, listLines, splitAtPipes } from "./split-lines";
 import { splitMonPacingText } from "./split-monpacing";
-import { isCardField, SPACED_DASH, splitAtPunctuation } from "./split-punctuation";
+import { hasDashColumns, isCardField, splitAtPunctuation } from "./split-punctuation";
 
 /** Ordered from the least to the most likely to occur in a title. */
 const CSV_SEPARATORS = ["tab", "semicolon", "comma"] as const;
@@ -91,11 +92,10 @@ function findLineSeparator(text: string, kind: ImportKind): Separator | undefine
 	if (splitMonPacingText(text)) return "punctuation";
 	if (kind !== "cards") return undefined;
 	if (hasMajority(lines, (line) => line.text.split("|").length > 2)) return "pipe";
-	const hasDashes = hasMajority(lines, (line) => line.text.split(SPACED_DASH).length > 2);
-	return hasDashes ? "punctuation" : undefined;
+	return hasDashColumns(lines.map((line) => line.text)) ? "punctuation" : undefined;
 }
 
-/** Titles have punctuation too, so it separates columns only under a header or beside card fields. */
+/** Titles have punctuation too, so it separates columns only under a header or in a list of cards. */
 function hasTypedColumns(
 	text: string,
 	separator: (typeof TYPED_SEPARATORS)[number],
@@ -106,9 +106,11 @@ function hasTypedColumns(
 	const header = findLabelledHeader(rows, kind);
 	if (header && listLabels(header).length > 1 && hasMultiColumnHeader({ rows, header }))
 		return true;
-	const canHoldCards = kind === "cards" || (kind === "themes" && rows.length > 1);
+	const splitRows = rows.filter((row) => countFilledCells(row) > 1);
 	return (
-		canHoldCards && hasMajority(rows, (row) => hasSeveralCells(row) && row.cells.some(isCardField))
+		kind === "cards" &&
+		hasMajority(rows, (row) => hasSeveralCells(row) && row.cells.some(isCardField)) &&
+		splitRows.every((row) => row.cells.some(isCardValue))
 	);
 }
 
@@ -120,8 +122,6 @@ export function detectSeparator(text: string, kind: ImportKind): Separator {
 
 	const sampleEndIndex = text.indexOf("\n", SAMPLE_LENGTH);
 	const sampleText = sampleEndIndex === -1 ? text : text.slice(0, sampleEndIndex);
-	if (kind !== "roster" && hasBlocks(sampleText)) return "label";
-
 	const samples = CSV_SEPARATORS.map((separator): Sample => {
 		const rows = listDataRows(splitCsv(sampleText, DELIMITERS[separator]));
 		return { separator, rows, header: findLabelledHeader(rows, kind) };
@@ -130,11 +130,13 @@ export function detectSeparator(text: string, kind: ImportKind): Separator {
 	const [headedSample] = samples
 		.filter(hasMultiColumnHeader)
 		.sort((first, second) => (first.header?.rowNumber ?? 0) - (second.header?.rowNumber ?? 0));
+	if (headedSample) return headedSample.separator;
 
+	const csvSeparator = samples.find(hasColumns)?.separator;
+	if (!csvSeparator && kind !== "roster" && hasBlocks(sampleText)) return "label";
 	return (
-		headedSample?.separator ??
 		findLineSeparator(sampleText, kind) ??
-		samples.find(hasColumns)?.separator ??
+		csvSeparator ??
 		(hasSomeTabs(text.split("\n").filter(Boolean)) ? "tab" : undefined) ??
 		TYPED_SEPARATORS.find((separator) => hasTypedColumns(sampleText, separator, kind)) ??
 		samples.find((sample) => isSingleColumnTable(text, sample))?.separator ??

@@ -10,7 +10,7 @@ import { CODE_FENCE } from "./split-csv";
 export const LINE_BREAK = /[\n\v\u2028\u2029]/;
 /** A Markdown heading or rule, or a comment. Excludes the table header "# | Title". */
 const MARKUP = /^(#{1,6}|\/\/)\s(?!\s*\|)|^[-=_*]{3,}$/;
-const BOLD_TEXT = /(?<!\w)\*\*([^*]+)\*\*/g;
+const BOLD_TEXT = /(?<!\w)\*\*(?!\s)([^*]+)\*\*/g;
 
 const QUOTED_ITEM = /["“«]([^"”»]+)["”»]/g;
 const QUOTED_ITEMS = /^(["“«][^"”»]+["”»](, +|,?$))+$/;

@@ -12,7 +12,7 @@ import {
 	type Separator,
 } from "../grid/grid";
 import { readText } from "../grid/read-text";
-import { getMedian, hasMajority } from "../majority";
+import { hasMajority } from "../majority";
 import type { ColumnRoles } from "./column-roles";
 import { guessRoles } from "./guess-roles";
 import {
@@ -61,17 +61,9 @@ function selectHeader(grid: Grid, kind: ImportKind, hasHeader?: boolean): GridRo
 	return detectHeader(grid, kind) ?? (hasHeader ? (findFirstWideRow(rows) ?? rows[0]) : undefined);
 }
 
-/** The first row of several cells gives the width, unless it is narrower than most, as a title is. */
-function getExpectedCellCount(rows: readonly GridRow[]): number {
-	const cellCounts = rows.map((row) => row.cells.length).filter((cellCount) => cellCount > 1);
-	const [firstCount = 1] = cellCounts;
-	const isNarrow = hasMajority(cellCounts, (cellCount) => cellCount > firstCount);
-	return isNarrow ? (getMedian(cellCounts) ?? firstCount) : firstCount;
-}
-
 /** Returns true when an unquoted delimiter in a title has shifted the cells of `row`. */
 function hasExtraCells(row: GridRow, cellCount: number, separator: Grid["separator"]): boolean {
-	// A header of one cell does not give the width of the table.
+	// A first row of one cell does not give the width of the table.
 	if (cellCount === 1 || separator === null) return false;
 	if (separator === "none" || separator === "tab" || separator === "label") return false;
 	// An empty extra cell is a trailing delimiter in "Fog,Sung," but a shift in "Yes, and,".
@@ -96,9 +88,6 @@ function excludeRows(grid: Grid, header: GridRow | undefined, kind: ImportKind):
 	const rows = listDataRows(grid.rows);
 	const isWide = !grid.labels && hasMajority(rows.slice(1), (row) => countFilledCells(row) > 1);
 	const firstRow = header ?? rows[isWide ? countSeparatedTitleRows(rows) : 0];
-	// A header without a known label may be a title.
-	const cellCount =
-		header && listLabels(header).length > 0 ? header.cells.length : getExpectedCellCount(rows);
 
 	function getExclusion(row: GridRow): Exclusion | undefined {
 		if (!firstRow || (row.exclusion && row.exclusion !== "missing_theme")) return row.exclusion;
@@ -110,7 +99,7 @@ function excludeRows(grid: Grid, header: GridRow | undefined, kind: ImportKind):
 		if (row.exclusion) return row.exclusion;
 		if (header && isRepeatedHeader(row, header)) return "skipped";
 		if (kind === "cards" && isPeriodHeadingRow(row)) return "skipped";
-		if (hasExtraCells(row, cellCount, grid.separator)) return "extra_cells";
+		if (hasExtraCells(row, firstRow.cells.length, grid.separator)) return "extra_cells";
 		return isHeadingRow(row) ? "missing_theme" : undefined;
 	}
 	return grid.rows.map((row) => ({ ...row, exclusion: getExclusion(row) }));
