@@ -273,10 +273,12 @@ describe("parseThemeList with a table", () => {
 	});
 
 	it("does not take the labels in a category's rule for fields", () => {
-		const text = "Catégorie;Règle\nChantée;En chantant, joueurs : 2, durée : 3 min";
+		const text =
+			"Catégorie;Règle\nChantée;En chantant, joueurs : 2, durée : 3 min\nRimée;En vers, joueurs : 2, durée : 2 min";
 
 		expect(parseThemeList(text).categories).toMatchObject([
 			{ name: "Chantée", rule: "En chantant, joueurs : 2, durée : 3 min" },
+			{ name: "Rimée", rule: "En vers, joueurs : 2, durée : 2 min" },
 		]);
 	});
 
