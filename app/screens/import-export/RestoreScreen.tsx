@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { ScreenProps } from "@/app/navigation/routes";
 import { BackupContents } from "@/components/import-export/backup/BackupContents";
 import { PendingTaskScreen } from "@/components/layout/PendingTaskScreen";
 import { ScreenLayout } from "@/components/layout/ScreenLayout";
 import { ActionButton } from "@/components/ui/buttons/ActionButton";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useAppState, useAppStore } from "@/contexts/store-context";
+import { useResultAction } from "@/hooks/import-export/use-result-action";
 import { useAnnouncement } from "@/hooks/use-announcement";
 import { type Message, translateMessage } from "@/i18n/message";
 import {
@@ -21,11 +21,12 @@ type RestoreStep =
 	| { name: "progress" }
 	| { name: "preview" | "result"; summary: RestoreSummary };
 
-export function RestoreScreen({ navigation }: ScreenProps<"Restore">): ReactNode {
+export function RestoreScreen(): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
 	const [step, setStep] = useState<RestoreStep>({ name: "source" });
 	const resultStatus = useAppState((state) => (state.hasSaveFailed ? "unsaved" : "restored"));
+	const resultAction = useResultAction();
 	const title = t("backup.restoreTitle");
 	useAnnouncement(step.name === "source" && step.error ? translateMessage(step.error, t) : null);
 
@@ -86,12 +87,7 @@ export function RestoreScreen({ navigation }: ScreenProps<"Restore">): ReactNode
 						onPress={() => advanceTo("result", restoreBackup(store, step.summary.backup))}
 					/>
 				) : (
-					<ActionButton
-						variant="filled"
-						icon="check"
-						label={t("actions.done")}
-						onPress={navigation.goBack}
-					/>
+					<ActionButton variant="filled" {...resultAction} />
 				)
 			}
 		>

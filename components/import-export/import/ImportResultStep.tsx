@@ -5,8 +5,8 @@ import { ButtonRow } from "@/components/ui/buttons/ButtonRow";
 import { EmptyState } from "@/components/ui/EmptyState";
 import { useAppState, useAppStore } from "@/contexts/store-context";
 import type { ThemeImportPlan } from "@/domain/import-export/import/plan-theme-import";
+import { useResultAction } from "@/hooks/import-export/use-result-action";
 import { useAnnouncement } from "@/hooks/use-announcement";
-import { useAppNavigation } from "@/hooks/use-app-navigation";
 import { showNotice } from "@/store/notices";
 import { undoBankChange } from "@/store/themes/bank-updates";
 import { getMainChange } from "./describe-themes";
@@ -20,7 +20,7 @@ export function ImportResultStep({
 }): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
-	const navigation = useAppNavigation();
+	const resultAction = useResultAction();
 	const isLatestChange = useAppState((state) => state.themes === plan.bank.themes);
 	const hasSaveFailed = useAppState((state) => state.hasSaveFailed);
 	const { change, count } = getMainChange(plan) ?? { change: "addedThemes", count: 0 };
@@ -50,12 +50,7 @@ export function ImportResultStep({
 							isDisabled: !isLatestChange,
 							onPress: undoImport,
 						},
-						{
-							label: t("actions.done"),
-							icon: "check",
-							variant: "filled",
-							onPress: navigation.goBack,
-						},
+						{ ...resultAction, variant: "filled" },
 					]}
 				/>
 			}

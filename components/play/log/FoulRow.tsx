@@ -19,10 +19,9 @@ export function FoulRow({ match, outcome, onPress }: FoulRowProps): ReactNode {
 	const palette = usePalette();
 	const { foul, foulTotal, penaltyPoints, causesExpulsion } = outcome;
 	const { foulThreshold } = match.rules;
-	const opponent = getOpponent(match, foul.teamId);
 	const status =
 		penaltyPoints > 0
-			? t("match.pointsTo", { points: penaltyPoints, team: opponent.name })
+			? t("match.pointsTo", { points: penaltyPoints, team: getOpponent(match, foul.teamId).name })
 			: t("log.foulProgress", { foulCount: foulTotal % foulThreshold, foulThreshold });
 
 	return (
@@ -35,7 +34,7 @@ export function FoulRow({ match, outcome, onPress }: FoulRowProps): ReactNode {
 			])}
 			note={foul.note}
 			status={status}
-			stripeColour={penaltyPoints > 0 ? opponent.colour : palette.divider}
+			stripeColour={palette.divider}
 			leading={<AppIcon name="bullhorn" colour={palette.warning} />}
 			onPress={onPress}
 		/>

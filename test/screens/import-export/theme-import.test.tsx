@@ -123,13 +123,13 @@ describe("a confirmed import", () => {
 		expect(screen.queryByText("1 theme imported")).not.toBeOnTheScreen();
 	});
 
-	it("reports success once a retry has saved the themes", async () => {
+	it.each(["Try again", "Save"])("reports success once %s has saved the themes", async (label) => {
 		const device = await previewText("Low tide");
 		device.storage.shouldRejectWrite = () => true;
 		await runProgressStep("Add 1 theme");
 		device.storage.shouldRejectWrite = () => false;
 
-		await pressControls("Try again");
+		await pressControls(label);
 
 		expect(screen.getByText("1 theme imported")).toBeOnTheScreen();
 	});
