@@ -12,7 +12,8 @@ const visitHistory: Tour = async ({ preview, sample, inspectState }) => {
 	await preview.open({ sample });
 	await preview.openTab("History");
 	await inspectState("sessions");
-	await preview.press("history.clear");
+	const clearLabels = [preview.t("history.clear"), preview.t("history.clearSessions")];
+	await preview.getControl(new RegExp(clearLabels.join("|"))).click();
 	await inspectState("clear-all");
 	await preview.closeSheet();
 	await preview.showPane("history.pane.matches");

@@ -35,6 +35,7 @@ export const results = {
 		delete: "Delete {{theme}}",
 		deleted: "Session deleted",
 		clear: "Clear all",
+		clearSessions: "Clear sessions",
 		clearTitle: "Clear all sessions?",
 		clearBody_one: "{{count}} session will be deleted for good. Matches are kept.",
 		clearBody_other: "{{count}} sessions will be deleted for good. Matches are kept.",

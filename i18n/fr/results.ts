@@ -37,6 +37,7 @@ export const results: typeof english = {
 		delete: "Supprimer {{theme}}",
 		deleted: "Impro supprimée",
 		clear: "Tout effacer",
+		clearSessions: "Effacer les impros",
 		clearTitle: "Effacer toutes les impros\u00a0?",
 		clearBody_one: "{{count}} impro sera supprimée définitivement. Les matchs sont conservés.",
 		clearBody_other:

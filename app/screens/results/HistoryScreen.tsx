@@ -59,7 +59,11 @@ export function HistoryScreen(): ReactNode {
 			headerActions={
 				<Row style={{ paddingRight: isTwoColumn ? SPACING.md : 0 }}>
 					{showsSessions && sessionCount > 0 && (
-						<ActionButton variant="text" label={t("history.clear")} onPress={confirmClear} />
+						<ActionButton
+							variant="text"
+							label={t(isTwoColumn ? "history.clearSessions" : "history.clear")}
+							onPress={confirmClear}
+						/>
 					)}
 					{isSeason && seasonState.matches.length > 0 && (
 						<SeasonShareButton season={seasonState.season} />
