@@ -26,6 +26,11 @@ export function PeriodTable({ match }: { match: Match }): ReactNode {
 	const periodCell = { isCentred: true, style: { minWidth: CELL_WIDTH.period } };
 	const totalCell = { isCentred: true, style: { minWidth: CELL_WIDTH.total * fontScale } };
 
+	function formatPoints(period: number, points: number): number | string {
+		const isUpcoming = match.status === "in_progress" && period > match.currentPeriod;
+		return isUpcoming && points === 0 ? "–" : points;
+	}
+
 	return (
 		<View>
 			<Row accessible style={[rowStyle, { paddingVertical: SPACING.xs }]}>
@@ -49,7 +54,7 @@ export function PeriodTable({ match }: { match: Match }): ReactNode {
 					</AppText>
 					{periods.map((period) => (
 						<AppText key={period} {...periodCell}>
-							{periodPoints[period - 1]}
+							{formatPoints(period, periodPoints[period - 1] ?? 0)}
 						</AppText>
 					))}
 					<AppText variant="titleSmall" {...totalCell}>
