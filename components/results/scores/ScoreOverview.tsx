@@ -9,7 +9,7 @@ import { PeriodTable } from "./PeriodTable";
 import { Scoreboard } from "./Scoreboard";
 
 /** Fractions of the window's height. A flexible height would move a control as it changes the score. */
-const SCOREBOARD_HEIGHT = { portrait: 0.3, landscape: 0.22 };
+const SCOREBOARD_HEIGHT = { portrait: 0.3, landscape: 0.24 };
 
 interface ScoreOverviewProps {
 	match: Match;
