@@ -22,16 +22,17 @@ const PRESET_DURATIONS_SEC = [null, 60, 120, 180, 300, 480];
 export function SceneFormatFields(): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
-	const { isNarrow, isTwoColumn, isLandscape } = useLayout();
+	const { isNarrow, isShort, isTwoColumn, isLandscape } = useLayout();
 	const options = useAppState((state) => state.quickOptions);
 	const pickerDurationSec = getPickerDurationSec(options.durationSec, useSceneCategory());
 	const presetsSec = isNarrow ? PRESET_DURATIONS_SEC.slice(0, -1) : PRESET_DURATIONS_SEC;
 	// In landscape the fields are already in a column, beside the card.
 	const isWide = isTwoColumn && !isLandscape;
-	const groupStyle = { gap: SPACING.sm, flex: isWide ? 1 : undefined };
+	const gap = isShort ? SPACING.xs : SPACING.sm;
+	const groupStyle = { gap, flex: isWide ? 1 : undefined };
 
 	return (
-		<View style={isWide ? { flexDirection: "row", gap: SPACING.xl } : { gap: SPACING.sm }}>
+		<View style={isWide ? { flexDirection: "row", gap: SPACING.xl } : { gap }}>
 			<View style={groupStyle}>
 				<FieldRow label={t("card.natureLabel")}>
 					<SegmentedControl

@@ -68,8 +68,9 @@ function CategoryDetail({ categoryName }: { categoryName: string | null }): Reac
 
 export function CardDetails({ card }: { card: Improvisation }): ReactNode {
 	const { t } = useTranslation();
-	const { gutter } = useLayout();
+	const { isTablet, gutter } = useLayout();
 	const hasLargeText = useHasLargeText();
+	const durationWidth = isTablet ? "40%" : "30%";
 	return (
 		<Row
 			isWrapping={hasLargeText}
@@ -88,7 +89,7 @@ export function CardDetails({ card }: { card: Improvisation }): ReactNode {
 			<View style={{ flexShrink: 1 }}>
 				<CategoryDetail categoryName={card.categoryName} />
 			</View>
-			<View style={{ maxWidth: hasLargeText ? "100%" : "30%" }}>
+			<View style={{ maxWidth: hasLargeText ? "100%" : durationWidth }}>
 				<CardDetail label={t("card.duration")} value={formatCardDuration(card, t)} />
 			</View>
 		</Row>

@@ -5,6 +5,7 @@ import { AppIcon } from "@/components/ui/AppIcon";
 import { Row } from "@/components/ui/Row";
 import { AppText } from "@/components/ui/text/AppText";
 import { FittedText } from "@/components/ui/text/FittedText";
+import { joinDetails } from "@/domain/labels";
 import { isBlankCard } from "@/domain/match-queries";
 import type { ButtonAction } from "@/hooks/button-action";
 import { useLayout } from "@/hooks/use-layout";
@@ -14,7 +15,7 @@ import { CONTROL_HEIGHT, DISPLAY_SIZE, SPACING } from "@/theme/tokens";
 import { CardDetails } from "./CardDetails";
 import { CardSurface } from "./CardSurface";
 
-const MIN_THEME_HEIGHT = 72;
+const MIN_THEME_HEIGHT = { short: 48, regular: 72 };
 
 interface RefereeCardProps {
 	card: Improvisation;
@@ -26,6 +27,8 @@ interface RefereeCardProps {
 	blankText?: string;
 	/** Replaces the theme while the user types over it. */
 	themeInput?: ReactNode;
+	/** Repeats the category beside the nature, for a card whose details are scrolled out of view. */
+	hasCategoryInTitle?: boolean;
 	belowTheme?: ReactNode;
 	belowDetails?: ReactNode;
 }
@@ -37,6 +40,7 @@ export function RefereeCard({
 	swipeAction,
 	blankText,
 	themeInput,
+	hasCategoryInTitle,
 	belowTheme,
 	belowDetails,
 }: RefereeCardProps): ReactNode {
@@ -54,7 +58,10 @@ export function RefereeCard({
 					colour={CARD_COLOURS.ink}
 					style={{ flex: 1 }}
 				>
-					{t(isShort ? `card.nature.${card.nature}` : `card.natureTitle.${card.nature}`)}
+					{joinDetails([
+						t(isShort ? `card.nature.${card.nature}` : `card.natureTitle.${card.nature}`),
+						hasCategoryInTitle && card.categoryName,
+					])}
 				</AppText>
 				<Row style={{ gap: 0 }}>{actions}</Row>
 			</Row>
@@ -64,7 +71,11 @@ export function RefereeCard({
 					accessible
 					accessibilityActions={swipeAction && [{ name: "swipe", label: swipeAction.label }]}
 					onAccessibilityAction={swipeAction?.onPress}
-					style={{ flexGrow: 1, minHeight: MIN_THEME_HEIGHT, paddingBottom: SPACING.sm }}
+					style={{
+						flexGrow: 1,
+						minHeight: isShort ? MIN_THEME_HEIGHT.short : MIN_THEME_HEIGHT.regular,
+						paddingBottom: SPACING.sm,
+					}}
 				>
 					<FittedText
 						text={card.themeText || (blankText ?? t("card.blank"))}

@@ -59,6 +59,7 @@ export function SceneCard({ scene, isEditable }: SceneCardProps): ReactNode {
 			blankText={t("quick.noTheme")}
 			actions={isEditable && <ThemeActions isTyping={isTyping} onTypingChange={setIsTyping} />}
 			themeInput={isTyping && <ThemeInput onClose={() => setIsTyping(false)} />}
+			hasCategoryInTitle={isShort && !isEditable}
 			belowTheme={
 				<>
 					{isShort && lineup}
