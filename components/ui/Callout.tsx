@@ -8,7 +8,9 @@ import { Panel } from "./Panel";
 import { Row } from "./Row";
 import { AppText } from "./text/AppText";
 
-const MIN_MESSAGE_WIDTH = 176;
+/** With less width beside the action, the message takes the row and the action goes under it. */
+const MIN_MESSAGE_WIDTH = { short: 176, long: 280 };
+const MAX_SHORT_LENGTH = 40;
 
 interface CalloutProps {
 	severity: "warning" | "error";
@@ -19,6 +21,7 @@ interface CalloutProps {
 /** A problem that stays on screen until it is solved, with the action that solves it. */
 export function Callout({ severity, message, action }: CalloutProps): ReactNode {
 	const palette = usePalette();
+	const minWidth = MIN_MESSAGE_WIDTH[message.length > MAX_SHORT_LENGTH ? "long" : "short"];
 	useAnnouncement(message);
 	return (
 		<Panel
@@ -26,7 +29,7 @@ export function Callout({ severity, message, action }: CalloutProps): ReactNode 
 			style={{ backgroundColor: palette[`${severity}Container`], padding: SPACING.xs }}
 		>
 			<Row isWrapping style={{ justifyContent: "flex-end", gap: 0 }}>
-				<Row style={{ flexGrow: 1, flexBasis: MIN_MESSAGE_WIDTH, padding: SPACING.sm }}>
+				<Row style={{ flexGrow: 1, flexShrink: 1, flexBasis: minWidth, padding: SPACING.sm }}>
 					<AppIcon
 						name={severity === "error" ? "alert-circle-outline" : "alert-outline"}
 						colour={palette[severity]}
