@@ -68,6 +68,8 @@ export function MenuContent({
 			offset: firstVisibleIndex * CONTROL_HEIGHT.main,
 			animated: false,
 		});
+		// A list that is cut between two rows looks complete. Android keeps its indicator visible.
+		listRef.current?.flashScrollIndicators();
 	}
 
 	return (
@@ -76,6 +78,7 @@ export function MenuContent({
 			data={items}
 			initialNumToRender={firstVisibleIndex + INITIAL_ROW_COUNT}
 			onLayout={scrollToSelection}
+			persistentScrollbar
 			renderItem={({ item }) => <MenuRow item={item} onClose={onClose} />}
 		/>
 	);
