@@ -59,7 +59,8 @@ export function CountdownSlide({
 	digits,
 }: CountdownSlideProps): ReactNode {
 	const { isLandscape } = useLayout();
-	const hasText = useAudienceScale() >= MIN_TEXT_SCALE;
+	const scale = useAudienceScale();
+	const hasText = scale >= MIN_TEXT_SCALE;
 	const status = useCountdownStatus(countdown, true);
 	const statusColour = colour ?? status.colour;
 	const statusCaption = caption ?? status.caption;
@@ -98,7 +99,12 @@ export function CountdownSlide({
 						<AudienceText size="label" isCentred>
 							{isLandscape ? joinDetails(details) : details.filter(Boolean).join("\n")}
 						</AudienceText>
-						<AudienceText size="caption" isCentred colour={statusColour}>
+						<AudienceText
+							size="caption"
+							isCentred
+							colour={statusColour}
+							style={{ marginTop: SPACING.sm * scale }}
+						>
 							{/* The space keeps the height of the line. */}
 							{statusCaption ?? "\u00a0"}
 						</AudienceText>

@@ -11,6 +11,7 @@ import { useKeepAwake } from "@/hooks/use-keep-awake";
 import { useLayout } from "@/hooks/use-layout";
 import { type Size, useMeasuredSize } from "@/hooks/use-measured-size";
 import { usePalette } from "@/hooks/use-palette";
+import { CORNER } from "@/theme/tokens";
 import { type AudienceActions, AudienceControls } from "./AudienceControls";
 
 const CONTROLS_DURATION_MS = 6000;
@@ -52,7 +53,11 @@ function ZoomedSlide({ freeSize, initialScale, children }: ZoomedSlideProps): Re
 		<Animated.View
 			testID="audience-slide"
 			onLayout={measureSize}
-			style={[styles.inert, { flex: 1, overflow: "hidden" }, zoomStyle]}
+			style={[
+				styles.inert,
+				{ flex: 1, overflow: "hidden", borderRadius: freeSize ? CORNER.xl : 0 },
+				zoomStyle,
+			]}
 		>
 			<AudienceScaleContext value={size ? getScale(size, SLIDE_SIZE) : initialScale}>
 				{children}

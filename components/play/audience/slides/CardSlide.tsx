@@ -86,6 +86,7 @@ export function CardSlide({ match, card }: { match: Match; card: Card }): ReactN
 					style={[
 						rowStyle,
 						{
+							marginTop: SPACING.sm * scale,
 							paddingBottom: SPACING.md * scale,
 							borderTopWidth: STROKE.hairline,
 							borderColor: CARD_COLOURS.rule,
