@@ -20,6 +20,11 @@ function SceneFoulRow({ match, outcome }: { match: Match; outcome: FoulOutcome }
 	const { isTablet } = useLayout();
 	const { foul, countsAsMajor, penaltyPoints, causesExpulsion } = outcome;
 	const opponent = getOpponent(match, foul.teamId);
+	const consequences = [
+		countsAsMajor && t("foul.major"),
+		penaltyPoints > 0 && t("match.pointsTo", { points: penaltyPoints, team: opponent.name }),
+		causesExpulsion && t("foul.expelledMark"),
+	];
 	return (
 		<Row accessible>
 			<ColourMark shape="stripe" colour={getTeam(match, foul.teamId).colour} />
@@ -31,11 +36,7 @@ function SceneFoulRow({ match, outcome }: { match: Match; outcome: FoulOutcome }
 				isMuted
 				style={{ maxWidth: "45%", textAlign: "right" }}
 			>
-				{joinDetails([
-					countsAsMajor && t("foul.major"),
-					penaltyPoints > 0 && t("match.pointsTo", { points: penaltyPoints, team: opponent.name }),
-					causesExpulsion && t("foul.expelledMark"),
-				])}
+				{consequences.filter(Boolean).join("\n")}
 			</AppText>
 		</Row>
 	);
