@@ -27,7 +27,7 @@ export function CategoryEditorScreen({
 }: ScreenProps<"CategoryEditor">): ReactNode {
 	const { t } = useTranslation();
 	const store = useAppStore();
-	const { isTablet } = useLayout();
+	const { isTablet, isNarrow } = useLayout();
 	const { showDialog } = useSheets();
 	const ruleRef: TextFieldRef = useRef(null);
 	const categories = useAppState((state) => state.categories);
@@ -103,7 +103,7 @@ export function CategoryEditorScreen({
 							hint={t("categories.minPlayersHint")}
 							value={minPlayerCount}
 							range={RANGES.minPlayerCount}
-							isCompact
+							isCompact={isNarrow}
 							onChange={(count) => form.updateValues({ minPlayerCount: count })}
 						/>
 						<TurnDurationsField

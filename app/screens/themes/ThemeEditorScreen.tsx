@@ -73,22 +73,24 @@ export function ThemeEditorScreen({ route, navigation }: ScreenProps<"ThemeEdito
 			<Columns
 				isStacked={isTablet}
 				first={
-					<CardSurface
-						style={isTablet && !isLandscape && { minHeight: PORTRAIT_TABLET_CARD_HEIGHT }}
-					>
-						<CardThemeInput
-							value={form.values.text}
-							accessibilityHint={error ?? hint}
-							onChangeText={(text) => form.updateValues({ text })}
-							autoFocus={!theme}
-							submitBehavior="submit"
-							onSubmitEditing={form.submit}
-						/>
-					</CardSurface>
+					<>
+						<CardSurface
+							style={isTablet && !isLandscape && { minHeight: PORTRAIT_TABLET_CARD_HEIGHT }}
+						>
+							<CardThemeInput
+								value={form.values.text}
+								accessibilityHint={error ?? hint}
+								onChangeText={(text) => form.updateValues({ text })}
+								autoFocus={!theme}
+								submitBehavior="submit"
+								onSubmitEditing={form.submit}
+							/>
+						</CardSurface>
+						<FieldMessage hint={hint} error={error} />
+					</>
 				}
 				second={
 					<>
-						<FieldMessage hint={hint} error={error} />
 						<CategoryField
 							categoryId={form.values.categoryId}
 							nullOption="none"
