@@ -42,6 +42,7 @@ function Banner({ countdown, label, onOpen, onDismiss }: BannerProps): ReactNode
 					borderRadius: CORNER.lg,
 					backgroundColor: primaryContainer,
 					paddingHorizontal: SPACING.md,
+					paddingVertical: SPACING.xs,
 				}}
 			>
 				{countdown ? (

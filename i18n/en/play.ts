@@ -76,7 +76,7 @@ export const play = {
 		start: "Start now",
 		wasReset: "Period clock reset",
 		notStarted: "It starts when you reveal the next card.",
-		willNotFit: "Will not fit in the period: about {{duration}}",
+		willNotFit: "Will not fit in the period: needs about {{duration}}",
 	},
 	puck: {
 		title: "Puck toss",

@@ -180,7 +180,7 @@ export const programme = {
 		permissionNeeded:
 			"Kazoo needs permission to use a photo from your library. The built-in backs work without it.",
 		openSettings: "Open device settings",
-		delete: "Delete this photo",
+		delete: "Delete this card back",
 		deleteTitle: "Delete this card back?",
 		deleteBody: "Matches that use it return to the default back. The photo stays in your library.",
 		deleteFailed: "The photo could not be deleted, try again",

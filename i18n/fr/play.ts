@@ -51,7 +51,7 @@ export const play: typeof english = {
 		caucus: "Caucus",
 		vote: "Vote",
 		skip: "Passer",
-		bothTeams: "Les deux équipes en jeu",
+		bothTeams: "Impro mixte",
 		teamPlaying: "En jeu\u00a0: {{team}}",
 		teamNext: "À suivre\u00a0: {{team}}",
 		startTeam: "À vous\u00a0: {{team}}",

@@ -71,7 +71,7 @@ export const programme: typeof english = {
 	},
 	roster: {
 		add: "Ajouter des joueurs",
-		addHint: "Un nom par ligne, ou séparés par des virgules.",
+		addHint: "Un nom par ligne, ou des noms séparés par des virgules.",
 		import: "Importer",
 		chipHint: "Renommer ou retirer",
 		name: "Nom du joueur",
@@ -156,7 +156,7 @@ export const programme: typeof english = {
 		alternateOff: "L’équipe qui commence joue d’abord tous ses passages.",
 		addNote: "Ajouter une note privée",
 		noteHint: "N’apparaît ni dans l’affichage public ni sur la feuille de match.",
-		saveAndNext: "Valider et suivant",
+		saveAndNext: "Carton suivant",
 	},
 	turnDurations: {
 		one: "Unique",
@@ -185,7 +185,7 @@ export const programme: typeof english = {
 		permissionNeeded:
 			"Kazoo a besoin de votre autorisation pour utiliser une de vos photos. Les dos intégrés fonctionnent sans elle.",
 		openSettings: "Ouvrir les réglages de l’appareil",
-		delete: "Supprimer cette photo",
+		delete: "Supprimer ce dos",
 		deleteTitle: "Supprimer ce dos de carton\u00a0?",
 		deleteBody:
 			"Les matchs qui l’utilisent reprennent le dos par défaut. La photo reste dans votre photothèque.",

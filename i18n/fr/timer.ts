@@ -28,7 +28,7 @@ export const timer: typeof english = {
 		lessThan: "Moins de {{duration}}",
 		backToTimer: "Retour au chrono",
 		goToVote: "Passer au vote",
-		goToNextTurn: "Passage suivant",
+		goToNextTurn: "Suivant",
 		backgroundFailed: "Ce chrono ne sonnera que si Kazoo est à l’écran",
 		soundFailed: "Impossible de lire un son",
 		replaceTitle: "Un autre chrono est en cours",

@@ -51,7 +51,7 @@ describe("a revealed card of 3:00", () => {
 
 		await suspendApp(device, 1000);
 
-		expect(screen.getByText("Will not fit in the period: about 5 min")).toBeOnTheScreen();
+		expect(screen.getByText("Will not fit in the period: needs about 5 min")).toBeOnTheScreen();
 	});
 });
 

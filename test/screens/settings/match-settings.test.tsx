@@ -79,7 +79,7 @@ describe("card backs", () => {
 	it("fall back to the default in a match whose photo is deleted", async () => {
 		await openMatchSettings();
 
-		await pressControls("Photo 1", "Delete this photo", "Delete");
+		await pressControls("Photo 1", "Delete this card back", "Delete");
 		await startDraft();
 
 		expect(
