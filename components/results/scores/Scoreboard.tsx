@@ -17,7 +17,12 @@ const DIGIT_ASPECT_RATIO = 0.48;
 /** The points take this many shares of the free height, and the name takes one. */
 const POINTS_GROWTH = 6;
 
-function BoardHalf({ match, score, side }: ScoreHalfProps): ReactNode {
+function BoardHalf({
+	match,
+	score,
+	side,
+	isFlexible,
+}: ScoreHalfProps & { isFlexible?: boolean }): ReactNode {
 	const { isTablet, isShort } = useLayout();
 	// `score` is a new object on each change of the match, so the children take only its fields.
 	const { team, totalPoints, foulTotal } = score;
@@ -47,7 +52,8 @@ function BoardHalf({ match, score, side }: ScoreHalfProps): ReactNode {
 					isCentred
 				/>
 			</View>
-			<View style={{ flexGrow: POINTS_GROWTH, alignSelf: "stretch" }}>
+			{/* Without `isFlexible`, the points keep their size in a half that the other half stretches. */}
+			<View style={{ flexGrow: isFlexible ? POINTS_GROWTH : 0, alignSelf: "stretch" }}>
 				<FittedBox
 					aspectRatio={digitCount * DIGIT_ASPECT_RATIO}
 					minHeight={isShort ? DISPLAY_SIZE.xl : DISPLAY_SIZE.xxl}
@@ -76,8 +82,8 @@ export function Scoreboard({
 	const [firstScore, secondScore] = calculateScores(match);
 	return (
 		<View style={{ flexGrow: isFlexible ? 1 : 0, flexDirection: "row", gap: SPACING.hair }}>
-			<BoardHalf match={match} score={firstScore} side="left" />
-			<BoardHalf match={match} score={secondScore} side="right" />
+			<BoardHalf match={match} score={firstScore} side="left" isFlexible={isFlexible} />
+			<BoardHalf match={match} score={secondScore} side="right" isFlexible={isFlexible} />
 		</View>
 	);
 }
